@@ -1,0 +1,71 @@
+import {newId, themeId, themeLinkId} from '../../logic/contract/ids.js';
+import {addRows, saveRows} from './edits.js';
+import {LISTED} from './rows.js';
+
+/** Makes any of these themes that the library lacks. Resolves to each name's id. */
+export async function ensureThemes(tx, names) {
+  const ids = new Map(
+    [...new Set(names)].map((name) => [name, themeId(tx.ownerId, name)]),
+  );
+  if (!ids.size) {
+    return ids;
+  }
+  const live = await tx.all(
+    `SELECT id FROM themes WHERE deleted_at IS NULL AND id IN ${LISTED}`,
+    [JSON.stringify([...ids.values()])],
+  );
+  const known = new Set(live.map(({id}) => id));
+  const missing = [];
+  for (const [name, id] of ids) {
+    if (!known.has(id)) {
+      known.add(id);
+      missing.push({id, name: name.trim(), deleted_at: null});
+    }
+  }
+  await saveRows(tx, 'themes', missing);
+  return ids;
+}
+
+/**
+ * Adds whole sermons: each is a row's fields, with `themes` (names) and
+ * `references` (as the parser gives them, plus `is_primary`). Resolves to their ids.
+ */
+export async function addSermons(tx, sermons) {
+  const createdAt = new Date(tx.now()).toISOString();
+  const rows = sermons.map((sermon) => ({
+    ...sermon,
+    id: sermon.id ?? newId(),
+    created_at: sermon.created_at ?? createdAt,
+  }));
+  const themeIds = await ensureThemes(
+    tx,
+    rows.flatMap(({themes = []}) => themes),
+  );
+  await addRows(tx, 'sermons', rows);
+  await addRows(
+    tx,
+    'sermon_themes',
+    rows.flatMap(({id, themes = []}) =>
+      [...new Set(themes.map((name) => themeIds.get(name)))].map(
+        (theme_id) => ({
+          id: themeLinkId(id, theme_id),
+          sermon_id: id,
+          theme_id,
+        }),
+      ),
+    ),
+  );
+  await addRows(
+    tx,
+    'scripture_refs',
+    rows.flatMap(({id, references = []}) =>
+      references.map((reference, position) => ({
+        ...reference,
+        id: newId(),
+        sermon_id: id,
+        position,
+      })),
+    ),
+  );
+  return rows.map(({id}) => id);
+}

@@ -1,0 +1,99 @@
+import {AppError} from '../../logic/contract/AppError.js';
+import {TABLES} from '../../logic/contract/tables.js';
+import {textProblem} from '../../logic/contract/textRules.js';
+import {readLocalValue} from './localValues.js';
+import {LISTED, toSqlValue} from './rows.js';
+
+// Every local edit goes through this file, which marks the row unsent in the
+// edit's own transaction.
+
+function refuseBadText(table, row, names) {
+  for (const field of names) {
+    const problem = textProblem(table, field, row[field]);
+    if (problem) {
+      throw new AppError('invalid_field', problem, {field});
+    }
+  }
+}
+
+const serverNow = async (tx) =>
+  tx.now() + (await readLocalValue(tx, 'clock_offset_ms', 0));
+
+// A row that is unsent already keeps the base that its first edit started from.
+const markUnsent = (tx, entries) =>
+  tx.runForRows(
+    (tuples) =>
+      `INSERT INTO outbox (table_name, row_id, base_updated_at) VALUES ${tuples}
+       ON CONFLICT DO UPDATE SET rejection = NULL`,
+    entries,
+  );
+
+/** Adds rows that are known to be new. Missing fields take their defaults. */
+export async function addRows(tx, table, rows) {
+  if (!rows.length) {
+    return;
+  }
+  const fields = TABLES[table];
+  const names = Object.keys(fields);
+  const updatedAt = new Date(await serverNow(tx)).toISOString();
+  const valueOf = (row, name) =>
+    name === 'updated_at'
+      ? updatedAt
+      : toSqlValue(row[name] ?? fields[name].default);
+  rows.forEach((row) => refuseBadText(table, row, names));
+  await tx.runForRows(
+    (tuples) => `INSERT INTO ${table} (${names}) VALUES ${tuples}`,
+    rows.map((row) => names.map((name) => valueOf(row, name))),
+  );
+  await markUnsent(
+    tx,
+    rows.map((row) => [table, row.id, null]),
+  );
+}
+
+/** Saves each `{id, ...fields}`: only the given fields of an existing row, or a new row. */
+export async function saveRows(tx, table, changes) {
+  if (!changes.length) {
+    return;
+  }
+  const stored = await tx.all(
+    `SELECT id, updated_at FROM ${table} WHERE id IN ${LISTED}`,
+    [JSON.stringify(changes.map(({id}) => id))],
+  );
+  const lastUpdate = new Map(stored.map((row) => [row.id, row.updated_at]));
+  const now = await serverNow(tx);
+  for (const change of changes.filter(({id}) => lastUpdate.has(id))) {
+    const afterLast = Date.parse(lastUpdate.get(change.id)) + 1;
+    const row = {
+      ...change,
+      updated_at: new Date(Math.max(now, afterLast)).toISOString(),
+    };
+    const names = Object.keys(TABLES[table]).filter(
+      (name) => name !== 'id' && row[name] !== undefined,
+    );
+    refuseBadText(table, row, names);
+    await tx.run(
+      `UPDATE ${table} SET ${names.map((name) => `${name} = ?`)} WHERE id = ?`,
+      [...names.map((name) => toSqlValue(row[name])), row.id],
+    );
+  }
+  await markUnsent(
+    tx,
+    stored.map((row) => [table, row.id, row.updated_at]),
+  );
+  await addRows(
+    tx,
+    table,
+    changes.filter(({id}) => !lastUpdate.has(id)),
+  );
+}
+
+/** Deletes are soft: the row stays, with `deleted_at`, until the purge. */
+export async function deleteRows(tx, table, ids) {
+  const deleted_at = new Date(await serverNow(tx)).toISOString();
+  await saveRows(
+    tx,
+    table,
+    ids.map((id) => ({id, deleted_at})),
+  );
+}

@@ -1,0 +1,12 @@
+export async function readLocalValue(db, name, fallback = null) {
+  const row = await db.get('SELECT value FROM local_values WHERE name = ?', [
+    name,
+  ]);
+  return row ? JSON.parse(row.value) : fallback;
+}
+
+export const writeLocalValue = (tx, name, value) =>
+  tx.run('INSERT OR REPLACE INTO local_values (name, value) VALUES (?, ?)', [
+    name,
+    JSON.stringify(value),
+  ]);

@@ -1,0 +1,26 @@
+import {TABLES} from '../../logic/contract/tables.js';
+
+/** Use as `id IN ${LISTED}` with a JSON array as the value, however long the list. */
+export const LISTED = '(SELECT value FROM json_each(?))';
+
+export const toSqlValue = (value) =>
+  typeof value === 'boolean' ? Number(value) : value;
+
+/** Gives a row read from `table` its booleans back. */
+export function fromSqlRow(table, row) {
+  for (const [name, {type}] of Object.entries(TABLES[table])) {
+    if (type === 'boolean' && name in row) {
+      row[name] = Boolean(row[name]);
+    }
+  }
+  return row;
+}
+
+/** Whole rows of a synced table. `rest` is the SQL after FROM, such as a WHERE. */
+export async function selectRows(db, table, rest, values) {
+  const rows = await db.all(
+    `SELECT ${Object.keys(TABLES[table])} FROM ${table} ${rest}`,
+    values,
+  );
+  return rows.map((row) => fromSqlRow(table, row));
+}

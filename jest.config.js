@@ -1,0 +1,66 @@
+// Jest loads CommonJS, so packages that ship only modules or JSX go through Babel too.
+const compiledPackages = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@sayem314',
+  '@exodus',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'react-error-boundary',
+  'gifted-charts-core',
+  'marked',
+  'htmlparser2',
+  'dom(handler|utils|elementtype|-serializer)',
+  'entities',
+  'cookie',
+  'content-disposition',
+];
+const shared = {
+  transformIgnorePatterns: [
+    `/node_modules/(?!(.*/node_modules/)?(${compiledPackages.join('|')})/)`,
+  ],
+  modulePathIgnorePatterns: ['<rootDir>/bench/', '<rootDir>/web/dist/'],
+};
+const plainNode = {
+  ...shared,
+  testEnvironment: 'node',
+  transform: {
+    '\\.m?js$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [['@babel/preset-env', {targets: {node: 'current'}}]],
+        plugins: ['babel-plugin-transform-import-meta'],
+      },
+    ],
+  },
+};
+
+export default {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...plainNode,
+      displayName: 'core',
+      testMatch: ['<rootDir>/__tests__/**/*.test.js'],
+      testPathIgnorePatterns: ['/__tests__/(pages|components|data/device)/'],
+    },
+    {
+      ...shared,
+      displayName: 'screens',
+      preset: '@react-native/jest-preset',
+      testMatch: [
+        '<rootDir>/__tests__/{pages,components,data/device}/**/*.test.js',
+      ],
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/jest/setup.js'],
+    },
+    {
+      ...plainNode,
+      displayName: 'browser',
+      testMatch: ['<rootDir>/e2e/*.e2e.js'],
+    },
+  ],
+};
