@@ -1,0 +1,69 @@
+import {StyleSheet} from 'react-native';
+import {ActivityIndicator} from 'react-native-paper';
+import {metrics} from '../../styles/metrics.js';
+import {palette} from '../../styles/palette.js';
+import BodyText from '../text/BodyText.js';
+import Icon from '../text/Icon.js';
+import Touchable from './Touchable.js';
+
+const INKS = {
+  primary: palette.mist,
+  secondary: palette.deepPine,
+  danger: palette.brick,
+  plain: palette.deepPine,
+};
+
+// Paper's Button cuts its label to one line, which loses words at large text sizes.
+/** `kind` is 'primary', 'secondary', 'danger' or 'plain'. `name` overrides the spoken label. */
+export default function ActionButton(props) {
+  const {
+    label,
+    name = label,
+    kind = 'primary',
+    icon,
+    busy,
+    disabled,
+    style,
+    ...rest
+  } = props;
+  const color = INKS[kind];
+  return (
+    <Touchable
+      {...rest}
+      label={name}
+      disabled={disabled || busy}
+      style={[styles.button, styles[kind], style]}
+    >
+      {busy && <ActivityIndicator aria-hidden color={color} size={18} />}
+      {icon && !busy && <Icon name={icon} color={color} size={22} />}
+      <BodyText bold style={[styles.label, {color}]}>
+        {label}
+      </BodyText>
+    </Touchable>
+  );
+}
+
+const outlined = (borderColor) => ({
+  backgroundColor: palette.mist,
+  borderColor,
+});
+
+const styles = StyleSheet.create({
+  button: {
+    alignItems: 'center',
+    borderColor: 'transparent',
+    borderRadius: metrics.radius,
+    borderWidth: 1,
+    flexDirection: 'row',
+    gap: 8,
+    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingHorizontal: 14,
+    paddingVertical: metrics.space,
+  },
+  label: {flexShrink: 1, textAlign: 'center'},
+  primary: {backgroundColor: palette.pine},
+  secondary: outlined(palette.pine),
+  danger: outlined(palette.brick),
+  plain: {},
+});

@@ -1,0 +1,63 @@
+import {StyleSheet} from 'react-native';
+import PickerSelect from 'react-native-picker-select';
+import {t} from '../../logic/wording/index.js';
+import {metrics} from '../../styles/metrics.js';
+import {palette} from '../../styles/palette.js';
+import Icon from '../text/Icon.js';
+import FieldFrame, {inputBox} from './FieldFrame.js';
+
+// A browser's select can only hold text, so "nothing chosen" travels as ''.
+const NOTHING = '';
+const Arrow = () => <Icon name="menu-down" />;
+
+/**
+ * One choice among `options` ([{label, value}], with text values). With a
+ * `placeholder`, choosing it calls `onChange(null)`.
+ */
+export default function PickerField(props) {
+  const {label, value, options, placeholder, onChange, ...frameProps} = props;
+  const chosen = options.find((option) => option.value === value);
+  return (
+    <FieldFrame label={label} {...frameProps}>
+      <PickerSelect
+        items={options}
+        value={value ?? NOTHING}
+        placeholder={placeholder ? {label: placeholder, value: NOTHING} : {}}
+        onValueChange={(picked) => {
+          // The library also reports a value that came from its own props.
+          if (picked !== (value ?? NOTHING)) {
+            onChange(picked === NOTHING ? null : picked);
+          }
+        }}
+        doneText={t('common.done')}
+        useNativeAndroidPickerStyle={false}
+        fixAndroidTouchableBug
+        pickerProps={{'aria-label': label}}
+        touchableWrapperProps={{
+          'aria-label': label,
+          accessibilityValue: {text: chosen?.label ?? placeholder},
+        }}
+        Icon={Arrow}
+        style={styles}
+      />
+    </FieldFrame>
+  );
+}
+
+const input = {...inputBox, paddingRight: metrics.touch};
+
+const styles = StyleSheet.create({
+  inputIOS: input,
+  inputIOSContainer: {pointerEvents: 'none'},
+  inputAndroid: input,
+  inputWeb: {...input, appearance: 'none', width: '100%'},
+  placeholder: {color: palette.slate},
+  done: {color: palette.deepPine},
+  iconContainer: {
+    bottom: 0,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+    right: metrics.space,
+    top: 0,
+  },
+});

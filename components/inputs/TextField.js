@@ -1,0 +1,37 @@
+import {StyleSheet, TextInput} from 'react-native';
+import {palette} from '../../styles/palette.js';
+import FieldFrame, {inputBox} from './FieldFrame.js';
+
+/** A labelled text input. `hideLabel` leaves the label to screen readers; other props go to TextInput. */
+export default function TextField(props) {
+  const {label, hideLabel, error, hint, style, frameStyle, ...inputProps} =
+    props;
+  return (
+    <FieldFrame
+      label={hideLabel ? null : label}
+      error={error}
+      hint={hint}
+      style={frameStyle}
+    >
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        placeholderTextColor={palette.slate}
+        cursorColor={palette.pine}
+        {...inputProps}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          error && styles.invalid,
+          style,
+        ]}
+      />
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: inputBox,
+  multiline: {maxHeight: 220, minHeight: 110, textAlignVertical: 'top'},
+  invalid: {borderColor: palette.brick},
+});

@@ -1,0 +1,45 @@
+import {StyleSheet, View} from 'react-native';
+import {metrics} from '../../styles/metrics.js';
+import {palette} from '../../styles/palette.js';
+import BodyText from '../text/BodyText.js';
+import Heading from '../text/Heading.js';
+import Icon from '../text/Icon.js';
+
+/** Says why there is nothing to show. Children are the buttons for what to do next. */
+export default function EmptyState(props) {
+  const {icon, title, hint, children, testID} = props;
+  return (
+    <View testID={testID} style={styles.empty}>
+      {icon && (
+        <View style={styles.disc}>
+          <Icon name={icon} color={palette.pine} size={44} />
+        </View>
+      )}
+      <Heading style={styles.centred}>{title}</Heading>
+      {hint && (
+        <BodyText tone="quiet" style={styles.centred}>
+          {hint}
+        </BodyText>
+      )}
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: {
+    alignItems: 'center',
+    flexGrow: 1,
+    gap: metrics.space,
+    justifyContent: 'center',
+    padding: 2 * metrics.space,
+  },
+  disc: {backgroundColor: palette.mist, borderRadius: 44, padding: 22},
+  centred: {maxWidth: '100%', textAlign: 'center'},
+  actions: {
+    gap: metrics.space,
+    marginTop: metrics.space,
+    maxWidth: '100%',
+    minWidth: 220,
+  },
+});

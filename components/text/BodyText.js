@@ -1,0 +1,29 @@
+import {StyleSheet, Text} from 'react-native';
+import {fontSizes} from '../../styles/metrics.js';
+import {palette} from '../../styles/palette.js';
+
+/** `tone` is 'plain', 'quiet', 'accent' or 'error'. Other props go to Text. */
+export default function BodyText(props) {
+  const {tone = 'plain', small, bold, style, ...textProps} = props;
+  return (
+    <Text
+      {...textProps}
+      style={[
+        small ? styles.small : styles.body,
+        styles[tone],
+        bold && styles.bold,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  body: {fontSize: fontSizes.body, lineHeight: 25},
+  small: {fontSize: fontSizes.small, lineHeight: 21},
+  bold: {fontWeight: '600'},
+  plain: {color: palette.ink},
+  quiet: {color: palette.slate},
+  accent: {color: palette.deepPine},
+  error: {color: palette.brick},
+});

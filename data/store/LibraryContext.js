@@ -1,0 +1,10 @@
+import {createContext, useContext} from 'react';
+
+export const RuntimeContext = createContext(null);
+export const LibraryContext = createContext(null);
+
+/** Signing in and out: `{enter, requestReset, signOut, deleteAccount, reopen}`. */
+export const useAccounts = () => useContext(RuntimeContext).accounts;
+
+/** The open library: `{db, api, sync, uploader, account, device}`. */
+export const useLibrary = () => useContext(LibraryContext);

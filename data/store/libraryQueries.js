@@ -1,0 +1,52 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useInfiniteQuery, useMutation, useQuery} from '@tanstack/react-query';
+import {useMemo} from 'react';
+import {useLibrary} from './LibraryContext.js';
+
+// A screen that is out of sight keeps what it has, and catches up when it is shown.
+function useQueryOptions({key, tables, enabled = true, ...options}) {
+  const isFocused = useIsFocused();
+  return {
+    ...options,
+    queryKey: key,
+    meta: {tables},
+    enabled: enabled && isFocused,
+  };
+}
+
+/** Runs `read(db)`, and again after any commit that writes one of `tables`. */
+export function useLibraryQuery({read, ...options}) {
+  const {db} = useLibrary();
+  return useQuery({...useQueryOptions(options), queryFn: () => read(db)});
+}
+
+/**
+ * The same for a paged list: `read(db, after)` gives `{rows, next}`, where `after`
+ * is null at first and `next` is null at the end.
+ */
+export function useLibraryPages({read, ...options}) {
+  const {db} = useLibrary();
+  const query = useInfiniteQuery({
+    ...useQueryOptions(options),
+    queryFn: ({pageParam}) => read(db, pageParam),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.next,
+  });
+  const pages = query.data?.pages;
+  const rows = useMemo(() => pages?.flatMap((page) => page.rows), [pages]);
+  return {
+    data: rows,
+    pages,
+    error: query.error,
+    isPlaceholderData: query.isPlaceholderData,
+    refetch: query.refetch,
+    loadMore: () =>
+      query.hasNextPage && query.fetchNextPage({cancelRefetch: false}),
+  };
+}
+
+/** A react-query mutation that runs `write(db, value)`. */
+export function useLibraryMutation(write, options) {
+  const {db} = useLibrary();
+  return useMutation({...options, mutationFn: (value) => write(db, value)});
+}

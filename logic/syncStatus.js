@@ -1,0 +1,54 @@
+import moment from 'moment';
+import {formatCount, t} from './wording/index.js';
+
+const counted = (key, count) =>
+  count > 0 && t(key, {count, number: formatCount(count)});
+
+function reasonOf({isOnline, problem}) {
+  return isOnline ? problem?.message : t('settings.sync.offline');
+}
+
+/**
+ * Puts the sync state into words: `{state, title, detail, progress, lastSynced,
+ * rejected}`, where `state` is 'syncing', 'synced' or 'unsynced'.
+ */
+export function describeSync(sync) {
+  const {phase, done, total, count, rejected, waitingUploads, lastSyncedAt} =
+    sync;
+  const lastSynced = lastSyncedAt
+    ? t('settings.sync.last', {
+        time: moment(lastSyncedAt).format('D MMM YYYY, LT'),
+      })
+    : t('settings.sync.never');
+  const status = (state, detail, progress = null) => ({
+    state,
+    title: t(`settings.sync.${state}`),
+    detail,
+    progress,
+    lastSynced,
+    rejected,
+    hasEverSynced: Boolean(lastSyncedAt),
+  });
+
+  if (phase === 'syncing') {
+    return total > 0
+      ? status(
+          'syncing',
+          t('settings.sync.progress', {
+            done: formatCount(done),
+            total: formatCount(total),
+          }),
+          Math.min(1, done / total),
+        )
+      : status('syncing', '');
+  }
+  const shortfalls = [
+    counted('settings.sync.changesWaiting', count - rejected),
+    counted('settings.sync.changesRefused', rejected),
+    counted('settings.sync.filesWaiting', waitingUploads),
+    reasonOf(sync),
+  ].filter(Boolean);
+  return shortfalls.length || !lastSyncedAt
+    ? status('unsynced', shortfalls.join(' '))
+    : status('synced', '');
+}
