@@ -1,0 +1,84 @@
+import rateLimit from '@fastify/rate-limit';
+import {AppError} from '../../logic/contract/AppError.js';
+import {addTry, readTries, WINDOW_MS} from './tries.js';
+
+// Multiples of AUTH_RATE_LIMIT. A whole church can share one address, so only
+// wrong passwords are held to a low count.
+const WRONG_IN_ALL = 10;
+const REQUESTS_FROM_ADDRESS = 100;
+
+function tooManyTries(waitMs) {
+  const minutes = Math.ceil(waitMs / 60_000);
+  return new AppError(
+    'rate_limited',
+    `Too many tries. Try again in ${minutes} minute${minutes === 1 ? '' : 's'}.`,
+    {status: 429, retryAfterSeconds: Math.ceil(waitMs / 1000)},
+  );
+}
+
+/** Caps the requests from one address to each route that has `config.rateLimit`. */
+export async function limitRequests(app) {
+  const {db, now, settings} = app;
+  if (!settings.authRateLimit) {
+    return;
+  }
+  class SharedStore {
+    child({routeInfo}) {
+      return Object.assign(new SharedStore(), {route: routeInfo.url});
+    }
+    incr(address, done) {
+      const time = now();
+      addTry(db, [this.route, address], time).then(
+        ({count, expires_at}) =>
+          done(null, {current: count, ttl: expires_at - time}),
+        done,
+      );
+    }
+  }
+  await app.register(rateLimit, {
+    global: false,
+    store: SharedStore,
+    max: settings.authRateLimit * REQUESTS_FROM_ADDRESS,
+    timeWindow: WINDOW_MS,
+    errorResponseBuilder: (request, {ttl}) => tooManyTries(ttl),
+  });
+}
+
+/** Gives the result of `isRight()`, unless too many guesses have been wrong. */
+export async function limitGuesses({db, now, settings}, {email, ip}, isRight) {
+  const most = settings.authRateLimit;
+  const address = rateLimit.normalizeIP(ip);
+  const limits = [
+    [{email, address}, most],
+    [{email}, most * WRONG_IN_ALL],
+    [{address}, most * WRONG_IN_ALL],
+  ].filter(([, limit]) => limit > 0);
+
+  async function refuseIfSpent() {
+    for (const [subject, limit] of limits) {
+      const tries = await readTries(db, subject, now());
+      if (tries?.count >= limit) {
+        throw tooManyTries(tries.expires_at - now());
+      }
+    }
+  }
+
+  await refuseIfSpent();
+  const wasRight = await isRight();
+  // Guesses sent all at once pass the first check together.
+  await refuseIfSpent();
+  if (!wasRight) {
+    await Promise.all(limits.map(([subject]) => addTry(db, subject, now())));
+  }
+  return wasRight;
+}
+
+/** Counts a reset request for an e-mail address, whether it has an account or not. */
+export async function limitResets({db, now, settings}, email) {
+  if (settings.authRateLimit) {
+    const tries = await addTry(db, {reset: email}, now());
+    if (tries.count > settings.authRateLimit) {
+      throw tooManyTries(tries.expires_at - now());
+    }
+  }
+}

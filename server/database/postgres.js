@@ -1,0 +1,26 @@
+import {Kysely, PostgresDialect} from 'kysely';
+import pg from 'pg';
+
+const CONNECT_TIMEOUT_MS = 10_000;
+const QUERY_TIMEOUT_MS = 60_000;
+
+// Every bigint here (times, sizes, money) is a safe integer, as on SQLite.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+// A broken connection fails its query and leaves the pool. Its error event
+// would also end the process if nothing listened.
+const outliveErrors = (emitter) => emitter.on('error', () => {});
+
+export function openPostgres(connectionString) {
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  outliveErrors(pool).on('connect', outliveErrors);
+  return new Kysely({dialect: new PostgresDialect({pool})});
+}
