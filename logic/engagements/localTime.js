@@ -1,0 +1,69 @@
+import moment from 'moment';
+
+const DAY = 'D MMM YYYY';
+const DATE_FIELD = 'YYYY-MM-DD';
+const TIME_FIELD = 'HH:mm';
+
+// Shifted by hand, because moment's utcOffset() takes a small number for hours.
+const wallClock = ({starts_at, utc_offset_minutes = 0}) =>
+  moment.utc(Date.parse(starts_at) + utc_offset_minutes * 60_000);
+
+/** Any instant, as its date on this device: "6 Jan 2027". */
+export const formatDate = (iso) => moment(iso).format(DAY);
+
+/** The date where the engagement took place, wherever this device is. */
+export const formatEngagementDate = (engagement) =>
+  wallClock(engagement).format(DAY);
+
+export const formatEngagementMonth = (engagement) =>
+  wallClock(engagement).format('MMMM YYYY');
+
+/** "Sun 3 Jan 2027, 10:30 am", on the clock where it took place. */
+export const formatEngagementStart = (engagement, uses24HourClock) =>
+  wallClock(engagement).format(
+    `ddd ${DAY}, ${uses24HourClock ? TIME_FIELD : 'h:mm a'}`,
+  );
+
+/** "UTC-06:00" */
+export function formatUtcOffset(minutes) {
+  const size = moment.utc(Math.abs(minutes) * 60_000).format(TIME_FIELD);
+  return `UTC${minutes < 0 ? '-' : '+'}${size}`;
+}
+
+/** `{date: 'YYYY-MM-DD', time: 'HH:mm'}` where the engagement took place. */
+export function localDateAndTime(engagement) {
+  const clock = wallClock(engagement);
+  return {date: clock.format(DATE_FIELD), time: clock.format(TIME_FIELD)};
+}
+
+/** Sorts engagements by the clock where each took place, earliest first. */
+export const byLocalStart = (one, other) =>
+  Date.parse(one.starts_at) -
+  Date.parse(other.starts_at) +
+  (one.utc_offset_minutes - other.utc_offset_minutes) * 60_000;
+
+/** An engagement's start for an instant on this device's clock. */
+export const startAt = (instant) => ({
+  starts_at: new Date(instant).toISOString(),
+  utc_offset_minutes: Math.round(moment(instant).utcOffset()),
+});
+
+export const isDate = (date) => moment.utc(date, DATE_FIELD, true).isValid();
+export const isTime = (time) => moment.utc(time, TIME_FIELD, true).isValid();
+
+/**
+ * The start at which a clock `offset` minutes ahead of UTC shows this date and
+ * time. With no offset, it is this device's on that date.
+ */
+export function startFromClock({date, time}, offset) {
+  const text = `${date}T${time}`;
+  const minutes = offset ?? Math.round(moment(text).utcOffset());
+  return {
+    starts_at: moment.utc(text).subtract(minutes, 'minutes').toISOString(),
+    utc_offset_minutes: minutes,
+  };
+}
+
+/** Whether this device's clock differs from the one where it took place. */
+export const isInOtherTimeZone = ({starts_at, utc_offset_minutes}) =>
+  startAt(starts_at).utc_offset_minutes !== utc_offset_minutes;

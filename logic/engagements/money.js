@@ -1,0 +1,32 @@
+import CURRENCIES from 'currency-codes/data.js';
+import {formatCount} from '../wording/index.js';
+
+// ISO 4217 also lists metals, bond units and accounting funds.
+const NOT_MONEY =
+  /^(X(?!AF|CD|CG|OF|PF)..|BOV|CHE|CHW|CLF|COU|MXV|USN|UYI|UYW)$/;
+const MINOR_DIGITS = new Map(
+  CURRENCIES.map(({code, digits}) => [code, digits]),
+);
+
+/** `[{code, name}]` of every currency that a church could pay in. */
+export const listCurrencies = () =>
+  CURRENCIES.filter(({code}) => !NOT_MONEY.test(code)).map(
+    ({code, currency}) => ({code, name: currency}),
+  );
+
+export const minorDigits = (currency) => MINOR_DIGITS.get(currency) ?? 2;
+
+/** "1250.50". `minor` is a whole number, or its digits if it is too large for one. */
+export function majorUnits(minor, currency, decimalSeparator = '.') {
+  const places = minorDigits(currency);
+  const digits = String(minor).padStart(places + 1, '0');
+  return places
+    ? `${digits.slice(0, -places)}${decimalSeparator}${digits.slice(-places)}`
+    : digits;
+}
+
+/** "USD 1,250.50" */
+export function formatMoney(minor, currency) {
+  const amount = majorUnits(minor, currency).replace(/^\d+/, formatCount);
+  return currency ? `${currency} ${amount}` : amount;
+}

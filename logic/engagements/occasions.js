@@ -1,0 +1,22 @@
+import {foldText} from '../search/foldText.js';
+import {t} from '../wording/index.js';
+
+/**
+ * The usual services and the church year, then the user's own from A to Z, each
+ * once. The `chosen` one is always there, spelt as it is stored.
+ */
+export function occasionChoices(ownOccasions, chosen) {
+  const choices = new Map();
+  const own = [...ownOccasions].sort((one, other) =>
+    foldText(one) < foldText(other) ? -1 : 1,
+  );
+  for (const name of [...t('engagements.occasion.usual'), ...own]) {
+    if (!choices.has(foldText(name))) {
+      choices.set(foldText(name), name);
+    }
+  }
+  if (chosen) {
+    choices.set(foldText(chosen), chosen);
+  }
+  return [...choices.values()];
+}
