@@ -1,0 +1,159 @@
+import {newId} from '../../logic/contract/ids.js';
+import {
+  planReferenceChanges,
+  shownReferences,
+} from '../../logic/sermons/referenceList.js';
+import {
+  TEXT_FIELDS,
+  toFormValues,
+  toStoredText,
+} from '../../logic/sermons/sermonForm.js';
+import {dropDraft} from './drafts.js';
+import {addRows, deleteRows, saveRows} from './edits.js';
+import {readLocalValue, writeLocalValue} from './localValues.js';
+import {selectRows} from './rows.js';
+import {changeThemes, listSermonThemes} from './themes.js';
+import {keepVersion} from './versions.js';
+
+export const SERMON_TABLES = [
+  'sermons',
+  'themes',
+  'sermon_themes',
+  'scripture_refs',
+];
+
+const readRow = async (db, id) =>
+  (await selectRows(db, 'sermons', 'WHERE id = ?', [id]))[0] ?? null;
+
+const listReferenceRows = (db, sermonId) =>
+  selectRows(
+    db,
+    'scripture_refs',
+    'WHERE sermon_id = ? AND deleted_at IS NULL ORDER BY position, id',
+    [sermonId],
+  );
+
+/** A sermon's row with `themes` (names) and `references`, even if it is deleted; or null. */
+export const readSermon = (db, id) =>
+  db.read(async (reader) => {
+    const row = await readRow(reader, id);
+    return (
+      row && {
+        ...row,
+        themes: (await listSermonThemes(reader, id)).map(({name}) => name),
+        references: shownReferences(await listReferenceRows(reader, id)),
+      }
+    );
+  });
+
+export const readSermonStamp = (db, id) =>
+  db.get('SELECT updated_at, deleted_at FROM sermons WHERE id = ?', [id]);
+
+export const listSeriesSermons = (db, series) =>
+  db.all(
+    `SELECT id, title FROM sermons WHERE series = ? AND deleted_at IS NULL
+     ORDER BY created_at, number`,
+    [series],
+  );
+
+/** The values in use for `series` or `default_location`, the latest first. */
+export async function listUsedValues(db, field) {
+  const rows = await db.all(
+    `SELECT ${field} AS value FROM sermons WHERE deleted_at IS NULL AND ${field} <> ''
+     GROUP BY ${field} ORDER BY max(created_at) DESC`,
+  );
+  return rows.map(({value}) => value);
+}
+
+async function changeReferences(tx, sermonId, edit) {
+  const stored = await listReferenceRows(tx, sermonId);
+  const plan = planReferenceChanges({stored, ...edit});
+  await deleteRows(tx, 'scripture_refs', plan.removedIds);
+  await saveRows(tx, 'scripture_refs', plan.changed);
+  await addRows(
+    tx,
+    'scripture_refs',
+    plan.added.map((row) => ({...row, id: newId(), sermon_id: sermonId})),
+  );
+}
+
+async function changeRow(tx, row, {base, values}) {
+  const before = {...toStoredText(base), status: base.status};
+  const after = {...toStoredText(values), status: values.status};
+  const now = {...toStoredText(toFormValues(row)), status: row.status};
+  const changed = Object.keys(after).filter(
+    (name) => after[name] !== before[name] && after[name] !== now[name],
+  );
+  const replacesUnseenText = changed.some(
+    (name) => TEXT_FIELDS.includes(name) && now[name] !== before[name],
+  );
+  if (replacesUnseenText) {
+    await keepVersion(tx, row);
+  }
+  if (changed.includes('status') && after.status === 'archived') {
+    await rememberStatus(tx, row);
+  }
+  if (changed.length || row.deleted_at) {
+    const fields = changed.map((name) => [name, after[name]]);
+    await saveRows(tx, 'sermons', [
+      {id: row.id, deleted_at: null, ...Object.fromEntries(fields)},
+    ]);
+  }
+}
+
+/**
+ * Saves the Editor's `values` and drops their draft. Only what differs from
+ * `base` is written, so changes pulled meanwhile stay; pulled text that this
+ * replaces is kept as a version. A sermon deleted meanwhile comes back.
+ */
+export const saveSermon = (db, id, {base, values}) =>
+  db.write(async (tx) => {
+    const row = await readRow(tx, id);
+    if (row) {
+      await changeRow(tx, row, {base, values});
+    } else {
+      await addRows(tx, 'sermons', [
+        {
+          ...toStoredText(values),
+          id,
+          status: values.status,
+          created_at: values.created_at ?? new Date(tx.now()).toISOString(),
+        },
+      ]);
+    }
+    const start = row ? base : toFormValues();
+    await changeThemes(tx, id, {
+      base: start.themes.names,
+      edited: values.themes.names,
+    });
+    await changeReferences(tx, id, {
+      base: start.scripture.references,
+      edited: values.scripture.references,
+    });
+    await dropDraft(tx, id);
+  });
+
+export const updateSermon = (db, id, fields) =>
+  db.write((tx) => saveRows(tx, 'sermons', [{...fields, id}]));
+
+const statusKey = (id) => `status_before_archive.${id}`;
+const rememberStatus = (tx, {id, status}) =>
+  writeLocalValue(tx, statusKey(id), status);
+
+/** Archives a sermon, or gives it back the status that it had on this device before. */
+export const toggleArchived = (db, {id, status}) =>
+  db.write(async (tx) => {
+    let next = 'archived';
+    if (status === 'archived') {
+      next = await readLocalValue(tx, statusKey(id), 'draft');
+    } else {
+      await rememberStatus(tx, {id, status});
+    }
+    await saveRows(tx, 'sermons', [{id, status: next}]);
+  });
+
+export const deleteSermon = (db, id) =>
+  db.write(async (tx) => {
+    await deleteRows(tx, 'sermons', [id]);
+    await dropDraft(tx, id);
+  });

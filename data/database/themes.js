@@ -1,0 +1,54 @@
+import {themeKey, themeLinkId} from '../../logic/contract/ids.js';
+import {ensureThemes} from './addSermons.js';
+import {deleteRows, saveRows} from './edits.js';
+
+/** A sermon's themes as `{link_id, name}`, in alphabetical order. */
+export const listSermonThemes = (db, sermonId) =>
+  db.all(
+    `SELECT link.id AS link_id, theme.name FROM sermon_themes link
+     JOIN themes theme ON theme.id = link.theme_id AND theme.deleted_at IS NULL
+     WHERE link.sermon_id = ? AND link.deleted_at IS NULL
+     ORDER BY theme.name COLLATE NOCASE`,
+    [sermonId],
+  );
+
+/** The names of the themes in use, the most used first. */
+export async function listThemeNames(db) {
+  const rows = await db.all(
+    `SELECT theme.name FROM themes theme
+     JOIN sermon_themes link ON link.theme_id = theme.id AND link.deleted_at IS NULL
+     WHERE theme.deleted_at IS NULL
+       AND link.sermon_id NOT IN (SELECT id FROM sermons WHERE deleted_at IS NOT NULL)
+     GROUP BY theme.id ORDER BY count(*) DESC, theme.name COLLATE NOCASE`,
+  );
+  return rows.map(({name}) => name);
+}
+
+/** Applies what the user added to and removed from `base`, and leaves other links alone. */
+export async function changeThemes(tx, sermonId, {base, edited}) {
+  const before = new Set(base.map(themeKey));
+  const after = new Set(edited.map(themeKey));
+  const linked = await listSermonThemes(tx, sermonId);
+  await deleteRows(
+    tx,
+    'sermon_themes',
+    linked
+      .filter(({name}) => before.has(themeKey(name)))
+      .filter(({name}) => !after.has(themeKey(name)))
+      .map((theme) => theme.link_id),
+  );
+  const added = await ensureThemes(
+    tx,
+    edited.filter((name) => !before.has(themeKey(name))),
+  );
+  await saveRows(
+    tx,
+    'sermon_themes',
+    [...new Set(added.values())].map((theme_id) => ({
+      id: themeLinkId(sermonId, theme_id),
+      sermon_id: sermonId,
+      theme_id,
+      deleted_at: null,
+    })),
+  );
+}

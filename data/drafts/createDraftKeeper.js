@@ -1,0 +1,89 @@
+import {changedFields} from '../../logic/sermons/sermonForm.js';
+import {discardDraft, writeDraft} from '../database/drafts.js';
+
+const SHORTEST_REST_MS = 150;
+const CHARACTERS_PER_REST_MS = 500;
+
+const pick = (values, fields) =>
+  Object.fromEntries(fields.map((name) => [name, values[name]]));
+
+/**
+ * Keeps the Editor's values in SQLite while the user types. A change is written
+ * at once; those that follow wait out a rest, which grows with the manuscript.
+ * `onSettled(error, hasDraft)` follows each write.
+ */
+export function createDraftKeeper({db, id, origin, base, stored, onSettled}) {
+  let lastStored = stored;
+  let unwritten = null;
+  let lastWrite = Promise.resolve();
+  let restTimer = null;
+
+  function draftOf(values) {
+    const fields = changedFields(values, base);
+    return {
+      id,
+      origin,
+      title: values.title.trim().slice(0, 200),
+      typed: pick(values, fields),
+      base: pick(base, fields),
+    };
+  }
+
+  async function writeLatest() {
+    const values = unwritten;
+    if (!values) {
+      return;
+    }
+    const draft = draftOf(values);
+    const hasDraft = Object.keys(draft.typed).length > 0;
+    try {
+      await (hasDraft
+        ? writeDraft(db, draft, lastStored)
+        : discardDraft(db, id));
+      lastStored = draft;
+      unwritten = unwritten === values ? null : unwritten;
+      onSettled(null, hasDraft);
+    } catch (error) {
+      onSettled(error, hasDraft);
+    }
+  }
+
+  /** Writes what is waiting. Resolves to whether everything typed is stored. */
+  async function flush() {
+    lastWrite = lastWrite.then(writeLatest);
+    await lastWrite;
+    return !unwritten;
+  }
+
+  function writeThenRest() {
+    const values = unwritten;
+    flush();
+    restTimer = setTimeout(
+      () => {
+        restTimer = null;
+        if (unwritten && unwritten !== values) {
+          writeThenRest();
+        }
+      },
+      SHORTEST_REST_MS + values.manuscript.length / CHARACTERS_PER_REST_MS,
+    );
+  }
+
+  return {
+    flush,
+    note(values) {
+      unwritten = {...values};
+      if (!restTimer) {
+        writeThenRest();
+      }
+    },
+    /** The whole draft if some of it has not reached SQLite yet, or else null. */
+    unwrittenDraft: () => unwritten && draftOf(unwritten),
+    /** Forgets what is waiting, once the values are saved or discarded. */
+    forget() {
+      unwritten = null;
+      clearTimeout(restTimer);
+      restTimer = null;
+    },
+  };
+}

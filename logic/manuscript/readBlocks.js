@@ -1,0 +1,150 @@
+import {Marked} from 'marked';
+import {
+  readIndent,
+  startsWithMarker,
+  tidyLines,
+  withoutIndents,
+} from './lines.js';
+
+const LONGEST_UNDERLINED_HEADING = 120;
+const LIST_INDENT = 3;
+
+// In a sermon an indent is not code, and HTML and link definitions are text.
+const noToken = () => undefined;
+const markdown = new Marked({
+  gfm: false,
+  tokenizer: {code: noToken, def: noToken, html: noToken, tag: noToken},
+});
+
+function readSpans(tokens, marks = {}) {
+  return tokens.flatMap((token) => {
+    switch (token.type) {
+      case 'strong':
+        return readSpans(token.tokens, {...marks, isBold: true});
+      case 'em':
+        return readSpans(token.tokens, {...marks, isItalic: true});
+      case 'link':
+        return [
+          ...readSpans(token.tokens, marks),
+          ...(token.href.endsWith(token.text)
+            ? []
+            : [{...marks, text: ` (${token.href})`}]),
+        ];
+      case 'image':
+        return {...marks, text: `[${token.text || token.href}]`};
+      case 'br':
+        return {text: '\n'};
+      case 'escape':
+      case 'codespan':
+        return {...marks, text: withoutIndents(token.text)};
+      default:
+        return {...marks, text: token.raw};
+    }
+  });
+}
+
+function splitAtLineBreaks(spans) {
+  const lines = [[]];
+  for (const span of spans) {
+    span.text.split('\n').forEach((text, index) => {
+      if (index) {
+        lines.push([]);
+      }
+      if (text) {
+        lines[lines.length - 1].push({...span, text});
+      }
+    });
+  }
+  return lines.filter((line) => line.length);
+}
+
+function readLines(spans, place) {
+  const lines = splitAtLineBreaks(spans);
+  return lines.map(([first, ...rest], index) => {
+    const {indent, text} = readIndent(first.text);
+    // A paragraph of prose that opens with a tab is not an indented block.
+    const keepsIndent = lines.length > 1 || startsWithMarker(text);
+    return {
+      ...place,
+      kind: 'line',
+      indent: place.indent + (keepsIndent ? indent : 0),
+      isTight: index > 0,
+      spans: [{...first, text}, ...rest],
+    };
+  });
+}
+
+function listMarkers({items, ordered, start}) {
+  const written = items.map(({raw}) => /\S+/.exec(raw)[0]);
+  if (!ordered) {
+    return written.map(() => '•');
+  }
+  // Markdown lets a writer number every item "1."; any other numbers are meant.
+  return new Set(written).size === 1
+    ? written.map((marker, index) => `${start + index}${marker.slice(-1)}`)
+    : written;
+}
+
+function readList(list, place) {
+  const markers = listMarkers(list);
+  const indent = place.indent + list.raw.search(/\S/);
+  return list.items.flatMap((item, index) => {
+    const inner = readTokens(item.tokens, {
+      ...place,
+      indent: indent + LIST_INDENT,
+    }).map((block) => ({...block, isTight: true}));
+    const hasOwnLine = inner[0]?.kind === 'line' && !inner[0].marker;
+    const first = hasOwnLine
+      ? inner.shift()
+      : {...place, kind: 'line', spans: []};
+    return [
+      {...first, indent, marker: markers[index], isTight: index > 0},
+      ...inner,
+    ];
+  });
+}
+
+function readHeading(token, place) {
+  const spans = readSpans(token.tokens);
+  const isProseOverARule =
+    !token.raw.trimStart().startsWith('#') &&
+    (token.text.length > LONGEST_UNDERLINED_HEADING ||
+      token.text.includes('\n'));
+  return isProseOverARule
+    ? [...readLines(spans, place), {...place, kind: 'rule'}]
+    : readLines(spans, place).map((line) => ({
+        ...line,
+        kind: 'heading',
+        level: token.depth,
+      }));
+}
+
+function readTokens(tokens, place) {
+  return tokens.flatMap((token) => {
+    switch (token.type) {
+      case 'space':
+        return [];
+      case 'hr':
+        return {...place, kind: 'rule'};
+      case 'heading':
+        return readHeading(token, place);
+      case 'list':
+        return readList(token, place);
+      case 'blockquote':
+        return readTokens(token.tokens, {...place, isQuoted: true});
+      default:
+        return readLines(
+          token.tokens ? readSpans(token.tokens) : [{text: token.text}],
+          place,
+        );
+    }
+  });
+}
+
+/**
+ * One section of plain text or Markdown as a flat list of blocks to show:
+ * `{kind: 'line' | 'heading' | 'rule', spans, indent, marker, level, isQuoted, isTight}`.
+ * A span is `{text, isBold, isItalic}`, and `indent` counts spaces.
+ */
+export const readBlocks = (text) =>
+  readTokens(markdown.lexer(tidyLines(text)), {indent: 0});

@@ -1,0 +1,67 @@
+import {LIMITS} from '../contract/limits.js';
+import {SERMON_TEXT_FIELDS} from '../contract/tables.js';
+import {textProblem} from '../contract/textRules.js';
+import {formatCount, t} from '../wording/index.js';
+
+export const TEXT_FIELDS = Object.keys(SERMON_TEXT_FIELDS);
+const ONE_LINE_FIELDS = ['title', 'series', 'occasion', 'default_location'];
+
+const mapTextFields = (valueOf) =>
+  Object.fromEntries(TEXT_FIELDS.map((name) => [name, valueOf(name)]));
+
+/** The Editor's values for a sermon, or for any part of one. */
+export const toFormValues = (sermon = {}) => ({
+  ...mapTextFields((name) => sermon[name] ?? ''),
+  status: sermon.status ?? 'draft',
+  created_at: sermon.created_at ?? null,
+  themes: {names: sermon.themes ?? [], text: ''},
+  scripture: {references: sermon.references ?? [], text: ''},
+});
+
+/** The text fields of the Editor's values, as they are stored. */
+export const toStoredText = (values) =>
+  mapTextFields((name) =>
+    ONE_LINE_FIELDS.includes(name) ? values[name].trim() || null : values[name],
+  );
+
+const isSameValue = (one, other) =>
+  one === other ||
+  (typeof one === 'object' && JSON.stringify(one) === JSON.stringify(other));
+
+export const changedFields = (values, base) =>
+  Object.keys(base).filter((name) => !isSameValue(values[name], base[name]));
+
+/** What a revision takes over from the sermon that it starts from. */
+export const revisionOf = (sermon) => ({
+  ...sermon,
+  status: 'draft',
+  created_at: null,
+});
+
+function listProblem(texts, {table, field, limit, things}) {
+  if (texts.length > limit) {
+    return t('common.tooMany', {limit: formatCount(limit), things: t(things)});
+  }
+  return (
+    texts.map((text) => textProblem(table, field, text)).find(Boolean) ?? null
+  );
+}
+
+export const themesProblem = (names) =>
+  listProblem(names, {
+    table: 'themes',
+    field: 'name',
+    limit: LIMITS.themesPerSermon,
+    things: 'sermonEditor.things.themes',
+  });
+
+export const referencesProblem = (references) =>
+  listProblem(
+    references.map(({label}) => label),
+    {
+      table: 'scripture_refs',
+      field: 'label',
+      limit: LIMITS.referencesPerSermon,
+      things: 'sermonEditor.things.references',
+    },
+  );
