@@ -1,0 +1,65 @@
+import {bookMeanings, MISSPELLING, NAME} from './bookNames.js';
+import {remembering} from './remembering.js';
+
+const SHORTEST = 4;
+const LONGEST = 16;
+
+/** Whether at most `edits` insertions, deletions, changes or swaps make them equal. */
+function isWithin(edits, one, other) {
+  if (Math.abs(one.length - other.length) > edits) {
+    return false;
+  }
+  let same = 0;
+  while (same < one.length && one[same] === other[same]) {
+    same += 1;
+  }
+  if (same === one.length || same === other.length) {
+    return true;
+  }
+  const after = (inOne, inOther) =>
+    isWithin(edits - 1, one.slice(same + inOne), other.slice(same + inOther));
+  const isSwap = one[same] === other[same + 1] && one[same + 1] === other[same];
+  return (
+    edits > 0 &&
+    (after(1, 1) || after(1, 0) || after(0, 1) || (isSwap && after(2, 2)))
+  );
+}
+
+// Vowels and doubled letters are what people get wrong: "Habbakuk", "Obidah".
+const skeleton = (word) =>
+  word[0] +
+  word
+    .slice(1)
+    .replace(/[aeiouy]/g, '')
+    .replace(/(.)\1+/g, '$1');
+const sortedLetters = (word) => [...word].sort().join('');
+
+function resembles(word, name) {
+  const size = Math.min(word.length, name.length);
+  if (size === SHORTEST) {
+    // "Jhon" is John, but "Joan", "Mary" and "June" are not books.
+    return (
+      sortedLetters(word) === sortedLetters(name) && isWithin(1, word, name)
+    );
+  }
+  return (
+    size > SHORTEST &&
+    (isWithin(size >= 8 ? 2 : 1, word, name) ||
+      (size >= 6 && skeleton(word) === skeleton(name)))
+  );
+}
+
+let names;
+
+const nearestName = remembering((word) => {
+  names ??= [...bookMeanings()].filter(([, {kind}]) => kind === NAME);
+  const near = names.filter(
+    ([name]) => name[0] === word[0] && resembles(word, name),
+  );
+  const nearest = near.find(([name]) => isWithin(1, word, name)) ?? near[0];
+  return nearest ? {...nearest[1], kind: MISSPELLING} : null;
+});
+
+/** The meaning of the full name that the lower-case `word` misspells, or null. */
+export const correctSpelling = (word) =>
+  word.length >= SHORTEST && word.length <= LONGEST ? nearestName(word) : null;

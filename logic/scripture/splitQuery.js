@@ -1,0 +1,65 @@
+import {ABBREVIATION, NAME} from './bookNames.js';
+import {DASH} from './patterns.js';
+import {passageExists, toReference} from './reference.js';
+import {scanTyped} from './scanTyped.js';
+
+const PHRASE = /["“”][^"“”]*(?:["“”]|$)/g;
+const UNFINISHED = new RegExp(
+  `^(?:[:.,;\\s]|${DASH}){0,4}(?:(?:vv?|verses?|f)\\.?\\s?$)?`,
+  'i',
+);
+
+// On the way to "John 3:16-18" comes "John 3:16-1", which should find the same sermons.
+function soFar(passage, text) {
+  if (passage.exists || passage.end < text.trimEnd().length) {
+    return passage;
+  }
+  const start = {
+    ...passage,
+    lastChapter: passage.chapter,
+    lastVerse: passage.verse,
+  };
+  return {...start, exists: passageExists(start)};
+}
+
+const isBookName = ({book, meaning}, after) =>
+  book &&
+  !/^['’\w]/.test(after) &&
+  (meaning.kind === NAME ||
+    (meaning.kind === ABBREVIATION && !meaning.isEveryday));
+
+/**
+ * Splits a search query, which may be half typed, into its `references`, its
+ * bare book names (`books`) and the `rest`. Quoted phrases stay in the rest.
+ */
+export function splitQuery(query) {
+  const text = query.replace(PHRASE, (phrase) => '"'.repeat(phrase.length));
+  const references = [];
+  const books = [];
+  const rest = [];
+  let done = 0;
+  for (const {start, end, name, passages} of scanTyped(text)) {
+    const read = passages?.map((passage) => soFar(passage, text));
+    if (read?.every(({exists}) => exists)) {
+      references.push(...read.map(toReference));
+      rest.push(query.slice(done, start));
+      done = end + UNFINISHED.exec(text.slice(end))[0].length;
+    } else if (name && isBookName(name, text.slice(end, end + 1))) {
+      books.push({
+        book_code: name.book.code,
+        word: query.slice(name.start, end),
+      });
+      rest.push(query.slice(done, name.start));
+      done = end;
+    }
+  }
+  rest.push(query.slice(done));
+  return {
+    references,
+    books,
+    rest: rest
+      .map((part) => part.trim())
+      .filter(Boolean)
+      .join(' '),
+  };
+}
