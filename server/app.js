@@ -7,12 +7,27 @@ import {acceptJsonBodies} from './http/jsonBodies.js';
 import {logAnswer, loggerOptions} from './http/logging.js';
 import {describeApi} from './http/openApi.js';
 import {requireSignIn} from './http/requireSignIn.js';
+import {finishRequestsOnClose} from './http/shutdown.js';
 import {explainInvalid} from './http/validation.js';
+import accountRoutes from './routes/account.js';
 import authRoutes from './routes/auth.js';
+import fileRoutes from './routes/files.js';
+import passwordResetRoutes from './routes/passwordReset.js';
+import publicProfileRoutes from './routes/publicProfile.js';
 import serviceRoutes from './routes/service.js';
+import syncRoutes from './routes/sync.js';
 import webAppRoutes from './routes/webApp.js';
 
-const ROUTES = [authRoutes, serviceRoutes, webAppRoutes];
+const ROUTES = [
+  authRoutes,
+  passwordResetRoutes,
+  accountRoutes,
+  fileRoutes,
+  publicProfileRoutes,
+  serviceRoutes,
+  syncRoutes,
+  webAppRoutes,
+];
 
 // A route that takes rows or a file sets its own limit.
 const BODY_LIMIT_BYTES = 16 * 1024;
@@ -48,6 +63,7 @@ export async function buildApp({
     throw notFound();
   });
   app.addHook('onResponse', logAnswer);
+  finishRequestsOnClose(app);
   acceptJsonBodies(app);
   await setHeaders(app);
   requireSignIn(app);

@@ -1,8 +1,9 @@
 import {AppError} from '../../logic/contract/AppError.js';
 import {TABLES} from '../../logic/contract/tables.js';
 import {textProblem} from '../../logic/contract/textRules.js';
-import {readLocalValue} from './localValues.js';
+import {isoTime, timeAfter} from '../../logic/contract/times.js';
 import {LISTED, toSqlValue} from './rows.js';
+import {serverNow} from './sync/syncState.js';
 
 // Every local edit goes through this file, which marks the row unsent in the
 // edit's own transaction.
@@ -15,9 +16,6 @@ function refuseBadText(table, row, names) {
     }
   }
 }
-
-const serverNow = async (tx) =>
-  tx.now() + (await readLocalValue(tx, 'clock_offset_ms', 0));
 
 // A row that is unsent already keeps the base that its first edit started from.
 const markUnsent = (tx, entries) =>
@@ -35,7 +33,7 @@ export async function addRows(tx, table, rows) {
   }
   const fields = TABLES[table];
   const names = Object.keys(fields);
-  const updatedAt = new Date(await serverNow(tx)).toISOString();
+  const updatedAt = isoTime(await serverNow(tx));
   const valueOf = (row, name) =>
     name === 'updated_at'
       ? updatedAt
@@ -63,10 +61,9 @@ export async function saveRows(tx, table, changes) {
   const lastUpdate = new Map(stored.map((row) => [row.id, row.updated_at]));
   const now = await serverNow(tx);
   for (const change of changes.filter(({id}) => lastUpdate.has(id))) {
-    const afterLast = Date.parse(lastUpdate.get(change.id)) + 1;
     const row = {
       ...change,
-      updated_at: new Date(Math.max(now, afterLast)).toISOString(),
+      updated_at: timeAfter(lastUpdate.get(change.id), now),
     };
     const names = Object.keys(TABLES[table]).filter(
       (name) => name !== 'id' && row[name] !== undefined,
@@ -90,10 +87,16 @@ export async function saveRows(tx, table, changes) {
 
 /** Deletes are soft: the row stays, with `deleted_at`, until the purge. */
 export async function deleteRows(tx, table, ids) {
-  const deleted_at = new Date(await serverNow(tx)).toISOString();
+  if (!ids.length) {
+    return;
+  }
+  const deleted_at = isoTime(await serverNow(tx));
+  const stored = await tx.all(`SELECT id FROM ${table} WHERE id IN ${LISTED}`, [
+    JSON.stringify(ids),
+  ]);
   await saveRows(
     tx,
     table,
-    ids.map((id) => ({id, deleted_at})),
+    stored.map(({id}) => ({id, deleted_at})),
   );
 }

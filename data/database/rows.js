@@ -3,8 +3,13 @@ import {TABLES} from '../../logic/contract/tables.js';
 /** Use as `id IN ${LISTED}` with a JSON array as the value, however long the list. */
 export const LISTED = '(SELECT value FROM json_each(?))';
 
-export const toSqlValue = (value) =>
-  typeof value === 'boolean' ? Number(value) : value;
+export function toSqlValue(value) {
+  // Some SQLite drivers would cut the text short at a NUL.
+  if (typeof value === 'string' && value.includes('\0')) {
+    return value.split('\0').join('\uFFFD');
+  }
+  return typeof value === 'boolean' ? Number(value) : value;
+}
 
 /** Gives a row read from `table` its booleans back. */
 export function fromSqlRow(table, row) {

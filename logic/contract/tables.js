@@ -103,3 +103,19 @@ export const TABLES = {
     ...SERMON_TEXT_FIELDS,
   }),
 };
+
+/** The field that shows a row to the public, in the tables that have one. */
+export const PUBLIC_FLAG = {sermons: 'is_public', public_profiles: 'enabled'};
+
+/** Tables whose rows are purged with their sermon. Engagements outlive it. */
+export const SERMON_PARTS = [
+  'sermon_themes',
+  'scripture_refs',
+  'attachments',
+  'sermon_versions',
+];
+
+export const textOf = (sermon) =>
+  Object.fromEntries(
+    Object.keys(SERMON_TEXT_FIELDS).map((name) => [name, sermon[name]]),
+  );

@@ -1,0 +1,78 @@
+import {t} from '../../logic/wording/index.js';
+import {rejectChange, takePushAnswer} from '../database/sync/answers.js';
+import {countUnsent, readUnsent} from '../database/sync/outbox.js';
+import {readSyncState} from '../database/sync/syncState.js';
+
+// Switching the profile off goes first. A sermon follows its parts, so that it
+// is whole when it shows on another device.
+const PUSH_ORDER = [
+  'public_profiles',
+  'themes',
+  'sermon_themes',
+  'scripture_refs',
+  'attachments',
+  'engagements',
+  'sermon_versions',
+  'sermons',
+];
+
+/** Sends one page. Resolves to null if it has to be sent again in smaller ones. */
+async function pushPage({db, link, device}, page, epoch) {
+  const {changes} = page;
+  let answer;
+  try {
+    answer = await link.push(
+      {device_id: device.id, device_name: device.name, epoch, changes},
+      page,
+    );
+  } catch (error) {
+    if (error.status !== 413) {
+      throw error;
+    }
+    if (changes.length > 1) {
+      link.noteRefusedSize(page.bytes);
+      return null;
+    }
+    await rejectChange(db, changes[0], {
+      code: 'too_large',
+      message: t('sync.rowTooLarge'),
+    });
+    return {};
+  }
+  const results = answer.results.map((result, index) => ({
+    ...result,
+    sentAt: changes[index].row.updated_at,
+  }));
+  return takePushAnswer(db, {...answer, results});
+}
+
+/** Offers each unsent row once, in pages. Resolves to whether the server was restored. */
+export async function pushAll(run) {
+  const {db, link, progress} = run;
+  const counts = await countUnsent(db);
+  let tables = PUSH_ORDER.filter((table) =>
+    counts.some(({table_name}) => table_name === table),
+  );
+  let after = '';
+  let maxBytes = link.pageBytes();
+  progress.expect(counts.reduce((total, {count}) => total + count, 0));
+
+  while (tables.length) {
+    const {page, epoch} = await db.read(async (reader) => ({
+      page: await readUnsent(reader, {tables, after, maxBytes}),
+      epoch: (await readSyncState(reader)).epoch,
+    }));
+    const last = page.changes.at(-1);
+    const taken = last ? await pushPage(run, page, epoch) : {};
+    if (taken?.wasRestored) {
+      return true;
+    }
+    maxBytes = taken ? link.pageBytes() : page.bytes / 2;
+    if (taken) {
+      progress.advance(page.changes.length);
+      tables = page.hasMore ? tables.slice(tables.indexOf(last.table)) : [];
+      after = last?.row.id;
+    }
+  }
+  return false;
+}

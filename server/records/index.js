@@ -1,0 +1,3 @@
+export {beginNewEpoch} from './epoch.js';
+export {readPublishedProfile} from './publishedProfile.js';
+export {purgeExpiredRows} from './purge.js';

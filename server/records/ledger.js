@@ -1,0 +1,160 @@
+import {LIMITS} from '../../logic/contract/limits.js';
+import {PUBLIC_FLAG} from '../../logic/contract/tables.js';
+
+const DAYS_KEPT_MS = LIMITS.daysBeforePurge * 24 * 60 * 60 * 1000;
+const ROWS_PER_STATEMENT = 1000;
+const KEY = ['owner_id', 'row_id', 'table_name'];
+const CONTENT = [
+  'stamp',
+  'bytes',
+  'purged',
+  'purge_at',
+  'sermon_id',
+  'file_key',
+  'is_public',
+  'lineage',
+  'change_json',
+];
+
+export const recordsOf = (db, ownerId) =>
+  db.selectFrom('records').where('owner_id', '=', ownerId);
+
+export const keyOf = (table, id) => `${table}/${id}`;
+
+export function* inBatches(list, size = ROWS_PER_STATEMENT) {
+  for (let start = 0; start < list.length; start += size) {
+    yield list.slice(start, start + size);
+  }
+}
+
+/** A row's place in a pull. A marker says that it is purged, and whether with its sermon. */
+export const changeOf = (table, {row, purged}) => ({
+  table,
+  row,
+  ...(purged && {purged}),
+});
+
+/** `{row, lineage, purged}` made ready for the ledger, which adds the stamp. */
+export function entryOf(table, held) {
+  const change_json = JSON.stringify(changeOf(table, held));
+  return {...held, table, change_json, bytes: Buffer.byteLength(change_json)};
+}
+
+const fromRecord = ({table_name, bytes, lineage, change_json}) => ({
+  ...JSON.parse(change_json),
+  table: table_name,
+  bytes,
+  lineage: JSON.parse(lineage),
+});
+
+/**
+ * One owner's records during one transaction, which must hold the owner's lock.
+ * Entries are read once, changed in memory and stamped in order by `save`.
+ */
+export async function openLedger(trx, ownerId, now) {
+  const totals = (await trx
+    .selectFrom('record_totals')
+    .select(['last_stamp', 'bytes'])
+    .where('owner_id', '=', ownerId)
+    .executeTakeFirst()) ?? {last_stamp: 0, bytes: 0};
+  const entries = new Map();
+  const changed = new Map();
+  const reprieved = new Set();
+  const purgeAt = now + DAYS_KEPT_MS;
+
+  const toRecord = (
+    {table, row, purged, lineage, bytes, change_json},
+    stamp,
+  ) => ({
+    owner_id: ownerId,
+    row_id: row.id,
+    table_name: table,
+    stamp,
+    bytes,
+    purged: purged ?? null,
+    purge_at: row.deleted_at && !purged ? purgeAt : null,
+    sermon_id: row.sermon_id ?? null,
+    file_key: row.storage_key ?? row.photo_key ?? null,
+    is_public: row[PUBLIC_FLAG[table]] && !row.deleted_at ? 1 : null,
+    lineage: JSON.stringify(lineage),
+    change_json,
+  });
+
+  async function load(ids) {
+    for (const batch of inBatches(ids)) {
+      const records = await recordsOf(trx, ownerId)
+        .select(['table_name', 'bytes', 'lineage', 'change_json'])
+        .where('row_id', 'in', batch)
+        .execute();
+      for (const entry of records.map(fromRecord)) {
+        const key = keyOf(entry.table, entry.row.id);
+        entries.set(key, entries.get(key) ?? entry);
+      }
+    }
+  }
+
+  return {
+    load,
+    bytesUsed: () => totals.bytes,
+    /** An entry that `load` or `put` has brought in. */
+    get: (table, id) => entries.get(keyOf(table, id)),
+    put(entry) {
+      const key = keyOf(entry.table, entry.row.id);
+      totals.bytes += entry.bytes - (entries.get(key)?.bytes ?? 0);
+      entries.set(key, entry);
+      changed.delete(key);
+      changed.set(key, entry);
+    },
+    /** Starts the 30 days again for a sermon that is deleted or purged. */
+    reprieve: (sermonId) => reprieved.add(sermonId),
+    /** Writes the changes. Their stamps lie after `after`, up to `through`. */
+    async save() {
+      const after = totals.last_stamp;
+      const first = Math.max(now, after + 1);
+      const records = [...changed.values()].map((entry, index) =>
+        toRecord(entry, first + index),
+      );
+      for (const batch of inBatches(records)) {
+        await trx
+          .insertInto('records')
+          .values(batch)
+          .onConflict((conflict) =>
+            conflict
+              .columns(KEY)
+              .doUpdateSet((eb) =>
+                Object.fromEntries(
+                  CONTENT.map((name) => [name, eb.ref(`excluded.${name}`)]),
+                ),
+              ),
+          )
+          .execute();
+      }
+      for (const batch of inBatches([...reprieved])) {
+        await trx
+          .updateTable('records')
+          .set({purge_at: purgeAt})
+          .where('owner_id', '=', ownerId)
+          .where('row_id', 'in', batch)
+          .where('table_name', '=', 'sermons')
+          .where((eb) =>
+            eb.or([
+              eb('purge_at', 'is not', null),
+              eb('purged', 'is not', null),
+            ]),
+          )
+          .execute();
+      }
+      if (records.length) {
+        totals.last_stamp = records.at(-1).stamp;
+        await trx
+          .insertInto('record_totals')
+          .values({owner_id: ownerId, ...totals})
+          .onConflict((conflict) =>
+            conflict.column('owner_id').doUpdateSet(totals),
+          )
+          .execute();
+      }
+      return {after, through: totals.last_stamp};
+    },
+  };
+}

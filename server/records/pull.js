@@ -1,0 +1,105 @@
+import {isoTime, START_OF_TIME} from '../../logic/contract/times.js';
+import {readEpoch} from './epoch.js';
+import {recordsOf} from './ledger.js';
+
+const MOST_ROWS = 2000;
+const SMALLEST_ROW_BYTES = 128;
+const MOST_PREVIEWED = 20;
+const LIST_PARTS = ['sermon_themes', 'scripture_refs', 'engagements'];
+
+const sum = (records) => records.reduce((total, {bytes}) => total + bytes, 0);
+
+/** The leading records that fit in `maxBytes`, and always the first. */
+function thatFit(records, maxBytes) {
+  let total = 0;
+  const end = records.findIndex(({bytes}) => (total += bytes) > maxBytes);
+  return end < 0 ? records : records.slice(0, Math.max(end, 1));
+}
+
+const readChanges = async (query) =>
+  (await query.select('change_json').execute()).map(
+    ({change_json}) => change_json,
+  );
+
+/** The latest sermons with all that the Library shows of them. */
+async function readPreview(records, maxBytes) {
+  const latest = await records
+    .select(['row_id', 'bytes'])
+    .where('table_name', '=', 'sermons')
+    .where('purged', 'is', null)
+    .where('purge_at', 'is', null)
+    .orderBy('stamp', 'desc')
+    .limit(MOST_PREVIEWED)
+    .execute();
+  const sermons = thatFit(latest, maxBytes);
+  const ids = sermons.map(({row_id}) => row_id);
+  if (!ids.length || sum(sermons) > maxBytes) {
+    return [];
+  }
+  const named = (table, rowIds) =>
+    rowIds.length
+      ? readChanges(
+          records.where('table_name', '=', table).where('row_id', 'in', rowIds),
+        )
+      : [];
+  const parts = await readChanges(
+    records
+      .where('sermon_id', 'in', ids)
+      .where('table_name', 'in', LIST_PARTS)
+      .limit(MOST_ROWS),
+  );
+  const themeIds = parts.flatMap((json) => JSON.parse(json).row.theme_id ?? []);
+  return [
+    ...(await named('sermons', ids)),
+    ...parts,
+    ...(await named('themes', themeIds)),
+  ];
+}
+
+async function readPage(db, ownerId, {since, skip, maxBytes, preview, count}) {
+  const records = recordsOf(db, ownerId);
+  const unseen = skip.reduce(
+    (query, [after, through]) =>
+      query.where((eb) =>
+        eb.or([eb('stamp', '<=', after), eb('stamp', '>', through)]),
+      ),
+    records.where('stamp', '>', since),
+  );
+  const mostRows = Math.min(
+    MOST_ROWS,
+    Math.ceil(maxBytes / SMALLEST_ROW_BYTES),
+  );
+  const next = await unseen
+    .select(['stamp', 'bytes'])
+    .orderBy('stamp')
+    .limit(mostRows + 1)
+    .execute();
+  const page = thatFit(next.slice(0, mostRows), maxBytes);
+  const has_more = page.length < next.length;
+
+  const previewed =
+    preview && has_more ? await readPreview(records, maxBytes) : [];
+  if (previewed.length) {
+    return {changes: previewed, last_pulled_at: START_OF_TIME, has_more};
+  }
+  // Stamps commit in order, so a row that changes between the two reads only moves later.
+  const last = page.at(-1)?.stamp ?? since;
+  const changes = page.length
+    ? await readChanges(unseen.where('stamp', '<=', last).orderBy('stamp'))
+    : [];
+  const {total} =
+    count && has_more
+      ? await unseen
+          .select((eb) => eb.fn.countAll().as('total'))
+          .executeTakeFirst()
+      : {};
+  return {changes, last_pulled_at: isoTime(last), has_more, total};
+}
+
+/** The JSON of one page of a pull. `since` and the `skip` ranges are stamps. */
+export async function pullChanges(db, ownerId, request, clock) {
+  const epoch = await readEpoch(db);
+  const {changes, ...page} = await readPage(db, ownerId, request);
+  const rest = JSON.stringify({...page, epoch, server_time: isoTime(clock())});
+  return `{"changes":[${changes.join()}],${rest.slice(1)}`;
+}
