@@ -148,3 +148,13 @@ export function referenceKey(reference) {
   const span = referenceSpan(reference);
   return span ? `${span.first}-${span.last}` : `?${reference.label}`;
 }
+
+/** A parsed reference with the label that its numbers give. */
+export function withLabel(reference) {
+  const {book_code, chapter, verse_start, verse_end, chapter_end} = reference;
+  return toReference({
+    ...wholeChapters(bookByCode(book_code), chapter, chapter_end ?? chapter),
+    verse: verse_start ?? null,
+    lastVerse: verse_start ? referenceSpan(reference).last % 1e3 : null,
+  });
+}

@@ -1,3 +1,6 @@
+import {LIMITS} from '../contract/limits.js';
+import {textProblem} from '../contract/textRules.js';
+import {formatCount, t} from '../wording/index.js';
 import {parseReferences} from './parseReferences.js';
 import {referenceKey} from './reference.js';
 
@@ -28,3 +31,17 @@ export function addReferences(references, added) {
 /** The references of a Scripture field, with the text still being typed counted in. */
 export const settleReferences = ({references, text}) =>
   addReferences(references, parseReferences(text));
+
+/** Why a sermon cannot hold these references, or null if it can. */
+export function referencesProblem(references) {
+  if (references.length > LIMITS.referencesPerSermon) {
+    return t('common.tooMany', {
+      limit: formatCount(LIMITS.referencesPerSermon),
+      things: t('scripture.field.things'),
+    });
+  }
+  const labelProblem = ({label}) =>
+    textProblem('scripture_refs', 'label', label);
+  const tooLong = references.find((one) => !one.book_code && labelProblem(one));
+  return tooLong ? labelProblem(tooLong) : null;
+}

@@ -2,10 +2,19 @@ import drafts from './001/drafts.js';
 import files from './001/files.js';
 import imports from './001/imports.js';
 import records from './001/records.js';
+import scripture from './001/scripture.js';
 import search from './001/search.js';
 import sync from './001/sync.js';
 
 /** Entry n holds the statements that take `PRAGMA user_version` from n to n + 1. */
 export const MIGRATIONS = [
-  [...records, ...sync, ...search, ...drafts, ...files, ...imports],
+  [
+    ...records,
+    ...sync,
+    ...scripture,
+    ...search,
+    ...drafts,
+    ...files,
+    ...imports,
+  ],
 ];

@@ -1,0 +1,70 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {formatCount, t} from '../../logic/wording/index.js';
+import {metrics} from '../../styles/metrics.js';
+import ActionButton from '../buttons/ActionButton.js';
+import BodyText from '../text/BodyText.js';
+import Heading from '../text/Heading.js';
+import Icon from '../text/Icon.js';
+
+const SHOWN_AT_FIRST = 5;
+const SHOWN_PER_TAP = 40;
+
+/** The passages that a manuscript cites, each linked or one tap from it. */
+export default function FoundReferences(props) {
+  const {found, onLink, testID} = props;
+  const [shown, setShown] = useState(SHOWN_AT_FIRST);
+  const unlinked = found.filter(({isLinked}) => !isLinked);
+  // Those unlinked on opening come first, and keep their places as they are linked.
+  const [offered] = useState(() => new Set(unlinked.map(({key}) => key)));
+  const ordered = [
+    ...found.filter(({key}) => offered.has(key)),
+    ...found.filter(({key}) => !offered.has(key)),
+  ];
+  return (
+    <View testID={testID} style={styles.section}>
+      <Heading>{t('studyHelp.found.heading')}</Heading>
+      <BodyText small tone="quiet" aria-live="polite">
+        {found.length
+          ? t('studyHelp.found.summary', {
+              found: formatCount(found.length),
+              unlinked: formatCount(unlinked.length),
+            })
+          : t('studyHelp.found.none')}
+      </BodyText>
+      {ordered.slice(0, shown).map(({key, reference, isLinked}) => (
+        <View key={key} style={styles.row}>
+          <BodyText style={styles.label}>{reference.label}</BodyText>
+          {isLinked ? (
+            <>
+              <Icon name="check" size={20} />
+              <BodyText small tone="accent">
+                {t('studyHelp.found.linked')}
+              </BodyText>
+            </>
+          ) : (
+            <ActionButton
+              kind="secondary"
+              label={t('studyHelp.found.link')}
+              name={t('studyHelp.found.linkNamed', {label: reference.label})}
+              onPress={() => onLink(reference)}
+            />
+          )}
+        </View>
+      ))}
+      {shown < found.length && (
+        <ActionButton
+          kind="plain"
+          label={t('studyHelp.found.showMore')}
+          onPress={() => setShown(shown + SHOWN_PER_TAP)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: {gap: 4, marginBottom: metrics.space},
+  row: {alignItems: 'center', flexDirection: 'row', gap: 4, minHeight: 48},
+  label: {flex: 1},
+});

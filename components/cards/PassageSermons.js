@@ -1,0 +1,31 @@
+import {sermonCount} from '../../logic/scripture/sermonCount.js';
+import {t} from '../../logic/wording/index.js';
+import EmptyState from '../layout/EmptyState.js';
+import Heading from '../text/Heading.js';
+import MenuRow from './MenuRow.js';
+
+/** The top of a book's or chapter's page: the way to all of its sermons, then `heading`. */
+export default function PassageSermons(props) {
+  const {passage, count, heading, onPress, testID} = props;
+  if (!count) {
+    return (
+      <EmptyState
+        icon="book-open-variant"
+        title={t('scripture.noSermons', {passage})}
+        hint={t('scripture.noSermonsHint')}
+      />
+    );
+  }
+  return (
+    <>
+      <MenuRow
+        icon="book-open-variant"
+        label={t('scripture.allSermons', {passage})}
+        detail={sermonCount(count)}
+        onPress={onPress}
+        testID={testID}
+      />
+      <Heading>{heading}</Heading>
+    </>
+  );
+}

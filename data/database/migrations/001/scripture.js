@@ -1,0 +1,6 @@
+// Covers the Scripture tab and Study Help, so that neither reads the table itself.
+export default [
+  `CREATE INDEX scripture_refs_by_passage ON scripture_refs
+    (book_code, chapter_end, chapter, verse_start, verse_end, sermon_id, deleted_at)
+    WHERE deleted_at IS NULL AND book_code IS NOT NULL`,
+];

@@ -1,0 +1,31 @@
+import {useNavigation} from '@react-navigation/native';
+import {useCallback} from 'react';
+import {
+  countSermonsByChapter,
+  INDEXED_TABLES,
+} from '../../data/database/scriptureIndex.js';
+import {useLibraryQuery} from '../../data/store/libraryQueries.js';
+import {bookByCode} from '../../logic/scripture/index.js';
+
+export function useScriptureBook({bookCode}) {
+  const navigation = useNavigation();
+  const book = bookByCode(bookCode);
+  const query = useLibraryQuery({
+    key: ['scripture', bookCode],
+    tables: INDEXED_TABLES,
+    read: (db) => countSermonsByChapter(db, bookCode),
+  });
+  return {
+    book,
+    query,
+    openChapter: useCallback(
+      (chapter) => navigation.push('ScriptureChapter', {bookCode, chapter}),
+      [navigation, bookCode],
+    ),
+    openSermons: () =>
+      navigation.push('SermonList', {
+        title: book.name,
+        filters: {book: bookCode},
+      }),
+  };
+}
