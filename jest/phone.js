@@ -19,7 +19,7 @@ export function switchPhone(phone) {
 /** A new, empty phone, which becomes the current one. */
 export function createPhone({serverUrl = '', name = 'Test phone'} = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'sermon-phone-'));
-  for (const part of ['databases', 'documents', 'caches']) {
+  for (const part of ['documents', 'caches']) {
     mkdirSync(join(folder, part));
   }
   const phone = {

@@ -2,9 +2,9 @@ import {join} from 'node:path';
 import {currentPhone} from '../../jest/phone.js';
 import {openNodeConnection} from '../../jest/sqlite.js';
 
-export async function openAsync({name}) {
+export async function openAsync({name, location}) {
   const phone = currentPhone();
-  const connection = openNodeConnection(join(phone.folder, 'databases', name));
+  const connection = openNodeConnection(join(location, name));
   const database = {
     async execute(sql, values) {
       if (phone.isDiskFull && sql === 'COMMIT') {

@@ -1,5 +1,8 @@
 import {openAsync} from '@op-engineering/op-sqlite';
+import {makeFolder, privatePath} from './folders.js';
 import {tuneConnection} from './tuneConnection.js';
 
-export const openConnection = async (name) =>
-  tuneConnection(await openAsync({name}));
+export async function openConnection(name) {
+  const location = await makeFolder(privatePath('databases'));
+  return tuneConnection(await openAsync({name, location}));
+}

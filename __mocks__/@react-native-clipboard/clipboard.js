@@ -1,0 +1,7 @@
+import {currentPhone} from '../../jest/phone.js';
+
+export default {
+  setString(text) {
+    currentPhone().clipboard = text;
+  },
+};

@@ -1,0 +1,23 @@
+import {addAttachment} from '../database/attachments.js';
+import {keepNewFile, removeCopy} from './localCopies.js';
+
+async function attachFile(db, sermonId, picked, kind) {
+  const file = await keepNewFile(db, picked, kind);
+  try {
+    await addAttachment(db, sermonId, file);
+  } catch (error) {
+    await removeCopy(db, file.storage_key).catch(() => {});
+    throw error;
+  }
+}
+
+/** Attaches each picked file that can be, and returns the errors of the rest. */
+export async function attachFiles(db, {sermonId, kind, files}) {
+  const refusals = [];
+  for (const picked of files) {
+    await attachFile(db, sermonId, picked, kind).catch((error) =>
+      refusals.push(error),
+    );
+  }
+  return refusals;
+}

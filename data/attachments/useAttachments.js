@@ -1,0 +1,88 @@
+import {useQueryClient} from '@tanstack/react-query';
+import {useState} from 'react';
+import {AppError} from '../../logic/contract/AppError.js';
+import {LIMITS} from '../../logic/contract/limits.js';
+import {t} from '../../logic/wording/index.js';
+import {
+  ATTACHMENT_TABLES,
+  listAttachments,
+  removeAttachment,
+} from '../database/attachments.js';
+import {setUploadState} from '../database/localFiles.js';
+import {pickDocuments} from '../device/documentPicker.js';
+import {pickImage} from '../device/imagePicker.js';
+import {openKept} from '../device/keptFiles.js';
+import {useLibrary} from '../store/LibraryContext.js';
+import {useLibraryQuery} from '../store/libraryQueries.js';
+import {attachFiles} from './attachFiles.js';
+import {copyQuery, useKeptFiles} from './useKeptFiles.js';
+
+const PICKERS = {
+  manuscript: () => pickDocuments({purpose: 'attachment'}),
+  flyer: async () => [await pickImage()].filter(Boolean),
+};
+
+/** Everything that an AttachmentPanel needs. The sermon need not be saved yet. */
+export function useAttachments(sermonId) {
+  const library = useLibrary();
+  const {db} = library;
+  const queryClient = useQueryClient();
+  const [problems, setProblems] = useState([]);
+  const [openingId, setOpeningId] = useState(null);
+  const {data: rows = [], error} = useLibraryQuery({
+    key: ['attachments', sermonId],
+    tables: ATTACHMENT_TABLES,
+    read: (reader) => listAttachments(reader, sermonId),
+  });
+  // Flyers are fetched for their thumbnails; a document waits until it is opened.
+  const flyers = rows.filter(({kind}) => kind === 'flyer');
+  const thumbnails = useKeptFiles(flyers);
+
+  // Not a mutation, which starts later: a browser opens its picker only during the tap.
+  async function attempt(action) {
+    setProblems([]);
+    try {
+      await action();
+    } catch (problem) {
+      setProblems([problem]);
+    }
+  }
+
+  async function add(kind) {
+    const limit = LIMITS.attachmentsPerSermon;
+    if (rows.length >= limit) {
+      throw new AppError(
+        'too_many_attachments',
+        t('attachments.full', {limit}),
+      );
+    }
+    const files = await PICKERS[kind]();
+    setProblems(await attachFiles(db, {sermonId, kind, files}));
+  }
+
+  async function open(item) {
+    const uri = await queryClient.fetchQuery(copyQuery(library, item));
+    await openKept({uri, name: item.file_name, mime: item.mime});
+  }
+
+  return {
+    items: rows.map((row) => ({
+      ...row,
+      thumbnail: thumbnails[flyers.indexOf(row)],
+      upload_state:
+        row.id === openingId && row.upload_state === 'elsewhere'
+          ? 'downloading'
+          : row.upload_state,
+    })),
+    problems: error ? [error, ...problems] : problems,
+    add: (kind) => attempt(() => add(kind)),
+    async open(item) {
+      setOpeningId(item.id);
+      await attempt(() => open(item));
+      setOpeningId(null);
+    },
+    remove: ({id}) => attempt(() => removeAttachment(db, id)),
+    retry: ({storage_key}) =>
+      attempt(() => setUploadState(db, storage_key, 'pending')),
+  };
+}

@@ -1,0 +1,28 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useQueries} from '@tanstack/react-query';
+import {useSelector} from 'react-redux';
+import {useLibrary} from '../store/LibraryContext.js';
+import {ensureCopy} from './transfers.js';
+
+// A row can arrive while the other device is still sending its file.
+const ASK_AGAIN_MS = 10_000;
+
+/** As a query, so that two screens that want one file share one download. */
+export const copyQuery = (library, file) => ({
+  queryKey: ['keptFile', library.db.ownerId, file.storage_key],
+  queryFn: () => ensureCopy(library, file),
+});
+
+/** The address of each file's copy, or undefined until it has been fetched. */
+export function useKeptFiles(files) {
+  const library = useLibrary();
+  const isFocused = useIsFocused();
+  const isOnline = useSelector((state) => state.sync.isOnline);
+  const asksAgain = isFocused && isOnline;
+  return useQueries({
+    queries: files.map((file) => ({
+      ...copyQuery(library, file),
+      refetchInterval: ({state}) => asksAgain && !state.data && ASK_AGAIN_MS,
+    })),
+  }).map(({data}) => data);
+}
