@@ -1,13 +1,32 @@
+const NOT_ASCII = /[^\0-\x7f]/;
+const APOSTROPHES = /[‘’ʼ`´᾽᾿]/g;
+// Latin and Greek accents, Hebrew and Arabic points, and invisible joiners.
 const MARKS =
-  /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c4\u05c5\u05c7]/g;
-const APOSTROPHES = /[‘’ʼ`´]/g;
+  // eslint-disable-next-line no-misleading-character-class -- each is dropped alone
+  /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c4\u05c5\u05c7\u064b-\u065f\u0670\u00ad\u200c-\u200f\u2060\ufe0f\ufeff]/g;
+// Letters that Unicode does not take apart.
+const SPELLINGS = {
+  ς: 'σ',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+};
+const RESPELLED = new RegExp(`[${Object.keys(SPELLINGS).join('')}]`, 'g');
 
 /** Text without case, accents, breathings, Hebrew points or curly apostrophes. */
-export const foldText = (text) =>
-  text
-    .replace(APOSTROPHES, "'")
-    .normalize('NFD')
+export function foldText(text) {
+  const straight = text.replace(APOSTROPHES, "'");
+  if (!NOT_ASCII.test(straight)) {
+    return straight.toLowerCase();
+  }
+  return straight
+    .normalize('NFKD')
     .replace(MARKS, '')
     .normalize('NFC')
     .toLowerCase()
-    .replace(/ς/g, 'σ');
+    .replace(RESPELLED, (letter) => SPELLINGS[letter]);
+}

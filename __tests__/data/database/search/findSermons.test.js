@@ -1,0 +1,315 @@
+import {deleteRows, saveRows} from '../../../../data/database/edits.js';
+import {listFilterChoices} from '../../../../data/database/search/filterChoices.js';
+import {findSermons} from '../../../../data/database/search/findSermons.js';
+import {parseReferences} from '../../../../logic/scripture/index.js';
+import {addSearchable} from '../../../../jest/searchLibrary.js';
+import {openTestLibrary} from '../../../../jest/sqlite.js';
+
+let db;
+let now;
+beforeEach(async () => {
+  now = Date.parse('2025-06-01T12:00:00.000Z');
+  db = await openTestLibrary({now: () => now});
+});
+afterEach(() => db.close());
+
+const add = (...sermons) => addSearchable(db, sermons);
+const rowsOf = async (query, filters) =>
+  (await findSermons(db, {query, filters})).rows;
+const titles = async (query, filters) =>
+  (await rowsOf(query, filters)).map(({title}) => title);
+const filtered = (filters) => titles('', filters);
+const marked = (parts) =>
+  parts.map(({text, isMatch}) => (isMatch ? `[${text}]` : text)).join('');
+const reasons = async (query) =>
+  (await rowsOf(query))[0].match.reasons.map(
+    ({field, parts}) => `${field}: ${marked(parts)}`,
+  );
+
+describe('the list', () => {
+  test('goes by the last preaching, or else by creation, and turns as a booking passes', async () => {
+    await add(
+      {title: 'Booked', engagements: [{starts_at: '2025-06-08T10:00:00.000Z'}]},
+      {title: 'Heard', engagements: [{starts_at: '2024-01-07T10:00:00.000Z'}]},
+      {title: 'New'},
+      {title: 'Put away', status: 'archived'},
+    );
+    expect(await titles('')).toEqual(['Heard', 'New', 'Booked']);
+    expect(await filtered({status: 'preached'})).toEqual(['Heard']);
+
+    now = Date.parse('2025-06-08T10:00:00.000Z');
+    expect((await rowsOf(''))[0]).toMatchObject({
+      title: 'Booked',
+      status: 'preached',
+      timesPreached: 1,
+    });
+    expect(await filtered({status: 'preached'})).toEqual(['Booked', 'Heard']);
+
+    now = Date.parse('2025-06-02T10:00:00.000Z');
+    expect(await titles('')).toEqual(['Heard', 'New', 'Booked']);
+  });
+
+  test('shows the starred passage, or else the first', async () => {
+    const [first, second] = parseReferences('Rom 8; John 3');
+    await add(
+      {title: 'Plain', references: [first, second]},
+      {title: 'Starred', references: [first, {...second, is_primary: true}]},
+    );
+    expect((await rowsOf('')).map(({passage}) => passage)).toEqual([
+      'John 3',
+      'Romans 8',
+    ]);
+  });
+
+  test('follows edits, deletes and restores at once', async () => {
+    const [id] = await add({title: 'Old', manuscript: 'a lighthouse'});
+    const save = (change) =>
+      db.write((tx) => saveRows(tx, 'sermons', [{id, ...change}]));
+    expect(await titles('lighthouse')).toEqual(['Old']);
+    await save({title: 'New', manuscript: 'a harbour'});
+    expect(await titles('lighthouse')).toEqual([]);
+    expect(await titles('harbour new')).toEqual(['New']);
+    await db.write((tx) => deleteRows(tx, 'sermons', [id]));
+    expect(await titles('harbour')).toEqual([]);
+    await save({deleted_at: null});
+    expect(await titles('harbour')).toEqual(['New']);
+    await db.write((tx) => tx.run('DELETE FROM sermons'));
+    await add({title: 'In its place'});
+    expect(await titles('harbour')).toEqual([]);
+  });
+});
+
+describe('words', () => {
+  test.each([
+    ['forgiv', 'On forgiveness today', 'On [forgiveness] today'],
+    ['Jesus', 'Dijo Jesús así', 'Dijo [Jesús] así'],
+    ['Jesús', 'JESUS wept', '[JESUS] wept'],
+    ['jesus', 'Jesu\u0301s dijo', '[Jesús] dijo'],
+    ['αγαπη', 'The word ἀγάπη means', 'The word [ἀγάπη] means'],
+    ['ΛΟΓΟΣ', 'ἦν ὁ λόγος', 'ἦν ὁ [λόγος]'],
+    ['שלום', 'Say שָׁלוֹם now', 'Say [שָׁלוֹם] now'],
+    ['恩典', '神的恩典够用', '神的[恩典]够用'],
+    ['은혜', '주님의은혜가 크다', '주님의[은혜]가 크다'],
+    ['めぐみ', '神のめぐみです', '神の[めぐみ]です'],
+    ['พระคุณ', 'ด้วยพระคุณของ', 'ด้วย[พระคุณ]ของ'],
+    ['अनुग्रह', 'उसका अनुग्रह है', 'उसका [अनुग्रह] है'],
+    ['святои', 'Святой Дух', '[Святой] Дух'],
+    ["God's", 'It is God’s way', 'It is [God’s] way'],
+    ['God’s', 'It is Godʼs way', 'It is [Godʼs] way'],
+    ['soren', 'As Søren wrote', 'As [Søren] wrote'],
+    ['caesar fire', 'To Cæsar a ﬁre', 'To [Cæsar] a [ﬁre]'],
+    ['grace', '🥰grace🥰', '🥰[grace]🥰'],
+    ['"still waters"', 'by still,\nwaters', 'by [still, waters]'],
+    ['"still wat', 'by still waters', 'by [still waters]'],
+    ['son of man', 'man, son of dust', '[man], [son] [of] dust'],
+    ['grace -law', 'law and grace', '[law] and [grace]'],
+    ['AND', 'law and grace', 'law [and] grace'],
+    ['art', 'the heart, thou (art)', 'the heart, thou ([art])'],
+  ])('%s finds %j', async (query, manuscript, snippet) => {
+    await add({title: 'X', manuscript}, {title: 'Y', manuscript: 'Nothing'});
+    expect(await titles(query)).toEqual(['X']);
+    expect(await reasons(query)).toEqual([`manuscript: ${snippet}`]);
+  });
+
+  test.each([
+    ['giveness', 'forgiveness'],
+    ['fo', 'fo forgiveness'],
+    ['恩', '神的恩典'],
+    ['은혜', '좋은 혜택'],
+    ["God's", 'God so loved'],
+    ['"waters still"', 'still waters'],
+    ['"the law"', 'the lawn'],
+    ['grace OR law', 'grace'],
+    ['%', 'grace'],
+    ['gr_ce', 'grace'],
+  ])('%s does not find %j', async (query, manuscript) => {
+    await add({title: 'X', manuscript});
+    expect(await titles(query)).toEqual([]);
+  });
+
+  test('match anywhere in every short field, and the result says which', async () => {
+    await add({
+      title: '100% Amazing',
+      themes: ['Forgiveness'],
+      passages: 'Rom 8; Hezekiah 4',
+      series: 'Wilderness',
+      occasion: 'Harvest',
+      default_location: 'São Paulo',
+      summary: 'About lamps',
+      outline: 'Three kites',
+      notes: 'Bring bread',
+      engagements: [
+        {
+          starts_at: '2024-01-07T10:00:00.000Z',
+          church: 'St. Mary’s',
+          location: 'Leeds',
+          occasion: 'Funeral',
+        },
+      ],
+    });
+    const expected = {
+      given: 'theme: For[given]ess',
+      ezekia: 'reference: H[ezekia]h 4',
+      dern: 'series: Wil[dern]ess',
+      rv: 'occasion: Ha[rv]est',
+      'sao p': 'location: [São] [P]aulo',
+      amps: 'summary: About l[amps]',
+      kite: 'outline: Three [kites]',
+      bread: 'notes: Bring [bread]',
+      '"st mary\'s"': 'church: [St. Mary’s]',
+      eeds: 'location: L[eeds]',
+      funer: 'occasion: [Funer]al',
+    };
+    for (const [query, reason] of Object.entries(expected)) {
+      expect(await reasons(query)).toEqual([reason]);
+    }
+    expect(marked((await rowsOf('%'))[0].match.title)).toBe('100[%] Amazing');
+  });
+
+  test.each(['lighthouse', 'Líghthouse'])(
+    'a snippet is cut around %s, however deep in the text',
+    async (word) => {
+      const filler = 'So ἀγάπη goes on. '.repeat(12_000);
+      await add({
+        title: 'X',
+        manuscript: `${filler}A ${word} shone. ${filler}`,
+      });
+      const [reason] = await reasons('lighthouse');
+      expect(reason).toMatch(
+        new RegExp(`^manuscript: ….{10,40}A \\[${word}\\] shone.{40,80}…$`),
+      );
+    },
+  );
+
+  test('headings come first, then other short fields, then text; archived sermons are found', async () => {
+    await add(
+      {title: 'Hope, older'},
+      {title: 'Hope, archived', status: 'archived'},
+      {title: 'Themed', themes: ['Hope']},
+      {title: 'Written', manuscript: 'hope'},
+    );
+    expect(await titles('hope')).toEqual([
+      'Hope, archived',
+      'Hope, older',
+      'Themed',
+      'Written',
+    ]);
+  });
+
+  test('a query over the limit is refused with the limit', async () => {
+    const {rows, problem} = await findSermons(db, {query: 'a'.repeat(501)});
+    expect(rows).toEqual([]);
+    expect(problem).toMatch(/limit is 500 characters, and this has 501/);
+  });
+});
+
+describe('verses', () => {
+  beforeEach(() =>
+    add(
+      {title: 'Gospel', passages: 'John 3:16-21', themes: ['Grace']},
+      {title: 'Letter', passages: '1 John 3:18', manuscript: '1 John 3:18'},
+      {title: 'Across', passages: 'Gen 1; John 2:23-4:2'},
+      {title: 'Whole', passages: 'Job'},
+      {title: 'A job well done'},
+      {title: 'Psalm 23 at night'},
+      {title: 'Aside', manuscript: 'See Psalm 23:4.'},
+    ),
+  );
+
+  test.each([
+    ['John 3:18', ['Gospel', 'Across']],
+    ['jn 3:1', ['Across']],
+    ['John 3:21-30', ['Gospel', 'Across']],
+    ['John 3:', ['Gospel', 'Across']],
+    ['John 4:3', []],
+    ['1 Jn 3', ['Letter']],
+    ['Job 38:4', ['Whole']],
+    ['Job', ['A job well done', 'Whole']],
+    ['grace john 3', ['Gospel']],
+    ['ps 23', ['Psalm 23 at night', 'Aside']],
+    ['ps 2', []],
+  ])('%s', async (query, expected) => {
+    expect(await titles(query)).toEqual(expected);
+  });
+
+  test('the reference that matched is shown', async () => {
+    const [main, other] = await rowsOf('John 3:18');
+    expect(marked(main.match.passage)).toBe('[John 3:16-21]');
+    expect(other.match.reasons[0].field).toBe('reference');
+  });
+
+  test('the book and reference filters go by linked references alone', async () => {
+    expect(await filtered({book: 'JHN'})).toEqual(['Across', 'Gospel']);
+    expect(await filtered({book: 'PSA'})).toEqual([]);
+    const [reference] = parseReferences('John 4');
+    expect(await filtered({reference})).toEqual(['Across']);
+  });
+});
+
+describe('filters', () => {
+  const past = '2024-01-07T10:00:00.000Z';
+  const mary = {church: 'St. Mary’s', location: 'Leeds'};
+
+  test('a date range goes by the date where the sermon was preached', async () => {
+    await add(
+      {
+        title: 'Chicago',
+        engagements: [
+          {starts_at: '2024-01-01T05:00:00.000Z', utc_offset_minutes: -360},
+        ],
+      },
+      {
+        title: 'Auckland',
+        engagements: [
+          {starts_at: '2023-12-31T20:00:00.000Z', utc_offset_minutes: 780},
+        ],
+      },
+      {title: 'Unpreached', created_at: '2022-05-15T12:00:00.000Z'},
+    );
+    const day = (date) => filtered({from: date, to: date});
+    expect(await day('2023-12-31')).toEqual(['Chicago']);
+    expect(await day('2024-01-01')).toEqual(['Auckland']);
+    expect(await filtered({to: '2022-12-31'})).toEqual(['Unpreached']);
+    expect(await filtered({from: '2022-06-01'})).toHaveLength(2);
+  });
+
+  test('"not yet preached at" knows a church however it is typed, and by its town', async () => {
+    await add(
+      {title: 'Heard', engagements: [{...mary, starts_at: past}]},
+      {
+        title: 'York',
+        engagements: [{...mary, location: 'York', starts_at: past}],
+      },
+      {
+        title: 'Booked',
+        engagements: [{...mary, starts_at: '2026-01-01T10:00:00.000Z'}],
+      },
+    );
+    const notPreachedAt = {church: 'st marys', location: 'LEEDS'};
+    expect(await filtered({notPreachedAt})).toEqual(['York', 'Booked']);
+  });
+
+  test('names match whole, on the sermon or its engagements, and are offered once', async () => {
+    const [id] = await add(
+      {title: 'A', themes: ['Joy'], series: 'Lent', default_location: 'leeds'},
+      {
+        title: 'B',
+        themes: ['Joyful'],
+        engagements: [{...mary, starts_at: past, occasion: 'Easter'}],
+      },
+    );
+    expect(await filtered({theme: 'JOY'})).toEqual(['A']);
+    expect(await filtered({location: 'Leeds'})).toEqual(['B', 'A']);
+    expect(await filtered({location: 'Leeds', series: 'Lent'})).toEqual(['A']);
+    expect(await filtered({occasion: 'easter'})).toEqual(['B']);
+    expect(await filtered({ids: [id]})).toEqual(['A']);
+    expect(await filtered({ids: []})).toEqual([]);
+    expect(await listFilterChoices(db)).toEqual({
+      theme: ['Joy', 'Joyful'],
+      series: ['Lent'],
+      location: [expect.stringMatching(/^leeds$/i)],
+      occasion: ['Easter'],
+      churches: [mary],
+    });
+  });
+});

@@ -1,0 +1,48 @@
+import {useCallback} from 'react';
+import {FlatList, Keyboard} from 'react-native';
+import {t} from '../../logic/wording/index.js';
+import Notice from '../cards/Notice.js';
+import SermonRow from '../cards/SermonRow.js';
+import {pageContent} from './Page.js';
+import QueryState from './QueryState.js';
+
+/**
+ * The paged list for what `useSermonSearch` returns. `header` scrolls with the rows,
+ * `empty` shows when there are none, and other props go to the FlatList.
+ */
+export default function SermonResults(props) {
+  const {search, onOpen, header, empty, listRef, testID, ...listProps} = props;
+  const renderItem = useCallback(
+    ({item}) => (
+      <SermonRow sermon={item} onPress={onOpen} testID={`${testID}.row`} />
+    ),
+    [onOpen, testID],
+  );
+  return (
+    <QueryState query={search}>
+      {(rows) => (
+        <FlatList
+          ref={listRef}
+          testID={`${testID}.list`}
+          data={rows}
+          renderItem={renderItem}
+          onEndReached={search.loadMore}
+          initialNumToRender={7}
+          windowSize={5}
+          onScrollBeginDrag={Keyboard.dismiss}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={pageContent}
+          ListHeaderComponent={
+            search.isIndexing ? (
+              <Notice message={t('library.indexing')} />
+            ) : (
+              header
+            )
+          }
+          ListEmptyComponent={empty}
+          {...listProps}
+        />
+      )}
+    </QueryState>
+  );
+}

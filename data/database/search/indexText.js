@@ -1,0 +1,58 @@
+import {needsFolding, textForm} from '../../../logic/search/searchForms.js';
+import {LISTED} from '../rows.js';
+import {sermonOfText, sermonOfTextSql, textSql} from './longTexts.js';
+
+const MOST_TEXTS = 1000;
+
+const LISTED_TEXTS = `SELECT value AS text_id, ${textSql('value')} AS body
+  FROM json_each(?) CROSS JOIN sermons ON number = ${sermonOfTextSql('value')}`;
+
+/** The last edited texts, to about `mostBytes` but never part of a sermon's. */
+async function takeStaleTexts(tx, mostBytes) {
+  const stale = await tx.all(
+    `SELECT text_id, size FROM stale_texts
+     ORDER BY updated_at DESC, text_id DESC LIMIT ${MOST_TEXTS}`,
+  );
+  const ids = [];
+  let bytes = 0;
+  let sermon;
+  for (const {text_id, size} of stale) {
+    if (bytes >= mostBytes && sermonOfText(text_id) !== sermon) {
+      break;
+    }
+    ids.push(text_id);
+    bytes += size;
+    sermon = sermonOfText(text_id);
+  }
+  // FTS5 writes a new segment whenever the ids stop rising.
+  return ids.sort((one, other) => one - other);
+}
+
+/** Indexes about `mostBytes` of stale text. Most of it never leaves SQLite. */
+export async function indexTexts(tx, mostBytes) {
+  const ids = await takeStaleTexts(tx, mostBytes);
+  if (!ids.length) {
+    return;
+  }
+  const listed = JSON.stringify(ids);
+  await tx.run(`DELETE FROM sermon_text WHERE rowid IN ${LISTED}`, [listed]);
+  const beyondAscii = await tx.all(
+    `SELECT text_id, body FROM (${LISTED_TEXTS}) WHERE length(body) < octet_length(body)`,
+    [listed],
+  );
+  const folded = new Map(
+    beyondAscii
+      .filter(({body}) => needsFolding(body))
+      .map(({text_id, body}) => [text_id, textForm(body)]),
+  );
+  await tx.run(
+    `INSERT INTO sermon_text (rowid, body)
+     SELECT text_id, body FROM (${LISTED_TEXTS}) WHERE octet_length(body) > 0`,
+    [JSON.stringify(ids.filter((id) => !folded.has(id)))],
+  );
+  await tx.runForRows(
+    (tuples) => `INSERT INTO sermon_text (rowid, body) VALUES ${tuples}`,
+    [...folded],
+  );
+  await tx.run(`DELETE FROM stale_texts WHERE text_id IN ${LISTED}`, [listed]);
+}

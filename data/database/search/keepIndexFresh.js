@@ -1,0 +1,52 @@
+import {catchUp, hasWork} from './catchUp.js';
+import {SEARCHED_TABLES} from './findSermons.js';
+
+// Small enough that a search or a save never waits long behind one.
+const STEP = {sermons: 200, bytes: 600_000};
+const REST_AFTER_WRITE_MS = 400;
+
+/**
+ * Indexes in the background whenever there is something to index and
+ * `isPaused()` is false. Returns the function that stops it.
+ */
+export function keepIndexFresh(db, {isPaused, onError} = {}) {
+  let timer = null;
+  let isStopped = false;
+
+  function schedule(delay) {
+    if (timer === null && !isStopped) {
+      timer = setTimeout(work, delay);
+    }
+  }
+
+  async function work() {
+    timer = null;
+    if (isPaused?.()) {
+      schedule(REST_AFTER_WRITE_MS);
+      return;
+    }
+    try {
+      if (hasWork(await catchUp(db, STEP), STEP)) {
+        schedule(0);
+      }
+    } catch (error) {
+      // The work stays queued, and the next write tries it again.
+      if (!isStopped) {
+        onError?.(error);
+      }
+    }
+  }
+
+  const stopListening = db.onChange((tables) => {
+    if (SEARCHED_TABLES.some((table) => tables.has(table))) {
+      schedule(REST_AFTER_WRITE_MS);
+    }
+  });
+  schedule(REST_AFTER_WRITE_MS);
+
+  return () => {
+    isStopped = true;
+    clearTimeout(timer);
+    stopListening();
+  };
+}

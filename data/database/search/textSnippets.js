@@ -1,0 +1,77 @@
+import {findInText} from '../../../logic/search/findWords.js';
+import {snippet} from '../../../logic/search/highlight.js';
+import {hasUnspacedScript} from '../../../logic/search/searchForms.js';
+import {
+  fieldOfText,
+  sermonOfText,
+  sermonOfTextSql,
+  textSql,
+  textsOfSermon,
+} from './longTexts.js';
+
+const WINDOW_BEFORE = 80;
+const WINDOW_LENGTH = 320;
+
+const WANTED_TEXTS = `SELECT value ->> 0 AS text_id, value ->> 1 AS clue,
+    ${textSql('(value ->> 0)')} AS body
+  FROM json_each(?) CROSS JOIN sermons ON number = ${sermonOfTextSql('(value ->> 0)')}`;
+
+// How the term is nearly always written, which SQLite can find by itself.
+function clueFor({words, needle}) {
+  const text = needle ?? words.slice(0, 2).join(' ');
+  return hasUnspacedScript(text[0]) ? text : ` ${text}`;
+}
+
+const readWindows = (db, wanted) =>
+  db.all(
+    `SELECT text_id, substr(body, max(1, place - ${WINDOW_BEFORE}), ${WINDOW_LENGTH}) AS body, place
+     FROM (SELECT text_id, body, instr(lower(body), clue) AS place FROM (${WANTED_TEXTS}) LIMIT -1)
+     WHERE place > 0`,
+    [JSON.stringify(wanted)],
+  );
+
+const readWholeTexts = (db, wanted) =>
+  db.all(`SELECT text_id, body FROM (${WANTED_TEXTS}) WHERE body <> ''`, [
+    JSON.stringify(wanted),
+  ]);
+
+// A window starts and ends in mid-word, where a match would be a false one.
+function withoutCutWords({body, place}) {
+  const start = place > WINDOW_BEFORE + 1 ? body.replace(/^\w+/, '') : body;
+  return body.length >= WINDOW_LENGTH ? start.replace(/\w+$/, '') : start;
+}
+
+/**
+ * A `{field, parts}` snippet for each `number => term` of `sought`, by number.
+ * SQLite cuts a window around the likely place; only when that misses, as for
+ * an accented word, is the sermon's text read whole.
+ */
+export async function readTextSnippets(db, sought, terms) {
+  const found = new Map();
+  const stillWanted = () =>
+    [...sought]
+      .filter(([number]) => !found.has(number))
+      .flatMap(([number, term]) =>
+        textsOfSermon(number).map((textId) => [textId, clueFor(term)]),
+      );
+  function cut(textId, text) {
+    const number = sermonOfText(textId);
+    const parts =
+      !found.has(number) &&
+      snippet(text, sought.get(number), {terms, find: findInText});
+    if (parts) {
+      found.set(number, {field: fieldOfText(textId), parts});
+    }
+  }
+  if (sought.size) {
+    for (const row of await readWindows(db, stillWanted())) {
+      cut(row.text_id, withoutCutWords(row));
+    }
+  }
+  if (found.size < sought.size) {
+    for (const row of await readWholeTexts(db, stillWanted())) {
+      cut(row.text_id, row.body);
+    }
+  }
+  return found;
+}

@@ -1,0 +1,36 @@
+import {shownStatus} from '../sermons/status.js';
+import {churchFacet, facet} from './facets.js';
+import {fieldForm} from './searchForms.js';
+import {RANK, shortFields} from './shortFields.js';
+
+const FILTERED_FIELDS = new Set(['theme', 'series', 'occasion', 'location']);
+
+const joinDistinct = (texts, separator) => [...new Set(texts)].join(separator);
+
+/** What the index keeps about a sermon's short fields. `now` is an ISO time. */
+export function describeSermon(sermon, now) {
+  const fields = shortFields(sermon);
+  const past = sermon.engagements.filter(({starts_at}) => starts_at <= now);
+  const wordsOf = (wanted) =>
+    joinDistinct(
+      fields
+        .filter(({rank}) => rank === wanted)
+        .map(({text}) => fieldForm(text)),
+      '\n',
+    );
+  const facets = [
+    facet('status', shownStatus(sermon.status, past.length)),
+    ...past.map(churchFacet),
+    ...fields
+      .filter(({name}) => FILTERED_FIELDS.has(name))
+      .map(({name, text}) => facet(name, text)),
+  ];
+  return {
+    headingWords: wordsOf(RANK.heading),
+    fieldWords: wordsOf(RANK.field),
+    facets: joinDistinct(facets, ''),
+    spans: fields.flatMap(({spans, rank, isLinked = false}) =>
+      spans.map((span) => ({...span, rank, isLinked})),
+    ),
+  };
+}

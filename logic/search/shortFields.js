@@ -1,0 +1,44 @@
+import {findReferences, referenceSpan} from '../scripture/index.js';
+import {mainPassage} from '../sermons/mainPassage.js';
+
+/** Results come in this order. */
+export const RANK = {heading: 0, field: 1, text: 2};
+
+function field(name, text, rank = RANK.field) {
+  // "Psalm 23" as a title is a reference too, though nobody linked it.
+  const named = text && /\d/.test(text) ? findReferences(text) : [];
+  return {name, text, rank, spans: named.map(referenceSpan).filter(Boolean)};
+}
+
+function referenceField(reference, isMain) {
+  const span = referenceSpan(reference);
+  return {
+    name: isMain ? 'passage' : 'reference',
+    text: reference.label,
+    rank: isMain ? RANK.heading : RANK.field,
+    spans: span ? [span] : [],
+    isLinked: true,
+  };
+}
+
+/**
+ * Each short field that search covers, as `{name, text, rank, spans, isLinked}`,
+ * for a sermon with its `themes`, `references` and `engagements`.
+ */
+export function shortFields(sermon) {
+  const main = mainPassage(sermon.references);
+  return [
+    field('title', sermon.title, RANK.heading),
+    ...sermon.references.map((each) => referenceField(each, each === main)),
+    ...sermon.themes.map((name) => field('theme', name)),
+    field('series', sermon.series),
+    field('occasion', sermon.occasion),
+    field('location', sermon.default_location),
+    ...sermon.engagements.flatMap(({church, location, occasion}) => [
+      field('church', church),
+      field('location', location),
+      field('occasion', occasion),
+    ]),
+    field('summary', sermon.summary),
+  ].filter(({text}) => text);
+}

@@ -1,0 +1,92 @@
+import {StyleSheet, View} from 'react-native';
+import IconAction from '../../components/buttons/IconAction.js';
+import DraftList from '../../components/cards/DraftList.js';
+import SyncBanner from '../../components/cards/SyncBanner.js';
+import Page from '../../components/layout/Page.js';
+import SermonResults from '../../components/layout/SermonResults.js';
+import {t} from '../../logic/wording/index.js';
+import {metrics} from '../../styles/metrics.js';
+import FilterChips from './FilterChips.js';
+import FilterSheet from './FilterSheet.js';
+import NoSermons from './NoSermons.js';
+import SearchBar from './SearchBar.js';
+import {useLibraryTab} from './useLibraryTab.js';
+
+export default function Library() {
+  const library = useLibraryTab();
+  const {search, filters} = library;
+  // An empty library offers these two in the middle of the page instead.
+  const actions = (search.data || search.error) && !library.isEmpty && (
+    <>
+      <IconAction
+        icon="file-import-outline"
+        label={t('library.import')}
+        onPress={library.importSermons}
+      />
+      <IconAction
+        icon="plus"
+        size={32}
+        label={t('library.newSermon')}
+        onPress={library.writeSermon}
+      />
+    </>
+  );
+
+  return (
+    <Page
+      title={t('common.tabs.Library')}
+      actions={actions}
+      scroll={false}
+      testID="library"
+    >
+      <View style={styles.controls}>
+        <SearchBar
+          query={library.query}
+          problem={search.problem}
+          onChange={library.setQuery}
+          onOpenFilters={filters.open}
+          testID="library.search"
+        />
+        <FilterChips
+          values={filters.values}
+          onChange={filters.change}
+          testID="library.chips"
+        />
+        <SyncBanner status={library.syncStatus} testID="library.sync" />
+      </View>
+      <SermonResults
+        search={search}
+        listRef={library.listRef}
+        onOpen={library.openSermon}
+        refreshing={library.isPulling}
+        onRefresh={library.pullToSync}
+        header={
+          library.drafts.length ? (
+            <DraftList
+              drafts={library.drafts}
+              onOpen={library.openDraft}
+              testID="library.drafts"
+            />
+          ) : null
+        }
+        empty={
+          search.problem ? null : (
+            <NoSermons library={library} testID="library.empty" />
+          )
+        }
+        testID="library"
+      />
+      {filters.isOpen && (
+        <FilterSheet filters={filters} testID="library.filters" />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    gap: 6,
+    paddingHorizontal: metrics.space,
+    paddingTop: metrics.space,
+  },
+});

@@ -1,0 +1,61 @@
+import ActionButton from '../../components/buttons/ActionButton.js';
+import EmptyState from '../../components/layout/EmptyState.js';
+import {t} from '../../logic/wording/index.js';
+
+/** Why the Library has no rows to show, and what to do about it. */
+export default function NoSermons(props) {
+  const {library, testID} = props;
+  const {isEmpty, hasArchived, filters, syncStatus} = library;
+
+  if (!isEmpty) {
+    const isFiltered = Object.keys(filters.values).length > 0;
+    return (
+      <EmptyState
+        icon="magnify"
+        title={t('library.noMatch')}
+        hint={t(isFiltered ? 'library.noMatchFiltered' : 'library.noMatchHint')}
+        testID={testID}
+      >
+        {isFiltered && (
+          <ActionButton
+            kind="secondary"
+            label={t('library.filters.clear')}
+            onPress={filters.clear}
+          />
+        )}
+      </EmptyState>
+    );
+  }
+
+  const emptyHint =
+    syncStatus.state === 'syncing'
+      ? 'library.emptyWhileSyncing'
+      : 'library.emptyHint';
+  return (
+    <EmptyState
+      icon="bookshelf"
+      title={t(hasArchived ? 'library.allArchived' : 'library.empty')}
+      hint={t(hasArchived ? 'library.allArchivedHint' : emptyHint)}
+      testID={testID}
+    >
+      <ActionButton
+        icon="plus"
+        label={t('library.newSermon')}
+        onPress={library.writeSermon}
+      />
+      <ActionButton
+        kind="secondary"
+        icon="file-import-outline"
+        label={t('library.import')}
+        onPress={library.importSermons}
+      />
+      {hasArchived && (
+        <ActionButton
+          kind="plain"
+          label={t('library.showArchived')}
+          onPress={library.showArchived}
+        />
+      )}
+    </EmptyState>
+  );
+}

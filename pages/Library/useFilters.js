@@ -1,0 +1,30 @@
+import {useState} from 'react';
+import {listFilterChoices} from '../../data/database/search/filterChoices.js';
+import {SEARCHED_TABLES} from '../../data/database/search/findSermons.js';
+import {useLibraryQuery} from '../../data/store/libraryQueries.js';
+
+/** The Library's filters and their sheet. A filter that is not set has no key. */
+export function useFilters() {
+  const [values, setValues] = useState({});
+  const [isOpen, setOpen] = useState(false);
+  const choices = useLibraryQuery({
+    key: ['filterChoices'],
+    tables: SEARCHED_TABLES,
+    read: listFilterChoices,
+    enabled: isOpen,
+  });
+  return {
+    values,
+    choices,
+    isOpen,
+    open: () => setOpen(true),
+    close: () => setOpen(false),
+    clear: () => setValues({}),
+    change: (changes) =>
+      setValues((current) =>
+        Object.fromEntries(
+          Object.entries({...current, ...changes}).filter(([, value]) => value),
+        ),
+      ),
+  };
+}

@@ -1,0 +1,57 @@
+import {useNavigation} from '@react-navigation/native';
+import {useCallback, useEffect, useRef, useState} from 'react';
+import {useDrafts} from '../../data/drafts/useDrafts.js';
+import {useLibrary} from '../../data/store/LibraryContext.js';
+import {useSermonSearch} from '../../data/store/useSermonSearch.js';
+import {useSyncStatus} from '../../data/store/useSyncStatus.js';
+import {useFilters} from './useFilters.js';
+
+const ARCHIVED = {status: 'archived'};
+
+export function useLibraryTab() {
+  const navigation = useNavigation();
+  const {sync} = useLibrary();
+  const syncStatus = useSyncStatus();
+  const [query, setQuery] = useState('');
+  const [isPulling, setPulling] = useState(false);
+  const drafts = useDrafts();
+  const filters = useFilters();
+  const search = useSermonSearch({query, filters: filters.values});
+  const isEmpty = search.data?.length === 0 && !search.isSearch;
+  const archived = useSermonSearch({filters: ARCHIVED, enabled: isEmpty});
+
+  const listRef = useRef(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [query, filters.values]);
+
+  const openSermon = useCallback(
+    ({id}) => navigation.push('SermonDetail', {sermonId: id}),
+    [navigation],
+  );
+
+  async function pullToSync() {
+    setPulling(true);
+    await sync.syncNow();
+    setPulling(false);
+  }
+
+  return {
+    query,
+    setQuery,
+    filters,
+    search,
+    listRef,
+    drafts: search.isSearch ? [] : drafts,
+    isEmpty,
+    hasArchived: archived.data?.length > 0,
+    syncStatus,
+    isPulling,
+    pullToSync,
+    openSermon,
+    showArchived: () => filters.change(ARCHIVED),
+    openDraft: (sermonId) => navigation.navigate('SermonEditor', {sermonId}),
+    writeSermon: () => navigation.navigate('SermonEditor', {}),
+    importSermons: () => navigation.navigate('Import'),
+  };
+}
