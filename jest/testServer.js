@@ -1,7 +1,9 @@
 import {createPasswords} from '../server/accounts/passwords.js';
 import {buildApp} from '../server/app.js';
+import {copyBack, copyOut} from '../server/backup/copyStorage.js';
+import {tidyUp} from '../server/housekeeping.js';
 import {readSettings} from '../server/settings.js';
-import {openTestDatabase} from './testStorage.js';
+import {openMemoryStorage, openTestStorage} from './testStorage.js';
 
 export const PASSWORD = 'correct horse battery';
 const IN_PROCESS_URL = 'http://localhost';
@@ -22,12 +24,19 @@ const transportTo =
 
 /**
  * The real server in this process, with empty storage. `env` adds settings, and
- * other options replace parts of `buildApp`. With `listen`, `url` is a real
+ * `onRequest` a hook; other options replace parts of `buildApp`.
+ * With `listen`, `url` is a real
  * loopback address; without it, use `transport` or `app.inject`.
  */
-export async function startTestServer({env, listen, ...parts} = {}) {
-  const database = await openTestDatabase();
-  const {db} = database;
+export async function startTestServer({
+  env,
+  listen,
+  onRequest,
+  openStorage = openTestStorage,
+  ...parts
+} = {}) {
+  const storage = await openStorage();
+  const {db, blobs} = storage;
   const resetLinks = [];
   const app = await buildApp({
     settings: readSettings({
@@ -37,15 +46,20 @@ export async function startTestServer({env, listen, ...parts} = {}) {
       ...env,
     }),
     db,
+    blobs,
     passwords: cheapPasswords,
     sendResetLink: async (mail) => resetLinks.push(mail),
     ...parts,
   });
+  if (onRequest) {
+    app.addHook('onRequest', onRequest);
+  }
   let accounts = 0;
 
   return {
     app,
     db,
+    blobs,
     resetLinks,
     url: listen
       ? await app.listen({host: '127.0.0.1', port: 0})
@@ -67,9 +81,17 @@ export async function startTestServer({env, listen, ...parts} = {}) {
         headers: {authorization: `Bearer ${account.access_token}`},
       };
     },
+    /** Runs the hourly housekeeping, with its purge, at the server's `now`. */
+    tidyUp: () => tidyUp(storage, app.now()),
+    /** Takes a backup, and gives the function that restores it once. */
+    async backUp() {
+      const backup = await openMemoryStorage();
+      await copyOut(storage, backup);
+      return () => copyBack(backup, storage, app.now()).finally(backup.close);
+    },
     async close() {
       await app.close();
-      await database.close();
+      await storage.close();
     },
   };
 }

@@ -1,4 +1,6 @@
 import {randomBytes} from 'node:crypto';
+import {Readable} from 'node:stream';
+import {buffer} from 'node:stream/consumers';
 import {sql} from 'kysely';
 import {migrate} from '../server/database/migrate.js';
 import {openPostgres} from '../server/database/postgres.js';
@@ -21,16 +23,31 @@ export async function createPostgresDatabase() {
   };
 }
 
-/** A migrated database: SQLite in memory, unless TEST_DATABASE_URL is set. */
-export async function openTestDatabase() {
-  const postgres = POSTGRES_URL && (await createPostgresDatabase());
-  const db = postgres ? openPostgres(postgres.url) : openSqlite(':memory:');
-  await migrate(db);
+/** The blob store's interface on a Map, which `map` exposes. */
+function createMemoryBlobs() {
+  const map = new Map();
   return {
-    db,
-    async close() {
-      await db.destroy();
-      await (postgres ? postgres.drop() : null);
+    map,
+    async put(id, chunks) {
+      map.set(id, await buffer(Readable.from(chunks)));
     },
+    get: async (id) => (map.has(id) ? Readable.from(map.get(id)) : null),
+    remove: async (id) => map.delete(id),
   };
+}
+
+async function migrated(db, drop) {
+  await migrate(db);
+  return {db, blobs: createMemoryBlobs(), close: () => db.destroy().then(drop)};
+}
+
+export const openMemoryStorage = () => migrated(openSqlite(':memory:'));
+
+/** Bytes in memory, and rows there too unless TEST_DATABASE_URL is set. */
+export async function openTestStorage() {
+  if (!POSTGRES_URL) {
+    return openMemoryStorage();
+  }
+  const {url, drop} = await createPostgresDatabase();
+  return migrated(openPostgres(url), drop);
 }

@@ -45,12 +45,12 @@ export async function limitRequests(app) {
 }
 
 /** Gives the result of `isRight()`, unless too many guesses have been wrong. */
-export async function limitGuesses({db, now, settings}, {email, ip}, isRight) {
+export async function limitGuesses({db, now, settings}, {target, ip}, isRight) {
   const most = settings.authRateLimit;
   const address = rateLimit.normalizeIP(ip);
   const limits = [
-    [{email, address}, most],
-    [{email}, most * WRONG_IN_ALL],
+    [{target, address}, most],
+    [{target}, most * WRONG_IN_ALL],
     [{address}, most * WRONG_IN_ALL],
   ].filter(([, limit]) => limit > 0);
 

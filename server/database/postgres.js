@@ -1,5 +1,6 @@
 import {Kysely, PostgresDialect} from 'kysely';
 import pg from 'pg';
+import cursor from 'pg-cursor';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 const QUERY_TIMEOUT_MS = 60_000;
@@ -22,5 +23,5 @@ export function openPostgres(connectionString) {
     keepAlive: true,
   });
   outliveErrors(pool).on('connect', outliveErrors);
-  return new Kysely({dialect: new PostgresDialect({pool})});
+  return new Kysely({dialect: new PostgresDialect({pool, cursor})});
 }

@@ -1,5 +1,5 @@
 import Database from 'better-sqlite3';
-import {Kysely, SqliteAdapter, SqliteDialect} from 'kysely';
+import {Kysely, sql, SqliteAdapter, SqliteDialect} from 'kysely';
 
 // Kysely assumes otherwise, and would leave a failed migration half applied.
 class TransactionalAdapter extends SqliteAdapter {
@@ -26,3 +26,10 @@ export function openSqlite(file) {
 
 export const isSqlite = (db) =>
   db.getExecutor().adapter instanceof SqliteAdapter;
+
+/** Empties the write-ahead log, which still holds copies of deleted rows. */
+export async function forgetDeletedRows(db) {
+  if (isSqlite(db)) {
+    await sql`pragma wal_checkpoint(truncate)`.execute(db);
+  }
+}

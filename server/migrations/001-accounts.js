@@ -42,8 +42,9 @@ export async function up(db) {
       .addColumn('storage_key', 'text', required)
       .addColumn('mime', 'text', required)
       .addColumn('size_bytes', 'bigint', required)
-      .addColumn('blob_id', 'text')
+      .addColumn('blob_id', 'text', (column) => column.unique())
       .addColumn('announced_at', 'bigint', required)
+      .addColumn('unused_since', 'bigint')
       .addPrimaryKeyConstraint('files_key', ['owner_id', 'storage_key']),
     table('loose_blobs')
       .addColumn('blob_id', 'text', key)

@@ -67,9 +67,11 @@ export default async function authRoutes(app) {
       },
     },
     async ({body, ip}) => {
-      const account = {email: foldEmail(body.email)};
-      const user = await findUser(db, account);
-      const isRight = await limitGuesses(app, {...account, ip}, () =>
+      const folded = foldEmail(body.email);
+      const user = await findUser(db, {email: folded});
+      // Guesses count against one password, so a reset ends a lock-out.
+      const target = user?.password_hash ?? folded;
+      const isRight = await limitGuesses(app, {target, ip}, () =>
         passwords.matches(body.password, user?.password_hash),
       );
       if (!isRight) {
