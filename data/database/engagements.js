@@ -1,4 +1,5 @@
 import {newId} from '../../logic/contract/ids.js';
+import {isoTime} from '../../logic/contract/times.js';
 import {churchKey} from '../../logic/engagements/churchKey.js';
 import {addRows, deleteRows, saveRows} from './edits.js';
 import {fromSqlRow, selectRows} from './rows.js';
@@ -6,9 +7,9 @@ import {fromSqlRow, selectRows} from './rows.js';
 /** The tables behind a listed engagement. */
 export const ENGAGEMENT_TABLES = ['engagements', 'sermons'];
 
-const PAGE_SIZE = 40;
+const PAGE_SIZE = 30;
 
-export const nowText = (db) => new Date(db.now()).toISOString();
+export const nowText = (db) => isoTime(db.now());
 
 /** Live engagements as a list shows them. `rest` continues the WHERE. */
 export async function selectEngagements(db, rest, values) {
@@ -78,35 +79,49 @@ export async function listOccasions(db) {
   return rows.map(({occasion}) => occasion);
 }
 
-/**
- * One page `{rows, next}` of the upcoming engagements, soonest first, or of the
- * past ones, latest first. `place` keeps one church's; `after` is a page's `next`.
- */
-export async function listEngagements(
-  db,
-  {period, place, after, limit = PAGE_SIZE},
-) {
-  const [side, onward, order] =
-    period === 'upcoming' ? ['>', '>', 'ASC'] : ['<=', '<', 'DESC'];
+function selectPeriod(db, {isPast, spellings, after, limit}) {
+  const [side, onward, order] = isPast
+    ? ['<=', '<', 'DESC']
+    : ['>', '>', 'ASC'];
   const conditions = [
     after
       ? [`(e.starts_at, e.id) ${onward} (?, ?)`, after.starts_at, after.id]
       : [`e.starts_at ${side} ?`, nowText(db)],
-    ...(place ? [[AT_CHURCH, await spellingsOf(db, place)]] : []),
+    // The plus keeps SQLite on the date index, so that a page needs no sort.
+    ...(spellings ? [[`+(${AT_CHURCH})`, spellings]] : []),
   ];
-  const found = await selectEngagements(
+  return selectEngagements(
     db,
     `${conditions.map(([sql]) => sql).join(' AND ')}
      ORDER BY e.starts_at ${order}, e.id ${order} LIMIT ?`,
-    [...conditions.flatMap(([, ...values]) => values), limit + 1],
+    [...conditions.flatMap(([, ...values]) => values), limit],
   );
-  const rows = found.slice(0, limit);
-  const last = rows[limit - 1];
-  return {
-    rows,
-    next:
-      found.length > limit ? {starts_at: last.starts_at, id: last.id} : null,
-  };
+}
+
+/**
+ * One page `{rows, next}` of the upcoming engagements, soonest first, followed by
+ * the past ones, latest first. `place` keeps one church's; `after` is a page's `next`.
+ */
+export const listEngagements = (db, {place, after, limit = PAGE_SIZE} = {}) =>
+  db.read(async (reader) => {
+    const spellings = place && (await spellingsOf(reader, place));
+    const select = (isPast, from, count) =>
+      selectPeriod(reader, {isPast, spellings, after: from, limit: count});
+    const found = await select(after?.is_past, after, limit + 1);
+    if (!after?.is_past && found.length <= limit) {
+      found.push(...(await select(true, null, limit + 1 - found.length)));
+    }
+    const rows = found.slice(0, limit);
+    return {rows, next: found.length > limit ? rows[limit - 1] : null};
+  });
+
+/** The currency of the honorarium that was last entered, if any. */
+export async function readLastCurrency(db) {
+  const row = await db.get(
+    `SELECT currency, MAX(updated_at) FROM engagements NOT INDEXED
+     WHERE deleted_at IS NULL AND currency IS NOT NULL`,
+  );
+  return row.currency;
 }
 
 export async function readEngagement(db, id) {

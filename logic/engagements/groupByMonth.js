@@ -1,17 +1,33 @@
 import {byLocalStart, formatEngagementMonth} from './localTime.js';
 
-/** `[{title, data}]` by the month where each took place, latest or earliest first. */
-export function groupByMonth(engagements, {latestFirst}) {
-  const sorted = [...engagements].sort((one, other) =>
-    latestFirst ? byLocalStart(other, one) : byLocalStart(one, other),
-  );
+function monthsOf(period, engagements) {
   const months = [];
-  for (const engagement of sorted) {
+  for (const engagement of engagements) {
     const title = formatEngagementMonth(engagement);
     if (months[months.length - 1]?.title !== title) {
-      months.push({title, data: []});
+      months.push({
+        key: `${period} ${title}`,
+        period: months.length ? null : period,
+        title,
+        data: [],
+      });
     }
     months[months.length - 1].data.push(engagement);
   }
   return months;
+}
+
+/**
+ * List sections by the month where each took place: upcoming ones soonest first,
+ * then past ones latest first. The first section of each names its `period`.
+ */
+export function groupByMonth(engagements) {
+  const sorted = [...engagements].sort(byLocalStart);
+  return [
+    ...monthsOf(
+      'upcoming',
+      sorted.filter(({is_past}) => !is_past),
+    ),
+    ...monthsOf('past', sorted.filter(({is_past}) => is_past).reverse()),
+  ];
 }

@@ -8,11 +8,15 @@ const MINOR_DIGITS = new Map(
   CURRENCIES.map(({code, digits}) => [code, digits]),
 );
 
-/** `[{code, name}]` of every currency that a church could pay in. */
-export const listCurrencies = () =>
-  CURRENCIES.filter(({code}) => !NOT_MONEY.test(code)).map(
-    ({code, currency}) => ({code, name: currency}),
+/** Picker options for every currency that a church could pay in, and the `chosen` one. */
+export function currencyChoices(chosen) {
+  const choices = CURRENCIES.filter(({code}) => !NOT_MONEY.test(code)).map(
+    ({code, currency}) => ({label: `${code} · ${currency}`, value: code}),
   );
+  return !chosen || choices.some(({value}) => value === chosen)
+    ? choices
+    : [{label: chosen, value: chosen}, ...choices];
+}
 
 export const minorDigits = (currency) => MINOR_DIGITS.get(currency) ?? 2;
 

@@ -1,0 +1,88 @@
+import {Controller} from 'react-hook-form';
+import ActionButton from '../../components/buttons/ActionButton.js';
+import IconAction from '../../components/buttons/IconAction.js';
+import Notice from '../../components/cards/Notice.js';
+import FormField from '../../components/inputs/FormField.js';
+import OccasionField from '../../components/inputs/OccasionField.js';
+import Page from '../../components/layout/Page.js';
+import ConfirmPopup from '../../components/popups/ConfirmPopup.js';
+import DiscardPopup from '../../components/popups/DiscardPopup.js';
+import {textRules} from '../../logic/contract/textRules.js';
+import {t} from '../../logic/wording/index.js';
+import ChurchAndSermon from './ChurchAndSermon.js';
+import HonorariumFields from './HonorariumFields.js';
+import StartFields from './StartFields.js';
+import useOpenForm from './useOpenForm.js';
+
+export default function OpenForm(props) {
+  const {title, start} = props;
+  const form = useOpenForm(start);
+  const {control} = form;
+  return (
+    <Page
+      testID="engagementForm"
+      title={title}
+      actions={
+        start.saved && (
+          <IconAction
+            icon="trash-can-outline"
+            label={t('engagements.form.delete')}
+            onPress={form.askToDelete}
+          />
+        )
+      }
+      footer={
+        <>
+          <Notice tone="error" message={form.problem} />
+          <ActionButton
+            testID="engagementForm.save"
+            label={t('common.save')}
+            busy={form.isSaving}
+            onPress={form.save}
+          />
+        </>
+      }
+    >
+      <StartFields control={control} saved={start.saved} />
+      <ChurchAndSermon
+        control={control}
+        setValue={form.setValue}
+        engagementId={start.saved?.id}
+      />
+      <Controller
+        control={control}
+        name="occasion"
+        rules={textRules('engagements', 'occasion')}
+        render={({field, fieldState}) => (
+          <OccasionField
+            testID="engagementForm.occasion"
+            value={field.value}
+            onChange={field.onChange}
+            ownOccasions={form.ownOccasions}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+      <HonorariumFields
+        control={control}
+        decimalSeparator={start.decimalSeparator}
+      />
+      <FormField
+        testID="engagementForm.notes"
+        control={control}
+        name="notes"
+        label={t('common.fields.notes')}
+        rules={textRules('engagements', 'notes')}
+        multiline
+      />
+      <ConfirmPopup
+        {...form.deleteQuestion}
+        testID="engagementForm.deleteQuestion"
+        title={t('engagements.form.deleteTitle')}
+        message={t('engagements.form.deleteMessage')}
+        confirmLabel={t('common.delete')}
+      />
+      <DiscardPopup {...form.discardQuestion} />
+    </Page>
+  );
+}

@@ -1,0 +1,54 @@
+import {Fragment} from 'react';
+import {Controller} from 'react-hook-form';
+import {Platform} from 'react-native';
+import DateTimeField from '../../components/device/DateTimeField.js';
+import BodyText from '../../components/text/BodyText.js';
+import {
+  dateProblem,
+  timeProblem,
+} from '../../logic/engagements/engagementForm.js';
+import {
+  formatUtcOffset,
+  isInOtherTimeZone,
+} from '../../logic/engagements/localTime.js';
+import {t} from '../../logic/wording/index.js';
+import FieldPair from './FieldPair.js';
+
+// The wheels of iOS open under their field, and need the whole width.
+const Pair = Platform.OS === 'ios' ? Fragment : FieldPair;
+
+export default function StartFields(props) {
+  const {control, saved} = props;
+  const picker = (name, problemOf) => (
+    <Controller
+      control={control}
+      name={name}
+      rules={{validate: (value) => problemOf(value) ?? true}}
+      render={({field, fieldState}) => (
+        <DateTimeField
+          testID={`engagementForm.${name}`}
+          label={t(`engagements.form.${name}`)}
+          mode={name}
+          value={field.value}
+          onChange={field.onChange}
+          error={fieldState.error?.message}
+        />
+      )}
+    />
+  );
+  return (
+    <>
+      <Pair>
+        {picker('date', dateProblem)}
+        {picker('time', timeProblem)}
+      </Pair>
+      {saved && isInOtherTimeZone(saved) && (
+        <BodyText small tone="quiet">
+          {t('engagements.form.ownClock', {
+            zone: formatUtcOffset(saved.utc_offset_minutes),
+          })}
+        </BodyText>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import {useState} from 'react';
+import {useController, useWatch} from 'react-hook-form';
+import {
+  MEMORY_TABLES,
+  readSermonBrief,
+  recallChurch,
+} from '../../data/database/churchMemory.js';
+import {listChurches} from '../../data/database/engagements.js';
+import {useLibraryQuery} from '../../data/store/libraryQueries.js';
+import {
+  matchingChurches,
+  suggestChurches,
+} from '../../logic/engagements/churches.js';
+import {
+  describeLastVisit,
+  describeRepeats,
+} from '../../logic/engagements/describeMemory.js';
+import {t} from '../../logic/wording/index.js';
+
+export default function useChurchAndSermon({control, setValue, engagementId}) {
+  const [isPicking, setIsPicking] = useState(false);
+  const [church, location] = useWatch({control, name: ['church', 'location']});
+  const {field: sermonField} = useController({control, name: 'sermon_id'});
+  const sermonId = sermonField.value;
+
+  const {data: churches = []} = useLibraryQuery({
+    key: ['churches'],
+    tables: ['engagements'],
+    read: listChurches,
+  });
+  const sermon = useLibraryQuery({
+    key: ['sermonBrief', sermonId],
+    tables: ['sermons'],
+    read: (db) => readSermonBrief(db, sermonId),
+    enabled: Boolean(sermonId),
+  });
+  const places = matchingChurches(churches, {church, location});
+  const memory = useLibraryQuery({
+    key: ['churchMemory', places, sermonId, engagementId],
+    tables: MEMORY_TABLES,
+    read: (db) => recallChurch(db, {places, sermonId, exceptId: engagementId}),
+    enabled: places.length > 0,
+  });
+
+  return {
+    suggestions: suggestChurches(churches, {church, location}),
+    chooseChurch(place) {
+      const options = {shouldDirty: true, shouldValidate: true};
+      setValue('church', place.church, options);
+      setValue('location', place.location, options);
+    },
+    lastVisit: memory.data && describeLastVisit(memory.data.last),
+    repeats: memory.data && describeRepeats(memory.data).join('\n'),
+    problem: memory.error?.message,
+    hasSermon: Boolean(sermonId),
+    sermonTitle:
+      sermon.data === null
+        ? t('engagements.form.deletedSermon')
+        : sermon.data?.title,
+    isPicking,
+    setIsPicking,
+    chooseSermon(id) {
+      sermonField.onChange(id);
+      setIsPicking(false);
+    },
+  };
+}

@@ -1,0 +1,84 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useRef, useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {
+  addEngagement,
+  deleteEngagement,
+  listOccasions,
+  updateEngagement,
+} from '../../data/database/engagements.js';
+import {
+  useLibraryMutation,
+  useLibraryQuery,
+} from '../../data/store/libraryQueries.js';
+import {useLeaveGuard} from '../../data/store/useLeaveGuard.js';
+import {
+  changedFields,
+  toEngagement,
+} from '../../logic/engagements/engagementForm.js';
+import {t} from '../../logic/wording/index.js';
+
+async function store(db, {saved, values: opened, decimalSeparator}, values) {
+  const options = {decimalSeparator, keptOffset: saved?.utc_offset_minutes};
+  const fields = toEngagement(values, options);
+  if (!saved) {
+    await addEngagement(db, fields);
+    return;
+  }
+  const changes = changedFields(toEngagement(opened, options), fields);
+  if (Object.keys(changes).length) {
+    await updateEngagement(db, saved.id, changes);
+  }
+}
+
+export default function useOpenForm(start) {
+  const navigation = useNavigation();
+  const {control, handleSubmit, setValue, formState} = useForm({
+    defaultValues: start.values,
+  });
+  const [isAskingToDelete, setIsAskingToDelete] = useState(false);
+
+  // Kept until it fails, so that a double tap saves once.
+  const write = useRef(null);
+  const saving = useLibraryMutation(
+    (db, values) => (write.current ??= store(db, start, values)),
+    {onError: () => (write.current = null)},
+  );
+  const deleting = useLibraryMutation((db) =>
+    deleteEngagement(db, start.saved.id),
+  );
+  const isFinished = saving.isSuccess || deleting.isSuccess;
+  const discardQuestion = useLeaveGuard(formState.isDirty && !isFinished);
+  useEffect(() => {
+    if (isFinished && navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }, [isFinished, navigation]);
+
+  const occasions = useLibraryQuery({
+    key: ['occasions'],
+    tables: ['sermons', 'engagements'],
+    read: listOccasions,
+  });
+  const hasErrors = Object.keys(formState.errors).length > 0;
+
+  return {
+    control,
+    setValue,
+    ownOccasions: occasions.data,
+    save: handleSubmit((values) => saving.mutate(values)),
+    isSaving: saving.isPending || isFinished,
+    problem: hasErrors
+      ? t('engagements.form.hasErrors')
+      : saving.error?.message,
+    askToDelete: () => setIsAskingToDelete(true),
+    deleteQuestion: {
+      visible: isAskingToDelete && !isFinished,
+      busy: deleting.isPending,
+      error: deleting.error?.message,
+      onConfirm: deleting.mutate,
+      onClose: () => setIsAskingToDelete(false),
+    },
+    discardQuestion,
+  };
+}

@@ -1,0 +1,54 @@
+import {useState} from 'react';
+import {countExported} from '../../data/database/export.js';
+import {
+  clearExportFiles,
+  createExportFile,
+} from '../../data/device/exportFiles.js';
+import {shareFiles} from '../../data/device/share.js';
+import {exportLibrary} from '../../data/export/exportLibrary.js';
+import {useLibrary} from '../../data/store/LibraryContext.js';
+import {
+  useLibraryMutation,
+  useLibraryQuery,
+} from '../../data/store/libraryQueries.js';
+
+export default function useExport() {
+  const {account} = useLibrary();
+  const [sermonsWritten, setSermonsWritten] = useState(0);
+  const counts = useLibraryQuery({
+    key: ['exportCounts'],
+    tables: ['sermons', 'engagements'],
+    read: countExported,
+  });
+
+  const exporting = useLibraryMutation(
+    async (db, format) => {
+      setSermonsWritten(0);
+      // The last export is kept until now, since another app may still be reading it.
+      await clearExportFiles();
+      const files = await exportLibrary({
+        db,
+        format,
+        account,
+        createFile: createExportFile,
+        onProgress: setSermonsWritten,
+      }).catch(async (error) => {
+        await clearExportFiles();
+        throw error;
+      });
+      await shareFiles(files);
+      return files.map(({name}) => name);
+    },
+    // In turn, so that one export never clears the files of another.
+    {scope: {id: 'export'}},
+  );
+
+  return {
+    counts,
+    start: exporting.mutate,
+    runningFormat: exporting.isPending ? exporting.variables : null,
+    sermonsWritten,
+    fileNames: exporting.data,
+    problem: exporting.error?.message,
+  };
+}

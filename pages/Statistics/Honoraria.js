@@ -1,0 +1,54 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import ActionButton from '../../components/buttons/ActionButton.js';
+import BodyText from '../../components/text/BodyText.js';
+import {formatMoney} from '../../logic/engagements/money.js';
+import {t} from '../../logic/wording/index.js';
+import {metrics} from '../../styles/metrics.js';
+import FigureCard from './FigureCard.js';
+
+const YEARS_AT_FIRST = 3;
+
+export default function Honoraria(props) {
+  const {years} = props;
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = showsAll ? years : years.slice(0, YEARS_AT_FIRST);
+  return (
+    <FigureCard subject="honoraria" isEmpty={!years.length}>
+      {shown.map(({year, totals}) => (
+        <View key={year} accessible style={styles.year}>
+          <BodyText>{year}</BodyText>
+          <View style={styles.totals}>
+            {totals.map(({currency, total, unpaid}) => (
+              <View key={currency}>
+                <BodyText bold style={styles.amount}>
+                  {formatMoney(total, currency)}
+                </BodyText>
+                {unpaid !== '0' && (
+                  <BodyText small tone="quiet" style={styles.amount}>
+                    {t('statistics.unpaidPart', {
+                      amount: formatMoney(unpaid, currency),
+                    })}
+                  </BodyText>
+                )}
+              </View>
+            ))}
+          </View>
+        </View>
+      ))}
+      {shown.length < years.length && (
+        <ActionButton
+          kind="plain"
+          label={t('statistics.allHonoraria')}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+    </FigureCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  year: {flexDirection: 'row', gap: metrics.space, paddingVertical: 2},
+  totals: {flex: 1, gap: 2},
+  amount: {textAlign: 'right'},
+});

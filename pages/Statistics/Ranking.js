@@ -1,0 +1,36 @@
+import {StyleSheet, View} from 'react-native';
+import Touchable from '../../components/buttons/Touchable.js';
+import BodyText from '../../components/text/BodyText.js';
+import {metrics} from '../../styles/metrics.js';
+import FigureCard from './FigureCard.js';
+
+/** Names with their figures. With `onOpen(id)`, each can be tapped. */
+export default function Ranking(props) {
+  const {subject, rows, onOpen} = props;
+  const Row = onOpen ? Touchable : View;
+  return (
+    <FigureCard subject={subject} isEmpty={!rows.length}>
+      {rows.map(({id, name, figure}) => (
+        <Row
+          key={id}
+          accessible
+          {...(onOpen && {onPress: () => onOpen(id)})}
+          style={styles.row}
+        >
+          <BodyText tone={onOpen ? 'accent' : 'plain'} style={styles.name}>
+            {name}
+          </BodyText>
+          <BodyText small tone="quiet" style={styles.figure}>
+            {figure}
+          </BodyText>
+        </Row>
+      ))}
+    </FigureCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {alignItems: 'center', flexDirection: 'row', gap: metrics.space},
+  name: {flex: 1},
+  figure: {maxWidth: '50%', textAlign: 'right'},
+});

@@ -1,0 +1,90 @@
+import {lazy, Suspense, useMemo, useState} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import IconAction from '../../components/buttons/IconAction.js';
+import WrapRow from '../../components/layout/WrapRow.js';
+import BodyText from '../../components/text/BodyText.js';
+import {barsAround, yearBars} from '../../logic/statistics/yearBars.js';
+import {t} from '../../logic/wording/index.js';
+import {metrics} from '../../styles/metrics.js';
+import {palette} from '../../styles/palette.js';
+import FigureCard from './FigureCard.js';
+
+const YearChart = lazy(() => import('./YearChart.js'));
+
+const CHART_HEIGHT = 190;
+const NARROWEST_YEAR = 54;
+// The page's and the card's padding, on both sides.
+const MARGINS = 48;
+const COLORS = {preached: palette.pine, unpreached: palette.sage};
+
+/** As many years as fit, with arrows to the rest. A screen reader hears their figures. */
+export default function SermonsByYear(props) {
+  const {years, chosenYear} = props;
+  const screen = useWindowDimensions();
+  const [turned, setTurned] = useState(null);
+  const width = Math.min(screen.width, metrics.column) - MARGINS;
+  const room = Math.floor(width / (NARROWEST_YEAR * screen.fontScale));
+  const focus = turned?.from === chosenYear ? turned.to : chosenYear;
+  const {bars, earlier, later} = useMemo(
+    () => barsAround(yearBars(years), focus, Math.max(1, room)),
+    [years, focus, room],
+  );
+  const arrow = (side, icon, to) => (
+    <IconAction
+      icon={icon}
+      label={t(`statistics.${side}Years`)}
+      disabled={!to}
+      onPress={() => setTurned({from: chosenYear, to})}
+    />
+  );
+
+  return (
+    <FigureCard subject="byYear" isEmpty={!bars.length}>
+      <View
+        accessible
+        role="img"
+        aria-label={bars
+          .map((bar) => t('statistics.yearFigures', bar))
+          .join('. ')}
+      >
+        <View aria-hidden inert style={styles.chart}>
+          <Suspense>
+            <YearChart
+              bars={bars}
+              chosenYear={chosenYear}
+              colors={COLORS}
+              width={width}
+              height={CHART_HEIGHT}
+            />
+          </Suspense>
+        </View>
+      </View>
+      <View style={styles.row}>
+        <WrapRow style={styles.legend}>
+          {Object.entries(COLORS).map(([part, backgroundColor]) => (
+            <View key={part} style={styles.row}>
+              <View style={[styles.swatch, {backgroundColor}]} />
+              <BodyText small tone="quiet" style={styles.key}>
+                {t(`statistics.${part}`)}
+              </BodyText>
+            </View>
+          ))}
+        </WrapRow>
+        {Boolean(earlier || later) && (
+          <>
+            {arrow('earlier', 'chevron-left', earlier)}
+            {arrow('later', 'chevron-right', later)}
+          </>
+        )}
+      </View>
+    </FigureCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: {minHeight: CHART_HEIGHT, pointerEvents: 'none'},
+  row: {alignItems: 'center', flexDirection: 'row', gap: 6, maxWidth: '100%'},
+  legend: {columnGap: 14, flex: 1, rowGap: 0},
+  swatch: {borderRadius: 3, height: 14, width: 14},
+  key: {flexShrink: 1},
+});

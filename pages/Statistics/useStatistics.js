@@ -1,0 +1,33 @@
+import {useNavigation} from '@react-navigation/native';
+import {keepPreviousData} from '@tanstack/react-query';
+import {useState} from 'react';
+import {
+  readStatistics,
+  STATISTICS_TABLES,
+} from '../../data/database/statistics.js';
+import {useLibraryQuery} from '../../data/store/libraryQueries.js';
+
+export default function useStatistics() {
+  const navigation = useNavigation();
+  const [year, setYear] = useState(null);
+  const statistics = useLibraryQuery({
+    key: ['statistics', year],
+    tables: STATISTICS_TABLES,
+    read: (db) => readStatistics(db, year),
+    placeholderData: keepPreviousData,
+  });
+  const years = statistics.data?.years ?? [];
+  // An edit can take away the last thing in the chosen year.
+  if (year !== null && statistics.data && !years.includes(year)) {
+    setYear(null);
+  }
+
+  return {
+    statistics,
+    year: year === null ? null : String(year),
+    yearOptions: years.map(String).map((value) => ({label: value, value})),
+    chooseYear: (text) => setYear(text === null ? null : Number(text)),
+    openSermon: (sermonId) => navigation.push('SermonDetail', {sermonId}),
+    writeSermon: () => navigation.navigate('SermonEditor', {}),
+  };
+}
