@@ -1,0 +1,29 @@
+const NAMES = {
+  title: 'title, sermon title, sermon, message title, message, homily',
+  date: 'date, sermon date, date preached, preached, preached on, preached date, preach date, service date, delivered, date delivered, delivered on',
+  fileDate:
+    'created, created at, date created, published, publish date, pub date, published at, written',
+  text: 'scripture, scriptures, text, texts, sermon text, sermon texts, sermon scripture, sermon passage, passage, passages, main passage, main text, main scripture, primary text, primary passage, primary scripture, preaching text, bible text, bible passage, bible verse, bible reference, bible, scripture text, scripture passage, scripture reference, scripture references, key text, key verse, key passage, key scripture, verse, verses, reference, pericope',
+  readings:
+    'readings, reading, scripture reading, scripture readings, bible reading, bible readings, lessons, lesson, scripture lesson, lections, lectionary readings, references, first reading, second reading, first lesson, second lesson, old testament, new testament, epistle, gospel, gospel reading',
+  themes:
+    'tags, tag, themes, theme, topics, topic, keywords, key words, categories, category, subjects, subject',
+  series: 'series, sermon series, series title, series name',
+  occasion:
+    'occasion, event, service, liturgical day, liturgical date, feast, season, liturgical season',
+  location:
+    'location, place, venue, church, where, preached at, congregation, parish',
+  person: 'author, preacher, speaker, pastor, minister, by, preached by',
+};
+
+const lettersOf = (name) => name.toLowerCase().replace(/[^a-z]/g, '');
+
+const FIELDS = new Map(
+  Object.entries(NAMES).flatMap(([field, names]) =>
+    names.split(', ').map((name) => [lettersOf(name), field]),
+  ),
+);
+
+/** The field that a label means, however it is cased or spaced ("sermonDate"). */
+export const fieldNamed = (label) =>
+  /\d/.test(label) ? undefined : FIELDS.get(lettersOf(label));

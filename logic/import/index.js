@@ -1,0 +1,2 @@
+export {readSermonFile} from './readSermonFile.js';
+export {readSermonText} from './readSermonText.js';

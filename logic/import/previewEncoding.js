@@ -1,0 +1,20 @@
+import {decodeText} from './decodeText.js';
+
+const BEFORE = 30;
+const LENGTH = 90;
+
+/** The words around the first character that depends on `encoding`, or null if it does not fit. */
+export function previewEncoding(bytes, encoding) {
+  try {
+    const text = decodeText(bytes, encoding);
+    const start = Math.max(0, text.search(/[^\s -~]/) - BEFORE);
+    const words = Array.from(text.slice(start, start + LENGTH * 2));
+    return [
+      start > 0 ? '…' : '',
+      words.slice(0, LENGTH).join('').replace(/\s+/g, ' ').trim(),
+      words.length > LENGTH ? '…' : '',
+    ].join('');
+  } catch {
+    return null;
+  }
+}

@@ -1,0 +1,122 @@
+import {TextDecoder} from '@exodus/bytes/encoding-lite.js';
+import {LIMITS} from '../../contract/limits.js';
+import {formatCount} from '../../wording/index.js';
+import {importError} from '../importError.js';
+
+// fflate reads an archive only whole or from the front. Reading its directory here
+// gives every size before anything is unpacked, and then one entry at a time.
+// The offsets are those of PKWARE's APPNOTE, section 4.3.
+
+const END = {signature: 0x06054b50, length: 22, longestComment: 0xffff};
+const LOCATOR_64 = {signature: 0x07064b50, length: 20};
+const END_64_LENGTH = 56;
+const ENTRY = {signature: 0x02014b50, length: 46};
+const EXTRA_64 = 1;
+const SEE_EXTRA_64 = 0xffffffff;
+// Room for the folders and hidden twins that come with the most files allowed.
+const LARGEST_DIRECTORY = LIMITS.importFiles * 2000;
+
+export const damagedZip = () => importError('unreadable', 'damagedZip');
+
+export const tooManyFiles = () =>
+  importError('too_large', 'tooManyFiles', {
+    limit: formatCount(LIMITS.importFiles),
+  });
+
+export const viewOf = (bytes) =>
+  new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+
+const uint64 = (view, at) =>
+  view.getUint32(at, true) + view.getUint32(at + 4, true) * 2 ** 32;
+
+async function locateDirectory({size, read}) {
+  const length = Math.min(
+    size,
+    LOCATOR_64.length + END.length + END.longestComment,
+  );
+  const tail = viewOf(await read({offset: size - length, length}));
+  let at = length - END.length;
+  while (tail.getUint32(at, true) !== END.signature) {
+    at -= 1;
+  }
+  const locator = at - LOCATOR_64.length;
+  if (locator < 0 || tail.getUint32(locator, true) !== LOCATOR_64.signature) {
+    return {
+      offset: tail.getUint32(at + 16, true),
+      length: tail.getUint32(at + 12, true),
+    };
+  }
+  const end = viewOf(
+    await read({offset: uint64(tail, locator + 8), length: END_64_LENGTH}),
+  );
+  return {offset: uint64(end, 48), length: uint64(end, 40)};
+}
+
+function widenSizes(entry, extras) {
+  let at = 0;
+  for (const field of ['size', 'packedSize', 'offset']) {
+    if (entry[field] === SEE_EXTRA_64) {
+      if (at === 0) {
+        while (extras.getUint16(at, true) !== EXTRA_64) {
+          at += 4 + extras.getUint16(at + 2, true);
+        }
+        at += 4;
+      }
+      entry[field] = uint64(extras, at);
+      at += 8;
+    }
+  }
+}
+
+function readEntries(directory) {
+  const view = viewOf(directory);
+  const names = new TextDecoder();
+  const entries = [];
+  for (let at = 0; at < directory.length;) {
+    if (view.getUint32(at, true) !== ENTRY.signature) {
+      throw damagedZip();
+    }
+    const nameEnd = at + ENTRY.length + view.getUint16(at + 28, true);
+    const extrasEnd = nameEnd + view.getUint16(at + 30, true);
+    const entry = {
+      name: names
+        .decode(directory.subarray(at + ENTRY.length, nameEnd))
+        .replace(/\\/g, '/'),
+      isLocked: view.getUint16(at + 8, true) % 2 === 1,
+      method: view.getUint16(at + 10, true),
+      checksum: view.getUint32(at + 16, true),
+      packedSize: view.getUint32(at + 20, true),
+      size: view.getUint32(at + 24, true),
+      offset: view.getUint32(at + 42, true),
+    };
+    widenSizes(entry, viewOf(directory.subarray(nameEnd, extrasEnd)));
+    entries.push(entry);
+    at = extrasEnd + view.getUint16(at + 32, true);
+  }
+  return entries;
+}
+
+export const totalOf = (entries, field) =>
+  entries.reduce((total, entry) => total + entry[field], 0);
+
+/** The entries of `archive`, which is `{size, read({offset, length})}`. Unpacks nothing. */
+export async function listZip(archive) {
+  try {
+    const place = await locateDirectory(archive);
+    if (place.offset + place.length > archive.size) {
+      throw damagedZip();
+    }
+    if (place.length > LARGEST_DIRECTORY) {
+      throw tooManyFiles();
+    }
+    const entries = place.length ? readEntries(await archive.read(place)) : [];
+    // Entries that share their bytes unpack to far more than the archive could hold.
+    if (totalOf(entries, 'packedSize') > archive.size) {
+      throw damagedZip();
+    }
+    return entries;
+  } catch (error) {
+    // A RangeError is a read past the end of a record.
+    throw error.name === 'RangeError' ? damagedZip() : error;
+  }
+}

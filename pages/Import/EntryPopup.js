@@ -1,0 +1,71 @@
+import {useController, useForm} from 'react-hook-form';
+import ActionButton from '../../components/buttons/ActionButton.js';
+import Notice from '../../components/cards/Notice.js';
+import DateTimeField from '../../components/device/DateTimeField.js';
+import FormField from '../../components/inputs/FormField.js';
+import Popup from '../../components/popups/Popup.js';
+import {textRules} from '../../logic/contract/textRules.js';
+import {isDate} from '../../logic/engagements/localTime.js';
+import {passageProblem} from '../../logic/import/batchEntries.js';
+import {t} from '../../logic/wording/index.js';
+import ChurchFields from './ChurchFields.js';
+
+/** Corrects one entry. `saving` is the mutation that takes `{number, typed}`. */
+export default function EntryPopup(props) {
+  const {entry, saving, onClose} = props;
+  const {control, handleSubmit} = useForm({
+    defaultValues: Object.fromEntries(
+      ['title', 'passage', 'date', 'church', 'location'].map((name) => [
+        name,
+        entry[name] ?? '',
+      ]),
+    ),
+  });
+  const date = useController({
+    control,
+    name: 'date',
+    rules: {
+      validate: (day) => !day || isDate(day) || t('importing.entry.badDate'),
+    },
+  });
+  const save = (typed) =>
+    saving.mutate({number: entry.number, typed}, {onSuccess: onClose});
+  return (
+    <Popup
+      title={t('importing.entry.formTitle')}
+      onClose={onClose}
+      testID="import.correction"
+      footer={
+        <ActionButton label={t('common.save')} onPress={handleSubmit(save)} />
+      }
+    >
+      <FormField
+        control={control}
+        name="title"
+        label={t('common.fields.title')}
+        rules={textRules('sermons', 'title')}
+      />
+      <FormField
+        control={control}
+        name="passage"
+        label={t('importing.entry.passage')}
+        autoCorrect={false}
+        rules={{validate: (text) => passageProblem(text) ?? true}}
+      />
+      <DateTimeField
+        clearable
+        mode="date"
+        label={t('importing.entry.date')}
+        value={date.field.value}
+        onChange={date.field.onChange}
+        error={date.fieldState.error?.message}
+      />
+      <ChurchFields
+        control={control}
+        hint={t('importing.entry.churchHint')}
+        isNeeded={({location}) => location.trim() !== ''}
+      />
+      <Notice tone="error" message={saving.error?.message} />
+    </Popup>
+  );
+}
