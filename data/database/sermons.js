@@ -1,4 +1,6 @@
+import {AppError} from '../../logic/contract/AppError.js';
 import {newId} from '../../logic/contract/ids.js';
+import {referencesProblem} from '../../logic/scripture/index.js';
 import {
   planReferenceChanges,
   shownReferences,
@@ -66,6 +68,10 @@ export async function listUsedValues(db, field) {
 }
 
 async function changeReferences(tx, sermonId, edit) {
+  const problem = referencesProblem(edit.edited);
+  if (problem && edit.edited.length > edit.base.length) {
+    throw new AppError('invalid_field', problem, {field: 'scripture'});
+  }
   const stored = await listReferenceRows(tx, sermonId);
   const plan = planReferenceChanges({stored, ...edit});
   await deleteRows(tx, 'scripture_refs', plan.removedIds);
@@ -102,36 +108,50 @@ async function changeRow(tx, row, {base, values}) {
 }
 
 /**
- * Saves the Editor's `values` and drops their draft. Only what differs from
- * `base` is written, so changes pulled meanwhile stay; pulled text that this
- * replaces is kept as a version. A sermon deleted meanwhile comes back.
+ * Writes only what differs between `values` and `base`, so changes pulled
+ * meanwhile stay; pulled text that this replaces is kept as a version. A sermon
+ * deleted meanwhile comes back.
  */
-export const saveSermon = (db, id, {base, values}) =>
+async function applyEdit(tx, id, {base, values}) {
+  const row = await readRow(tx, id);
+  if (row) {
+    await changeRow(tx, row, {base, values});
+  } else {
+    await addRows(tx, 'sermons', [
+      {
+        ...toStoredText(values),
+        id,
+        status: values.status,
+        created_at: values.created_at ?? new Date(tx.now()).toISOString(),
+      },
+    ]);
+  }
+  const start = row ? base : toFormValues();
+  await changeThemes(tx, id, {
+    base: start.themes.names,
+    edited: values.themes.names,
+  });
+  await changeReferences(tx, id, {
+    base: start.scripture.references,
+    edited: values.scripture.references,
+  });
+}
+
+/** Saves the Editor's `{base, values}`, and drops their draft. */
+export const saveSermon = (db, id, edit) =>
   db.write(async (tx) => {
-    const row = await readRow(tx, id);
-    if (row) {
-      await changeRow(tx, row, {base, values});
-    } else {
-      await addRows(tx, 'sermons', [
-        {
-          ...toStoredText(values),
-          id,
-          status: values.status,
-          created_at: values.created_at ?? new Date(tx.now()).toISOString(),
-        },
-      ]);
-    }
-    const start = row ? base : toFormValues();
-    await changeThemes(tx, id, {
-      base: start.themes.names,
-      edited: values.themes.names,
-    });
-    await changeReferences(tx, id, {
-      base: start.scripture.references,
-      edited: values.scripture.references,
-    });
+    await applyEdit(tx, id, edit);
     await dropDraft(tx, id);
   });
+
+/** Changes a sermon as readSermon gave it, from outside the Editor. Any draft stays. */
+export const amendSermon = (db, sermon, changes) =>
+  db.write((tx) =>
+    applyEdit(tx, sermon.id, {
+      base: toFormValues(sermon),
+      values: toFormValues({...sermon, ...changes}),
+    }),
+  );
 
 export const updateSermon = (db, id, fields) =>
   db.write((tx) => saveRows(tx, 'sermons', [{...fields, id}]));

@@ -17,13 +17,14 @@ export function createDraftKeeper({db, id, origin, base, stored, onSettled}) {
   let unwritten = null;
   let lastWrite = Promise.resolve();
   let restTimer = null;
+  let isFinished = false;
 
   function draftOf(values) {
     const fields = changedFields(values, base);
     return {
       id,
       origin,
-      title: values.title.trim().slice(0, 200),
+      title: values.title.trim(),
       typed: pick(values, fields),
       base: pick(base, fields),
     };
@@ -31,7 +32,7 @@ export function createDraftKeeper({db, id, origin, base, stored, onSettled}) {
 
   async function writeLatest() {
     const values = unwritten;
-    if (!values) {
+    if (!values || isFinished) {
       return;
     }
     const draft = draftOf(values);
@@ -48,11 +49,9 @@ export function createDraftKeeper({db, id, origin, base, stored, onSettled}) {
     }
   }
 
-  /** Writes what is waiting. Resolves to whether everything typed is stored. */
-  async function flush() {
+  function flush() {
     lastWrite = lastWrite.then(writeLatest);
-    await lastWrite;
-    return !unwritten;
+    return lastWrite;
   }
 
   function writeThenRest() {
@@ -78,12 +77,20 @@ export function createDraftKeeper({db, id, origin, base, stored, onSettled}) {
       }
     },
     /** The whole draft if some of it has not reached SQLite yet, or else null. */
-    unwrittenDraft: () => unwritten && draftOf(unwritten),
-    /** Forgets what is waiting, once the values are saved or discarded. */
-    forget() {
-      unwritten = null;
-      clearTimeout(restTimer);
-      restTimer = null;
+    unwrittenDraft: () =>
+      unwritten && !isFinished ? draftOf(unwritten) : null,
+    /** Runs the save or discard that ends the draft. If that fails, the draft goes on. */
+    async finish(work) {
+      await flush();
+      isFinished = true;
+      try {
+        await lastWrite;
+        await work();
+      } catch (error) {
+        isFinished = false;
+        flush();
+        throw error;
+      }
     },
   };
 }

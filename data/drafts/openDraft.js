@@ -1,6 +1,10 @@
 import {AppError} from '../../logic/contract/AppError.js';
 import {newId} from '../../logic/contract/ids.js';
-import {revisionOf, toFormValues} from '../../logic/sermons/sermonForm.js';
+import {
+  changedFields,
+  revisionOf,
+  toFormValues,
+} from '../../logic/sermons/sermonForm.js';
 import {t} from '../../logic/wording/index.js';
 import {readBlankDraft, readDraft} from '../database/drafts.js';
 import {readSermon} from '../database/sermons.js';
@@ -20,13 +24,15 @@ async function resume(db, id, draft) {
     throw new AppError('sermon_missing', t('sermonEditor.missing'));
   }
   const current = toFormValues(sermon ?? {title: draft.title});
+  const base = {...current, ...draft?.base};
   return {
     id,
     origin: sermon ? 'saved' : draft.origin,
-    base: {...current, ...draft?.base},
+    base,
     values: {...current, ...draft?.typed},
     stored: draft,
     updatedAt: sermon?.updated_at,
+    isStale: changedFields(current, base).length > 0,
   };
 }
 
@@ -35,8 +41,13 @@ async function resume(db, id, draft) {
  * is the draft that came back. Each import or copy gets a draft of its own, so
  * it never replaces one that is waiting.
  */
-export async function openDraft(db, {sermonId, prefill, copyOf, startsOver}) {
+export async function openDraft(db, request) {
+  const {sermonId, prefill, copyOf, draftId, startsOver} = request;
   await rescueDrafts(db);
+  const begun = draftId && (await readDraft(db, draftId));
+  if (begun) {
+    return resume(db, draftId, begun);
+  }
   if (prefill) {
     // Pasted text may exist nowhere else, so it is a draft before the first keystroke.
     return {...startNew('prefilled', prefill), keepsAtOnce: true};

@@ -30,3 +30,20 @@ export function splitSections(text, size = 1500) {
   }
   return sections;
 }
+
+export const sectionIndexAt = (sections, offset) =>
+  Math.max(0, sections.filter(({start}) => start <= offset).length - 1);
+
+/** The section that holds `offset`, with the text `before` and `after` it. */
+export function cutPart(text, size, offset) {
+  const sections = splitSections(text, size);
+  const index = sectionIndexAt(sections, offset);
+  const {start, text: part} = sections[index] ?? {start: 0, text: ''};
+  return {
+    before: text.slice(0, start),
+    text: part,
+    after: text.slice(start + part.length),
+    number: index + 1,
+    total: sections.length,
+  };
+}

@@ -1,7 +1,4 @@
-import {LIMITS} from '../contract/limits.js';
 import {SERMON_TEXT_FIELDS} from '../contract/tables.js';
-import {textProblem} from '../contract/textRules.js';
-import {formatCount, t} from '../wording/index.js';
 
 export const TEXT_FIELDS = Object.keys(SERMON_TEXT_FIELDS);
 const ONE_LINE_FIELDS = ['title', 'series', 'occasion', 'default_location'];
@@ -14,6 +11,8 @@ export const toFormValues = (sermon = {}) => ({
   ...mapTextFields((name) => sermon[name] ?? ''),
   status: sermon.status ?? 'draft',
   created_at: sermon.created_at ?? null,
+  // Files are stored apart, but attaching one makes a new sermon a draft.
+  has_files: false,
   themes: {names: sermon.themes ?? [], text: ''},
   scripture: {references: sermon.references ?? [], text: ''},
 });
@@ -37,31 +36,3 @@ export const revisionOf = (sermon) => ({
   status: 'draft',
   created_at: null,
 });
-
-function listProblem(texts, {table, field, limit, things}) {
-  if (texts.length > limit) {
-    return t('common.tooMany', {limit: formatCount(limit), things: t(things)});
-  }
-  return (
-    texts.map((text) => textProblem(table, field, text)).find(Boolean) ?? null
-  );
-}
-
-export const themesProblem = (names) =>
-  listProblem(names, {
-    table: 'themes',
-    field: 'name',
-    limit: LIMITS.themesPerSermon,
-    things: 'sermonEditor.things.themes',
-  });
-
-export const referencesProblem = (references) =>
-  listProblem(
-    references.map(({label}) => label),
-    {
-      table: 'scripture_refs',
-      field: 'label',
-      limit: LIMITS.referencesPerSermon,
-      things: 'sermonEditor.things.references',
-    },
-  );

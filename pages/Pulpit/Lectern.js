@@ -1,0 +1,142 @@
+import {
+  StatusBar,
+  StyleSheet,
+  Text,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import ActionButton from '../../components/buttons/ActionButton.js';
+import IconAction from '../../components/buttons/IconAction.js';
+import {mainPassage} from '../../logic/sermons/mainPassage.js';
+import {t} from '../../logic/wording/index.js';
+import {palette} from '../../styles/palette.js';
+import ElapsedClock from './ElapsedClock.js';
+import ScriptReader from './ScriptReader.js';
+import {useLectern} from './useLectern.js';
+
+const LIGHT = {
+  page: palette.mist,
+  words: palette.ink,
+  accent: palette.deepPine,
+};
+const DARK = {
+  page: palette.night,
+  words: palette.seafoam,
+  accent: palette.sage,
+};
+
+export default function Lectern(props) {
+  const {sermonId, pulpit} = props;
+  const {title, references} = pulpit.sermon;
+  const lectern = useLectern(sermonId, pulpit);
+  const {source, otherSource, text, size, isDark} = lectern;
+  const {width, fontScale} = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const colors = isDark ? DARK : LIGHT;
+  const passage = text
+    ? mainPassage(references)?.label
+    : t('pulpit.nothingToRead');
+  const control = (icon, label, onPress) => (
+    <IconAction
+      icon={icon}
+      label={t(`pulpit.${label}`)}
+      color={colors.accent}
+      disabled={!onPress}
+      onPress={onPress}
+    />
+  );
+
+  return (
+    <View
+      testID="pulpit"
+      style={[
+        styles.page,
+        {
+          backgroundColor: colors.page,
+          paddingTop: insets.top,
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <View style={styles.bar}>
+        {control('close', 'leave', lectern.leave)}
+        <ElapsedClock
+          clock={lectern.clock}
+          color={colors.words}
+          onPress={lectern.pauseOrResume}
+        />
+        {control('restart', 'reset', lectern.resetClock)}
+      </View>
+      <ScriptReader
+        // Anything that reflows the text lays it out afresh around the same place.
+        key={[source, size, width, fontScale, lectern.jumps].join()}
+        text={text}
+        offset={lectern.offset}
+        size={size}
+        colors={colors}
+        onPlace={lectern.markPlace}
+        onJump={lectern.jumpTo}
+        opening={
+          <>
+            <Text
+              role="heading"
+              aria-level={1}
+              style={[
+                styles.title,
+                {color: colors.words, fontSize: size * 1.3},
+              ]}
+            >
+              {title}
+            </Text>
+            {passage && (
+              <Text style={{color: colors.accent, fontSize: size * 0.85}}>
+                {passage}
+              </Text>
+            )}
+          </>
+        }
+        ending={
+          <ActionButton
+            icon="calendar-check"
+            label={t('pulpit.log')}
+            onPress={lectern.logPreaching}
+          />
+        }
+      />
+      <View style={styles.bar}>
+        {control('format-font-size-decrease', 'smaller', lectern.shrink)}
+        {control('format-font-size-increase', 'larger', lectern.enlarge)}
+        {isDark
+          ? control('white-balance-sunny', 'light', lectern.toggleDark)
+          : control('weather-night', 'dark', lectern.toggleDark)}
+        {otherSource &&
+          control(
+            otherSource === 'outline' ? 'format-list-numbered' : 'text-long',
+            `show.${otherSource}`,
+            lectern.switchSource,
+          )}
+        {control('format-vertical-align-top', 'toStart', () =>
+          lectern.jumpTo(0),
+        )}
+        {control('format-vertical-align-bottom', 'toEnd', () =>
+          lectern.jumpTo(text.length),
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {flex: 1},
+  bar: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    padding: 6,
+  },
+  title: {fontWeight: '700'},
+});

@@ -1,0 +1,24 @@
+import {useState} from 'react';
+import ActionButton from '../../components/buttons/ActionButton.js';
+import {t} from '../../logic/wording/index.js';
+
+const GROWTH = 4;
+
+/** Shows the `first` few of `items` through `children(item, index)`, and more on request. */
+export default function Gradually(props) {
+  const {items, first, name, children} = props;
+  const [count, setCount] = useState(first);
+  return (
+    <>
+      {items.slice(0, count).map(children)}
+      {items.length > count && (
+        <ActionButton
+          kind="plain"
+          label={t('sermonDetail.showMore')}
+          name={t('sermonDetail.showMoreOf', {name})}
+          onPress={() => setCount(count * GROWTH)}
+        />
+      )}
+    </>
+  );
+}

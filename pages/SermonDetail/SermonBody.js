@@ -1,0 +1,82 @@
+import {FlatList, StyleSheet, View} from 'react-native';
+import AttachmentPanel from '../../components/cards/AttachmentPanel.js';
+import BodyText from '../../components/text/BodyText.js';
+import Heading from '../../components/text/Heading.js';
+import RichText from '../../components/text/RichText.js';
+import TextLength from '../../components/text/TextLength.js';
+import {t} from '../../logic/wording/index.js';
+import {metrics} from '../../styles/metrics.js';
+import {palette} from '../../styles/palette.js';
+import DetailNotices from './DetailNotices.js';
+import RelatedRecords from './RelatedRecords.js';
+import SermonActions from './SermonActions.js';
+import SermonFacts from './SermonFacts.js';
+import TextCard from './TextCard.js';
+
+const keyOf = ({start}) => String(start);
+const renderSection = ({item}) => (
+  <View style={styles.paper}>
+    <RichText selectable text={item.text} />
+  </View>
+);
+
+/** The manuscript comes last, as the list's rows, so that only what is near the screen is laid out. */
+export default function SermonBody(props) {
+  const {detail, page} = props;
+  const {outline, notes, manuscript} = detail.sermon;
+  return (
+    <FlatList
+      testID="sermonDetail.body"
+      data={page.sections}
+      keyExtractor={keyOf}
+      renderItem={renderSection}
+      initialNumToRender={1}
+      maxToRenderPerBatch={2}
+      windowSize={9}
+      // Android loses a selection in text that it clips.
+      removeClippedSubviews={false}
+      contentContainerStyle={styles.content}
+      ListHeaderComponentStyle={styles.header}
+      ListHeaderComponent={
+        <>
+          <DetailNotices versions={detail.versions} page={page} />
+          <SermonFacts detail={detail} open={page.open} />
+          <SermonActions detail={detail} page={page} />
+          <TextCard title={t('common.fields.outline')} text={outline} />
+          <TextCard title={t('sermonDetail.privateNotes')} text={notes} />
+          <AttachmentPanel
+            attachments={page.attachments}
+            testID="sermonDetail.attachments"
+          />
+          <RelatedRecords detail={detail} page={page} />
+          <View style={[styles.paper, styles.top]}>
+            <Heading>{t('common.fields.manuscript')}</Heading>
+            {manuscript ? (
+              <TextLength text={manuscript} />
+            ) : (
+              <BodyText tone="quiet">{t('sermonDetail.noManuscript')}</BodyText>
+            )}
+          </View>
+        </>
+      }
+      ListFooterComponent={<View style={[styles.paper, styles.bottom]} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {padding: metrics.space},
+  header: {gap: metrics.space},
+  paper: {backgroundColor: palette.mist, paddingHorizontal: 14},
+  top: {
+    borderTopLeftRadius: metrics.radius,
+    borderTopRightRadius: metrics.radius,
+    gap: 4,
+    paddingTop: 14,
+  },
+  bottom: {
+    borderBottomLeftRadius: metrics.radius,
+    borderBottomRightRadius: metrics.radius,
+    height: 14,
+  },
+});

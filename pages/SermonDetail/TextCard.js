@@ -1,0 +1,27 @@
+import {useMemo} from 'react';
+import {StyleSheet} from 'react-native';
+import Card from '../../components/cards/Card.js';
+import RichText from '../../components/text/RichText.js';
+import {splitSections} from '../../logic/manuscript/sections.js';
+import Gradually from './Gradually.js';
+
+const SECTION_SIZE = 600;
+
+export default function TextCard(props) {
+  const {title, text} = props;
+  const sections = useMemo(() => splitSections(text, SECTION_SIZE), [text]);
+  if (!/\S/.test(text)) {
+    return null;
+  }
+  return (
+    <Card title={title} style={styles.card}>
+      <Gradually items={sections} first={1} name={title}>
+        {(section) => (
+          <RichText key={section.start} selectable text={section.text} />
+        )}
+      </Gradually>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({card: {gap: 0}});

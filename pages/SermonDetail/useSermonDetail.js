@@ -1,0 +1,114 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMemo, useState} from 'react';
+import {useAttachments} from '../../data/attachments/useAttachments.js';
+import {
+  ENGAGEMENT_TABLES,
+  listSermonEngagements,
+} from '../../data/database/engagements.js';
+import {
+  deleteSermon,
+  listSeriesSermons,
+  readSermon,
+  SERMON_TABLES,
+  toggleArchived,
+  updateSermon,
+} from '../../data/database/sermons.js';
+import {countVersions} from '../../data/database/versions.js';
+import {readLocale} from '../../data/device/locale.js';
+import {shareText} from '../../data/device/share.js';
+import {useDrafts} from '../../data/drafts/useDrafts.js';
+import {
+  useLibraryMutation,
+  useLibraryQuery,
+} from '../../data/store/libraryQueries.js';
+import {splitSections} from '../../logic/manuscript/sections.js';
+import {sermonAsText} from '../../logic/sermons/sermonAsText.js';
+import {shownStatus} from '../../logic/sermons/status.js';
+import {useDetailStudy} from './useDetailStudy.js';
+
+async function readDetail(db, sermonId) {
+  const sermon = await readSermon(db, sermonId);
+  if (!sermon || sermon.deleted_at) {
+    return null;
+  }
+  const engagements = await listSermonEngagements(db, sermonId);
+  const timesPreached = engagements.filter(({is_past}) => is_past).length;
+  return {
+    sermon,
+    engagements,
+    timesPreached,
+    status: shownStatus(sermon.status, timesPreached),
+    series: sermon.series ? await listSeriesSermons(db, sermon.series) : [],
+    versions: await countVersions(db, sermonId),
+  };
+}
+
+function linksFrom(navigation, sermonId) {
+  const list = (title, filters) =>
+    navigation.push('SermonList', {title, filters});
+  return {
+    edit: () => navigation.navigate('SermonEditor', {sermonId}),
+    duplicate: () => navigation.navigate('SermonEditor', {copyOf: sermonId}),
+    preach: () => navigation.navigate('Pulpit', {sermonId}),
+    addEngagement: () => navigation.navigate('EngagementForm', {sermonId}),
+    engagement: ({id}) =>
+      navigation.navigate('EngagementForm', {engagementId: id}),
+    church: ({church, location}) =>
+      navigation.push('ChurchHistory', {church, location}),
+    sermon: (id) => navigation.push('SermonDetail', {sermonId: id}),
+    versions: () => navigation.push('SermonVersions', {sermonId}),
+    recentlyDeleted: () => navigation.push('RecentlyDeleted'),
+    theme: (theme) => list(theme, {theme}),
+    series: (series) => list(series, {series}),
+    reference: (reference) => list(reference.label, {reference}),
+  };
+}
+
+export function useSermonDetail(sermonId) {
+  const navigation = useNavigation();
+  const [isDeleting, setIsDeleting] = useState(false);
+  const [shareProblem, setShareProblem] = useState(null);
+  const open = linksFrom(navigation, sermonId);
+  const query = useLibraryQuery({
+    key: ['sermonDetail', sermonId],
+    tables: [...SERMON_TABLES, ...ENGAGEMENT_TABLES, 'sermon_versions'],
+    read: (db) => readDetail(db, sermonId),
+  });
+  const sermon = query.data?.sermon;
+  const manuscript = sermon?.manuscript ?? '';
+  const action = useLibraryMutation((db, run) => run(db));
+  const deleting = useLibraryMutation((db) => deleteSermon(db, sermonId), {
+    onSuccess() {
+      setIsDeleting(false);
+      navigation.goBack();
+    },
+  });
+
+  return {
+    query,
+    sections: useMemo(() => splitSections(manuscript), [manuscript]),
+    hasDraft: useDrafts().some(({id}) => id === sermonId),
+    uses24HourClock: readLocale().uses24HourClock,
+    open,
+    attachments: useAttachments(sermonId),
+    study: useDetailStudy(sermon, open.sermon),
+    problem: action.error?.message ?? shareProblem,
+    markReady: () =>
+      action.mutate((db) => updateSermon(db, sermonId, {status: 'ready'})),
+    toggleArchived: () => action.mutate((db) => toggleArchived(db, sermon)),
+    // Not a mutation, which starts later: a browser shares only during the tap.
+    share: () =>
+      shareText({title: sermon.title, text: sermonAsText(sermon)}).then(
+        () => setShareProblem(null),
+        (error) => setShareProblem(error.message),
+      ),
+    deletion: {
+      isAsking: isDeleting,
+      ask: () => setIsDeleting(true),
+      cancel: () => setIsDeleting(false),
+      confirm: () => deleting.mutate(),
+      isBusy: deleting.isPending,
+      problem: deleting.error?.message,
+    },
+  };
+}

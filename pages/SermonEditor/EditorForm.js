@@ -1,0 +1,114 @@
+import {StyleSheet, View} from 'react-native';
+import ActionButton from '../../components/buttons/ActionButton.js';
+import IconAction from '../../components/buttons/IconAction.js';
+import AttachmentPanel from '../../components/cards/AttachmentPanel.js';
+import Notice from '../../components/cards/Notice.js';
+import Page from '../../components/layout/Page.js';
+import {t} from '../../logic/wording/index.js';
+import DraftNotices from './DraftNotices.js';
+import EditorPopups from './EditorPopups.js';
+import FieldScroller from './FieldScroller.js';
+import ManuscriptWriter from './ManuscriptWriter.js';
+import SermonFields from './SermonFields.js';
+import {useEditorForm} from './useEditorForm.js';
+
+const LABELS = {
+  scripture: 'common.fields.label',
+  themes: 'sermonEditor.themes.label',
+};
+
+function problemOf({saveProblem, faultyFields, draft}) {
+  if (faultyFields.length) {
+    const fields = faultyFields
+      .map((name) => t(LABELS[name] ?? `common.fields.${name}`))
+      .join(', ');
+    return t('sermonEditor.notSaved', {fields});
+  }
+  return (
+    saveProblem ??
+    (draft.problem && t('sermonEditor.draft.notKept', {cause: draft.problem}))
+  );
+}
+
+export default function EditorForm(props) {
+  const {opening, onStartAnother} = props;
+  const editor = useEditorForm(opening);
+  const {control, draft, manuscript} = editor;
+  const isNew = opening.origin !== 'saved';
+  const formTitle = isNew ? 'sermonEditor.newTitle' : 'sermonEditor.editTitle';
+  const problem = problemOf(editor);
+  return (
+    <Page
+      testID="sermonEditor"
+      scroll={false}
+      title={t(manuscript.isOpen ? 'common.fields.manuscript' : formTitle)}
+      actions={
+        <>
+          <IconAction
+            icon="lightbulb-on-outline"
+            label={t('studyHelp.title')}
+            onPress={editor.study.open}
+          />
+          <ActionButton
+            testID="sermonEditor.save"
+            label={t('common.save')}
+            busy={editor.isSaving}
+            onPress={editor.save}
+            style={styles.save}
+          />
+        </>
+      }
+      footer={
+        problem && (
+          <Notice
+            testID="sermonEditor.problem"
+            tone="error"
+            message={problem}
+          />
+        )
+      }
+    >
+      <View style={manuscript.isOpen ? styles.hidden : styles.form}>
+        <FieldScroller>
+          <DraftNotices
+            isRestored={Boolean(opening.stored) && draft.hasDraft}
+            changeElsewhere={editor.changeElsewhere}
+            onDiscard={editor.discard.ask}
+            onStartAnother={!draft.problem && onStartAnother}
+          />
+          <SermonFields
+            control={control}
+            choices={editor.choices}
+            manuscript={manuscript}
+          />
+          <AttachmentPanel
+            editable
+            attachments={editor.attachments}
+            testID="sermonEditor.attachments"
+          />
+          {draft.hasDraft && !opening.stored && (
+            <ActionButton
+              kind="danger"
+              label={t('sermonEditor.draft.discard')}
+              onPress={editor.discard.ask}
+            />
+          )}
+        </FieldScroller>
+      </View>
+      {manuscript.isOpen && (
+        <ManuscriptWriter
+          control={control}
+          manuscript={manuscript}
+          isKept={draft.hasDraft && !draft.problem}
+        />
+      )}
+      <EditorPopups editor={editor} isNew={isNew} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: {flex: 1},
+  hidden: {display: 'none'},
+  save: {marginRight: 4, paddingVertical: 6},
+});

@@ -1,0 +1,52 @@
+import {useWatch} from 'react-hook-form';
+import {StyleSheet, View} from 'react-native';
+import Touchable from '../../components/buttons/Touchable.js';
+import FieldFrame, {inputBox} from '../../components/inputs/FieldFrame.js';
+import BodyText from '../../components/text/BodyText.js';
+import Icon from '../../components/text/Icon.js';
+import TextLength from '../../components/text/TextLength.js';
+import {t} from '../../logic/wording/index.js';
+import {metrics} from '../../styles/metrics.js';
+
+const PREVIEW_LENGTH = 300;
+
+/** The manuscript's place in the form: its opening words, and the way into its own screen. */
+export default function ManuscriptCard(props) {
+  const {control, manuscript} = props;
+  const text = useWatch({control, name: 'manuscript'});
+  const action = t(
+    text ? 'sermonEditor.manuscript.continue' : 'sermonEditor.manuscript.write',
+  );
+  return (
+    <FieldFrame label={t('common.fields.manuscript')} error={manuscript.error}>
+      <Touchable
+        testID="sermonEditor.openManuscript"
+        label={action}
+        onPress={manuscript.open}
+        style={styles.card}
+      >
+        {Boolean(text) && (
+          <>
+            <BodyText numberOfLines={3}>
+              {text.slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ')}
+            </BodyText>
+            <TextLength text={text} />
+          </>
+        )}
+        <View style={styles.action}>
+          <Icon name="fountain-pen-tip" size={22} />
+          <BodyText bold tone="accent" style={styles.words}>
+            {action}
+          </BodyText>
+          <Icon name="chevron-right" />
+        </View>
+      </Touchable>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {...inputBox, gap: 6},
+  action: {alignItems: 'center', flexDirection: 'row', gap: metrics.space},
+  words: {flex: 1},
+});

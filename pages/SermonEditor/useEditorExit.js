@@ -1,0 +1,37 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useRef, useState} from 'react';
+
+/**
+ * Decides what Back does: from the manuscript it returns to the form, and with
+ * typing that could not be kept it asks first.
+ */
+export function useEditorExit({isWriting, stopWriting, isAtRisk}) {
+  const navigation = useNavigation();
+  const isDone = useRef(false);
+  const [heldAction, setHeldAction] = useState(null);
+
+  usePreventRemove(isWriting || isAtRisk, ({data: {action}}) => {
+    if (isDone.current) {
+      navigation.dispatch(action);
+    } else if (isWriting) {
+      stopWriting();
+    } else {
+      setHeldAction(action);
+    }
+  });
+
+  return {
+    leave() {
+      isDone.current = true;
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    },
+    isAsking: Boolean(heldAction),
+    stay: () => setHeldAction(null),
+    leaveAnyway() {
+      setHeldAction(null);
+      navigation.dispatch(heldAction);
+    },
+  };
+}
