@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">SermonLibrary</string>
+    <string name="app_name">Sermon Library</string>
 </resources>
