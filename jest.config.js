@@ -11,6 +11,7 @@ const compiledPackages = [
   'react-error-boundary',
   'gifted-charts-core',
   'marked',
+  'uuid',
   'htmlparser2',
   'dom(handler|utils|elementtype|-serializer)',
   'entities',

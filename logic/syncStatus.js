@@ -1,4 +1,4 @@
-import moment from 'moment';
+import {formatMoment} from './formatMoment.js';
 import {formatCount, t} from './wording/index.js';
 
 const counted = (key, count) =>
@@ -17,7 +17,7 @@ export function describeSync(sync) {
     sync;
   const lastSynced = lastSyncedAt
     ? t('settings.sync.last', {
-        time: moment(lastSyncedAt).format('D MMM YYYY, LT'),
+        time: formatMoment(lastSyncedAt),
       })
     : t('settings.sync.never');
   const status = (state, detail, progress = null) => ({

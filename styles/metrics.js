@@ -3,7 +3,6 @@ export const metrics = {
   radius: 10,
   touch: 44,
   icon: 26,
-  column: 720,
 };
 
 export const fontSizes = {title: 25, heading: 20, body: 18, small: 15};

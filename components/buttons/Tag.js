@@ -12,6 +12,7 @@ export default function Tag(props) {
   const {
     label,
     name = label,
+    pressName = name,
     icon,
     selected,
     onPress,
@@ -37,7 +38,13 @@ export default function Tag(props) {
       ]}
     >
       {onPress ? (
-        <Touchable label={name} onPress={onPress} style={styles.content}>
+        <Touchable
+          label={pressName}
+          aria-pressed={selected}
+          accessibilityState={{selected}}
+          onPress={onPress}
+          style={styles.content}
+        >
           {content}
         </Touchable>
       ) : (

@@ -1,14 +1,9 @@
 import {newId} from '../../logic/contract/ids.js';
-import {SERMON_TEXT_FIELDS} from '../../logic/contract/tables.js';
+import {textOf} from '../../logic/contract/tables.js';
 import {addRows, saveRows} from './edits.js';
 import {selectRows} from './rows.js';
 
 const OF_SERMON = 'WHERE sermon_id = ? AND deleted_at IS NULL';
-
-const textOf = (row) =>
-  Object.fromEntries(
-    Object.keys(SERMON_TEXT_FIELDS).map((name) => [name, row[name]]),
-  );
 
 const asVersion = (sermon) => ({
   ...textOf(sermon),

@@ -1,0 +1,61 @@
+import {QueryClientProvider} from '@tanstack/react-query';
+import {useEffect} from 'react';
+import {StatusBar, StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {PaperProvider} from 'react-native-paper';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Provider, useSelector} from 'react-redux';
+import Icon from './components/text/Icon.js';
+import {
+  LibraryContext,
+  RuntimeContext,
+  useAccounts,
+} from './data/store/LibraryContext.js';
+import Navigation from './Navigation.js';
+import Launch from './pages/Launch/Launch.js';
+import Welcome from './pages/Welcome/Welcome.js';
+import {palette} from './styles/palette.js';
+import {paperTheme} from './styles/theme.js';
+
+const paperSettings = {icon: Icon};
+
+function CurrentPhase() {
+  const accounts = useAccounts();
+  const phase = useSelector(({session}) => session.phase);
+  useEffect(() => {
+    accounts.resume();
+  }, [accounts]);
+
+  if (phase === 'open') {
+    return (
+      <LibraryContext value={accounts.library()}>
+        <Navigation />
+      </LibraryContext>
+    );
+  }
+  return phase === 'signedOut' ? <Welcome /> : <Launch />;
+}
+
+export default function App(props) {
+  const {runtime} = props;
+  return (
+    <RuntimeContext value={runtime}>
+      <Provider store={runtime.store}>
+        <QueryClientProvider client={runtime.queryClient}>
+          <GestureHandlerRootView style={styles.app}>
+            <SafeAreaProvider>
+              <PaperProvider theme={paperTheme} settings={paperSettings}>
+                <StatusBar barStyle="dark-content" />
+                <CurrentPhase />
+              </PaperProvider>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </QueryClientProvider>
+      </Provider>
+    </RuntimeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  app: {backgroundColor: palette.seafoam, flex: 1},
+});

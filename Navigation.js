@@ -1,0 +1,116 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {NavigationContainer} from '@react-navigation/native';
+import {createStackNavigator} from '@react-navigation/stack';
+import {StyleSheet} from 'react-native';
+import PageGuard from './components/layout/PageGuard.js';
+import TabBar from './components/layout/TabBar.js';
+import {reportError} from './data/device/crashReports.js';
+import {t} from './logic/wording/index.js';
+import ChurchHistory from './pages/ChurchHistory/ChurchHistory.js';
+import DeleteAccount from './pages/DeleteAccount/DeleteAccount.js';
+import EngagementForm from './pages/EngagementForm/EngagementForm.js';
+import Engagements from './pages/Engagements/Engagements.js';
+import Export from './pages/Export/Export.js';
+import Import from './pages/Import/Import.js';
+import Library from './pages/Library/Library.js';
+import ProfilePreview from './pages/ProfilePreview/ProfilePreview.js';
+import PublicProfile from './pages/PublicProfile/PublicProfile.js';
+import Pulpit from './pages/Pulpit/Pulpit.js';
+import RecentlyDeleted from './pages/RecentlyDeleted/RecentlyDeleted.js';
+import Scripture from './pages/Scripture/Scripture.js';
+import ScriptureBook from './pages/ScriptureBook/ScriptureBook.js';
+import ScriptureChapter from './pages/ScriptureChapter/ScriptureChapter.js';
+import SermonDetail from './pages/SermonDetail/SermonDetail.js';
+import SermonEditor from './pages/SermonEditor/SermonEditor.js';
+import SermonList from './pages/SermonList/SermonList.js';
+import SermonVersions from './pages/SermonVersions/SermonVersions.js';
+import Settings from './pages/Settings/Settings.js';
+import Statistics from './pages/Statistics/Statistics.js';
+import RefusedChanges from './pages/RefusedChanges/RefusedChanges.js';
+import {navigationTheme} from './styles/theme.js';
+
+const TABS = [
+  {name: 'Library', page: Library, icon: 'bookshelf'},
+  {name: 'Engagements', page: Engagements, icon: 'calendar-month'},
+  {name: 'Scripture', page: Scripture, icon: 'book-cross'},
+  {name: 'Statistics', page: Statistics, icon: 'chart-bar'},
+  {name: 'Settings', page: Settings, icon: 'cog'},
+];
+
+// These open inside whichever tab asks, so that Back leads where the user came from.
+const PAGES_IN_TABS = {
+  SermonDetail,
+  SermonList,
+  SermonVersions,
+  ScriptureBook,
+  ScriptureChapter,
+  ChurchHistory,
+  RecentlyDeleted,
+  RefusedChanges,
+  Export,
+  PublicProfile,
+  ProfilePreview,
+  DeleteAccount,
+};
+
+// These cover the tab bar, so that a stray thumb cannot leave them.
+const PAGES_OVER_TABS = {SermonEditor, Pulpit, EngagementForm, Import};
+
+const Stack = createStackNavigator();
+const BottomTabs = createBottomTabNavigator();
+
+const styles = StyleSheet.create({card: {flex: 1}});
+const stackProps = {
+  screenOptions: {headerShown: false, cardStyle: styles.card},
+  screenLayout: ({children}) => (
+    <PageGuard onError={(error) => reportError(error, 'screen')}>
+      {children}
+    </PageGuard>
+  ),
+};
+const documentTitle = {formatter: () => t('common.appName')};
+const renderTabBar = (props) => <TabBar {...props} />;
+
+const screensOf = (pages) =>
+  Object.entries(pages).map(([name, page]) => (
+    <Stack.Screen key={name} name={name} component={page} />
+  ));
+
+function TabStack(props) {
+  const {name, page} = TABS.find(
+    (tab) => `${tab.name}Tab` === props.route.name,
+  );
+  return (
+    <Stack.Navigator {...stackProps}>
+      {screensOf({[name]: page, ...PAGES_IN_TABS})}
+    </Stack.Navigator>
+  );
+}
+
+function Tabs() {
+  return (
+    <BottomTabs.Navigator
+      tabBar={renderTabBar}
+      screenOptions={{headerShown: false}}
+    >
+      {TABS.map(({name, icon}) => (
+        <BottomTabs.Screen
+          key={name}
+          name={`${name}Tab`}
+          component={TabStack}
+          options={{title: t(`common.tabs.${name}`), icon}}
+        />
+      ))}
+    </BottomTabs.Navigator>
+  );
+}
+
+export default function Navigation() {
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={documentTitle}>
+      <Stack.Navigator {...stackProps}>
+        {screensOf({Tabs, ...PAGES_OVER_TABS})}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

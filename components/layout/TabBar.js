@@ -1,0 +1,78 @@
+import {useEffect, useState} from 'react';
+import {Keyboard, StyleSheet, Text, View} from 'react-native';
+import {palette} from '../../styles/palette.js';
+import Touchable from '../buttons/Touchable.js';
+import Icon from '../text/Icon.js';
+
+function useIsKeyboardOpen() {
+  const [isOpen, setIsOpen] = useState(false);
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener('keyboardDidShow', () => setIsOpen(true)),
+      Keyboard.addListener('keyboardDidHide', () => setIsOpen(false)),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
+  return isOpen;
+}
+
+// Tabs are as wide as their labels need, so that "Engagements" fits a small phone.
+export default function TabBar(props) {
+  const {state, descriptors, navigation, insets} = props;
+  if (useIsKeyboardOpen()) {
+    return null;
+  }
+
+  function open({key, name}, isCurrent) {
+    navigation.emit({type: 'tabPress', target: key, canPreventDefault: true});
+    if (!isCurrent) {
+      navigation.navigate(name);
+    }
+  }
+
+  return (
+    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      {state.routes.map((route, index) => {
+        const {title, icon} = descriptors[route.key].options;
+        const isCurrent = index === state.index;
+        const color = isCurrent ? palette.deepPine : palette.ink;
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            label={title}
+            aria-selected={isCurrent}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={title}
+            onPress={() => open(route, isCurrent)}
+            style={styles.tab}
+          >
+            <View style={[styles.pill, isCurrent && styles.currentPill]}>
+              <Icon name={icon} color={color} size={24} />
+            </View>
+            <Text
+              allowFontScaling={false}
+              numberOfLines={1}
+              style={[styles.label, {color}]}
+            >
+              {title}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {backgroundColor: palette.sage, flexDirection: 'row'},
+  tab: {alignItems: 'center', flexGrow: 1, gap: 2, paddingVertical: 7},
+  pill: {
+    borderRadius: 15,
+    overflow: 'hidden',
+    paddingHorizontal: 14,
+    paddingVertical: 3,
+  },
+  currentPill: {backgroundColor: palette.mist},
+  label: {fontSize: 12, fontWeight: '600'},
+});

@@ -1,0 +1,99 @@
+import {createApi} from '../api/createApi.js';
+import {createUploader} from '../attachments/createUploader.js';
+import {countWaitingUploads} from '../database/attachments.js';
+import {openLibrary} from '../database/openLibrary.js';
+import {watchPassingDates} from '../database/passingDates.js';
+import {keepIndexFresh} from '../database/search/keepIndexFresh.js';
+import {summariseOutbox} from '../database/sync/outbox.js';
+import {reportError} from '../device/crashReports.js';
+import {readDeviceName} from '../device/deviceName.js';
+import {openConnection} from '../device/sqlite.js';
+import {createRefresher} from '../store/queryClient.js';
+import {syncChanged} from '../store/syncSlice.js';
+import {createSync} from '../sync/createSync.js';
+import {scheduleSync} from './scheduleSync.js';
+import {refreshToken} from './tokens.js';
+
+const COUNTED_TABLES = ['outbox', 'local_files'];
+
+export const connectTo = (accountId) =>
+  openConnection(`library-${accountId}.sqlite`);
+
+/** Opens the signed-in account's library, and starts all that keeps it synced, indexed and shown. */
+export async function startLibrary({
+  store,
+  queryClient,
+  accessToken,
+  onRefused,
+}) {
+  const {account, serverUrl, deviceId} = store.getState().session;
+  const db = await openLibrary({
+    connection: await connectTo(account.id),
+    ownerId: account.id,
+  });
+  const device = {id: deviceId, name: await readDeviceName()};
+  const api = createApi({serverUrl, accessToken, refreshToken, onRefused});
+  let isClosed = false;
+  const tellStatus = (change) =>
+    !isClosed && store.dispatch(syncChanged(change));
+
+  async function recount() {
+    const [outbox, waitingUploads] = await Promise.all([
+      summariseOutbox(db),
+      countWaitingUploads(db),
+    ]);
+    tellStatus({...outbox, waitingUploads});
+    return outbox;
+  }
+  await recount();
+
+  const uploader = createUploader({
+    db,
+    api,
+    onError: (error) => reportError(error, 'upload'),
+  });
+  const sync = createSync({
+    db,
+    api,
+    device,
+    onStatus: tellStatus,
+    onError: (error) => reportError(error, 'sync'),
+    onEpochChange: uploader.requeueAll,
+  });
+  const schedule = scheduleSync({
+    serverUrl,
+    syncNow: sync.syncNow,
+    onConnection(isOnline) {
+      tellStatus({isOnline});
+      uploader.setOnline(isOnline);
+    },
+  });
+  const refresh = createRefresher(queryClient);
+  db.onChange((tables) => {
+    refresh(tables);
+    if (COUNTED_TABLES.some((table) => tables.has(table))) {
+      recount().then(
+        ({count, rejected}) => !isClosed && count > rejected && schedule.soon(),
+        (error) => !isClosed && reportError(error, 'sync status'),
+      );
+    }
+  });
+  const stopDates = watchPassingDates(db, () => refresh(['engagements']));
+  const stopIndexing = keepIndexFresh(db, {
+    isPaused: () => store.getState().sync.phase === 'syncing',
+    onError: (error) => reportError(error, 'indexing'),
+  });
+  uploader.start();
+
+  async function close() {
+    isClosed = true;
+    api.close();
+    [schedule.stop, sync.stop, uploader.stop, stopDates, stopIndexing].forEach(
+      (stop) => stop(),
+    );
+    await db.close();
+    queryClient.clear();
+  }
+
+  return {db, api, sync, uploader, account, device, close};
+}

@@ -1,0 +1,40 @@
+import {sendJson} from '../api/sendJson.js';
+import {clearSecret, readSecret, saveSecret} from '../device/secrets.js';
+
+const REFRESH_TOKEN = 'refresh-token';
+const RETIRED_TOKENS = 'retired-tokens';
+
+export const refreshToken = {
+  read: () => readSecret(REFRESH_TOKEN),
+  save: (token) => saveSecret(REFRESH_TOKEN, token),
+};
+
+const readRetired = async () =>
+  JSON.parse((await readSecret(RETIRED_TOKENS)) ?? '[]');
+
+const saveRetired = (tokens) =>
+  tokens.length
+    ? saveSecret(RETIRED_TOKENS, JSON.stringify(tokens))
+    : clearSecret(RETIRED_TOKENS);
+
+/** Stops using the refresh token. It is kept only until the server can be told to revoke it. */
+export async function retireRefreshToken(serverUrl) {
+  const token = await refreshToken.read();
+  if (token) {
+    await saveRetired([...(await readRetired()), {serverUrl, token}]);
+    await clearSecret(REFRESH_TOKEN);
+  }
+}
+
+/** Rejects without signal, and leaves the rest for the next launch or sign-in. */
+export async function revokeRetiredTokens() {
+  for (const {serverUrl, token} of await readRetired()) {
+    await sendJson(`${serverUrl}/auth/signout`, {
+      method: 'POST',
+      body: {refresh_token: token},
+    });
+    await saveRetired(
+      (await readRetired()).filter((retired) => retired.token !== token),
+    );
+  }
+}

@@ -1,0 +1,63 @@
+import {saveRows} from './edits.js';
+import {readLocalValue, writeLocalValue} from './localValues.js';
+import {selectRows} from './rows.js';
+import {listRejected} from './sync/outbox.js';
+
+export const PROFILE_TABLES = ['public_profiles', 'sermons', 'outbox'];
+const WITHDRAWN_VERSION = 'profile_withdrawn_after';
+
+const readProfileRow = async (db) =>
+  (
+    await selectRows(
+      db,
+      'public_profiles',
+      'WHERE id = ? AND deleted_at IS NULL',
+      [db.ownerId],
+    )
+  )[0] ?? null;
+
+/** What visitors see now, which lags behind this device until its changes are sent. */
+async function readVisibility(db, profile) {
+  const unsent = await db.get(
+    "SELECT base_updated_at FROM outbox WHERE table_name = 'public_profiles'",
+  );
+  if (!profile?.enabled) {
+    const lastShown = await readLocalValue(db, WITHDRAWN_VERSION, '');
+    return unsent?.base_updated_at && unsent.base_updated_at <= lastShown
+      ? 'stillVisible'
+      : 'off';
+  }
+  if (unsent && !unsent.base_updated_at) {
+    return 'notYetVisible';
+  }
+  const editedSermon = await db.get(
+    "SELECT 1 FROM outbox WHERE table_name = 'sermons' AND base_updated_at IS NOT NULL LIMIT 1",
+  );
+  return unsent || editedSermon ? 'behind' : 'visible';
+}
+
+export const readProfile = (db) =>
+  db.read(async (reader) => {
+    const profile = await readProfileRow(reader);
+    return {
+      profile,
+      refusal: (await listRejected(reader)).find(
+        ({table}) => table === 'public_profiles',
+      )?.message,
+      visibility: await readVisibility(reader, profile),
+      published: await reader.all(
+        'SELECT id, title FROM sermons INDEXED BY sermons_in_brief WHERE is_public AND deleted_at IS NULL ORDER BY title',
+      ),
+    };
+  });
+
+export const saveProfile = (db, fields) =>
+  db.write(async (tx) => {
+    const stored = await readProfileRow(tx);
+    if (stored?.enabled && fields.enabled === false) {
+      await writeLocalValue(tx, WITHDRAWN_VERSION, stored.updated_at);
+    }
+    await saveRows(tx, 'public_profiles', [
+      {...fields, id: tx.ownerId, deleted_at: null},
+    ]);
+  });

@@ -1,0 +1,40 @@
+import {Image, StyleSheet} from 'react-native';
+import Tag from '../../components/buttons/Tag.js';
+import FileProblem from '../../components/cards/FileProblem.js';
+import Notice from '../../components/cards/Notice.js';
+import WrapRow from '../../components/layout/WrapRow.js';
+import {t} from '../../logic/wording/index.js';
+
+export default function PhotoField(props) {
+  const {isSet, uri, choose, remove, problem, uploadProblem, retry} = props;
+  return (
+    <>
+      <WrapRow>
+        {uri && (
+          <Image
+            alt={t('profile.photo')}
+            aria-label={t('profile.photo')}
+            source={{uri}}
+            style={styles.photo}
+          />
+        )}
+        <Tag
+          icon="image-outline"
+          label={t(isSet ? 'profile.changePhoto' : 'profile.addPhoto')}
+          onPress={choose}
+        />
+        {isSet && (
+          <Tag icon="close" label={t('profile.removePhoto')} onPress={remove} />
+        )}
+      </WrapRow>
+      <FileProblem problem={problem} />
+      <Notice tone="error" message={uploadProblem}>
+        <Tag label={t('common.tryAgain')} onPress={retry} />
+      </Notice>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: {borderRadius: 32, height: 64, width: 64},
+});

@@ -1,0 +1,84 @@
+import {useForm} from 'react-hook-form';
+import {saveProfile} from '../../data/database/profile.js';
+import {useLibrary} from '../../data/store/LibraryContext.js';
+import {useLibraryMutation} from '../../data/store/libraryQueries.js';
+import {useLeaveGuard} from '../../data/store/useLeaveGuard.js';
+import {textRules} from '../../logic/contract/textRules.js';
+import {slugProblem, suggestSlug, tidySlug} from '../../logic/profileLink.js';
+
+const SLUG_CHECK_MS = 5000;
+
+const RULES = {
+  slug: {validate: (slug) => slugProblem(slug) ?? true},
+  display_name: textRules('public_profiles', 'display_name'),
+  role: textRules('public_profiles', 'role'),
+  bio: textRules('public_profiles', 'bio'),
+};
+
+const formValues = (profile, account) => ({
+  slug: profile?.slug ?? suggestSlug(account.display_name),
+  display_name: profile?.display_name ?? account.display_name,
+  role: profile?.role ?? '',
+  bio: profile?.bio ?? '',
+  photo_key: profile?.photo_key ?? null,
+});
+
+// Without signal the name cannot be checked, and the next sync decides.
+const refuseTakenSlug = (api, slug) =>
+  api
+    .request(`/profile/slug/${slug}`, {timeoutMs: SLUG_CHECK_MS})
+    .catch((error) => {
+      if (error.code === 'slug_taken') {
+        throw error;
+      }
+    });
+
+/** The profile's fields. `profile` is the stored row, or null before the first save. */
+export default function useProfileForm(profile) {
+  const {api, account} = useLibrary();
+  const stored = formValues(profile, account);
+  const form = useForm({values: stored, resetOptions: {keepDirtyValues: true}});
+
+  const saving = useLibraryMutation(
+    async (db, fields) => {
+      if (fields.slug) {
+        await refuseTakenSlug(api, fields.slug);
+      }
+      await saveProfile(db, fields);
+    },
+    {
+      onError: ({code, message}) =>
+        code === 'slug_taken' &&
+        form.setError('slug', {message}, {shouldFocus: true}),
+    },
+  );
+
+  const saveWith = (switched) =>
+    form.handleSubmit((typed) => {
+      const values = {...typed, slug: tidySlug(typed.slug)};
+      // Unchanged fields stay out, so that they cannot undo another device's edit.
+      const changed = Object.entries(values).filter(
+        ([name, value]) => !profile || value !== stored[name],
+      );
+      saving.mutate(
+        {...Object.fromEntries(changed), ...switched},
+        {onSuccess: () => form.reset(values, {keepDirtyValues: false})},
+      );
+    })();
+
+  const {isDirty} = form.formState;
+  return {
+    control: form.control,
+    rules: RULES,
+    photoKey: form.watch('photo_key'),
+    setPhotoKey: (key) => form.setValue('photo_key', key, {shouldDirty: true}),
+    save: () => saveWith(),
+    // Switching off must never wait on a field that needs fixing.
+    setEnabled: (enabled) =>
+      enabled ? saveWith({enabled}) : saving.mutate({enabled}),
+    isSaving: saving.isPending,
+    isSaved: saving.isSuccess && !isDirty,
+    error: saving.error?.code === 'slug_taken' ? null : saving.error?.message,
+    leaving: useLeaveGuard(isDirty),
+  };
+}

@@ -1,0 +1,63 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMutation} from '@tanstack/react-query';
+import {useState} from 'react';
+import {useProfilePhoto} from '../../data/attachments/useProfilePhoto.js';
+import {PROFILE_TABLES, readProfile} from '../../data/database/profile.js';
+import {updateSermon} from '../../data/database/sermons.js';
+import {copyText} from '../../data/device/clipboard.js';
+import {useLibrary} from '../../data/store/LibraryContext.js';
+import {
+  useLibraryMutation,
+  useLibraryQuery,
+} from '../../data/store/libraryQueries.js';
+import {useSermonSearch} from '../../data/store/useSermonSearch.js';
+import {profileLink} from '../../logic/profileLink.js';
+import useProfileForm from './useProfileForm.js';
+
+function useSermonChooser() {
+  const [isOpen, setIsOpen] = useState(false);
+  const [query, setQuery] = useState('');
+  const publishing = useLibraryMutation((db, {id, is_public}) =>
+    updateSermon(db, id, {is_public}),
+  );
+  return {
+    isOpen,
+    open: () => setIsOpen(true),
+    close: () => setIsOpen(false),
+    query,
+    setQuery,
+    results: useSermonSearch({query, enabled: isOpen}),
+    publish: publishing.mutate,
+    error: publishing.error?.message,
+  };
+}
+
+export default function usePublicProfile() {
+  const navigation = useNavigation();
+  const {api} = useLibrary();
+  const stored = useLibraryQuery({
+    key: ['profile'],
+    tables: PROFILE_TABLES,
+    read: readProfile,
+  });
+  const profile = stored.data?.profile;
+  const form = useProfileForm(profile);
+  const photo = useProfilePhoto(form.photoKey);
+  const url = profile?.enabled && profileLink(api.serverUrl, profile.slug);
+
+  return {
+    stored,
+    form,
+    photo: {
+      ...photo,
+      isSet: Boolean(form.photoKey),
+      choose: async () =>
+        form.setPhotoKey((await photo.choose()) ?? form.photoKey),
+      remove: () => form.setPhotoKey(null),
+    },
+    chooser: useSermonChooser(),
+    url,
+    copying: useMutation({mutationFn: async (text) => copyText(text)}),
+    preview: () => navigation.push('ProfilePreview', {url}),
+  };
+}

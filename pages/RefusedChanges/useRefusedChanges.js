@@ -1,0 +1,23 @@
+import {useNavigation} from '@react-navigation/native';
+import {listRefusedChanges} from '../../data/database/refusedChanges.js';
+import {useLibraryQuery} from '../../data/store/libraryQueries.js';
+
+export default function useRefusedChanges() {
+  const navigation = useNavigation();
+  return {
+    changes: useLibraryQuery({
+      key: ['refusedChanges'],
+      tables: ['outbox'],
+      read: listRefusedChanges,
+    }),
+    open({table, id, sermon_id}) {
+      if (sermon_id) {
+        navigation.push('SermonDetail', {sermonId: sermon_id});
+      } else if (table === 'engagements') {
+        navigation.navigate('EngagementForm', {engagementId: id});
+      } else if (table === 'public_profiles') {
+        navigation.push('PublicProfile');
+      }
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import {useState} from 'react';
+import {
+  listVersions,
+  markVersionReviewed,
+  readVersion,
+  restoreVersion,
+} from '../../data/database/versions.js';
+import {useLibrary} from '../../data/store/LibraryContext.js';
+import {
+  useLibraryMutation,
+  useLibraryQuery,
+} from '../../data/store/libraryQueries.js';
+
+async function readComparison(db, versionId) {
+  const [found, {compareVersion}] = await Promise.all([
+    readVersion(db, versionId),
+    import('../../logic/versions/compareVersion.js'),
+  ]);
+  return (
+    found && {
+      version: found.version,
+      differences: compareVersion(found.version, found.sermon),
+    }
+  );
+}
+
+export default function useSermonVersions(sermonId) {
+  const {device} = useLibrary();
+  const [openId, setOpenId] = useState(null);
+  const versions = useLibraryQuery({
+    key: ['versions', sermonId],
+    tables: ['sermon_versions'],
+    read: (db) => listVersions(db, sermonId),
+  });
+  const comparison = useLibraryQuery({
+    key: ['version', openId],
+    tables: ['sermons'],
+    read: (db) => readComparison(db, openId),
+    enabled: Boolean(openId),
+  });
+  const review = useLibraryMutation(markVersionReviewed);
+  const restoring = useLibraryMutation(restoreVersion);
+
+  return {
+    versions,
+    comparison: openId && comparison,
+    open({id, is_reviewed}) {
+      restoring.reset();
+      setOpenId(id);
+      if (!is_reviewed) {
+        review.mutate(id);
+      }
+    },
+    close: () => setOpenId(null),
+    restore: (fields) =>
+      restoring.mutate({versionId: openId, fields, deviceName: device.name}),
+    restoring,
+  };
+}

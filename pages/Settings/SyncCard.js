@@ -1,0 +1,49 @@
+import {StyleSheet, View} from 'react-native';
+import {ProgressBar} from 'react-native-paper';
+import ActionButton from '../../components/buttons/ActionButton.js';
+import Card from '../../components/cards/Card.js';
+import {SYNC_ICONS} from '../../components/cards/SyncBanner.js';
+import WrapRow from '../../components/layout/WrapRow.js';
+import BodyText from '../../components/text/BodyText.js';
+import Heading from '../../components/text/Heading.js';
+import Icon from '../../components/text/Icon.js';
+import {t} from '../../logic/wording/index.js';
+
+export default function SyncCard(props) {
+  const {status, isBusy, onSync, onShowRefused} = props;
+  return (
+    <Card testID="settings.sync">
+      <WrapRow>
+        <Icon name={SYNC_ICONS[status.state]} />
+        <Heading>{status.title}</Heading>
+      </WrapRow>
+      {Boolean(status.detail) && <BodyText>{status.detail}</BodyText>}
+      {status.progress !== null && (
+        <View style={styles.progress}>
+          <ProgressBar
+            aria-label={status.title}
+            animatedValue={status.progress}
+          />
+        </View>
+      )}
+      <BodyText small tone="quiet">
+        {status.lastSynced}
+      </BodyText>
+      <ActionButton
+        icon="sync"
+        label={t('settings.sync.now')}
+        busy={isBusy}
+        onPress={onSync}
+      />
+      {status.rejected > 0 && (
+        <ActionButton
+          kind="danger"
+          label={t('settings.refused.open')}
+          onPress={onShowRefused}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({progress: {height: 4}});

@@ -1,0 +1,85 @@
+import {useMutation} from '@tanstack/react-query';
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useSelector} from 'react-redux';
+import {
+  ALLOWS_PLAIN_HTTP,
+  BUILT_IN_SERVER_URL,
+  CAN_CHANGE_SERVER,
+} from '../../data/device/serverAddress.js';
+import {useAccounts} from '../../data/store/LibraryContext.js';
+import {
+  displayNameProblem,
+  emailProblem,
+  passwordProblem,
+  readServerAddress,
+  serverProblem,
+} from '../../logic/accountRules.js';
+import {t} from '../../logic/wording/index.js';
+
+const ruleFrom = (problemOf) => ({
+  validate: (value) => problemOf(value) ?? true,
+});
+
+export default function useWelcome() {
+  const accounts = useAccounts();
+  const {
+    notice,
+    lastEmail,
+    serverUrl: lastServer,
+  } = useSelector(({session}) => session);
+  const knownServer = (CAN_CHANGE_SERVER && lastServer) || BUILT_IN_SERVER_URL;
+  /** 'signin', 'signup' or 'reset'. */
+  const [way, setWay] = useState('signin');
+  const [isServerShown, setIsServerShown] = useState(!knownServer);
+  const {control, handleSubmit, clearErrors, setFocus} = useForm({
+    defaultValues: {
+      email: lastEmail,
+      password: '',
+      display_name: '',
+      server: knownServer,
+    },
+  });
+
+  const request = useMutation({
+    mutationFn({server, email, password, display_name}) {
+      const serverUrl = readServerAddress(server);
+      if (way === 'reset') {
+        return accounts.requestReset({serverUrl, email});
+      }
+      const fields = {email, password, ...(way === 'signup' && {display_name})};
+      return accounts.enter({way, serverUrl, fields});
+    },
+  });
+  const checkServer = (text) => serverProblem(text, ALLOWS_PLAIN_HTTP);
+
+  return {
+    way,
+    changeWay(nextWay) {
+      request.reset();
+      clearErrors();
+      setWay(nextWay);
+    },
+    control,
+    rules: {
+      email: ruleFrom(emailProblem),
+      password: ruleFrom((password) =>
+        passwordProblem(password, way === 'signup'),
+      ),
+      display_name: ruleFrom(displayNameProblem),
+      server: ruleFrom(checkServer),
+    },
+    focus: setFocus,
+    submit: handleSubmit(
+      (values) => request.isPending || request.mutate(values),
+    ),
+    isBusy: request.isPending,
+    error: request.error?.message,
+    notice:
+      way === 'reset' && request.isSuccess ? t('welcome.resetSent') : notice,
+    canChangeServer: CAN_CHANGE_SERVER,
+    isServerShown:
+      CAN_CHANGE_SERVER && (isServerShown || Boolean(checkServer(knownServer))),
+    showServer: () => setIsServerShown(true),
+  };
+}

@@ -1,0 +1,22 @@
+@font-face {
+  font-family: MaterialDesignIcons;
+  font-display: block;
+  src: url('../node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  background: #93b5b3;
+}
+
+#app {
+  display: flex;
+  height: 100%;
+  max-width: 820px;
+  margin: 0 auto;
+  background: #c8dad3;
+  box-shadow: 0 0 24px rgb(8 74 69 / 30%);
+}
