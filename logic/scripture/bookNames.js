@@ -18,10 +18,10 @@ const ABBREVIATIONS = {
   NEH: 'neh ne',
   EST: 'esth est es',
   JOB: 'jb',
-  PSA: 'ps psa pss psm psal pslm pslms',
+  PSA: 'ps psa pss psm psal pslm pslms salm salms',
   PRO: 'prov pro prv pr pv',
   ECC: 'eccl eccles ecc ecl ec qoh',
-  SNG: 'song songs sng sos ss sg so cant',
+  SNG: 'song songs sng sos ss sg so son sol cant',
   ISA: 'isa isai is',
   JER: 'jer je jr',
   LAM: 'lam la lm',
@@ -53,7 +53,7 @@ const ABBREVIATIONS = {
   '1TH': 'thess thes ths th',
   '1TI': 'tim ti tm',
   TIT: 'tit',
-  PHM: 'philem phlm phm phile pm',
+  PHM: 'philem phlm phm plm phile pm',
   HEB: 'heb he',
   JAS: 'jas jam jms jm ja',
   '1PE': 'pet pe pt ptr',
@@ -76,16 +76,14 @@ export const DOUBTFUL = 'doubtful';
 /** Nearly a full name: "Galations". */
 export const MISSPELLING = 'misspelling';
 
-const DOUBTFUL_WORDS = wordSet(`is am so he re la ho na ne de da le ga ro mi es
-  ep ja jo je jr joe mar mr mc ml pm pp pr pv rt rv nb nm sg ss sos hs hg jd ob
-  act pro est song songs jam duet cant nam philip phi lu ac ec ge nu ru lm jg`);
+const DOUBTFUL_WORDS = wordSet(`is am so he re la ho na de le jr joe mar mr ml
+  pm pp rv nb act pro est song songs son sol sos jam duet cant nam philip`);
+// In lower case, these are seldom books.
 const EVERYDAY_WORDS = wordSet(`job mark acts numbers judges revelation
-  revelations apocalypse ex gal mat lam mic col gen rev num numb tit hag mal
-  dan phil matt josh jon lev rut nah zach`);
+  revelations apocalypse ex gal mat lam mic col rev num numb tit hag rut nah`);
 const PEOPLE = wordSet(`joshua ruth ezra nehemiah esther job isaiah jeremiah
   ezekiel daniel hosea joel amos obadiah jonah micah nahum zechariah malachi
-  matthew mark luke john titus philemon james jude dan phil matt josh jon zach
-  romans hebrews galatians ephesians philippians colossians judges numbers`);
+  matthew mark luke john titus philemon james jude dan phil matt josh jon jo zach`);
 
 const keyOf = (book) => book.name.toLowerCase().replace(/^\d |\s/g, '');
 const SHORTEST_STEM = 3;
@@ -114,7 +112,6 @@ function buildMeanings() {
   const names = [
     ...BOOKS.map((book) => [keyOf(book), book]),
     ...listed(OTHER_NAMES),
-    ['songofsongs', bookByCode('SNG')],
   ];
   const meanings = new Map();
   const families = new Map(BOOKS.map((book) => [book, familyOf(book)]));

@@ -25,12 +25,12 @@ function isWithin(edits, one, other) {
   );
 }
 
-// Vowels and doubled letters are what people get wrong: "Habbakuk", "Obidah".
+// People keep a name's consonant sounds and lose the rest: "Habbakuk", "Zakariah".
 const skeleton = (word) =>
-  word[0] +
   word
-    .slice(1)
-    .replace(/[aeiouy]/g, '')
+    .replace(/ph/g, 'f')
+    .replace(/ch?/g, 'k')
+    .replace(/(?!^)[aeiouy]|s$/g, '')
     .replace(/(.)\1+/g, '$1');
 const sortedLetters = (word) => [...word].sort().join('');
 
@@ -45,7 +45,9 @@ function resembles(word, name) {
   return (
     size > SHORTEST &&
     (isWithin(size >= 8 ? 2 : 1, word, name) ||
-      (size >= 6 && skeleton(word) === skeleton(name)))
+      (size >= 6 &&
+        Math.abs(word.length - name.length) <= 2 &&
+        skeleton(word) === skeleton(name)))
   );
 }
 

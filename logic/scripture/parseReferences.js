@@ -1,122 +1,117 @@
-import {t} from '../wording/index.js';
 import {DOUBTFUL, MISSPELLING} from './bookNames.js';
-import {anyOf} from './patterns.js';
+import {BOOKS} from './canon.js';
+import {DASH, SPACE} from './patterns.js';
+import {BOOK_NUMBER} from './readBook.js';
 import {
   passageLabel,
   passageProblem,
+  toPassage,
   toReference,
   unparsedReference,
-  wholeChapters,
 } from './reference.js';
 import {remembering} from './remembering.js';
 import {scanTyped} from './scanTyped.js';
+import {isFiller, unparsedEntries} from './unparsed.js';
 
-const VERSIONS = anyOf(`n?kjv av n?rsv(?:ue)? esv t?niv nirv nlt nasb? h?csb asv
-  amp msg net ceb cev gn[bt] n?jb nab(?:re)? neb reb rv web ylt lsb bsb lxx`);
-// What may stand between references and say nothing of its own.
-const FILLER = new RegExp(
-  `\\b(?:${VERSIONS}(?:\\s?\\d{2,4})?|and|or|also|see|cf|with)\\b|^\\W{0,4}(?:\\d{1,3}|[ivx]{1,4}|[a-z])[.)](?!\\d)|\\|[^\\]]{0,100}\\]\\]|[\\s!-/:-@[-\`{-~\\u2010-\\u2027\\uff0c\\uff1b]`,
-  'gi',
+// A wiki-link's folders and alias are no part of what it names.
+const WIKI_LINK =
+  /!?\[\[(?:[^[\]|]{0,200}\/)?([^[\]|/]{1,100})(?:\|[^[\]]{0,200})?\]\]/g;
+const STRAY_NUMBER = new RegExp(
+  `^\\s{0,3}(?:${BOOK_NUMBER}|\\d)${SPACE}$`,
+  'i',
 );
-const STRAY_NUMBER = /^\s{0,3}\d{1,3}\s{0,3}$/;
+const TIGHT_DASH = new RegExp(`^${DASH}$`);
+const LOOSE_DASH = new RegExp(`^${SPACE}(?:${DASH}|to|through)${SPACE}$`);
+const SHORTEST_SURE_MISSPELLING = 7;
 
-const isFiller = (text) => text.replace(FILLER, '') === '';
-
-function trimEntry(text) {
-  let [start, end] = [0, text.length];
-  while (start < end && /[\s,]/.test(text[start])) {
-    start += 1;
-  }
-  while (end > start && /[\s,]/.test(text[end - 1])) {
-    end -= 1;
-  }
-  return text.slice(start, end);
-}
-
-function problemWith(label) {
-  const name = scanTyped(label).find(
-    (found) => found.name && found.start === 0,
-  )?.name;
-  if (name && !name.book) {
-    return name.start < name.wordStart
-      ? t('scripture.problem.noSuchBook', {name: label.slice(0, name.end)})
-      : t('scripture.problem.whichBook', {
-          choices: name.meaning.numbered
-            .map((book) => book.name)
-            .join(t('scripture.problem.or')),
-        });
-  }
-  const unknown = !name && /^((?:\d\s?)?[a-z]{2,20})\.?\s?\d/i.exec(label);
-  if (unknown) {
-    return t('scripture.problem.noSuchBook', {name: unknown[1]});
-  }
-  return t(
-    /^\d[\d\W]*$/.test(label)
-      ? 'scripture.problem.noBook'
-      : 'scripture.problem.unreadable',
-  );
-}
-
-const toEntry = (passage) =>
-  passage.exists
-    ? toReference(passage)
-    : unparsedReference(passageLabel(passage), passageProblem(passage));
-
-function readLeftovers(text, keepsFiller) {
-  return text
-    .split(/[;\n]/)
-    .map(trimEntry)
-    .filter((label) => label && (keepsFiller || !isFiller(label)))
-    .map((label) => unparsedReference(label, problemWith(label)));
-}
+const point = (chapter, verse = null, part = '') => ({chapter, verse, part});
+const bookEnd = (book) => point(book.verses.length);
+const wholeBook = (book) => toPassage(book, point(1), bookEnd(book));
 
 /** A name is the whole book only when it is an entry to itself, unlike "Acts of kindness". */
-function standsAlone(text, {start, end, name}, floor, ceiling) {
-  const isApart = (near) =>
-    isFiller(near) && !/\d/.test(near.replace(/^\W{0,4}\d{1,3}[.)]/, ''));
-  const before = text
-    .slice(floor, start)
-    .split(/[;,\n]/)
-    .pop();
-  const [after] = text.slice(end, ceiling).split(/[;\n]|,(?!\s?\d)/);
+function standsAlone({start, end, name}, before, after) {
+  const {kind} = name.meaning;
   const isGuess =
-    name.meaning.kind === DOUBTFUL ||
-    (name.meaning.kind === MISSPELLING && end - start < 7);
+    kind === DOUBTFUL ||
+    (kind === MISSPELLING && end - start < SHORTEST_SURE_MISSPELLING);
+  const near = [
+    before.split(/[;,\n]/).pop(),
+    after.split(/[;\n]|,(?!\s?\d)/)[0],
+  ];
   return (
     name.book &&
     !isGuess &&
-    isApart(before) &&
-    isFiller(after) &&
-    !/\d/.test(after)
+    !/\d/.test(near[1]) &&
+    near.every((text) => isFiller(text) || LOOSE_DASH.test(text))
   );
 }
 
-const readEntries = remembering((text) => {
-  const entries = [];
+function passagesOf(item, before, after) {
+  // "2 Genesis 1" is a slip, and reading it as Genesis 1 would hide that.
+  if (STRAY_NUMBER.test(before)) {
+    return null;
+  }
+  return (
+    item.passages ??
+    (standsAlone(item, before, after) ? [wholeBook(item.name.book)] : null)
+  );
+}
+
+/** "Gen 50:22-Exod 1:7" and "Ruth - 2 Samuel" give a passage for each book. */
+function bridge(first, last) {
+  const from = point(first.chapter, first.verse, first.part);
+  const to = point(last.lastChapter, last.lastVerse, last.lastPart);
+  if (first.book === last.book) {
+    return [toPassage(first.book, from, to)];
+  }
+  return [
+    toPassage(first.book, from, bookEnd(first.book)),
+    ...BOOKS.slice(first.book.number, last.book.number - 1).map(wholeBook),
+    toPassage(last.book, point(1), to),
+  ];
+}
+
+const toEntry = (read) => {
+  if (!read.book) {
+    return read;
+  }
+  return read.exists
+    ? toReference(read)
+    : unparsedReference(passageLabel(read), passageProblem(read));
+};
+
+const readEntries = remembering((typed) => {
+  const text = typed.replace(WIKI_LINK, '$1');
   const found = scanTyped(text);
+  const read = [];
   let done = 0;
   found.forEach((item, index) => {
-    const floor = found[index - 1]?.end ?? 0;
-    const before = text.slice(floor, item.start);
-    // "2 Genesis 1" is a slip, and reading it as Genesis 1 would hide that.
-    const isMisnumbered = STRAY_NUMBER.test(before) && !before.endsWith('\n');
-    const isRead = item.passages
-      ? !isMisnumbered
-      : standsAlone(text, item, floor, found[index + 1]?.start);
-    if (isRead) {
-      readLeftovers(text.slice(done, item.start)).forEach((entry) =>
-        entries.push(entry),
-      );
-      const book = item.name?.book;
-      (
-        item.passages ?? [
-          {...wholeChapters(book, 1, book.verses.length), exists: true},
-        ]
-      ).forEach((passage) => entries.push(toEntry(passage)));
-      done = item.end;
+    const before = text.slice(found[index - 1]?.end ?? 0, item.start);
+    const passages = passagesOf(
+      item,
+      before,
+      text.slice(item.end, found[index + 1]?.start),
+    );
+    if (!passages) {
+      return;
     }
+    const between = text.slice(done, item.start);
+    const last = read[read.length - 1];
+    const dash = item.name && found[index - 1]?.name ? LOOSE_DASH : TIGHT_DASH;
+    const isRange =
+      dash.test(between) &&
+      last?.exists &&
+      passages[0].exists &&
+      last.book.number <= passages[0].book.number;
+    const added = isRange
+      ? bridge(read.pop(), passages[0]).concat(passages.slice(1))
+      : unparsedEntries(between, false).concat(passages);
+    added.forEach((one) => read.push(one));
+    done = item.end;
   });
-  return entries.concat(readLeftovers(text.slice(done), done === 0));
+  return read
+    .concat(unparsedEntries(done ? text.slice(done) : typed, !done))
+    .map(toEntry);
 });
 
 /**

@@ -1,20 +1,18 @@
 // Every repeat is bounded, so that a pattern costs the same wherever it is tried.
-export const SPACE = '[^\\S\\n]{0,3}';
+// E-books put invisible joiners around a dash, and those count as spaces.
+export const SPACE = '(?:[^\\S\\n]|[\\u200b-\\u200d\\u2060]){0,3}';
 /** Spaces with at most one line break, and the next line's indent or quote mark. */
-export const GAP = `${SPACE}(?:\\n[^\\S\\n]{0,12}(?:> )?)?`;
+const GAP = `${SPACE}(?:\\n[^\\S\\n]{0,12}(?:>[^\\S\\n])?)?`;
 export const DASH =
   '(?:--?|[\\u2010-\\u2015\\u2212\\ufe58\\ufe63\\uff0d~\\u301c\\uff5e])';
 export const WORD_END = '(?![a-z])';
 
-/** A pattern for `skip`. A plain space in `source` stands for any `GAP`. */
+/** A pattern for the text after a position. A plain space in `source` stands for any gap. */
 export const ahead = (source, flags = 'i') =>
-  new RegExp(widen(source), `y${flags}`);
+  new RegExp(source.replace(/ /g, GAP), `y${flags}`);
 
-/** A pattern for `lookBack`, with spaces as in `ahead`. */
-export const behind = (source) =>
-  new RegExp(`(?:^|[^a-z\\d])(${widen(source)})$`, 'i');
-
-const widen = (source) => source.replace(/(> )| /g, (_, quote) => quote ?? GAP);
+/** The same for the words before a position. Group 1 holds them. */
+export const behind = (source) => ahead(`(?<=(?:^|[^a-z\\d])(${source}))`);
 
 /** Where `pattern` ends if it matches at `at`, or else 0. */
 export function skip(pattern, text, at) {
@@ -27,20 +25,16 @@ export function matchAt(pattern, text, at) {
   return pattern.exec(text);
 }
 
-/** The match that ends at `end` and starts at `floor` or later. Group 1 is all of it. */
-export function lookBack(pattern, text, end, floor, reach) {
-  const from = Math.max(floor, end - reach);
-  const match = pattern.exec(text.slice(from, end));
-  const isCutShort = from > floor && match?.[1].length === end - from;
-  return isCutShort ? null : match;
+/** The match of a `behind` pattern that ends at `end`, if it starts at `floor` or later. */
+export function lookBack(pattern, text, end, floor) {
+  const match = matchAt(pattern, text, end);
+  return match && end - match[1].length >= floor ? match : null;
 }
 
 export const isDigit = (code) => code >= 48 && code <= 57;
 export const isCapital = (code) => code >= 65 && code <= 90;
-export const isLetter = (code) =>
-  (code >= 97 && code <= 122) ||
-  (code >= 65 && code <= 90) ||
-  (code >= 0xc0 && code <= 0x24f);
+export const LETTER = '[A-Za-z\\u00c0-\\u024f]';
 
-export const wordSet = (words) => new Set(words.trim().split(/\s+/));
-export const anyOf = (words) => `(?:${words.trim().split(/\s+/).join('|')})`;
+const split = (words) => words.trim().split(/\s+/);
+export const wordSet = (words) => new Set(split(words));
+export const anyOf = (words) => `(?:${split(words).join('|')})`;

@@ -1,21 +1,19 @@
-import {bookMeanings, DOUBTFUL, NAME} from './bookNames.js';
+import {bookMeanings, DOUBTFUL} from './bookNames.js';
 import {correctSpelling} from './misspellings.js';
 import {
   ahead,
+  anyOf,
   behind,
-  isCapital,
-  isLetter,
+  LETTER,
   lookBack,
   matchAt,
   skip,
+  WORD_END,
   wordSet,
 } from './patterns.js';
+import {MONTH} from './proseClues.js';
 
-const BOOK_NUMBER =
-  '(?:[1-4](?:st|nd|rd|d)?|i{1,3}|first|second|third|one|two|three)';
-const SAINT = '(?:(?:st|s|saint)\\b\\.? )';
-const KIND_OF_BOOK = `(?:(?:general )?(?:book|epistle|letter|gospel|prophecy)(?: general)? (?:of ${SAINT}?paul )?(?:of|to|according to) (?:the (?:prophet |apostle )?)?)`;
-const BOOK_NUMBERS = {
+const NUMBER_WORDS = {
   i: 1,
   ii: 2,
   iii: 3,
@@ -26,166 +24,153 @@ const BOOK_NUMBERS = {
   two: 2,
   three: 3,
 };
+export const BOOK_NUMBER = `(?:[1-4](?:st|nd|rd|d)?|${Object.keys(NUMBER_WORDS).join('|')})`;
+const SAINT = '(?:\\b(?:st|s|saint)\\b\\.? )';
+const TITLE = `(?:(?:general )?(?:book|epistle|letter|gospel|prophecy)(?: general)? (?:of ${SAINT}?paul )?(?:of|to|according to) (?:the (?:prophet |apostle )?)?)`;
 
-const NUMBER_BEHIND = behind(
-  `(${BOOK_NUMBER})(\\.?[-_]? )${KIND_OF_BOOK}?${SAINT}?`,
-);
+const NUMBER_BEHIND = behind(`(${BOOK_NUMBER})(\\.?[-_]? )${TITLE}?${SAINT}?`);
 const LEAD_IN = ahead(
-  `(?:the\\s )?(?:${SAINT}?paul['’]s )?(?:${BOOK_NUMBER}(?:\\.?[-_]?\\s |[-_.]|(?<=\\d)))?${KIND_OF_BOOK}?(?:prophet )?${SAINT}?`,
+  `(?:(?:the|his|${SAINT}?paul['’]s)\\s )?(${BOOK_NUMBER}(?:\\.?[-_]?\\s |[-_.]|(?<=\\d)))?${TITLE}?(?:prophet )?${SAINT}?`,
 );
 // These numbers count something else: "Part 1 John 3:16", "4/2 John 3:16".
-const COUNTER_BEHIND = behind(
-  '(?:(?:part|point|week|day|lesson|session|reading|number|no|page|verses?|vv?|chapter|step|sermon|advent|lent|easter|epiphany|pentecost|proper|jan(?:uary)?|feb(?:ruary)?|march|april|may|june|july|aug(?:ust)?|sept(?:ember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)\\.?[^\\S\\n]|#|\\d{1,4}[/:.-])',
-);
+const COUNTER = anyOf(`part point week day lesson session step sermon number no
+  page chapter verses? vv? advent lent easter epiphany pentecost proper ${MONTH}`);
+const COUNTER_BEHIND = behind(`${COUNTER}\\.?[^\\S\\n]|#|\\d{1,4}[/:.-]`);
 
-// Names of several words, found from their first word or their last.
+// Names of several words: the one-word name, the pattern, and its first and last words.
 const LONG_NAMES = [
   [
     'canticles',
-    '(?:songs?|canticles?)[-_]? of[-_]? (?:songs?|sol(?:[oa]m[oa]n)?|canticles)',
-    'song songs canticle canticles sol solomon soloman',
+    '(?:songs?|canticles?)[-_]? of[-_]? (?:songs?|sol(?:[oa]m[oae]n)?|canticles)',
+    'song songs canticle canticles',
+    'song songs canticles sol solomon soloman songofsongs songofsolomon',
   ],
-  ['canticles', "sol(?:omon['’]s|\\.) song", 'sol solomon song'],
-  ['acts', 'acts of the apostles', 'acts apostles'],
+  ['canticles', "sol(?:omon['’]s|\\.) song", 'sol solomon', 'song'],
+  ['acts', 'acts of the apostles', 'acts', 'apostles'],
   [
     'revelation',
-    `(?:revelation|apocalypse) (?:of|to) ${SAINT}?john`,
+    `(?:revelation|apocalypse) (?:of|to) (?:${SAINT}?john|jesus christ)`,
     'revelation apocalypse',
+    'john christ',
   ],
-  ['lamentations', 'lamentations of jeremiah', 'lamentations jeremiah'],
+  ['lamentations', 'lamentations of jeremiah', 'lamentations', 'jeremiah'],
   [
     null,
     "(matthew|mark|luke|john)['’]s gospel",
-    'matthew mark luke john gospel',
+    'matthew mark luke john',
+    'gospel',
   ],
-].map(([name, source, words]) => ({
+].map(([name, source, firstWords, lastWords]) => ({
   name,
-  words: wordSet(words),
-  forwards: ahead(`${source}(?![a-z])`),
+  firstWords: wordSet(firstWords),
+  lastWords: wordSet(lastWords),
+  forwards: ahead(source + WORD_END),
   backwards: behind(source),
 }));
-const LONG_NAME_ENDS = wordSet(
-  'song songs canticles sol solomon soloman apostles gospel jeremiah',
-);
+const LAST_WORDS = new Set(LONG_NAMES.flatMap(({lastWords}) => [...lastWords]));
 const GLUED_NUMBER = /^(i{1,3}|first|second|third)(.{2,})/;
-const LONGEST_WORD = 20;
+const WORD = new RegExp(`${LETTER}{2,20}(?!${LETTER})`, 'y');
 
-/**
- * A book's name in the text: `book` is null when the number before it is
- * missing or wrong, as in "Corinthians" or "3 Peter".
- */
-const mention = (meaning, book, start, end, wordStart, text) => ({
-  meaning,
-  book,
-  start,
-  end,
-  wordStart,
-  isCapitalised: isCapital(text.charCodeAt(wordStart)),
-});
+// A name in the text is {meaning, book, start, wordStart, end}. `book` is null
+// when its number is missing or wrong, as in "Corinthians" or "3 Peter".
 
 const numberValue = (word) =>
-  BOOK_NUMBERS[word.toLowerCase()] ?? parseInt(word, 10);
+  word < 'A' ? parseInt(word, 10) : NUMBER_WORDS[word.toLowerCase()];
 
-function withNumber(text, meaning, start, end, floor) {
-  const match = lookBack(NUMBER_BEHIND, text, start, floor, 60);
+// Only John can stand alone, so only there can the number belong to a list or a date.
+const countsSomethingElse = (text, start, gap, floor) =>
+  /^\.\s/.test(gap) || Boolean(lookBack(COUNTER_BEHIND, text, start, floor));
+
+function withNumber(text, name, floor) {
+  const match = lookBack(NUMBER_BEHIND, text, name.start, floor);
   if (match) {
-    const [, whole, number, gap] = match;
-    const numberStart = start - whole.length;
-    // Only John can stand alone, so only there can the number be a list's.
-    const isOtherNumber =
-      meaning.book &&
-      (/^\.\s/.test(gap) ||
-        /^(?:one|two|three)$/.test(number) ||
-        lookBack(COUNTER_BEHIND, text, numberStart, floor, 14));
-    if (!isOtherNumber) {
-      const book = meaning.numbered[numberValue(number) - 1] ?? null;
-      return mention(meaning, book, numberStart, end, start, text);
+    const start = name.start - match[1].length;
+    if (!name.book || !countsSomethingElse(text, start, match[3], floor)) {
+      name.start = start;
+      name.book = name.meaning.numbered[numberValue(match[2]) - 1] ?? null;
     }
   }
-  return mention(meaning, meaning.book, start, end, start, text);
+  return name;
 }
 
-function fromWord(text, word, start, end, floor, allowsMisspelling) {
-  const meanings = bookMeanings();
-  let meaning = meanings.get(word);
+// "IISam", "FirstJohn"
+function fromGluedWord(word, start, end) {
+  const glued = GLUED_NUMBER.exec(word);
+  const meaning = glued && bookMeanings().get(glued[2]);
+  const book = meaning?.numbered[numberValue(glued[1]) - 1];
+  return book && meaning.kind !== DOUBTFUL
+    ? {meaning, book, start, wordStart: start, end}
+    : null;
+}
+
+function fromWord(text, word, start, floor, allowsMisspelling) {
+  const end = start + word.length;
+  let meaning = bookMeanings().get(word);
   if (!meaning) {
-    const glued = GLUED_NUMBER.exec(word);
-    const family = glued && meanings.get(glued[2]);
-    const book = family?.numbered[numberValue(glued[1]) - 1];
-    if (book && family.kind !== DOUBTFUL) {
-      return mention(family, book, start, end, start, text);
+    const glued = fromGluedWord(word, start, end);
+    meaning = !glued && allowsMisspelling && correctSpelling(word);
+    if (!meaning) {
+      return glued;
     }
-    meaning = allowsMisspelling && correctSpelling(word);
+  } else if (word === 'jud' && text.startsWith('JUD', start)) {
+    // "Jud" is Judges, but in capitals it is Jude's USFM code.
+    meaning = bookMeanings().get('jude');
   }
-  if (!meaning) {
-    return null;
-  }
-  return meaning.numbered.length
-    ? withNumber(text, meaning, start, end, floor)
-    : mention(meaning, meaning.book, start, end, start, text);
+  const name = {meaning, book: meaning.book, start, wordStart: start, end};
+  return meaning.numbered.length ? withNumber(text, name, floor) : name;
 }
 
-function fromLongName(text, name, start, end) {
-  const meaning = bookMeanings().get(name.toLowerCase());
-  return mention(
-    {...meaning, kind: NAME, isEveryday: false, isPerson: false},
-    meaning.book,
-    start,
-    end,
-    start,
-    text,
-  );
+function fromLongName(word, start, end) {
+  const meaning = {
+    ...bookMeanings().get(word.toLowerCase()),
+    isEveryday: false,
+    isPerson: false,
+  };
+  return {meaning, book: meaning.book, start, wordStart: start, end};
 }
 
-/** The book whose name ends at `end` and starts at `floor` or later, or null. */
-export function readBookBefore(text, end, floor, allowsMisspelling) {
-  let start = end;
-  const limit = Math.max(floor, end - LONGEST_WORD);
-  while (start > limit && isLetter(text.charCodeAt(start - 1))) {
-    start -= 1;
-  }
-  if (end - start < 2 || isLetter(text.charCodeAt(start - 1))) {
-    return null;
-  }
-  const word = text.slice(start, end).toLowerCase();
-  if (LONG_NAME_ENDS.has(word)) {
-    for (const {name, words, backwards} of LONG_NAMES) {
+/** The book whose name ends with `written` at `start`, and begins at `floor` or later. */
+export function readBookEndingWith(
+  text,
+  written,
+  start,
+  floor,
+  allowsMisspelling,
+) {
+  const word = written.toLowerCase();
+  if (LAST_WORDS.has(word)) {
+    const end = start + word.length;
+    for (const {name, lastWords, backwards} of LONG_NAMES) {
       const match =
-        words.has(word) && lookBack(backwards, text, end, floor, 40);
+        lastWords.has(word) && lookBack(backwards, text, end, floor);
       if (match) {
-        return fromLongName(text, name ?? match[2], end - match[1].length, end);
+        return fromLongName(name ?? match[2], end - match[1].length, end);
       }
     }
   }
-  return fromWord(text, word, start, end, floor, allowsMisspelling);
+  return fromWord(text, word, start, floor, allowsMisspelling);
 }
-
-const WORD = /[a-z\u00c0-\u024f]{2,20}(?![a-z\u00c0-\u024f])/iy;
 
 /** The book whose name starts at `at`, after any "the Gospel of St.", or null. */
 export function readBookAt(text, at, allowsMisspelling) {
-  const start = Math.max(at, skip(LEAD_IN, text, at));
-  const word = matchAt(WORD, text, start)?.[0].toLowerCase();
-  if (!word) {
+  const [leadIn, number] = matchAt(LEAD_IN, text, at);
+  const start = at + leadIn.length;
+  const end = skip(WORD, text, start);
+  if (!end) {
     return null;
   }
-  for (const {name, words, forwards} of LONG_NAMES) {
-    const match = words.has(word) && matchAt(forwards, text, start);
-    if (match) {
-      return fromLongName(
-        text,
-        name ?? match[1],
-        start,
-        start + match[0].length,
-      );
-    }
+  const word = text.slice(start, end).toLowerCase();
+  const long =
+    !number &&
+    LONG_NAMES.find(
+      ({firstWords, forwards}) =>
+        firstWords.has(word) && skip(forwards, text, start),
+    );
+  if (long) {
+    const match = matchAt(long.forwards, text, start);
+    return fromLongName(long.name ?? match[1], start, start + match[0].length);
   }
-  return fromWord(
-    text,
-    word,
-    start,
-    start + word.length,
-    at,
-    allowsMisspelling,
-  );
+  const name = readBookEndingWith(text, word, start, at, allowsMisspelling);
+  // The number of "the third Psalm" or "1. Luke" is no part of the name.
+  return number && name?.start === start ? null : name;
 }

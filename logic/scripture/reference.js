@@ -2,7 +2,7 @@ import {t} from '../wording/index.js';
 import {bookByCode, hasOneChapter, highestVerse} from './canon.js';
 
 // A passage is a reference as it was read, which may not exist:
-// {book, chapter, verse, part, lastChapter, lastVerse, lastPart, start, end}.
+// {book, chapter, verse, part, lastChapter, lastVerse, lastPart, start, end, exists}.
 // Whole chapters have null verses. `part` is the "b" of "31b".
 
 const isWholeBook = ({book, chapter, lastChapter}) =>
@@ -34,7 +34,9 @@ export function passageLabel(passage) {
   if (chapter !== lastChapter) {
     return `${first}–${lastChapter}:${lastVerse}${lastPart}`;
   }
-  return verse === lastVerse ? first : `${first}-${lastVerse}${lastPart}`;
+  return verse === lastVerse && part === lastPart
+    ? first
+    : `${first}-${lastVerse}${lastPart}`;
 }
 
 const pointExists = (book, chapter, verse) =>
@@ -45,13 +47,33 @@ const pointExists = (book, chapter, verse) =>
       (verse <= book.verses[chapter - 1] ||
         verse <= highestVerse(book, chapter))));
 
-const runsBackwards = ({chapter, verse, lastChapter, lastVerse}) =>
-  lastChapter < chapter || (lastChapter === chapter && lastVerse < verse);
-
-export const passageExists = (passage) =>
-  pointExists(passage.book, passage.chapter, passage.verse) &&
-  pointExists(passage.book, passage.lastChapter, passage.lastVerse) &&
-  !runsBackwards(passage);
+/** The passage from one `{chapter, verse, part}` to another, which may be the same. */
+export function toPassage(book, from, to) {
+  const {chapter} = from;
+  const lastChapter = to.chapter;
+  const hasVerses = from.verse !== null || to.verse !== null;
+  const verse = hasVerses ? (from.verse ?? 1) : null;
+  const lastVerse = hasVerses
+    ? (to.verse ?? book.verses[lastChapter - 1] ?? 1)
+    : null;
+  return {
+    book,
+    chapter,
+    verse,
+    part: from.part,
+    lastChapter,
+    lastVerse,
+    lastPart: to.part,
+    start: from.start,
+    end: to.end,
+    exists:
+      pointExists(book, chapter, verse) &&
+      (from === to ||
+        (pointExists(book, lastChapter, lastVerse) &&
+          (chapter < lastChapter ||
+            (chapter === lastChapter && verse <= lastVerse)))),
+  };
+}
 
 function pointProblem(book, chapter, verse) {
   if (pointExists(book, chapter, verse)) {
@@ -106,16 +128,6 @@ export const unparsedReference = (label, problem) => ({
   problem,
 });
 
-export const wholeChapters = (book, chapter, lastChapter) => ({
-  book,
-  chapter,
-  verse: null,
-  part: '',
-  lastChapter,
-  lastVerse: null,
-  lastPart: '',
-});
-
 /** `{first, last}` as book * 1e6 + chapter * 1e3 + verse, or null if unparsed. */
 export function referenceSpan(reference) {
   const {book_code, chapter, verse_start, verse_end, chapter_end} = reference;
@@ -135,7 +147,7 @@ export function referenceSpan(reference) {
   };
 }
 
-export const spansOverlap = (one, other) =>
+const spansOverlap = (one, other) =>
   one.first <= other.last && other.first <= one.last;
 
 export function referencesOverlap(one, other) {
@@ -151,10 +163,13 @@ export function referenceKey(reference) {
 
 /** A parsed reference with the label that its numbers give. */
 export function withLabel(reference) {
-  const {book_code, chapter, verse_start, verse_end, chapter_end} = reference;
-  return toReference({
-    ...wholeChapters(bookByCode(book_code), chapter, chapter_end ?? chapter),
-    verse: verse_start ?? null,
-    lastVerse: verse_start ? referenceSpan(reference).last % 1e3 : null,
-  });
+  const {book_code, chapter, verse_start, chapter_end} = reference;
+  const lastVerse = verse_start ? referenceSpan(reference).last % 1e3 : null;
+  return toReference(
+    toPassage(
+      bookByCode(book_code),
+      {chapter, verse: verse_start ?? null, part: ''},
+      {chapter: chapter_end ?? chapter, verse: lastVerse, part: ''},
+    ),
+  );
 }

@@ -1,6 +1,6 @@
 import {ABBREVIATION, NAME} from './bookNames.js';
 import {DASH} from './patterns.js';
-import {passageExists, toReference} from './reference.js';
+import {toPassage, toReference} from './reference.js';
 import {scanTyped} from './scanTyped.js';
 
 const PHRASE = /["“”][^"“”]*(?:["“”]|$)/g;
@@ -14,12 +14,7 @@ function soFar(passage, text) {
   if (passage.exists || passage.end < text.trimEnd().length) {
     return passage;
   }
-  const start = {
-    ...passage,
-    lastChapter: passage.chapter,
-    lastVerse: passage.verse,
-  };
-  return {...start, exists: passageExists(start)};
+  return toPassage(passage.book, passage, passage);
 }
 
 const isBookName = ({book, meaning}, after) =>
