@@ -6,7 +6,8 @@ import {palette} from '../../styles/palette.js';
 
 const HEADING_SCALES = [1.3, 1.18, 1.06];
 const DEEPEST_INDENT = 12;
-const INDENT_PER_SPACE = 6;
+const INDENT_PER_SPACE = 0.35;
+const LARGEST_INDENTED_SIZE = 28;
 
 const spanOf = ({text, isBold, isItalic}, index) =>
   isBold || isItalic ? (
@@ -26,9 +27,13 @@ function blockOf(block, key, {size, color, accent, selectable}) {
   const fontSize = size * (isHeading ? (HEADING_SCALES[level - 1] ?? 1) : 1);
   const type = {color, fontSize, lineHeight: Math.round(fontSize * 1.45)};
   const gap = size * (isTight ? 0.15 : isHeading ? 1 : 0.7);
+  const spaces = Math.min(indent, DEEPEST_INDENT);
   const frame = [
     styles.block,
-    {marginLeft: Math.min(indent, DEEPEST_INDENT) * INDENT_PER_SPACE},
+    {
+      marginLeft:
+        spaces * INDENT_PER_SPACE * Math.min(size, LARGEST_INDENTED_SIZE),
+    },
     isTight ? {paddingTop: gap} : {marginTop: gap},
     isQuoted && [styles.quoted, {borderColor: accent}],
   ];

@@ -7,6 +7,7 @@ import {
 } from './lines.js';
 
 const LONGEST_UNDERLINED_HEADING = 120;
+const LONGEST_LINE = 140;
 const LIST_INDENT = 3;
 
 // In a sermon an indent is not code, and HTML and link definitions are text.
@@ -58,17 +59,23 @@ function splitAtLineBreaks(spans) {
   return lines.filter((line) => line.length);
 }
 
+// Text pasted from a word processor has one long line a paragraph, and no blank ones.
+const isProse = (line = []) =>
+  line.reduce((length, {text}) => length + text.length, 0) > LONGEST_LINE;
+
 function readLines(spans, place) {
   const lines = splitAtLineBreaks(spans);
   return lines.map(([first, ...rest], index) => {
     const {indent, text} = readIndent(first.text);
-    // A paragraph of prose that opens with a tab is not an indented block.
-    const keepsIndent = lines.length > 1 || startsWithMarker(text);
+    const isLong = [lines[index - 1], lines[index]].some(isProse);
+    // A paragraph that opens with a tab is not an indented block.
+    const keepsIndent =
+      startsWithMarker(text) || (lines.length > 1 && !isProse(lines[index]));
     return {
       ...place,
       kind: 'line',
       indent: place.indent + (keepsIndent ? indent : 0),
-      isTight: index > 0,
+      isTight: index > 0 && !isLong,
       spans: [{...first, text}, ...rest],
     };
   });
@@ -148,3 +155,9 @@ function readTokens(tokens, place) {
  */
 export const readBlocks = (text) =>
   readTokens(markdown.lexer(tidyLines(text)), {indent: 0});
+
+/** A short text on one line, without Markdown's marks. */
+export const plainText = (text) =>
+  readBlocks(text)
+    .map(({spans = []}) => spans.map((span) => span.text).join(''))
+    .join(' ');

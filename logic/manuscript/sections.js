@@ -1,4 +1,12 @@
-const BREAKS_BEST_FIRST = [/\n\s*\n/, /\n/, /[.!?]["'”’)]*\s+|[。！？]/, /\s+/];
+const BREAKS_BEST_FIRST = [
+  /\n\s*\n/,
+  /[.!?]["'”’)]*\r?\n/,
+  /\n/,
+  /[.!?]["'”’)]*\s+|[。！？]/,
+  /\s+/,
+];
+// A cut shows as a paragraph break, so it is worth looking this far for a real one.
+const LONGEST_PARAGRAPH = 8000;
 const LOW_SURROGATE = /[\uDC00-\uDFFF]/;
 
 function sectionEnd(text, start, size) {
@@ -6,7 +14,13 @@ function sectionEnd(text, start, size) {
   if (earliest + size >= text.length) {
     return text.length;
   }
-  const ahead = text.slice(earliest, earliest + size);
+  const ahead = text.slice(
+    earliest,
+    earliest + Math.max(size, LONGEST_PARAGRAPH),
+  );
+  if (earliest + ahead.length === text.length && !ahead.includes('\n')) {
+    return text.length;
+  }
   for (const pattern of BREAKS_BEST_FIRST) {
     const found = pattern.exec(ahead);
     if (found) {
@@ -17,7 +31,7 @@ function sectionEnd(text, start, size) {
 }
 
 /**
- * Cuts text into `{start, text}` pieces of `size` to twice `size` characters,
+ * Cuts text into `{start, text}` pieces of a little over `size` characters,
  * between paragraphs where it can. Joined, they are the text again. A screen
  * lays out only the sections that it shows, so length costs almost nothing.
  */

@@ -1,7 +1,5 @@
 // A clock is {elapsedMs, runningSince}: the time counted before its last start,
 // and when that start was, or null while it is paused.
-const LONGEST_INTERRUPTION_MS = 5 * 60_000;
-
 export const startClock = (now) => ({elapsedMs: 0, runningSince: now});
 
 export const readClock = ({elapsedMs, runningSince}, now) =>
@@ -11,12 +9,6 @@ export const toggleClock = (clock, now) => ({
   elapsedMs: readClock(clock, now),
   runningSince: clock.runningSince === null ? now : null,
 });
-
-/** A slip of the thumb in mid-sermon does not restart the clock; next Sunday does. */
-export const resumeClock = (left, now) =>
-  left && now - left.at < LONGEST_INTERRUPTION_MS
-    ? left.clock
-    : startClock(now);
 
 /** Such as "7:05" or "1:02:09". */
 export function formatElapsed(ms) {

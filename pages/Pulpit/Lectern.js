@@ -8,10 +8,13 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import ActionButton from '../../components/buttons/ActionButton.js';
 import IconAction from '../../components/buttons/IconAction.js';
+import Touchable from '../../components/buttons/Touchable.js';
+import BodyText from '../../components/text/BodyText.js';
 import {mainPassage} from '../../logic/sermons/mainPassage.js';
 import {t} from '../../logic/wording/index.js';
 import {palette} from '../../styles/palette.js';
 import ElapsedClock from './ElapsedClock.js';
+import GoToPopup from './GoToPopup.js';
 import ScriptReader from './ScriptReader.js';
 import {useLectern} from './useLectern.js';
 
@@ -46,6 +49,18 @@ export default function Lectern(props) {
       onPress={onPress}
     />
   );
+  const link = (word, onPress, label = word) => (
+    <Touchable label={label} onPress={onPress} style={styles.link}>
+      <BodyText
+        small
+        bold
+        maxFontSizeMultiplier={1.2}
+        style={{color: colors.accent}}
+      >
+        {word}
+      </BodyText>
+    </Touchable>
+  );
 
   return (
     <View
@@ -69,7 +84,12 @@ export default function Lectern(props) {
           color={colors.words}
           onPress={lectern.pauseOrResume}
         />
-        {control('restart', 'reset', lectern.resetClock)}
+        {/* Only a paused clock can be reset, so a stray touch cannot lose the time. */}
+        {control(
+          'restart',
+          'reset',
+          lectern.clock.runningSince === null && lectern.resetClock,
+        )}
       </View>
       <ScriptReader
         // Anything that reflows the text lays it out afresh around the same place.
@@ -114,18 +134,20 @@ export default function Lectern(props) {
           ? control('white-balance-sunny', 'light', lectern.toggleDark)
           : control('weather-night', 'dark', lectern.toggleDark)}
         {otherSource &&
-          control(
-            otherSource === 'outline' ? 'format-list-numbered' : 'text-long',
-            `show.${otherSource}`,
+          link(
+            t(`common.fields.${otherSource}`),
             lectern.switchSource,
+            t(`pulpit.show.${otherSource}`),
           )}
-        {control('format-vertical-align-top', 'toStart', () =>
-          lectern.jumpTo(0),
-        )}
-        {control('format-vertical-align-bottom', 'toEnd', () =>
-          lectern.jumpTo(text.length),
-        )}
+        {link(t('pulpit.goTo'), lectern.askWhere)}
       </View>
+      {lectern.isAskingWhere && (
+        <GoToPopup
+          text={text}
+          onJump={lectern.jumpTo}
+          onClose={lectern.stayHere}
+        />
+      )}
     </View>
   );
 }
@@ -138,5 +160,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     padding: 6,
   },
+  link: {justifyContent: 'center', paddingHorizontal: 6},
   title: {fontWeight: '700'},
 });

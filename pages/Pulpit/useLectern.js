@@ -3,11 +3,8 @@ import {useCallback, useEffect, useRef, useState} from 'react';
 import {keepPulpit} from '../../data/database/pulpit.js';
 import {watchLeaving} from '../../data/device/draftRescue.js';
 import {useLibrary} from '../../data/store/LibraryContext.js';
-import {
-  resumeClock,
-  startClock,
-  toggleClock,
-} from '../../logic/sermons/clock.js';
+import {startClock, toggleClock} from '../../logic/sermons/clock.js';
+import {resumePulpit, SOURCES} from '../../logic/sermons/resumePulpit.js';
 
 const SIZES = [18, 21, 24, 28, 32, 38, 46, 56];
 const FIRST_LOOK = {size: 28, isDark: false};
@@ -17,29 +14,23 @@ const KEEP_WITHIN_MS = 300;
 export function useLectern(sermonId, {sermon, look: lastLook, place}) {
   const {db} = useLibrary();
   const navigation = useNavigation();
-  const sources = ['manuscript', 'outline'].filter((name) =>
-    /\S/.test(sermon[name]),
-  );
+  const sources = SOURCES.filter((name) => /\S/.test(sermon[name]));
   const [source, setSource] = useState(
     sources.includes(place?.source) ? place.source : sources[0],
   );
   const [look, setLook] = useState(lastLook ?? FIRST_LOOK);
-  const [clock, setClock] = useState(() =>
-    resumeClock(place?.left, Date.now()),
-  );
+  const [resumed] = useState(() => resumePulpit(sermon, place, Date.now()));
+  const [clock, setClock] = useState(resumed.clock);
+  const [isAskingWhere, setIsAskingWhere] = useState(false);
   const [jumps, setJumps] = useState(0);
-  const offsets = useRef({
-    manuscript: 0,
-    outline: 0,
-    ...place?.offsets,
-  }).current;
+  const {offsets} = resumed;
   const isPreached = useRef(false);
   const keepTimer = useRef(null);
 
   const keep = useCallback(() => {
     clearTimeout(keepTimer.current);
     keepTimer.current = null;
-    const here = {source, offsets, left: {clock, at: Date.now()}};
+    const here = {source, offsets, clock, leftAt: Date.now()};
     // A place that cannot be stored is no reason to interrupt a sermon.
     keepPulpit(db, sermonId, {
       look,
@@ -83,7 +74,11 @@ export function useLectern(sermonId, {sermon, look: lastLook, place}) {
     jumpTo(offset) {
       markPlace(offset);
       setJumps(jumps + 1);
+      setIsAskingWhere(false);
     },
+    isAskingWhere,
+    askWhere: () => setIsAskingWhere(true),
+    stayHere: () => setIsAskingWhere(false),
     switchSource: () => setSource(otherSource),
     shrink: resizer(-1),
     enlarge: resizer(1),

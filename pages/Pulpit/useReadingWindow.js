@@ -1,11 +1,9 @@
 import {useRef, useState} from 'react';
-import {
-  sectionIndexAt,
-  splitSections,
-} from '../../logic/manuscript/sections.js';
+import {splitAtHeadings} from '../../logic/manuscript/headings.js';
+import {sectionIndexAt} from '../../logic/manuscript/sections.js';
 
-const SECTIONS_BEHIND = 12;
-const SECTIONS_A_STEP = 2;
+const CHARACTERS_BEHIND = 20_000;
+const CHARACTERS_A_STEP = 3000;
 const SCREENS_AHEAD = 4;
 
 /**
@@ -15,16 +13,17 @@ const SCREENS_AHEAD = 4;
  */
 export function useReadingWindow({text, offset, onPlace}) {
   const [{sections, start, anchor, first}] = useState(() => {
-    const all = splitSections(text);
-    const index = sectionIndexAt(all, offset);
+    const all = splitAtHeadings(text);
     return {
       sections: all,
       start: offset,
-      anchor: index,
-      first: Math.max(0, index - SECTIONS_BEHIND),
+      anchor: sectionIndexAt(all, offset),
+      first: sectionIndexAt(all, offset - CHARACTERS_BEHIND),
     };
   });
-  const [end, setEnd] = useState(anchor + SECTIONS_A_STEP);
+  const endAfter = (from) =>
+    sectionIndexAt(sections, from + CHARACTERS_A_STEP) + 1;
+  const [end, setEnd] = useState(() => endAfter(start));
   const [isPlaced, setIsPlaced] = useState(start === 0 || !sections.length);
   const [percent, setPercent] = useState(0);
   const scroller = useRef(null);
@@ -43,7 +42,7 @@ export function useReadingWindow({text, offset, onPlace}) {
       view.contentHeight &&
       below < SCREENS_AHEAD * view.height
     ) {
-      setEnd(end + SECTIONS_A_STEP);
+      setEnd(endAfter(sections[end].start));
     }
   }
 
@@ -96,12 +95,10 @@ export function useReadingWindow({text, offset, onPlace}) {
       },
       onScroll({nativeEvent}) {
         view.top = nativeEvent.contentOffset.y;
-        const place = offsetAtTop();
         const isAtEnd =
           reachesEnd && view.top + view.height >= view.contentHeight - 1;
-        setPercent(
-          isAtEnd ? 100 : Math.round((100 * place) / (text.length || 1)),
-        );
+        const place = isAtEnd ? text.length : offsetAtTop();
+        setPercent(Math.round((100 * place) / (text.length || 1)));
         onPlace(place);
         extend();
       },

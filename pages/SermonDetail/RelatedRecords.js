@@ -1,8 +1,8 @@
 import EngagementRow from '../../components/cards/EngagementRow.js';
 import MenuRow from '../../components/cards/MenuRow.js';
+import Gradually from '../../components/layout/Gradually.js';
 import Heading from '../../components/text/Heading.js';
 import {t} from '../../logic/wording/index.js';
-import Gradually from './Gradually.js';
 
 export default function RelatedRecords(props) {
   const {detail, page} = props;

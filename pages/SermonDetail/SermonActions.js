@@ -1,12 +1,22 @@
 import {StyleSheet} from 'react-native';
 import ActionButton from '../../components/buttons/ActionButton.js';
-import Tag from '../../components/buttons/Tag.js';
+import Touchable from '../../components/buttons/Touchable.js';
 import WrapRow from '../../components/layout/WrapRow.js';
+import BodyText from '../../components/text/BodyText.js';
+import Icon from '../../components/text/Icon.js';
 import {t} from '../../logic/wording/index.js';
+
+const tool = (icon, label, onPress) => (
+  <Touchable label={label} onPress={onPress} style={styles.tool}>
+    <Icon name={icon} size={24} />
+    <BodyText small tone="accent">
+      {label}
+    </BodyText>
+  </Touchable>
+);
 
 export default function SermonActions(props) {
   const {detail, page} = props;
-  const isArchived = detail.status === 'archived';
   return (
     <>
       <WrapRow>
@@ -25,33 +35,31 @@ export default function SermonActions(props) {
         />
       </WrapRow>
       <WrapRow>
-        {detail.status === 'draft' && (
-          <Tag
-            icon="check"
-            label={t('sermonDetail.markReady')}
-            onPress={page.markReady}
-          />
-        )}
-        <Tag
-          icon="lightbulb-on-outline"
-          label={t('studyHelp.title')}
-          onPress={page.study.open}
-        />
-        <Tag
-          icon="content-copy"
-          label={t('sermonDetail.duplicate')}
-          onPress={page.open.duplicate}
-        />
-        <Tag
-          icon={isArchived ? 'archive-arrow-up-outline' : 'archive-outline'}
-          label={t(
-            isArchived ? 'sermonDetail.unarchive' : 'sermonDetail.archive',
+        {detail.status === 'draft' &&
+          tool(
+            'check-circle-outline',
+            t('sermonDetail.markReady'),
+            page.markReady,
           )}
-          onPress={page.toggleArchived}
-        />
+        {tool('lightbulb-on-outline', t('studyHelp.title'), page.study.open)}
+        {tool('content-copy', t('sermonDetail.duplicate'), page.open.duplicate)}
+        {detail.status === 'archived'
+          ? tool(
+              'archive-arrow-up-outline',
+              t('sermonDetail.unarchive'),
+              page.toggleArchived,
+            )
+          : tool(
+              'archive-outline',
+              t('sermonDetail.archive'),
+              page.toggleArchived,
+            )}
       </WrapRow>
     </>
   );
 }
 
-const styles = StyleSheet.create({main: {flexGrow: 1}});
+const styles = StyleSheet.create({
+  main: {flexGrow: 1},
+  tool: {alignItems: 'center', flexGrow: 1, paddingVertical: 4},
+});

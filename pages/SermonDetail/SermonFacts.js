@@ -2,13 +2,13 @@ import {StyleSheet, View} from 'react-native';
 import Tag from '../../components/buttons/Tag.js';
 import Card from '../../components/cards/Card.js';
 import WrapRow from '../../components/layout/WrapRow.js';
+import Gradually from '../../components/layout/Gradually.js';
 import BodyText from '../../components/text/BodyText.js';
 import Heading from '../../components/text/Heading.js';
 import {formatDate} from '../../logic/engagements/localTime.js';
 import {mainPassage} from '../../logic/sermons/mainPassage.js';
 import {t} from '../../logic/wording/index.js';
 import {metrics} from '../../styles/metrics.js';
-import Gradually from './Gradually.js';
 
 function referenceTag(reference, main, open) {
   const {label, book_code} = reference;

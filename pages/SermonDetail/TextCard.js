@@ -1,9 +1,9 @@
 import {useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 import Card from '../../components/cards/Card.js';
+import Gradually from '../../components/layout/Gradually.js';
 import RichText from '../../components/text/RichText.js';
 import {splitSections} from '../../logic/manuscript/sections.js';
-import Gradually from './Gradually.js';
 
 const SECTION_SIZE = 600;
 

@@ -5,6 +5,7 @@ import FieldFrame, {inputBox} from '../../components/inputs/FieldFrame.js';
 import BodyText from '../../components/text/BodyText.js';
 import Icon from '../../components/text/Icon.js';
 import TextLength from '../../components/text/TextLength.js';
+import {plainText} from '../../logic/manuscript/readBlocks.js';
 import {t} from '../../logic/wording/index.js';
 import {metrics} from '../../styles/metrics.js';
 
@@ -28,7 +29,7 @@ export default function ManuscriptCard(props) {
         {Boolean(text) && (
           <>
             <BodyText numberOfLines={3}>
-              {text.slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ')}
+              {plainText(text.slice(0, PREVIEW_LENGTH))}
             </BodyText>
             <TextLength text={text} />
           </>

@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
     flex: 1,
     fontSize: fontSizes.body,
     lineHeight: 27,
+    outlineStyle: 'solid',
     outlineWidth: 0,
     padding: 16,
     paddingTop: 16,

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import ActionButton from '../../components/buttons/ActionButton.js';
+import ActionButton from '../buttons/ActionButton.js';
 import {t} from '../../logic/wording/index.js';
 
 const GROWTH = 4;
