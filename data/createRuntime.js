@@ -13,7 +13,7 @@ export function createRuntime() {
     accounts,
     async syncWithoutScreen() {
       await accounts.resume();
-      await accounts.library()?.sync.syncNow();
+      await accounts.library()?.syncInBackground();
     },
   };
 }

@@ -38,7 +38,9 @@ export async function launchApp(phone = currentPhone()) {
   switchPhone(phone);
   const runtime = createRuntime();
   running = {runtime, view: render(<App runtime={runtime} />)};
-  await waitFor(() => expect(screen.queryByTestId('launch')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByTestId('launch')).not.toBeOnTheScreen(),
+  );
 }
 
 /** The running app's `{db, api, sync}`, for filling a library or checking what is stored. */

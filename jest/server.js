@@ -40,6 +40,12 @@ export async function startServerProcess(env = {}) {
           reject(new Error(`The server stopped:\n${server.output}`)),
         );
       }),
+    async waitForOutput(pattern) {
+      while (!pattern.test(server.output)) {
+        await once(child.stdout, 'data');
+      }
+      return pattern.exec(server.output);
+    },
     async halt() {
       if (child.exitCode === null && child.signalCode === null) {
         child.kill('SIGKILL');

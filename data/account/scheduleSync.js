@@ -9,7 +9,12 @@ const WHILE_OPEN_MS = 30_000;
  * Decides when to sync: at once, on foreground, on reconnect, in the background,
  * and now and then while open. Returns `{soon, stop}`; `soon` follows a save.
  */
-export function scheduleSync({serverUrl, syncNow, onConnection}) {
+export function scheduleSync({
+  serverUrl,
+  syncNow,
+  syncInBackground,
+  onConnection,
+}) {
   let saveTimer;
   let isOnline = true;
   const openTimer = setInterval(() => {
@@ -29,7 +34,7 @@ export function scheduleSync({serverUrl, syncNow, onConnection}) {
     }
     isOnline = isNowOnline;
   });
-  const stopBackground = scheduleBackgroundSync(syncNow);
+  const stopBackground = scheduleBackgroundSync(syncInBackground);
   syncNow();
 
   return {

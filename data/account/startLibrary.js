@@ -60,9 +60,12 @@ export async function startLibrary({
     onError: (error) => reportError(error, 'sync'),
     onEpochChange: uploader.requeueAll,
   });
+  // The system suspends the app when this ends, so it waits for uploads too.
+  const syncInBackground = () => sync.syncNow().then(uploader.start);
   const schedule = scheduleSync({
     serverUrl,
     syncNow: sync.syncNow,
+    syncInBackground,
     onConnection(isOnline) {
       tellStatus({isOnline});
       uploader.setOnline(isOnline);
@@ -95,5 +98,5 @@ export async function startLibrary({
     queryClient.clear();
   }
 
-  return {db, api, sync, uploader, account, device, close};
+  return {db, api, sync, uploader, account, device, syncInBackground, close};
 }

@@ -49,5 +49,7 @@ export async function sendJson(
   // A Wi-Fi sign-in page or a proxy answers in its own words, and is no refusal.
   throw answer?.code
     ? new AppError(answer.code, answer.message, {status})
-    : new AppError('bad_answer', t('common.badAnswer', {status}));
+    : new AppError('bad_answer', t('common.badAnswer', {status}), {
+        proxyStatus: status,
+      });
 }

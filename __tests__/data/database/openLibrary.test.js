@@ -1,0 +1,77 @@
+import {mkdtempSync, readFileSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {addSermons} from '../../../data/database/addSermons.js';
+import {MIGRATIONS} from '../../../data/database/migrations/index.js';
+import {openTestLibrary} from '../../../jest/sqlite.js';
+
+let folder;
+let file;
+beforeEach(() => {
+  folder = mkdtempSync(join(tmpdir(), 'sermon-library-'));
+  file = join(folder, 'library.sqlite');
+});
+afterEach(() => rmSync(folder, {recursive: true}));
+
+const add = (db, sermon) => db.write((tx) => addSermons(tx, [sermon]));
+const titles = async (db) =>
+  (await db.all('SELECT title FROM sermons')).map(({title}) => title);
+
+test('a failed migration leaves the file untouched', async () => {
+  const db = await openTestLibrary({file});
+  await add(db, {title: 'Kept'});
+  await db.close();
+  const before = readFileSync(file);
+
+  const migrations = [...MIGRATIONS, ['DELETE FROM sermons'], ['NOT SQL']];
+  await expect(openTestLibrary({file, migrations})).rejects.toMatchObject({
+    code: 'storage_failed',
+  });
+  expect(readFileSync(file).equals(before)).toBe(true);
+});
+
+test('a later migration runs once, and an older app refuses the result', async () => {
+  await (await openTestLibrary({file})).close();
+  const migrations = [...MIGRATIONS, ['CREATE TABLE added (id)']];
+  await (await openTestLibrary({file, migrations})).close();
+  await (await openTestLibrary({file, migrations})).close();
+  await expect(openTestLibrary({file})).rejects.toMatchObject({
+    code: 'newer_library',
+  });
+});
+
+test('a write that fails takes no other write with it, and is not announced', async () => {
+  const db = await openTestLibrary();
+  const announced = [];
+  db.onChange((tables) => announced.push(tables.has('sermons')));
+  const failing = db.write(async (tx) => {
+    await addSermons(tx, [{title: 'Undone'}]);
+    throw new Error('stop');
+  });
+  const following = add(db, {title: 'Kept'});
+  await expect(failing).rejects.toThrow('stop');
+  await following;
+  expect(await titles(db)).toEqual(['Kept']);
+  expect(announced).toEqual([true]);
+});
+
+test('a full disk is named as the cause, and writing works again once there is room', async () => {
+  const db = await openTestLibrary({file});
+  const {page_count} = await db.get('PRAGMA page_count');
+  await db.get(`PRAGMA max_page_count = ${page_count}`);
+  const sermon = {title: 'Long', manuscript: 'word '.repeat(50_000)};
+  await expect(add(db, sermon)).rejects.toMatchObject({code: 'storage_full'});
+  await db.get('PRAGMA max_page_count = 100000');
+  await add(db, sermon);
+  expect(await titles(db)).toEqual(['Long']);
+  await db.close();
+});
+
+test('text over a limit is refused with the limit, counted in characters', async () => {
+  const db = await openTestLibrary();
+  await add(db, {title: '🙏'.repeat(200)});
+  await expect(add(db, {title: 'a'.repeat(201)})).rejects.toThrow(
+    'Title is too long: the limit is 200 characters, and this has 201.',
+  );
+  expect(await titles(db)).toHaveLength(1);
+});
