@@ -2,6 +2,15 @@ import {newId, themeId, themeLinkId} from '../../logic/contract/ids.js';
 import {addRows, saveRows} from './edits.js';
 import {LISTED} from './rows.js';
 
+/**
+ * Makes random ids that begin alike. They sit together in each index, so that a
+ * commit of many rows rewrites a few of its pages and not all of them.
+ */
+function neighbouringIds() {
+  const shared = newId().slice(0, 8);
+  return () => shared + newId().slice(shared.length);
+}
+
 /** Makes any of these themes that the library lacks. Resolves to each name's id. */
 export async function ensureThemes(tx, names) {
   const ids = new Map(
@@ -31,10 +40,11 @@ export async function ensureThemes(tx, names) {
  * `references` (as the parser gives them, plus `is_primary`). Resolves to their ids.
  */
 export async function addSermons(tx, sermons) {
+  const nextId = neighbouringIds();
   const createdAt = new Date(tx.now()).toISOString();
   const rows = sermons.map((sermon) => ({
     ...sermon,
-    id: sermon.id ?? newId(),
+    id: sermon.id ?? nextId(),
     created_at: sermon.created_at ?? createdAt,
   }));
   const themeIds = await ensureThemes(
@@ -61,7 +71,7 @@ export async function addSermons(tx, sermons) {
     rows.flatMap(({id, references = []}) =>
       references.map((reference, position) => ({
         ...reference,
-        id: newId(),
+        id: nextId(),
         sermon_id: id,
         position,
       })),

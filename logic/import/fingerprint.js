@@ -1,20 +1,22 @@
 // Shorter than this, two manuscripts can be alike and still be different sermons.
 const SHORTEST_TELLING_TEXT = 200;
 
+const FNV_PRIME = 0x01000193;
+
 /* eslint-disable no-bitwise */
+/** The count and FNV-1a hash of everything but white space. */
 function hashLetters(text) {
-  let first = 0x811c9dc5 | 0;
-  let second = 0;
+  const {length} = text;
+  let hash = 0x811c9dc5 | 0;
   let count = 0;
-  for (let at = 0; at < text.length; at += 1) {
+  for (let at = 0; at < length; at += 1) {
     const code = text.charCodeAt(at);
-    if (code > 32) {
-      first = Math.imul(first ^ code, 0x01000193);
-      second = (Math.imul(second, 0x5bd1e995) + code) ^ (second >>> 15);
-      count += 1;
-    }
+    // All ones for a letter and zero for a space: a branch here doubles the time.
+    const mask = (32 - code) >> 31;
+    count -= mask;
+    hash = Math.imul(hash ^ (code & mask), (FNV_PRIME & mask) | 1);
   }
-  return `${count}.${(first >>> 0).toString(36)}.${(second >>> 0).toString(36)}`;
+  return `${count}.${hash >>> 0}`;
 }
 /* eslint-enable no-bitwise */
 

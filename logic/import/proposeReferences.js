@@ -14,10 +14,13 @@ export const withPrimary = (references, primary = references[0]) =>
  * The sermon's passages, each once, with its own text first. `isTextUnnamed` says
  * that the first is only the first to be mentioned, well into the manuscript.
  */
-export function proposeReferences({title, text, readings}, manuscript) {
+export function proposeReferences({title, text, readings}, body, frontMatter) {
   const named = [...text, ...findReferences(title), ...readings];
-  const found = findReferences(manuscript);
-  const all = addReferences([], [...named, ...found]);
+  const found = findReferences(body);
+  const all = addReferences(
+    [],
+    [...named, ...found, ...findReferences(frontMatter)],
+  );
   return {
     references: withPrimary(all.slice(0, LIMITS.referencesPerSermon)),
     unlinkedCount: Math.max(0, all.length - LIMITS.referencesPerSermon),

@@ -42,9 +42,7 @@ export function readSermonText(source, {name, isMarkdown = false} = {}) {
   const facts = noFacts();
   const {kept, rest} = readFrontMatter(text, facts);
   const body = withoutBlankEdges(readHeadingLines(rest, facts, isMarkdown));
-  const manuscript = kept.length
-    ? `${kept.join('\n').trimEnd()}\n\n${body}`.trimEnd()
-    : body;
+  const manuscript = kept ? `${kept}\n\n${body}`.trimEnd() : body;
   if (isLongerThan(manuscript, LIMITS.manuscript)) {
     throw manuscriptTooLong();
   }
@@ -58,6 +56,6 @@ export function readSermonText(source, {name, isMarkdown = false} = {}) {
     series: facts.series ?? null,
     occasion: facts.occasion ?? null,
     location: facts.location ?? null,
-    ...proposeReferences({...facts, title}, manuscript),
+    ...proposeReferences({...facts, title}, body, kept),
   };
 }

@@ -26,7 +26,7 @@ function yamlValues(source) {
 const looseValues = (source) =>
   source.split('\n').map((line) => {
     const item = line.trim().replace(/^[-*] /, '');
-    if (item.startsWith('[')) {
+    if (/^\[(?:.*\]|[^\]]*)$/.test(item)) {
       return item.replace(/[[\]"]/g, '');
     }
     return item.replace(/^["']([^"']*)$|^["'](.*)["']$/, '$1$2');
@@ -68,7 +68,7 @@ export function readFrontMatter(text, facts) {
   // A title between two rules looks the same, apart from having no fields.
   const first = fields.find(({lines}) => !lines[0].startsWith('#'));
   if (!first?.label) {
-    return {kept: [], rest: text};
+    return {kept: '', rest: text};
   }
   const kept = fields.filter(({label, source}) => {
     const values = label && valuesOf(source);
@@ -77,7 +77,10 @@ export function readFrontMatter(text, facts) {
     );
   });
   return {
-    kept: kept.flatMap(({lines}) => lines),
+    kept: kept
+      .flatMap(({lines}) => lines)
+      .join('\n')
+      .trimEnd(),
     rest: text.slice(start + closing.index + closing[0].length),
   };
 }

@@ -1,8 +1,11 @@
 import {isLongerThan, LIMITS} from '../../contract/limits.js';
 import {findReferences, parseReferences} from '../../scripture/index.js';
 import {findDate, isOnlyDate} from '../dates.js';
+import {shortTitle} from './titles.js';
 
 const LONGEST_VALUE = 5000;
+// The parser passes over "(NIV)", which the preacher may want to keep.
+const NAMES_TRANSLATION = /\(|\d,? [A-Z]{3,}(?! ?\d)\b/;
 
 const fits = (text) => !isLongerThan(text, LIMITS.shortText);
 
@@ -13,6 +16,12 @@ function takeText(facts, field, values) {
   }
   facts[field] = text;
   return true;
+}
+
+function takeTitle(facts, field, values) {
+  const isWhole = takeText(facts, field, values);
+  facts.title ??= shortTitle(values.join(', '));
+  return isWhole;
 }
 
 function takeDate(facts, field, values) {
@@ -32,7 +41,7 @@ function takeReferences(facts, field, values) {
   const isWhole = parsed.length > 0 && parsed.length === typed.length;
   const found = isWhole ? [] : findReferences(text);
   facts[field].push(...(found.length ? found : parsed));
-  return isWhole;
+  return isWhole && !NAMES_TRANSLATION.test(text);
 }
 
 function takeThemes(facts, field, values) {
@@ -49,7 +58,7 @@ function takeThemes(facts, field, values) {
 }
 
 const TAKERS = {
-  title: takeText,
+  title: takeTitle,
   series: takeText,
   occasion: takeText,
   location: takeText,

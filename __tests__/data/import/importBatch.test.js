@@ -1,0 +1,280 @@
+import {addSermons} from '../../../data/database/addSermons.js';
+import {addRows, deleteRows, saveRows} from '../../../data/database/edits.js';
+import {
+  changeEntry,
+  listEntries,
+  readBatch,
+  summariseEntries,
+} from '../../../data/database/imports/entries.js';
+import {
+  listImports,
+  previewUndo,
+  undoImport,
+} from '../../../data/database/imports/history.js';
+import {openLibrary} from '../../../data/database/openLibrary.js';
+import {importBatch} from '../../../data/import/importBatch.js';
+import {applyEncoding, stageFiles} from '../../../data/import/stageFiles.js';
+import {STEP} from '../../../data/import/stepSize.js';
+import {
+  makeDocx,
+  makeSource,
+  wordParagraph,
+} from '../../../jest/importFiles.js';
+import {openNodeConnection, openTestLibrary} from '../../../jest/sqlite.js';
+import {localDateAndTime} from '../../../logic/engagements/localTime.js';
+import {correctedEntry} from '../../../logic/import/batchEntries.js';
+import {listFiles} from '../../../logic/import/listFiles.js';
+
+const bodyOf = (name) =>
+  `About ${name}. ${'Grace and peace to you. '.repeat(10)}See Romans 8:28.`;
+const sermonText = (name, heading = 'Text: John 3:16') =>
+  `${name}\n${heading}\n\n${bodyOf(name)}`;
+const manyFiles = (count) =>
+  Object.fromEntries(
+    Array.from({length: count}, (_, index) => [
+      `${index}.txt`,
+      sermonText(`No. ${index}`),
+    ]),
+  );
+
+let db;
+beforeEach(async () => {
+  db = await openTestLibrary({now: () => Date.UTC(2026, 0, 1)});
+});
+afterEach(() => db.close());
+
+async function stage(files, options) {
+  const sources = Object.entries(files).map(([name, content]) =>
+    makeSource(name, content),
+  );
+  await stageFiles(db, await listFiles(sources), options);
+  return (await listEntries(db)).rows;
+}
+const confirm = async (answers, options) =>
+  importBatch(db, {...(await readBatch(db)), ...answers}, options);
+const live = (table) =>
+  db.all(`SELECT * FROM ${table} WHERE deleted_at IS NULL ORDER BY rowid`);
+const titles = async () => (await live('sermons')).map(({title}) => title);
+
+test('bad files are named with their cause, and stop nothing', async () => {
+  const unopened = {
+    name: 'cloud.txt',
+    size: 5,
+    read: () => Promise.reject(new Error('EIO')),
+  };
+  const sources = [
+    makeSource('a.txt', sermonText('Grace')),
+    makeSource('b.doc', 'x'),
+    makeSource('c.zip', 'x'),
+    unopened,
+  ];
+  await stageFiles(db, await listFiles(sources));
+  expect((await listEntries(db)).rows).toMatchObject([
+    {file_name: 'b.doc', note: expect.stringMatching(/\.docx/)},
+    {file_name: 'c.zip', note: expect.stringMatching(/ZIP is damaged/)},
+    {file_name: 'cloud.txt', note: expect.stringMatching(/could not open/)},
+    {title: 'Grace', passage: 'John 3:16', is_ticked: true},
+  ]);
+  expect(await titles()).toEqual([]);
+  expect(await confirm()).toEqual({
+    sermons: 1,
+    engagements: 0,
+    leftOut: 3,
+    isWhole: true,
+  });
+  expect(await live('scripture_refs')).toMatchObject([
+    {label: 'John 3:16', is_primary: 1},
+    {label: 'Romans 8:28', is_primary: 0},
+  ]);
+  expect(await db.all('SELECT * FROM import_texts')).toEqual([]);
+  expect(await readBatch(db)).toBeNull();
+});
+
+describe('copies', () => {
+  test('are found across formats, in the batch and in the library', async () => {
+    await db.write((tx) =>
+      addSermons(tx, [{title: 'Typed in', manuscript: bodyOf('Hope')}]),
+    );
+    const entries = await stage({
+      'a.txt': sermonText('Grace'),
+      'a.docx': makeDocx(
+        ['Grace', ...bodyOf('Grace').split(/(?<=\.) /)]
+          .map((line) => wordParagraph(line))
+          .join(''),
+      ),
+      'b.txt': sermonText('Hope'),
+      'c.txt': `Grace\n\n${bodyOf('another thing')}`,
+      'd.txt': 'Morning\n\nJohn 20',
+      'e.txt': 'Evening\n\nJohn 20',
+    });
+    expect(
+      entries.map((entry) => [entry.file_name, entry.is_ticked, entry.copy_of]),
+    ).toEqual([
+      ['a.txt', true, null],
+      ['c.txt', true, null],
+      ['d.txt', true, null],
+      ['e.txt', true, null],
+      ['a.docx', false, 'a.txt'],
+      ['b.txt', false, ''],
+    ]);
+  });
+
+  test('importing again adds nothing, even after an edit, but brings back what was deleted', async () => {
+    await stage(manyFiles(3));
+    await confirm();
+    const [edited, deleted] = await live('sermons');
+    await db.write(async (tx) => {
+      await saveRows(tx, 'sermons', [{id: edited.id, manuscript: 'Rewritten'}]);
+      await deleteRows(tx, 'sermons', [deleted.id]);
+    });
+    await stage(manyFiles(3));
+    expect((await confirm()).sermons).toBe(1);
+    expect(await titles()).toEqual(['No. 0', 'No. 2', 'No. 1']);
+  });
+
+  test('one that is ticked again is imported', async () => {
+    await stage({'a.txt': sermonText('Grace'), 'b.txt': sermonText('Grace')});
+    await changeEntry(db, 1, () => ({is_ticked: true}));
+    expect((await confirm()).sermons).toBe(2);
+  });
+});
+
+test('one encoding is applied to every file that waits for it, and to no other', async () => {
+  const western = (name) => Buffer.from(sermonText(name), 'latin1');
+  await stage({
+    'a.txt': western('José'),
+    'b.txt': western('Noël'),
+    'c.txt': sermonText('Zoë'),
+  });
+  await applyEncoding(db, 'euc-kr');
+  expect((await summariseEntries(db)).undecoded).toBe(2);
+  await applyEncoding(db, 'windows-1252');
+  expect((await listEntries(db)).rows[0].note).toMatch(/reads: “José/);
+  await confirm();
+  expect(await titles()).toEqual(['José', 'Noël', 'Zoë']);
+});
+
+test('dates become created dates, and past ones engagements at the given church', async () => {
+  await stage({
+    'a.txt': sermonText('Unclear', 'Date: 03/04/2019\nOccasion: Lent'),
+    '2014-04-06.txt': sermonText('Elsewhere'),
+    'c.txt': sermonText('Future', 'Date: 1 May 2026'),
+    'd.txt': sermonText('Undated'),
+  });
+  const typed = {
+    title: ' Away ',
+    date: '2014-04-13',
+    passage: 'rom 8:28',
+    church: 'St Anne',
+    location: 'York',
+  };
+  await changeEntry(db, 1, (entry) => correctedEntry(entry, typed));
+  await confirm({
+    dateOrder: 'monthFirst',
+    church: 'Hill Chapel',
+    location: 'Leeds',
+  });
+  const sermons = await live('sermons');
+  const engagements = await live('engagements');
+  expect(engagements).toMatchObject([
+    {
+      sermon_id: sermons[0].id,
+      starts_at: sermons[0].created_at,
+      church: 'Hill Chapel',
+      location: 'Leeds',
+      occasion: 'Lent',
+    },
+    {sermon_id: sermons[1].id, church: 'St Anne', location: 'York'},
+  ]);
+  expect(engagements.map((one) => localDateAndTime(one).date)).toEqual([
+    '2019-03-04',
+    '2014-04-13',
+  ]);
+  expect(sermons[1].title).toBe('Away');
+  expect(
+    (await live('scripture_refs')).filter(
+      ({sermon_id}) => sermon_id === sermons[1].id,
+    ),
+  ).toMatchObject([
+    {label: 'Romans 8:28', is_primary: 1},
+    {label: 'John 3:16', is_primary: 0},
+  ]);
+});
+
+describe('interruptions', () => {
+  const COUNT = STEP.count * 2 + 5;
+  function stopAt(count) {
+    const controller = new AbortController();
+    return {
+      signal: controller.signal,
+      onProgress: ({done}) => done >= count && controller.abort(),
+    };
+  }
+
+  test('cancelling the reading leaves nothing', async () => {
+    expect(await stage(manyFiles(COUNT), stopAt(STEP.count + 1))).toEqual([]);
+    expect(await readBatch(db)).toBeNull();
+  });
+
+  test('a stopped import goes on from where it was, and is undone as one', async () => {
+    await stage(manyFiles(COUNT));
+    expect(await confirm({}, stopAt(1))).toMatchObject({
+      sermons: STEP.count,
+      isWhole: false,
+    });
+    await confirm();
+    expect(new Set(await titles()).size).toBe(COUNT);
+    const [{id, count}] = await listImports(db);
+    expect(count).toBe(COUNT);
+    expect(await undoImport(db, id)).toEqual({removed: COUNT, kept: 0});
+  });
+
+  test('a full disk leaves whole sermons only', async () => {
+    const connection = openNodeConnection();
+    let writesLeft = 1;
+    const execute = (sql, values) =>
+      sql.includes('INTO scripture_refs') && writesLeft-- === 0
+        ? Promise.reject(new Error('database or disk is full'))
+        : connection.execute(sql, values);
+    db = await openLibrary({
+      connection: {...connection, execute},
+      ownerId: 'owner',
+    });
+    await stage(manyFiles(COUNT));
+    await expect(confirm()).rejects.toMatchObject({code: 'storage_full'});
+    expect(await titles()).toHaveLength(STEP.count);
+    expect(await live('scripture_refs')).toHaveLength(STEP.count * 2);
+    expect((await confirm()).sermons).toBe(COUNT - STEP.count);
+  });
+});
+
+test('undo removes the import and its engagements, but keeps every sermon changed since', async () => {
+  await db.write((tx) => addSermons(tx, [{title: 'Older'}]));
+  const names = ['Untouched', 'Edited', 'Unlinked', 'Preached again', 'Paid'];
+  await stage(
+    Object.fromEntries(
+      names.map((name) => [`2019-04-21 ${name}.txt`, sermonText(name)]),
+    ),
+  );
+  const {id} = await readBatch(db);
+  await confirm({church: 'Hill Chapel'});
+  const [, , edited, unlinked, preached, paid] = await live('sermons');
+  const childOf = async (table, sermon) =>
+    (await live(table)).find(({sermon_id}) => sermon_id === sermon.id);
+  const reference = await childOf('scripture_refs', unlinked);
+  const engagement = await childOf('engagements', paid);
+  await db.write(async (tx) => {
+    await saveRows(tx, 'sermons', [{id: edited.id, notes: 'Mine'}]);
+    await deleteRows(tx, 'scripture_refs', [reference.id]);
+    await addRows(tx, 'engagements', [
+      {...engagement, id: 'again', sermon_id: preached.id},
+    ]);
+    await saveRows(tx, 'engagements', [{id: engagement.id, paid: true}]);
+  });
+
+  expect(await previewUndo(db, id)).toEqual({removed: 1, kept: 4});
+  expect(await undoImport(db, id)).toEqual({removed: 1, kept: 4});
+  expect(await titles()).toEqual(['Older', ...names.slice(1)]);
+  expect(await live('engagements')).toHaveLength(5);
+  expect(await listImports(db)).toEqual([]);
+});
