@@ -3,9 +3,10 @@ import {join} from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {currentPhone} from '../../jest/phone.js';
 
-export const {errorCodes} = jest.requireActual(
-  '../../node_modules/@react-native-documents/picker/src/errors.ts',
-);
+export const errorCodes = {
+  OPERATION_CANCELED: 'OPERATION_CANCELED',
+  IN_PROGRESS: 'ASYNC_OP_IN_PROGRESS',
+};
 export const types = {
   allFiles: '*/*',
   pdf: 'application/pdf',

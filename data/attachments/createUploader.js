@@ -8,16 +8,13 @@ import {uploadFile} from './transfers.js';
 
 const RETRY_DELAYS_MS = [1000, 4000, 16_000];
 const OWNING_TABLES = ['attachments', 'public_profiles'];
-const QUEUE_TABLES = [...OWNING_TABLES, 'local_files', 'outbox'];
+const QUEUE_TABLES = [...OWNING_TABLES, 'local_files'];
 
 const isSignedOut = ({code, status}) => status === 401 || code === 'signed_out';
 
 // Too large, the wrong type or no room left: asking again would get the same answer.
 const isFinal = ({code, status}) =>
-  code === 'copy_lost' ||
-  code === 'quota_exceeded' ||
-  status === 413 ||
-  status === 415;
+  code === 'copy_lost' || status === 413 || status === 415;
 
 /**
  * Sends this device's files, one at a time, and deletes the copies that no row
@@ -100,7 +97,7 @@ export function createUploader({db, api, onError = () => {}}) {
     }
   }
 
-  /** Resolves when nothing more can be sent for now. Never rejects. */
+  // Rounds never overlap, and at most one waits behind the one that runs.
   function wake() {
     if (!isRoundWaiting) {
       isRoundWaiting = true;
@@ -116,15 +113,15 @@ export function createUploader({db, api, onError = () => {}}) {
     }
   }
 
-  const requeue = (states) => requeueFiles(db, states).then(wake, report);
-
   return {
     /** Call at launch, when failed uploads get another chance. */
     start() {
       stopWatching ??= db.onChange(noticeCommit);
       isRefused = false;
-      return requeue(['failed']);
+      return requeueFiles(db, ['failed']).then(wake, report);
     },
+    /** Resolves when nothing more can be sent for now. */
+    idle: wake,
     /** Offline, uploads wait and use up no retry. */
     setOnline(nowOnline) {
       if (nowOnline !== isOnline) {
@@ -134,7 +131,7 @@ export function createUploader({db, api, onError = () => {}}) {
       return wake();
     },
     /** After a server restore: offers every copy again, and sends those that it lacks. */
-    requeueAll: () => requeue(['uploaded', 'failed']),
+    requeueAll: () => requeueFiles(db, ['uploaded', 'failed']),
     stop() {
       stopWatching?.();
       stopWatching = null;

@@ -5,7 +5,7 @@ import {useLibrary} from '../store/LibraryContext.js';
 import {ensureCopy} from './transfers.js';
 
 // A row can arrive while the other device is still sending its file.
-const ASK_AGAIN_MS = 10_000;
+const askAgainAfter = (failures) => Math.min(30_000, 500 * 2 ** failures);
 
 /** As a query, so that two screens that want one file share one download. */
 export const copyQuery = (library, file) => ({
@@ -22,7 +22,8 @@ export function useKeptFiles(files) {
   return useQueries({
     queries: files.map((file) => ({
       ...copyQuery(library, file),
-      refetchInterval: ({state}) => asksAgain && !state.data && ASK_AGAIN_MS,
+      refetchInterval: ({state}) =>
+        asksAgain && !state.data && askAgainAfter(state.errorUpdateCount),
     })),
   }).map(({data}) => data);
 }

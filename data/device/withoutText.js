@@ -1,5 +1,6 @@
 const IDENTIFIER = /^[A-Za-z]\w{0,39}$/;
-const STACK_FRAME = /^\s+at .*(:\d+:\d+\)?|\(native\))$/;
+// A frame ends in a script's line and column, which "at Bethel (John:3:16)" does not.
+const STACK_FRAME = /^\s+at .*((\.js|bundle)\S*:\d+:\d+\)?|\(native\))$/;
 
 const identifier = (value) =>
   typeof value === 'string' && IDENTIFIER.test(value) ? value : null;
@@ -9,13 +10,7 @@ const identifier = (value) =>
  * parser's does), so only the kind of error, its code and its frames are kept.
  */
 export function withoutText(error, where) {
-  const {
-    name,
-    code,
-    status,
-    message = '',
-    stack = '',
-  } = error instanceof Object ? error : {};
+  const {name, code, status, message = '', stack = ''} = Object(error);
   const safe = new Error(
     [where, identifier(code), Number.isInteger(status) && status]
       .filter(Boolean)
@@ -25,7 +20,6 @@ export function withoutText(error, where) {
   const frames = String(stack)
     .replace(String(message), '')
     .split('\n')
-    .slice(1)
     .filter((line) => STACK_FRAME.test(line));
   safe.stack = [`${safe.name}: ${safe.message}`, ...frames].join('\n');
   return safe;

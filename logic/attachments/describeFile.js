@@ -9,7 +9,7 @@ import {FILE_TYPES, detectType, extensionOf} from './fileTypes.js';
 const LONGEST_NAME = TABLES.attachments.file_name.maxLength;
 // The photo pickers name their copies by an id, which tells a reader nothing.
 const MADE_UP_NAME =
-  /^(\w*[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}|\d*)(\.\w+)?$/i;
+  /^(\w*[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}|\d{8,}|)(\.\w+)?$/i;
 // Control characters, path separators, and the marks that reverse how a name reads.
 const UNSAFE = /[\p{Cc}\p{Cs}/\\\u202a-\u202e\u2066-\u2069]/gu;
 
