@@ -1,5 +1,5 @@
 import {useCallback} from 'react';
-import {FlatList, Keyboard} from 'react-native';
+import {FlatList, Keyboard, StyleSheet} from 'react-native';
 import {t} from '../../logic/wording/index.js';
 import Notice from '../cards/Notice.js';
 import SermonRow from '../cards/SermonRow.js';
@@ -12,6 +12,7 @@ import QueryState from './QueryState.js';
  */
 export default function SermonResults(props) {
   const {search, onOpen, header, empty, listRef, testID, ...listProps} = props;
+  const notice = search.isIndexing && t('library.indexing');
   const renderItem = useCallback(
     ({item}) => (
       <SermonRow sermon={item} onPress={onOpen} testID={`${testID}.row`} />
@@ -33,12 +34,14 @@ export default function SermonResults(props) {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={pageContent}
           ListHeaderComponent={
-            search.isIndexing ? (
-              <Notice message={t('library.indexing')} />
-            ) : (
-              header
-            )
+            header || notice ? (
+              <>
+                {header}
+                <Notice message={notice} />
+              </>
+            ) : null
           }
+          ListHeaderComponentStyle={styles.header}
           ListEmptyComponent={empty}
           {...listProps}
         />
@@ -46,3 +49,5 @@ export default function SermonResults(props) {
     </QueryState>
   );
 }
+
+const styles = StyleSheet.create({header: {gap: pageContent.gap}});

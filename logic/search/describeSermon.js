@@ -1,3 +1,5 @@
+import {countCharacters} from '../contract/limits.js';
+import {referenceSpan} from '../scripture/index.js';
 import {shownStatus} from '../sermons/status.js';
 import {churchFacet, facet} from './facets.js';
 import {fieldForm} from './searchForms.js';
@@ -18,6 +20,7 @@ export function describeSermon(sermon, now) {
         .map(({text}) => fieldForm(text)),
       '\n',
     );
+  const heading = wordsOf(RANK.heading);
   const facets = [
     facet('status', shownStatus(sermon.status, past.length)),
     ...past.map(churchFacet),
@@ -26,11 +29,15 @@ export function describeSermon(sermon, now) {
       .map(({name, text}) => facet(name, text)),
   ];
   return {
-    headingWords: wordsOf(RANK.heading),
-    fieldWords: wordsOf(RANK.field),
+    // The heading comes first, so where a word is found tells its rank.
+    words: `${heading}\n${wordsOf(RANK.field)}`,
+    headingLength: countCharacters(heading),
     facets: joinDistinct(facets, ''),
-    spans: fields.flatMap(({spans, rank, isLinked = false}) =>
-      spans.map((span) => ({...span, rank, isLinked})),
+    spans: fields.flatMap(({references, rank, isLinked = false}) =>
+      references
+        .map(referenceSpan)
+        .filter(Boolean)
+        .map((span) => ({...span, rank, isLinked})),
     ),
   };
 }

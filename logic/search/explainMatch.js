@@ -1,34 +1,36 @@
-import {referenceSpan, spansOverlap} from '../scripture/reference.js';
+import {referencesOverlap} from '../scripture/index.js';
 import {findInField} from './findWords.js';
 import {highlight, snippet} from './highlight.js';
 import {fieldForm} from './searchForms.js';
 import {RANK, shortFields} from './shortFields.js';
 
-const overlaps = ({spans}, span) =>
-  spans.some((each) => spansOverlap(each, span));
+const cites = ({references}, {reference}) =>
+  reference && references.some((each) => referencesOverlap(each, reference));
 
 /**
  * Why a sermon matched, as far as its short fields tell: `title` and `passage`
  * highlighted (or null), `reasons` as `[{field, parts}]` for other fields, and
  * `textTerms`, which can only have matched its long text.
  */
-export function explainMatch(sermon, terms) {
+export function explainMatch(sermon, terms, rank) {
+  const match = {title: null, passage: null, reasons: [], textTerms: []};
+  if (rank === RANK.text && terms.length === 1) {
+    return {...match, textTerms: terms};
+  }
   const fields = shortFields(sermon)
     .sort((one, other) => one.rank - other.rank)
     .map((field) => ({...field, form: fieldForm(field.text)}));
-  const match = {title: null, passage: null, reasons: [], textTerms: []};
   const explained = new Set();
 
   for (const term of terms) {
-    const span = term.reference && referenceSpan(term.reference);
     const hasNeedle = ({form}) => term.needle && form.includes(term.needle);
     const matching = fields.filter(
-      (field) => hasNeedle(field) || (span && overlaps(field, span)),
+      (field) => hasNeedle(field) || cites(field, term),
     );
     if (!matching.length) {
       match.textTerms.push(term);
     }
-    const headings = matching.filter(({rank}) => rank === RANK.heading);
+    const headings = matching.filter((field) => field.rank === RANK.heading);
     for (const field of headings.length ? headings : matching.slice(0, 1)) {
       if (explained.has(field)) {
         continue;

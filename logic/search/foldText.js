@@ -17,10 +17,12 @@ const SPELLINGS = {
 };
 const RESPELLED = new RegExp(`[${Object.keys(SPELLINGS).join('')}]`, 'g');
 
+export const isAscii = (text) => !NOT_ASCII.test(text);
+
 /** Text without case, accents, breathings, Hebrew points or curly apostrophes. */
 export function foldText(text) {
   const straight = text.replace(APOSTROPHES, "'");
-  if (!NOT_ASCII.test(straight)) {
+  if (isAscii(straight)) {
     return straight.toLowerCase();
   }
   return straight

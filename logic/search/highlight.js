@@ -1,4 +1,4 @@
-import {foldText} from './foldText.js';
+import {foldText, isAscii} from './foldText.js';
 
 const CHARACTERS_BEFORE = 36;
 const CHARACTERS_AFTER = 80;
@@ -10,6 +10,9 @@ const wholeCharacter = (text, index) => index - Number(splitsPair(text, index));
 function unfoldIndex(text, folded, target) {
   if (target >= folded.length) {
     return text.length;
+  }
+  if (isAscii(text)) {
+    return target;
   }
   if (foldText(text.slice(0, target)).length === target) {
     // A mark that folding dropped belongs to the letter before it.

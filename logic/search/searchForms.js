@@ -4,7 +4,6 @@ import {foldText} from './foldText.js';
 // the text that it is compared with.
 
 const SEPARATORS =
-  // eslint-disable-next-line no-control-regex -- control characters separate words
   /[\0-\x20!"(),\-./:;?[\]{}\x7f-\xa1«·»¿\u05be\u2000-\u206f\u3000-\u3003\u3008-\u3011]+/g;
 
 /** For short fields, which are matched anywhere: folded, with one space between words. */

@@ -1,4 +1,4 @@
-import {findReferences, referenceSpan} from '../scripture/index.js';
+import {findReferences} from '../scripture/index.js';
 import {mainPassage} from '../sermons/mainPassage.js';
 
 /** Results come in this order. */
@@ -6,23 +6,22 @@ export const RANK = {heading: 0, field: 1, text: 2};
 
 function field(name, text, rank = RANK.field) {
   // "Psalm 23" as a title is a reference too, though nobody linked it.
-  const named = text && /\d/.test(text) ? findReferences(text) : [];
-  return {name, text, rank, spans: named.map(referenceSpan).filter(Boolean)};
+  const references = text && /\d/.test(text) ? findReferences(text) : [];
+  return {name, text, rank, references};
 }
 
 function referenceField(reference, isMain) {
-  const span = referenceSpan(reference);
   return {
     name: isMain ? 'passage' : 'reference',
     text: reference.label,
     rank: isMain ? RANK.heading : RANK.field,
-    spans: span ? [span] : [],
+    references: [reference],
     isLinked: true,
   };
 }
 
 /**
- * Each short field that search covers, as `{name, text, rank, spans, isLinked}`,
+ * Each short field that search covers, as `{name, text, rank, references, isLinked}`,
  * for a sermon with its `themes`, `references` and `engagements`.
  */
 export function shortFields(sermon) {

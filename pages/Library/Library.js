@@ -19,7 +19,7 @@ export default function Library() {
   const actions = (search.data || search.error) && !library.isEmpty && (
     <>
       <IconAction
-        icon="file-import-outline"
+        icon="tray-arrow-down"
         label={t('library.import')}
         onPress={library.importSermons}
       />
@@ -30,6 +30,21 @@ export default function Library() {
         onPress={library.writeSermon}
       />
     </>
+  );
+  const header = filters.isAnySet ? (
+    <FilterChips
+      values={filters.values}
+      onChange={filters.change}
+      testID="library.chips"
+    />
+  ) : (
+    library.drafts.length > 0 && (
+      <DraftList
+        drafts={library.drafts}
+        onOpen={library.openDraft}
+        testID="library.drafts"
+      />
+    )
   );
 
   return (
@@ -47,11 +62,6 @@ export default function Library() {
           onOpenFilters={filters.open}
           testID="library.search"
         />
-        <FilterChips
-          values={filters.values}
-          onChange={filters.change}
-          testID="library.chips"
-        />
         <SyncBanner status={library.syncStatus} testID="library.sync" />
       </View>
       <SermonResults
@@ -60,15 +70,7 @@ export default function Library() {
         onOpen={library.openSermon}
         refreshing={library.isPulling}
         onRefresh={library.pullToSync}
-        header={
-          library.drafts.length ? (
-            <DraftList
-              drafts={library.drafts}
-              onOpen={library.openDraft}
-              testID="library.drafts"
-            />
-          ) : null
-        }
+        header={header}
         empty={
           search.problem ? null : (
             <NoSermons library={library} testID="library.empty" />

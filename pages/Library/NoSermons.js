@@ -8,15 +8,16 @@ export default function NoSermons(props) {
   const {isEmpty, hasArchived, filters, syncStatus} = library;
 
   if (!isEmpty) {
-    const isFiltered = Object.keys(filters.values).length > 0;
     return (
       <EmptyState
         icon="magnify"
         title={t('library.noMatch')}
-        hint={t(isFiltered ? 'library.noMatchFiltered' : 'library.noMatchHint')}
+        hint={t(
+          filters.isAnySet ? 'library.noMatchFiltered' : 'library.noMatchHint',
+        )}
         testID={testID}
       >
-        {isFiltered && (
+        {filters.isAnySet && (
           <ActionButton
             kind="secondary"
             label={t('library.filters.clear')}
@@ -45,7 +46,7 @@ export default function NoSermons(props) {
       />
       <ActionButton
         kind="secondary"
-        icon="file-import-outline"
+        icon="tray-arrow-down"
         label={t('library.import')}
         onPress={library.importSermons}
       />

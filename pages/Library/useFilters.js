@@ -15,6 +15,7 @@ export function useFilters() {
   });
   return {
     values,
+    isAnySet: Object.keys(values).length > 0,
     choices,
     isOpen,
     open: () => setOpen(true),

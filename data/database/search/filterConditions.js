@@ -1,4 +1,5 @@
 import {isDate, startFromClock} from '../../../logic/engagements/localTime.js';
+import {referenceSpan} from '../../../logic/scripture/index.js';
 import {churchFacet, facet} from '../../../logic/search/facets.js';
 import {wholeBook} from '../../../logic/search/wholeBook.js';
 import {allOf, sql} from './sqlPieces.js';
@@ -18,7 +19,7 @@ function withinDates({from, to}) {
   const booked = allOf([
     from &&
       sql`starts_at >= date(${from}, '-1 day') AND ${localDate} >= ${from}`,
-    to && sql`${localDate} <= ${to}`,
+    to && sql`starts_at < date(${to}, '+2 days') AND ${localDate} <= ${to}`,
   ]);
   const created = allOf([
     from && sql`listed_at >= ${onThisDevice(from, '00:00')}`,
@@ -29,9 +30,16 @@ function withinDates({from, to}) {
      WHERE e.deleted_at IS NULL AND ${booked}))`;
 }
 
+function citingExactly(reference) {
+  const {first = null, last = null} = referenceSpan(reference) ?? {};
+  return sql`number IN (SELECT number FROM sermon_spans
+    WHERE first_verse = ${first} AND last_verse = ${last} AND is_linked)`;
+}
+
 /** One condition on `sermon_list` for each filter that is set. */
 export function filterConditions(filters) {
-  const {from, to, book, reference, notPreachedAt, ids} = filters;
+  const {from, to, book, reference, exactReference, notPreachedAt, ids} =
+    filters;
   return [
     ...FACETS.map(
       (kind) =>
@@ -40,6 +48,7 @@ export function filterConditions(filters) {
     notPreachedAt && sql`instr(facets, ${churchFacet(notPreachedAt)}) = 0`,
     book && citing(wholeBook(book), sql`is_linked`),
     reference && citing(reference, sql`is_linked`),
+    exactReference && citingExactly(exactReference),
     ids &&
       sql`number IN (SELECT number FROM sermons
         WHERE id IN (SELECT value FROM json_each(${JSON.stringify(ids)})))`,

@@ -11,8 +11,8 @@ import {formatCount, t} from '../../../logic/wording/index.js';
 import {catchUp, hasWork, readBacklog} from './catchUp.js';
 import {filterConditions} from './filterConditions.js';
 import {readBriefs} from './readBriefs.js';
-import {allOf, joinPieces, sql} from './sqlPieces.js';
-import {rankConditions} from './termConditions.js';
+import {selectPage} from './selectPage.js';
+import {sql} from './sqlPieces.js';
 import {readTextSnippets} from './textSnippets.js';
 
 export const SEARCHED_TABLES = [
@@ -24,6 +24,8 @@ export const SEARCHED_TABLES = [
 ];
 
 const PAGE_SIZE = 20;
+// Each keystroke asks for a first page, so it holds little more than a screenful.
+const FIRST_MATCHES = 8;
 
 // Enough that whatever was just saved is found, however long the backlog.
 const stepFor = (terms, isSearch) => ({
@@ -41,24 +43,6 @@ async function catchUpIfPossible(db, step) {
     }
     throw error;
   }
-}
-
-// Each rank is read in the list's order, and SQLite stops once the page is full.
-function selectPage(db, {terms, conditions, after, limit}) {
-  const ranks = terms.length ? rankConditions(terms) : [null];
-  const selects = ranks.map((condition, rank) => {
-    const where = allOf([
-      rank === after?.rank &&
-        sql`(listed_at, number) < (${after.listed_at}, ${after.number})`,
-      ...conditions,
-      condition,
-    ]);
-    return sql`SELECT * FROM (SELECT ${rank} AS rank, listed_at, number, times_preached
-      FROM sermon_list WHERE ${where} ORDER BY listed_at DESC, number DESC LIMIT ${limit})`;
-  });
-  const {text, values} =
-    sql`${joinPieces(selects.slice(after?.rank), ' UNION ALL ')} LIMIT ${limit}`;
-  return db.all(text, values);
 }
 
 const toRow = (sermon, {listed_at, times_preached}) => ({
@@ -90,7 +74,7 @@ async function readRows(db, entries, terms) {
     const sermon = briefs.get(entry.number);
     const row = toRow(sermon, entry);
     if (terms.length) {
-      const {textTerms, ...match} = explainMatch(sermon, terms);
+      const {textTerms, ...match} = explainMatch(sermon, terms, entry.rank);
       row.match = match;
       if (textTerms.length) {
         soughtInText.set(entry.number, textTerms[0]);
@@ -119,7 +103,7 @@ const tooLong = (query) =>
  */
 export async function findSermons(
   db,
-  {query = '', filters = {}, after = null, limit = PAGE_SIZE} = {},
+  {query = '', filters = {}, after = null, limit} = {},
 ) {
   if (isLongerThan(query, LIMITS.searchQuery)) {
     return {rows: [], next: null, isSearch: true, problem: tooLong(query)};
@@ -127,6 +111,7 @@ export async function findSermons(
   const terms = parseQuery(query);
   const conditions = filterConditions(filters);
   const isSearch = terms.length + conditions.length > 0;
+  const size = limit ?? (terms.length && !after ? FIRST_MATCHES : PAGE_SIZE);
   const step = stepFor(terms, isSearch);
   const backlog = await catchUpIfPossible(db, step);
   return db.read(async (reader) => {
@@ -134,11 +119,11 @@ export async function findSermons(
       terms,
       conditions: isSearch ? conditions : [sql`NOT is_archived`],
       after,
-      limit: limit + 1,
+      limit: size + 1,
     });
     return {
-      rows: await readRows(reader, entries.slice(0, limit), terms),
-      next: entries.length > limit ? entries[limit - 1] : null,
+      rows: await readRows(reader, entries.slice(0, size), terms),
+      next: entries.length > size ? entries[size - 1] : null,
       isIndexing: hasWork(backlog, step),
       isSearch,
     };

@@ -50,13 +50,13 @@ export async function indexShortFields(tx, now, most) {
   );
   await tx.runForRows(
     (tuples) =>
-      `UPDATE sermon_list SET stale_since = NULL, heading_words = column2,
-         field_words = column3, facets = column4
+      `UPDATE sermon_list SET stale_since = NULL, heading_length = column2,
+         words = column3, facets = column4
        FROM (VALUES ${tuples}) WHERE number = column1`,
-    entries.map(({number, headingWords, fieldWords, facets}) => [
+    entries.map(({number, headingLength, words, facets}) => [
       number,
-      headingWords,
-      fieldWords,
+      headingLength,
+      words,
       facets,
     ]),
   );

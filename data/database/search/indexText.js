@@ -4,8 +4,9 @@ import {sermonOfText, sermonOfTextSql, textSql} from './longTexts.js';
 
 const MOST_TEXTS = 1000;
 
+// The LIMIT keeps SQLite from merging this subquery, and so reading a text twice.
 const LISTED_TEXTS = `SELECT value AS text_id, ${textSql('value')} AS body
-  FROM json_each(?) CROSS JOIN sermons ON number = ${sermonOfTextSql('value')}`;
+  FROM json_each(?) CROSS JOIN sermons ON number = ${sermonOfTextSql('value')} LIMIT -1`;
 
 /** The last edited texts, to about `mostBytes` but never part of a sermon's. */
 async function takeStaleTexts(tx, mostBytes) {

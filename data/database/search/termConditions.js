@@ -9,7 +9,7 @@ const SERMON_NUMBER = {text: sermonOfTextSql('rowid'), values: []};
 const JOHN_LETTERS = ['1', '2', '3', 'i', 'ii', 'iii'];
 
 /** Sermons with a span that overlaps `reference` and meets `condition`. */
-export function citing(reference, condition) {
+export function citing(reference, condition = sql`1`) {
   const span = referenceSpan(reference);
   if (!span) {
     return sql`0`;
@@ -31,11 +31,16 @@ export function textQuery({needle, words, isPrefix, reference}) {
   return `"${phrase}"${isPrefix ? '*' : ''}`;
 }
 
-const inFields = ({needle, reference}, rank) =>
+const inHeading = ({needle, reference}) =>
   anyOf([
-    needle && sql`instr(heading_words, ${needle}) > 0`,
-    needle && rank > RANK.heading && sql`instr(field_words, ${needle}) > 0`,
-    reference && citing(reference, sql`rank <= ${rank}`),
+    needle && sql`instr(words, ${needle}) BETWEEN 1 AND heading_length`,
+    reference && citing(reference, sql`rank = ${RANK.heading}`),
+  ]);
+
+const inFields = ({needle, reference}) =>
+  anyOf([
+    needle && sql`instr(words, ${needle})`,
+    reference && citing(reference),
   ]);
 
 // The plus keeps SQLite walking the list in order, so that it can stop early.
@@ -46,18 +51,19 @@ const inText = (term) =>
 
 const lengthOf = ({words}) => words.join(' ').length;
 
-/** For each rank, the condition on sermons whose weakest term matches at that rank. */
-export function rankConditions(typedTerms) {
+/**
+ * Conditions on `sermon_list`: every term is in the heading, every term is in
+ * some short field, or the text is needed as well.
+ */
+export function termConditions(typedTerms) {
   // Long terms are the rarest, and spare most rows the other tests.
   const terms = [...typedTerms].sort((a, b) => lengthOf(b) - lengthOf(a));
-  const allWithin = (rank) => allOf(terms.map((term) => inFields(term, rank)));
+  const byFields = allOf(terms.map(inFields));
   const anywhere = (term) =>
-    terms.length === 1
-      ? anyOf([inText(term)])
-      : anyOf([inText(term), inFields(term, RANK.field)]);
-  return [
-    allWithin(RANK.heading),
-    sql`${allWithin(RANK.field)} AND ${allWithin(RANK.heading)} IS NOT TRUE`,
-    sql`${allOf(terms.map(anywhere))} AND ${allWithin(RANK.field)} IS NOT TRUE`,
-  ];
+    anyOf([terms.length > 1 && inFields(term), inText(term)]);
+  return {
+    byHeading: allOf(terms.map(inHeading)),
+    byFields,
+    byText: sql`${allOf(terms.map(anywhere))} AND ${byFields} IS NOT TRUE`,
+  };
 }

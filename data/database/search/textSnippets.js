@@ -12,20 +12,24 @@ import {
 const WINDOW_BEFORE = 80;
 const WINDOW_LENGTH = 320;
 
+// A LIMIT keeps SQLite from merging a subquery, and so reading a text repeatedly.
 const WANTED_TEXTS = `SELECT value ->> 0 AS text_id, value ->> 1 AS clue,
     ${textSql('(value ->> 0)')} AS body
-  FROM json_each(?) CROSS JOIN sermons ON number = ${sermonOfTextSql('(value ->> 0)')}`;
+  FROM json_each(?) CROSS JOIN sermons ON number = ${sermonOfTextSql('(value ->> 0)')}
+  LIMIT -1`;
 
-// How the term is nearly always written, which SQLite can find by itself.
+// How the term is nearly always written, which SQLite can find by itself. Only
+// a short word gets a space in front, which is slower but skips "heart" for "art".
 function clueFor({words, needle}) {
   const text = needle ?? words.slice(0, 2).join(' ');
-  return hasUnspacedScript(text[0]) ? text : ` ${text}`;
+  return text.length > 4 || hasUnspacedScript(text) ? text : ` ${text}`;
 }
 
 const readWindows = (db, wanted) =>
   db.all(
     `SELECT text_id, substr(body, max(1, place - ${WINDOW_BEFORE}), ${WINDOW_LENGTH}) AS body, place
-     FROM (SELECT text_id, body, instr(lower(body), clue) AS place FROM (${WANTED_TEXTS}) LIMIT -1)
+     FROM (SELECT text_id, body, coalesce(nullif(instr(body, clue), 0), instr(lower(body), clue)) AS place
+       FROM (${WANTED_TEXTS}) LIMIT -1)
      WHERE place > 0`,
     [JSON.stringify(wanted)],
   );

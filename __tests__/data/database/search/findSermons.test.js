@@ -243,6 +243,8 @@ describe('verses', () => {
     expect(await filtered({book: 'PSA'})).toEqual([]);
     const [reference] = parseReferences('John 4');
     expect(await filtered({reference})).toEqual(['Across']);
+    const [exactReference] = parseReferences('John 3:16-21');
+    expect(await filtered({exactReference})).toEqual(['Gospel']);
   });
 });
 

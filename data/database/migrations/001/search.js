@@ -51,7 +51,7 @@ export default [
   // booking; stale_since is set until the last three columns are up to date.
   `CREATE TABLE sermon_list (listed_at TEXT NOT NULL, number INTEGER NOT NULL UNIQUE,
     is_archived INTEGER NOT NULL, times_preached INTEGER NOT NULL, turns_at TEXT,
-    stale_since TEXT, heading_words TEXT, facets TEXT, field_words TEXT,
+    stale_since TEXT, heading_length INTEGER, words TEXT, facets TEXT,
     PRIMARY KEY (listed_at, number)) WITHOUT ROWID`,
   'CREATE INDEX sermon_list_by_turn ON sermon_list (turns_at) WHERE turns_at IS NOT NULL',
   'CREATE INDEX sermon_list_stale ON sermon_list (stale_since) WHERE stale_since IS NOT NULL',
