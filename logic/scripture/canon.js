@@ -69,10 +69,11 @@ const CANON = [
   ['REV', 'Revelation', '20 29 22 11 14 17 17 13 21 11 19 17 18 20 8 21 18 24 21 15 27 21'],
 ];
 
-/** The 66 books in canon order. `number` counts from 1. */
+/** The 66 books in canon order. `number` counts from 1; `singular` goes before one chapter. */
 export const BOOKS = CANON.map(([code, name, verses], index) => ({
   code,
   name,
+  singular: code === 'PSA' ? 'Psalm' : name,
   number: index + 1,
   verses: verses.split(' ').map(Number),
 }));

@@ -12,7 +12,7 @@ import {
   surelyCounts,
 } from './proseClues.js';
 
-const wordBehind = (words) => behind(`${anyOf(words)}\\s `);
+const wordBehind = (words) => behind(`${anyOf(words)} (?<=\\s)`);
 
 // A passage comes after these words, a person after the next, and a common noun after the last.
 const CUE = wordBehind(`in into from of at see read reads reading cf\\.? compare

@@ -26,7 +26,7 @@ const HUNDRED = '(?:(?:one|a)[-\\s])?hundred';
 const HUNDRED_AND = `${HUNDRED}[-\\s] (?:and[-\\s] )?`;
 const BELOW_HUNDRED = `(?:${anyOf(TENS)}(?:-? ${belowTen(SMALL)}${WORD_END})?|${anyOf(SMALL)})`;
 
-export const NUMBER_WORD = anyOf(`${SMALL} ${TENS}`);
+export const NUMBER_WORDS = `${SMALL} ${TENS}`.split(/\s+/);
 export const CARDINAL = `(?:(?:${HUNDRED_AND})?${BELOW_HUNDRED}${WORD_END}(?!\\shundred)|${HUNDRED}${WORD_END})`;
 export const ORDINAL = `(?:\\d{1,3}(?:st|nd|rd|th|d)|(?:${HUNDRED_AND})?(?:${anyOf(TENS)}-? ${belowTen(SMALL_ORDINALS)}|${anyOf(`${SMALL_ORDINALS} ${TENS_ORDINALS}`)})|${HUNDRED}th)${WORD_END}`;
 

@@ -1,6 +1,7 @@
 // Every repeat is bounded, so that a pattern costs the same wherever it is tried.
 // E-books put invisible joiners around a dash, and those count as spaces.
-export const SPACE = '(?:[^\\S\\n]|[\\u200b-\\u200d\\u2060]){0,3}';
+export const SPACE =
+  '[\\x20\\t\\r\\u00a0\\u2000-\\u200d\\u202f\\u2060\\u3000]{0,3}';
 /** Spaces with at most one line break, and the next line's indent or quote mark. */
 const GAP = `${SPACE}(?:\\n[^\\S\\n]{0,12}(?:>[^\\S\\n])?)?`;
 export const DASH =

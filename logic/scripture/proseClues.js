@@ -1,5 +1,5 @@
 // What the words around a number say about it.
-import {NUMBER_WORD} from './numbers.js';
+import {NUMBER_WORDS} from './numbers.js';
 import {
   ahead,
   anyOf,
@@ -19,7 +19,7 @@ const UNIT = anyOf(`times years? yrs? months? weeks? days? nights hours? hrs?
   degrees ${MONTH}`);
 const ADJECTIVE = `(?:${anyOf(`more other whole full long short good great big
   little small hard simple quick new different separate straight extra`)}\\s)?`;
-const ALTERNATIVE = `(?:\\s(?:or|to)\\s(?:\\d{1,3}|${NUMBER_WORD})|-\\d{1,3}|\\sand\\sa\\shalf)?`;
+const ALTERNATIVE = `(?:\\s(?:or|to)\\s(?:\\d{1,3}|${NUMBER_WORDS.join('|')})|-\\d{1,3}|\\sand\\sa\\shalf)?`;
 const TIME_OF_DAY = `(?:${SPACE}[-–]${SPACE}\\d\\d?(?:[:.]\\d\\d)?)?${SPACE}(?:[ap]\\.m\\b|pm\\b|am\\b(?!\\sI\\b|\\.?\\s\\d{1,3}:)|o['’]clock)`;
 const DAY = '\\w{3,6}day';
 

@@ -33,9 +33,10 @@ const LEAD_IN = ahead(
   `(?:(?:the|his|${SAINT}?paul['’]s)\\s )?(${BOOK_NUMBER}(?:\\.?[-_]?\\s |[-_.]|(?<=\\d)))?${TITLE}?(?:prophet )?${SAINT}?`,
 );
 // These numbers count something else: "Part 1 John 3:16", "4/2 John 3:16".
-const COUNTER = anyOf(`part point week day lesson session step sermon number no
-  page chapter verses? vv? advent lent easter epiphany pentecost proper ${MONTH}`);
-const COUNTER_BEHIND = behind(`${COUNTER}\\.?[^\\S\\n]|#|\\d{1,4}[/:.-]`);
+const COUNTER =
+  anyOf(`part point week day lesson session step sermon number no\\.
+  page chapter verses? vv?\\.? advent lent easter epiphany pentecost proper ${MONTH}`);
+const COUNTER_BEHIND = behind(`${COUNTER}[^\\S\\n]|#|\\d{1,4}[/:.-]`);
 
 // Names of several words: the one-word name, the pattern, and its first and last words.
 const LONG_NAMES = [

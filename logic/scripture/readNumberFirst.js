@@ -1,7 +1,7 @@
 import {DOUBTFUL} from './bookNames.js';
 import {bookByCode} from './canon.js';
 import {ORDINAL, SPOKEN, valueOfWords} from './numbers.js';
-import {ahead, behind, isCapital, lookBack, skip} from './patterns.js';
+import {ahead, behind, isCapital, lookBack, matchAt, skip} from './patterns.js';
 import {readBookAt} from './readBook.js';
 import {asCitation, startCiting} from './readCitation.js';
 import {readPassages} from './readPassages.js';
@@ -9,6 +9,7 @@ import {readPoint, readWordedVerse} from './readPoint.js';
 
 const ORDINAL_BEHIND = behind(`(?:the\\s )?(${ORDINAL})\\s `);
 const OF = ahead(',?\\s (?:of|in)\\s ');
+const UP_TO_OF = /[^]{1,60}?\s(?:of|in)\s/iy;
 const CHAPTER = /chapters?\b/iy;
 // "the first psalm I learned" is not Psalm 1.
 const PSALM =
@@ -58,17 +59,19 @@ function citeNthChapter(text, name, nth, floor, isTyped) {
   );
 }
 
+function readChapters(text, at, book) {
+  const citing = startCiting(text, {book, end: at}, true);
+  const first = readPoint(citing, at, 0, false);
+  return first ? readPassages(citing, first) : [];
+}
+
 // The numbers are read once to reach the book, and again to check them against it.
 function citeNumberedChapter(text, at, floor, isTyped) {
-  const readIn = (book) => {
-    const citing = startCiting(text, {book, end: at}, true);
-    const first = readPoint(citing, at, 0, false);
-    return first ? readPassages(citing, first) : [];
-  };
-  const numbersEnd = readIn(bookByCode('PSA')).pop()?.end;
-  const name = numbersEnd && readBookAfterOf(text, numbersEnd);
+  const near = matchAt(UP_TO_OF, text, at)?.[0];
+  const length = near && readChapters(near, 0, bookByCode('PSA')).pop()?.end;
+  const name = length && readBookAfterOf(text, at + length);
   const passages = name
-    ? readIn(name.book).filter(({exists}) => exists || isTyped)
+    ? readChapters(text, at, name.book).filter(({exists}) => exists || isTyped)
     : [];
   if (passages.length) {
     passages[passages.length - 1].end = name.end;

@@ -12,9 +12,11 @@ import {bookStartedBy, isOutlineNumber, readPoint} from './readPoint.js';
 import {readNthVerse, readRangeEnd} from './readRange.js';
 import {toPassage} from './reference.js';
 
+export const JOINING_WORD =
+  '(?:and|or|also|then|with|see|cf\\.?|vs\\.?(?=\\s\\d{1,3}:)|versus)';
 // The groups are the punctuation, the joining words, and a lectionary's bracket.
 const LIST_SIGN = ahead(
-  `\\.?${SPACE}(?:([;,；，&+]) |(?= and\\s) )?((?:(?:and|or|also|then|with|see|cf\\.?|vs\\.?(?=\\s\\d{1,3}:)|versus|&)\\s ){0,2})([(\\[])?`,
+  `\\.?${SPACE}(?:([;,；，&+]) |(?= and\\s) )?((?:(?:${JOINING_WORD}|&)\\s ){0,2})([(\\[])?`,
 );
 const PLAIN_JOIN = /^(?:and|&)\s*$/i;
 const JOIN_AHEAD = /[^\S\n]{0,3}(?:and|or)\s/y;
@@ -124,6 +126,20 @@ function touches(last, passage) {
   );
 }
 
+/** Appends `passage`, or extends the last one if they touch. Returns the last one. */
+export function addPassage(passages, passage) {
+  const last = passages.length > 0 && passages[passages.length - 1];
+  if (!(last && last.exists && passage.exists && touches(last, passage))) {
+    passages.push(passage);
+    return passage;
+  }
+  last.lastChapter = passage.lastChapter;
+  last.lastVerse = passage.lastVerse;
+  last.lastPart = passage.lastPart;
+  last.end = passage.end;
+  return last;
+}
+
 /**
  * The passages of the list that begins with the point `first`, one for each
  * unbroken span. Typed lists keep passages that do not exist; prose ends there.
@@ -132,22 +148,13 @@ export function readPassages(citing, first) {
   const passages = [];
   citing.style = first.number.style;
   citing.isWorded = first.isMarked;
-  let last = null;
   for (let from = first; from;) {
     const to = (!from.isClosed && readRangeEnd(citing, from)) || from;
     const passage = toPassage(citing.name.book, from, to);
     if (!passage.exists && !citing.isTyped) {
       break;
     }
-    if (last && last.exists && passage.exists && touches(last, passage)) {
-      last.lastChapter = passage.lastChapter;
-      last.lastVerse = passage.lastVerse;
-      last.lastPart = passage.lastPart;
-      last.end = passage.end;
-    } else {
-      last = passage;
-      passages.push(passage);
-    }
+    const last = addPassage(passages, passage);
     from = (!to.isClosed || citing.isBracketed) && readListItem(citing, last);
   }
   return passages;

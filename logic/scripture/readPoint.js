@@ -101,6 +101,7 @@ function readUnsignedVerse({text, isTyped, name}, chapter) {
   const isOtherThing =
     !verse ||
     (verse.style === ROMAN && !(isTyped && chapter.style === ROMAN)) ||
+    (verse.style === SPOKEN && chapter.style === ROMAN) ||
     bookStartedBy(text, verse) ||
     skip(RUNS_ON, text, skip(PART, text, verse.end) || verse.end) ||
     isMeasure(text, verse.end);

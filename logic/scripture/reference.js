@@ -12,7 +12,7 @@ const isWholeBook = ({book, chapter, lastChapter}) =>
 export const chapterName = (book, chapter) =>
   hasOneChapter(book) && chapter === 1
     ? book.name
-    : `${book.code === 'PSA' ? 'Psalm' : book.name} ${chapter}`;
+    : `${book.singular} ${chapter}`;
 
 export function passageLabel(passage) {
   const {book, chapter, verse, part, lastChapter, lastVerse, lastPart} =
@@ -29,8 +29,10 @@ export function passageLabel(passage) {
       ? `${name} ${chapter}`
       : chapterName(book, chapter);
   }
-  const isBareVerse = hasOneChapter(book) && chapter === 1;
-  const first = `${chapterName(book, chapter)}${isBareVerse ? ' ' : ':'}${verse}${part}`;
+  const first =
+    book.verses.length === 1 && chapter === 1
+      ? `${book.name} ${verse}${part}`
+      : `${book.singular} ${chapter}:${verse}${part}`;
   if (chapter !== lastChapter) {
     return `${first}–${lastChapter}:${lastVerse}${lastPart}`;
   }
@@ -105,7 +107,8 @@ export const passageProblem = ({
   pointProblem(book, lastChapter, lastVerse) ??
   t('scripture.problem.backwards');
 
-export function toReference(passage) {
+/** A passage's reference, with its `start` and `end` in the text. */
+export function toPlacedReference(passage) {
   const {book, chapter, verse, lastChapter, lastVerse} = passage;
   const isOneChapter = chapter === lastChapter;
   return {
@@ -115,7 +118,14 @@ export function toReference(passage) {
     verse_end: isOneChapter && verse === lastVerse ? null : lastVerse,
     chapter_end: isOneChapter ? null : lastChapter,
     label: passageLabel(passage),
+    start: passage.start,
+    end: passage.end,
   };
+}
+
+export function toReference(passage) {
+  const {start, end, ...reference} = toPlacedReference(passage);
+  return reference;
 }
 
 export const unparsedReference = (label, problem) => ({
