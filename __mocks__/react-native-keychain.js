@@ -1,6 +1,6 @@
 import {currentPhone} from '../jest/phone.js';
 
-export const {ACCESSIBLE, STORAGE_TYPE} = jest.requireActual(
+export const {ACCESSIBLE, ERROR_CODE, STORAGE_TYPE} = jest.requireActual(
   '../node_modules/react-native-keychain/src/enums.ts',
 );
 
@@ -13,8 +13,9 @@ export async function setGenericPassword(username, password, options) {
   return {service, storage};
 }
 
-export const getGenericPassword = async ({service}) =>
-  currentPhone().keychain.get(service) ?? false;
+export const getGenericPassword = jest.fn(
+  async ({service}) => currentPhone().keychain.get(service) ?? false,
+);
 
 export async function resetGenericPassword({service}) {
   currentPhone().keychain.delete(service);

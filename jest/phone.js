@@ -1,7 +1,7 @@
-import {mkdirSync, mkdtempSync, readFileSync, rmSync} from 'node:fs';
+import {mkdirSync, mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {fileURLToPath} from 'node:url';
+import {PhoneRequest} from './PhoneRequest.js';
 
 // The mocks in __mocks__/ keep all of their state in the current phone. It is
 // held globally, so that it outlives jest.resetModules() as a phone outlives a launch.
@@ -68,17 +68,13 @@ export function discardPhones() {
   shelf.current = null;
 }
 
-// As in React Native: a `{uri}` body is read from disk, and no signal is a TypeError.
-globalThis.fetch = async (url, options = {}) => {
+globalThis.fetch = async (url, options) => {
   if (shelf.current?.isOnline === false) {
     throw new TypeError('Network request failed');
   }
-  const uri = options.body?.uri;
-  return directFetch(
-    url,
-    uri ? {...options, body: readFileSync(fileURLToPath(uri))} : options,
-  );
+  return directFetch(url, options);
 };
+globalThis.XMLHttpRequest = PhoneRequest;
 
 jest.mock('../data/device/serverAddress.js', () => ({
   get BUILT_IN_SERVER_URL() {

@@ -17,7 +17,7 @@ export const types = {
 const contents = new Map();
 
 /** A file's `size` overrides what its provider reports; `content: null` cannot be read. */
-export async function pick() {
+export const pick = jest.fn(async () => {
   const files = currentPhone().documentAnswers.shift();
   if (!files?.length) {
     throw Object.assign(new Error('user canceled the document picker'), {
@@ -29,7 +29,7 @@ export async function pick() {
     contents.set(uri, content);
     return {uri, name, size, type: null, nativeType: null, error: null};
   });
-}
+});
 
 export async function keepLocalCopy({files}) {
   // The space is there because the real addresses come back percent-encoded.

@@ -6,6 +6,7 @@ import {sendJson} from '../api/sendJson.js';
 import {recordDownloadedFile} from '../database/localFiles.js';
 import {downloadFile, releasePicked} from '../device/files.js';
 import {findKeptBody, findKeptUri, keepPicked} from '../device/keptFiles.js';
+import {transport} from '../device/transport.js';
 import {keptFile, readFirstBytes} from './localCopies.js';
 
 const SLOWEST_BYTES_PER_MS = 20;
@@ -30,7 +31,7 @@ export async function uploadFile({db, api}, {storage_key, mime, size_bytes}) {
       method: upload.method,
       headers: {...headers, 'content-type': mime},
       timeoutMs: timeAllowedFor(size_bytes),
-      transport: (url, request) => fetch(url, {...request, body}),
+      transport: (url, request) => transport(url, {...request, body}),
     }),
   );
 }

@@ -28,7 +28,7 @@ export async function findKeptUri(file) {
   return (await RNFS.exists(pathOf(file))) ? toUri(pathOf(file)) : null;
 }
 
-/** A body for `fetch`, or null. React Native reads a `{uri}` outside JavaScript. */
+/** A request's body, or null. React Native reads a `{uri}` outside JavaScript. */
 export async function findKeptBody(file) {
   const uri = await findKeptUri(file);
   return uri && {uri};

@@ -1,5 +1,6 @@
 import {
   ACCESSIBLE,
+  ERROR_CODE,
   STORAGE_TYPE,
   getGenericPassword,
   resetGenericPassword,
@@ -8,9 +9,20 @@ import {
 
 const entry = (key) => ({service: `org.sermonlibrary.app.${key}`});
 
+// What Android says once its keystore has lost the key. Such a secret counts as
+// missing, which leads to signing in again. A locked keychain is only an error.
+const LOST = [ERROR_CODE.AUTH_INVALIDATED, ERROR_CODE.INTERNAL_ERROR];
+
 export async function readSecret(key) {
-  const credentials = await getGenericPassword(entry(key));
-  return credentials ? credentials.password : null;
+  try {
+    const credentials = await getGenericPassword(entry(key));
+    return credentials ? credentials.password : null;
+  } catch (error) {
+    if (LOST.includes(error.code)) {
+      return null;
+    }
+    throw error;
+  }
 }
 
 export async function saveSecret(key, value) {

@@ -1,3 +1,8 @@
+import NetInfo from '@react-native-community/netinfo';
+import {once} from 'node:events';
+import {createServer} from 'node:http';
+import {ERROR_CODE, getGenericPassword} from 'react-native-keychain';
+import {sendJson} from '../../../data/api/sendJson.js';
 import {createPhone, discardPhones, switchPhone} from '../../../jest/phone.js';
 import {
   registerHeadlessSync,
@@ -11,7 +16,7 @@ import {
   saveSecret,
 } from '../../../data/device/secrets.js';
 import {openConnection} from '../../../data/device/sqlite.js';
-import NetInfo from '@react-native-community/netinfo';
+import {transport} from '../../../data/device/transport.js';
 
 let phone;
 beforeEach(() => {
@@ -75,4 +80,34 @@ test('a background turn ends even when the sync fails or runs out of time', asyn
   expect(task).toHaveBeenCalledTimes(2);
   stop();
   expect(phone.runBackgroundFetch).toBeNull();
+});
+
+test('a secret whose key is lost is missing, and one behind a lock is not', async () => {
+  getGenericPassword.mockRejectedValueOnce({code: ERROR_CODE.AUTH_INVALIDATED});
+  expect(await readSecret('token')).toBeNull();
+  const locked = {code: ERROR_CODE.AUTH_INTERACTION_NOT_ALLOWED};
+  getGenericPassword.mockRejectedValueOnce(locked);
+  await expect(readSecret('token')).rejects.toBe(locked);
+});
+
+test('a request is answered while timers are stopped, and can still time out', async () => {
+  const server = createServer(
+    (request, response) =>
+      request.url === '/answers' && response.end('{"ok": true}'),
+  );
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const ask = (path) =>
+    sendJson(`http://127.0.0.1:${server.address().port}${path}`, {transport});
+  jest.useFakeTimers({doNotFake: ['nextTick', 'setImmediate']});
+  try {
+    expect(await ask('/answers')).toEqual({ok: true});
+    const unanswered = ask('/hangs');
+    jest.advanceTimersByTime(30_000);
+    await expect(unanswered).rejects.toMatchObject({code: 'timed_out'});
+    phone.setOnline(false);
+    await expect(ask('/answers')).rejects.toMatchObject({code: 'unreachable'});
+  } finally {
+    jest.useRealTimers();
+    server.close().closeAllConnections();
+  }
 });

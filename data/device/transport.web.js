@@ -1,0 +1,1 @@
+export const transport = (url, request) => fetch(url, request);
