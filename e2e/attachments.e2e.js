@@ -139,3 +139,38 @@ test('more accounts can take turns in one browser than it has database files', a
   await control(page, 'Sign in').waitFor();
   expect(await page.getByRole('alert').count()).toBe(0);
 });
+
+test('a profile photo is redrawn as a JPEG, and waits for signal like a flyer', async () => {
+  const page = await world.openDevice();
+  await signUp(page);
+  await readyForOffline(page);
+  await page.context().setOffline(true);
+  await openTab(page, 'Settings');
+  await press(page, /^Public profile/);
+  await press(page, 'Show my profile', 'switch');
+  await fill(page, 'Link name', 'with-photo');
+  await choose(
+    page,
+    'Add photo',
+    'Portrait.png',
+    Buffer.concat([flyer, Buffer.from('GPS position')]),
+  );
+  await control(page, 'Change photo').waitFor();
+  await press(page, 'Save');
+  await see(page, /once this device has synced/);
+
+  const uploaded = page.waitForResponse(
+    (response) => response.request().method() === 'PUT',
+  );
+  await page.context().setOffline(false);
+  await Promise.all([uploaded, see(page, 'Your profile is visible.')]);
+  const link = `${world.server.url}/p/with-photo`;
+  const profile = await (
+    await fetch(link, {headers: {accept: 'application/json'}})
+  ).json();
+  const photo = await fetch(new URL(profile.photo_url, link));
+  expect(photo.headers.get('content-type')).toBe('image/jpeg');
+  expect(Buffer.from(await photo.arrayBuffer()).includes('GPS position')).toBe(
+    false,
+  );
+});
