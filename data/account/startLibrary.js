@@ -8,6 +8,7 @@ import {summariseOutbox} from '../database/sync/outbox.js';
 import {reportError} from '../device/crashReports.js';
 import {readDeviceName} from '../device/deviceName.js';
 import {openConnection} from '../device/sqlite.js';
+import {transport} from '../device/transport.js';
 import {createRefresher} from '../store/queryClient.js';
 import {syncChanged} from '../store/syncSlice.js';
 import {createSync} from '../sync/createSync.js';
@@ -32,7 +33,13 @@ export async function startLibrary({
     ownerId: account.id,
   });
   const device = {id: deviceId, name: await readDeviceName()};
-  const api = createApi({serverUrl, accessToken, refreshToken, onRefused});
+  const api = createApi({
+    serverUrl,
+    accessToken,
+    refreshToken,
+    onRefused,
+    transport,
+  });
   let isClosed = false;
   const tellStatus = (change) =>
     !isClosed && store.dispatch(syncChanged(change));
@@ -61,7 +68,7 @@ export async function startLibrary({
     onEpochChange: uploader.requeueAll,
   });
   // The system suspends the app when this ends, so it waits for uploads too.
-  const syncInBackground = () => sync.syncNow().then(uploader.start);
+  const syncInBackground = () => sync.syncNow().then(uploader.idle);
   const schedule = scheduleSync({
     serverUrl,
     syncNow: sync.syncNow,
