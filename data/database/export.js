@@ -1,54 +1,43 @@
-import {SERMON_TEXT_FIELDS} from '../../logic/contract/tables.js';
 import {selectEngagements} from './engagements.js';
 import {LISTED, selectRows} from './rows.js';
 import {isLiveSermon} from './scriptureIndex.js';
 
-const MOST_ROWS_A_PAGE = 200;
-const MOST_BYTES_A_PAGE = 1_000_000;
+const BYTES_A_PAGE = 1_000_000;
+const BYTES_BESIDE_TEXT = 2000;
 
 /** The sermon fields that can outgrow a spreadsheet's cell. */
 const LONG_FIELDS = ['outline', 'notes', 'manuscript'];
 
 // octet_length reads a row's header and none of its text.
 const bytesOf = (fields) =>
-  fields.map((field) => `coalesce(octet_length(${field}), 0)`).join(' + ');
+  fields.map((field) => `octet_length(${field})`).join(' + ');
 
-function fitPage(sizes) {
-  let bytes = 0;
-  const overflow = sizes.findIndex(
-    (row) => (bytes += row.bytes) > MOST_BYTES_A_PAGE,
+/** Each page's row numbers as a JSON list: a few bytes a row, and none of its text. */
+const planPages = (db, {table, order, where = 'TRUE', sized}) =>
+  db.all(
+    `SELECT json_group_array(place) AS places FROM (
+       SELECT rowid AS place, SUM(${bytesOf(sized)} + ${BYTES_BESIDE_TEXT})
+         OVER (ORDER BY ${order} ROWS UNBOUNDED PRECEDING) / ${BYTES_A_PAGE} AS page
+       FROM ${table} NOT INDEXED WHERE deleted_at IS NULL AND ${where})
+     GROUP BY page ORDER BY page`,
   );
-  return overflow < 0 ? sizes : sizes.slice(0, overflow + 1);
-}
 
 /**
  * Hands `onPage` every live row, about a megabyte at a time. Each page is its own
  * read, so the app can save and sync while a long export runs.
  */
 async function eachPage(db, source, onPage) {
-  const {table, order = 'id', where = 'TRUE', sized, read} = source;
-  let after = {place: '', id: ''};
-  for (;;) {
+  const {table, order, complete} = source;
+  const rest = `NOT INDEXED WHERE deleted_at IS NULL AND rowid IN ${LISTED} ORDER BY ${order}`;
+  for (const {places} of await planPages(db, source)) {
     const rows = await db.read(async (reader) => {
-      const page = fitPage(
-        await reader.all(
-          `SELECT id, ${order} AS place, ${bytesOf(sized)} AS bytes FROM ${table}
-           WHERE deleted_at IS NULL AND ${where} AND (${order}, id) > (?, ?)
-           ORDER BY ${order}, id LIMIT ${MOST_ROWS_A_PAGE}`,
-          [after.place, after.id],
-        ),
-      );
-      after = page[page.length - 1];
+      const page = await selectRows(reader, table, rest, [places]);
       const ids = JSON.stringify(page.map(({id}) => id));
-      const rest = `WHERE id IN ${LISTED} ORDER BY ${order}, id`;
-      return (
-        after && read(reader, await selectRows(reader, table, rest, [ids]), ids)
-      );
+      return complete ? complete(reader, page, ids) : page;
     });
-    if (!rows) {
-      return;
+    if (rows.length) {
+      await onPage(rows);
     }
-    await onPage(rows);
   }
 }
 
@@ -110,27 +99,25 @@ async function withLiveSermon(db, engagements, ids) {
   });
 }
 
-const asRead = (_db, rows) => rows;
-
 const SOURCES = {
   sermons: {
     table: 'sermons',
-    order: 'created_at',
+    order: 'created_at, id',
     sized: LONG_FIELDS,
-    read: withSermonParts,
+    complete: withSermonParts,
   },
   engagements: {
     table: 'engagements',
-    order: 'starts_at',
+    order: 'starts_at, id',
     sized: ['notes'],
-    read: withLiveSermon,
+    complete: withLiveSermon,
   },
-  themes: {table: 'themes', sized: ['name'], read: asRead},
+  themes: {table: 'themes', sized: ['name'], order: 'id'},
   earlier_versions: {
     table: 'sermon_versions',
     where: isLiveSermon('sermon_id'),
-    sized: Object.keys(SERMON_TEXT_FIELDS),
-    read: asRead,
+    sized: LONG_FIELDS,
+    order: 'id',
   },
 };
 

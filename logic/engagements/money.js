@@ -11,7 +11,11 @@ const MINOR_DIGITS = new Map(
 /** Picker options for every currency that a church could pay in, and the `chosen` one. */
 export function currencyChoices(chosen) {
   const choices = CURRENCIES.filter(({code}) => !NOT_MONEY.test(code)).map(
-    ({code, currency}) => ({label: `${code} · ${currency}`, value: code}),
+    ({code, currency}) => ({
+      label: `${code} · ${currency}`,
+      inputLabel: code,
+      value: code,
+    }),
   );
   return !chosen || choices.some(({value}) => value === chosen)
     ? choices

@@ -1,6 +1,18 @@
+import {View} from 'react-native';
 import Card from '../../components/cards/Card.js';
 import BodyText from '../../components/text/BodyText.js';
 import {t} from '../../logic/wording/index.js';
+import {metrics} from '../../styles/metrics.js';
+import {palette} from '../../styles/palette.js';
+
+/** A row of a card, ruled off from the one above. */
+export const figureRow = {
+  borderTopColor: palette.seafoam,
+  borderTopWidth: 1,
+  flexDirection: 'row',
+  gap: metrics.space,
+  paddingVertical: 6,
+};
 
 /** One subject's card, which says how to fill it while it `isEmpty`. */
 export default function FigureCard(props) {
@@ -12,7 +24,7 @@ export default function FigureCard(props) {
           {t(`statistics.none.${subject}`)}
         </BodyText>
       ) : (
-        children
+        <View>{children}</View>
       )}
     </Card>
   );

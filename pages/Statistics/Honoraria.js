@@ -4,8 +4,7 @@ import ActionButton from '../../components/buttons/ActionButton.js';
 import BodyText from '../../components/text/BodyText.js';
 import {formatMoney} from '../../logic/engagements/money.js';
 import {t} from '../../logic/wording/index.js';
-import {metrics} from '../../styles/metrics.js';
-import FigureCard from './FigureCard.js';
+import FigureCard, {figureRow} from './FigureCard.js';
 
 const YEARS_AT_FIRST = 3;
 
@@ -16,7 +15,7 @@ export default function Honoraria(props) {
   return (
     <FigureCard subject="honoraria" isEmpty={!years.length}>
       {shown.map(({year, totals}) => (
-        <View key={year} accessible style={styles.year}>
+        <View key={year} accessible style={figureRow}>
           <BodyText>{year}</BodyText>
           <View style={styles.totals}>
             {totals.map(({currency, total, unpaid}) => (
@@ -48,7 +47,6 @@ export default function Honoraria(props) {
 }
 
 const styles = StyleSheet.create({
-  year: {flexDirection: 'row', gap: metrics.space, paddingVertical: 2},
   totals: {flex: 1, gap: 2},
   amount: {textAlign: 'right'},
 });

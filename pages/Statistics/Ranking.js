@@ -1,8 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import Touchable from '../../components/buttons/Touchable.js';
 import BodyText from '../../components/text/BodyText.js';
-import {metrics} from '../../styles/metrics.js';
-import FigureCard from './FigureCard.js';
+import FigureCard, {figureRow} from './FigureCard.js';
 
 /** Names with their figures. With `onOpen(id)`, each can be tapped. */
 export default function Ranking(props) {
@@ -30,7 +29,7 @@ export default function Ranking(props) {
 }
 
 const styles = StyleSheet.create({
-  row: {alignItems: 'center', flexDirection: 'row', gap: metrics.space},
+  row: {...figureRow, alignItems: 'center'},
   name: {flex: 1},
   figure: {maxWidth: '50%', textAlign: 'right'},
 });

@@ -5,7 +5,6 @@ import WrapRow from '../../components/layout/WrapRow.js';
 import BodyText from '../../components/text/BodyText.js';
 import {barsAround, yearBars} from '../../logic/statistics/yearBars.js';
 import {t} from '../../logic/wording/index.js';
-import {metrics} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
 import FigureCard from './FigureCard.js';
 
@@ -13,7 +12,7 @@ const YearChart = lazy(() => import('./YearChart.js'));
 
 const CHART_HEIGHT = 190;
 const NARROWEST_YEAR = 54;
-// The page's and the card's padding, on both sides.
+// The page's and the card's padding: a first guess at the width, until it is measured.
 const MARGINS = 48;
 const COLORS = {preached: palette.pine, unpreached: palette.sage};
 
@@ -22,11 +21,14 @@ export default function SermonsByYear(props) {
   const {years, chosenYear} = props;
   const screen = useWindowDimensions();
   const [turned, setTurned] = useState(null);
-  const width = Math.min(screen.width, metrics.column) - MARGINS;
-  const room = Math.floor(width / (NARROWEST_YEAR * screen.fontScale));
+  const [width, setWidth] = useState(screen.width - MARGINS);
+  const room = Math.max(
+    1,
+    Math.floor(width / (NARROWEST_YEAR * screen.fontScale)),
+  );
   const focus = turned?.from === chosenYear ? turned.to : chosenYear;
   const {bars, earlier, later} = useMemo(
-    () => barsAround(yearBars(years), focus, Math.max(1, room)),
+    () => barsAround(yearBars(years), focus, room),
     [years, focus, room],
   );
   const arrow = (side, icon, to) => (
@@ -43,6 +45,9 @@ export default function SermonsByYear(props) {
       <View
         accessible
         role="img"
+        onLayout={({nativeEvent: {layout}}) =>
+          layout.width && setWidth(layout.width)
+        }
         aria-label={bars
           .map((bar) => t('statistics.yearFigures', bar))
           .join('. ')}
@@ -51,6 +56,7 @@ export default function SermonsByYear(props) {
           <Suspense>
             <YearChart
               bars={bars}
+              room={room}
               chosenYear={chosenYear}
               colors={COLORS}
               width={width}
@@ -82,7 +88,7 @@ export default function SermonsByYear(props) {
 }
 
 const styles = StyleSheet.create({
-  chart: {minHeight: CHART_HEIGHT, pointerEvents: 'none'},
+  chart: {minHeight: CHART_HEIGHT, overflow: 'hidden', pointerEvents: 'none'},
   row: {alignItems: 'center', flexDirection: 'row', gap: 6, maxWidth: '100%'},
   legend: {columnGap: 14, flex: 1, rowGap: 0},
   swatch: {borderRadius: 3, height: 14, width: 14},

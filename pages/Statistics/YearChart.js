@@ -7,13 +7,20 @@ import {palette} from '../../styles/palette.js';
 
 // The library draws the years below the height that it is given.
 const LABEL_ROOM = 40;
-const WIDEST_BAR = 64;
+const TOTAL_HEIGHT = 28;
+
+const totalOf = ({preached, unpreached}) => preached + unpreached;
+
+const totalLabel = (bar) => () => (
+  <BodyText small bold numberOfLines={1} maxFontSizeMultiplier={1.3}>
+    {formatCount(totalOf(bar))}
+  </BodyText>
+);
 
 export default function YearChart(props) {
-  const {bars, chosenYear, colors, width, height} = props;
-  const totalOf = ({preached, unpreached}) => preached + unpreached;
-  const slot = width / bars.length;
-  const barWidth = Math.min(WIDEST_BAR, slot * 0.8);
+  const {bars, room, chosenYear, colors, width, height} = props;
+  const slot = width / room;
+  const barWidth = slot * 0.8;
   const stackData = bars.map((bar) => ({
     label: String(bar.year),
     labelTextStyle: [styles.year, bar.year === chosenYear && styles.chosen],
@@ -21,11 +28,8 @@ export default function YearChart(props) {
       value: bar[part],
       color,
     })),
-    topLabelComponent: () => (
-      <BodyText small bold numberOfLines={1} maxFontSizeMultiplier={1.3}>
-        {formatCount(totalOf(bar))}
-      </BodyText>
-    ),
+    topLabelComponent: totalLabel(bar),
+    topLabelContainerStyle: styles.total,
   }));
   return (
     <BarChart
@@ -35,7 +39,7 @@ export default function YearChart(props) {
       maxValue={Math.max(1, ...bars.map(totalOf)) * 1.2}
       barWidth={barWidth}
       spacing={slot - barWidth}
-      initialSpacing={(slot - barWidth) / 2}
+      initialSpacing={2}
       endSpacing={0}
       hideRules
       hideYAxisText
@@ -51,5 +55,6 @@ export default function YearChart(props) {
 
 const styles = StyleSheet.create({
   year: {color: palette.slate, fontSize: fontSizes.small, textAlign: 'center'},
+  total: {height: TOTAL_HEIGHT, top: -TOTAL_HEIGHT},
   chosen: {color: palette.deepPine, fontWeight: '700'},
 });

@@ -1,0 +1,94 @@
+import {fireEvent, screen, within} from '@testing-library/react-native';
+import {
+  fill,
+  library,
+  openTab,
+  press,
+  signUp,
+  syncNow,
+  useRealServer,
+} from '../../jest/app.js';
+import {putEngagement, putSermon} from '../../jest/ministry.js';
+import {openDevice} from '../../jest/syncDevice.js';
+
+const server = useRealServer();
+
+const card = (name) => within(screen.getByTestId(`statistics.${name}`));
+
+async function choose(field, value) {
+  const picker = within(await screen.findByTestId(field));
+  fireEvent.press(picker.getByTestId('ios_touchable_wrapper'));
+  const wheel = screen.getByTestId('ios_picker');
+  const newIndex = wheel.props.items.findIndex((item) => item.value === value);
+  fireEvent(wheel, 'change', {nativeEvent: {newValue: value, newIndex}});
+  fireEvent.press(screen.getByTestId('done_button'));
+}
+
+test('acceptance check 5: Honoraria by currency', async () => {
+  await signUp();
+  await openTab('Statistics');
+  await screen.findByText('Statistics appear after your first sermon.');
+  await openTab('Engagements');
+  for (const [amount, currency] of [
+    ['100.00', 'USD'],
+    ['50.00', 'GBP'],
+  ]) {
+    await press('Add engagement');
+    await fill('Church', 'Bethel');
+    await fill('Honorarium', amount);
+    await choose('engagementForm.currency', currency);
+    await press('Paid', 'checkbox');
+    await press('Save');
+    await screen.findByText(`${currency} ${amount} · Paid`);
+  }
+
+  await openTab('Statistics');
+  await screen.findByTestId('statistics.honoraria');
+  expect(
+    card('honoraria').getByText(`${new Date().getFullYear()}`),
+  ).toBeTruthy();
+  expect(
+    card('honoraria')
+      .getAllByText(/\.\d\d/)
+      .map(({props}) => props.children),
+  ).toEqual(['GBP 50.00', 'USD 100.00']);
+});
+
+test('the figures follow the chosen year and a pull, and can be heard', async () => {
+  const {account} = await signUp();
+  const {db} = library();
+  const sermon_id = await putSermon(db, {title: 'Rest', themes: ['Peace']});
+  await putEngagement(db, '2024-03-03', {sermon_id});
+  await putEngagement(db, '2025-03-02', {
+    sermon_id,
+    honorarium_minor: 5000,
+    currency: 'JPY',
+  });
+  await openTab('Statistics');
+  await screen.findByText('JPY 5,000 unpaid');
+  expect(card('mostPreached').getByText('2 times')).toBeTruthy();
+  expect(
+    screen.getByRole('img', {name: /2024: 1 preached, 0 written/}),
+  ).toBeTruthy();
+  await card('byYear').findByText('2024', {includeHiddenElements: true});
+
+  await choose('statistics.year', '2024');
+  await card('mostPreached').findByText('once');
+  expect(screen.queryByText('JPY 5,000')).toBeNull();
+
+  const {url} = server();
+  const signedIn = await fetch(`${url}/auth/signin`, {
+    method: 'POST',
+    headers: {'content-type': 'application/json'},
+    body: JSON.stringify({email: account.email, password: account.password}),
+  });
+  const tablet = await openDevice({
+    server: {url},
+    account: await signedIn.json(),
+  });
+  await putEngagement(tablet.db, '2024-06-02', {sermon_id});
+  await tablet.sync();
+  await tablet.close();
+  await syncNow();
+  expect(await card('mostPreached').findByText('2 times')).toBeTruthy();
+});

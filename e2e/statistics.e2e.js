@@ -1,0 +1,45 @@
+import {
+  createSermon,
+  field,
+  fill,
+  openTab,
+  press,
+  see,
+  signUp,
+} from './support/actions.js';
+import {useBrowser} from './support/browser.js';
+
+const world = useBrowser();
+
+test('acceptance check 5: Honoraria by currency', async () => {
+  const page = await world.openDevice();
+  await signUp(page);
+  await createSermon(page, 'Grace Enough');
+  await openTab(page, 'Engagements');
+  for (const [amount, currency] of [
+    ['100.00', 'USD'],
+    ['50.00', 'GBP'],
+  ]) {
+    await press(page, 'Add engagement');
+    await fill(page, 'Church', 'Bethel');
+    await fill(page, 'Honorarium', amount);
+    await field(page, 'Currency').selectOption(currency);
+    await press(page, 'Paid', 'checkbox');
+    await press(page, 'Save');
+    await see(page, `${currency} ${amount} · Paid`);
+  }
+
+  await openTab(page, 'Statistics');
+  const year = `${new Date().getFullYear()}`;
+  const honoraria = await page.getByTestId('statistics.honoraria').innerText();
+  expect(honoraria.split('\n')).toEqual([
+    'Honoraria',
+    year,
+    'GBP 50.00',
+    'USD 100.00',
+  ]);
+  await page
+    .getByRole('img', {name: `${year}: 0 preached, 1 written`})
+    .getByText(year)
+    .waitFor();
+});
