@@ -9,7 +9,16 @@ import Card from './Card.js';
 
 /** A book or chapter with its number of sermons. With none it is greyed and cannot be tapped. */
 export default memo(function CountTile(props) {
-  const {label, name = label, count = 0, value, onOpen, style, testID} = props;
+  const {
+    label,
+    name = label,
+    count = 0,
+    value,
+    onOpen,
+    small,
+    style,
+    testID,
+  } = props;
   const spoken = `${name}, ${sermonCount(count)}`;
   if (!count) {
     return (
@@ -21,7 +30,7 @@ export default memo(function CountTile(props) {
         testID={testID}
         style={[styles.tile, styles.empty, style]}
       >
-        <BodyText tone="quiet" style={styles.label}>
+        <BodyText small={small} tone="quiet" style={styles.label}>
           {label}
         </BodyText>
       </View>
@@ -34,7 +43,7 @@ export default memo(function CountTile(props) {
       testID={testID}
       style={[styles.tile, style]}
     >
-      <BodyText bold style={styles.label}>
+      <BodyText small={small} bold style={styles.label}>
         {label}
       </BodyText>
       <View style={styles.badge}>

@@ -15,6 +15,7 @@ import TextField from './TextField.js';
 const SHOWN_AT_FIRST = 12;
 const SHOWN_PER_TAP = 50;
 const SHORTEST_PASTE = 12;
+const LONGEST_SINGLE_LINE = 30;
 
 // Swiping and dictation also insert whole words, so a paste must hold a chapter.
 const hasChapter = (text) => /[a-z]\W{0,3}\d/i.test(text);
@@ -115,7 +116,7 @@ export default function ReferenceField(props) {
         onBlur={finishTyping}
         // A one-line input would drop the line breaks of a pasted list.
         multiline
-        rows={1}
+        rows={text.length > LONGEST_SINGLE_LINE ? 3 : 1}
         submitBehavior="submit"
         returnKeyType="done"
         autoCorrect={false}

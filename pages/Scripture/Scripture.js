@@ -44,7 +44,7 @@ export default function Scripture() {
             {testaments.map(({name, books}) => (
               <Fragment key={name}>
                 <Heading>{t(`scripture.${name}`)}</Heading>
-                <TileGrid leastWidth={170}>
+                <TileGrid leastWidth={150}>
                   {books.map((book) => (
                     <CountTile
                       key={book.code}
@@ -52,6 +52,7 @@ export default function Scripture() {
                       count={counts[book.code]}
                       value={book.code}
                       onOpen={openBook}
+                      small
                       style={styles.book}
                       testID={`scripture.book.${book.code}`}
                     />
