@@ -4,7 +4,8 @@ import {t} from '../../logic/wording/index.js';
 import BodyText from './BodyText.js';
 
 const LONGEST_COUNTED_AT_ONCE = 5000;
-const PAUSE_MS = 400;
+const SHORTEST_PAUSE_MS = 400;
+const CHARACTERS_PER_PAUSE_MS = 1000;
 
 /** Word count and speaking time. A long text is counted when the typing pauses. */
 export default function TextLength(props) {
@@ -12,7 +13,8 @@ export default function TextLength(props) {
   const [settled, setSettled] = useState(null);
   const isShort = text.length <= LONGEST_COUNTED_AT_ONCE;
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), PAUSE_MS);
+    const pause = SHORTEST_PAUSE_MS + text.length / CHARACTERS_PER_PAUSE_MS;
+    const timer = setTimeout(() => setSettled(text), pause);
     return () => clearTimeout(timer);
   }, [text]);
   const counted = isShort ? text : settled;

@@ -15,15 +15,14 @@ import {
 } from '../../data/database/sermons.js';
 import {countVersions} from '../../data/database/versions.js';
 import {readLocale} from '../../data/device/locale.js';
-import {shareText} from '../../data/device/share.js';
 import {useDrafts} from '../../data/drafts/useDrafts.js';
 import {
   useLibraryMutation,
   useLibraryQuery,
 } from '../../data/store/libraryQueries.js';
 import {splitSections} from '../../logic/manuscript/sections.js';
-import {sermonAsText} from '../../logic/sermons/sermonAsText.js';
 import {shownStatus} from '../../logic/sermons/status.js';
+import {shareSermon} from './shareSermon.js';
 import {useDetailStudy} from './useDetailStudy.js';
 
 async function readDetail(db, sermonId) {
@@ -98,7 +97,7 @@ export function useSermonDetail(sermonId) {
     toggleArchived: () => action.mutate((db) => toggleArchived(db, sermon)),
     // Not a mutation, which starts later: a browser shares only during the tap.
     share: () =>
-      shareText({title: sermon.title, text: sermonAsText(sermon)}).then(
+      shareSermon(sermon).then(
         () => setShareProblem(null),
         (error) => setShareProblem(error.message),
       ),

@@ -3,11 +3,11 @@ import ActionButton from '../../components/buttons/ActionButton.js';
 import IconAction from '../../components/buttons/IconAction.js';
 import AttachmentPanel from '../../components/cards/AttachmentPanel.js';
 import Notice from '../../components/cards/Notice.js';
-import Page from '../../components/layout/Page.js';
+import FieldScroller from '../../components/layout/FieldScroller.js';
+import Page, {pageContent} from '../../components/layout/Page.js';
 import {t} from '../../logic/wording/index.js';
 import DraftNotices from './DraftNotices.js';
 import EditorPopups from './EditorPopups.js';
-import FieldScroller from './FieldScroller.js';
 import ManuscriptWriter from './ManuscriptWriter.js';
 import SermonFields from './SermonFields.js';
 import {useEditorForm} from './useEditorForm.js';
@@ -69,7 +69,7 @@ export default function EditorForm(props) {
       }
     >
       <View style={manuscript.isOpen ? styles.hidden : styles.form}>
-        <FieldScroller>
+        <FieldScroller contentContainerStyle={pageContent}>
           <DraftNotices
             isRestored={Boolean(opening.stored) && draft.hasDraft}
             changeElsewhere={editor.changeElsewhere}

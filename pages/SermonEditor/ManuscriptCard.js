@@ -1,5 +1,5 @@
 import {useWatch} from 'react-hook-form';
-import {StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import Touchable from '../../components/buttons/Touchable.js';
 import FieldFrame, {inputBox} from '../../components/inputs/FieldFrame.js';
 import BodyText from '../../components/text/BodyText.js';
@@ -20,34 +20,40 @@ export default function ManuscriptCard(props) {
   );
   return (
     <FieldFrame label={t('common.fields.manuscript')} error={manuscript.error}>
-      <Touchable
-        testID="sermonEditor.openManuscript"
-        label={action}
-        onPress={manuscript.open}
-        style={styles.card}
-      >
+      <View style={styles.card}>
         {Boolean(text) && (
-          <>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={manuscript.open}
+            style={styles.preview}
+          >
             <BodyText numberOfLines={3}>
               {plainText(text.slice(0, PREVIEW_LENGTH))}
             </BodyText>
             <TextLength text={text} />
-          </>
+          </Pressable>
         )}
-        <View style={styles.action}>
+        <Touchable
+          testID="sermonEditor.openManuscript"
+          label={action}
+          onPress={manuscript.open}
+          style={styles.action}
+        >
           <Icon name="fountain-pen-tip" size={22} />
           <BodyText bold tone="accent" style={styles.words}>
             {action}
           </BodyText>
           <Icon name="chevron-right" />
-        </View>
-      </Touchable>
+        </Touchable>
+      </View>
     </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {...inputBox, gap: 6},
+  card: {...inputBox, justifyContent: 'center', paddingVertical: 0},
+  preview: {gap: 6, paddingTop: metrics.space},
   action: {alignItems: 'center', flexDirection: 'row', gap: metrics.space},
   words: {flex: 1},
 });

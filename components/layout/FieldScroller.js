@@ -1,12 +1,10 @@
 import {useRef} from 'react';
 import {Platform, ScrollView, TextInput} from 'react-native';
-import {pageContent} from '../../components/layout/Page.js';
 
 const ROOM_FOR_SUGGESTIONS = 60;
 
 /** A form's ScrollView. Android and browsers keep the focused field above the keyboard; iOS needs this. */
 export default function FieldScroller(props) {
-  const {children} = props;
   const scroller = useRef(null);
   const view = useRef({offset: 0, height: 0});
 
@@ -37,10 +35,8 @@ export default function FieldScroller(props) {
     <ScrollView
       ref={scroller}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={pageContent}
+      {...props}
       {...revealing}
-    >
-      {children}
-    </ScrollView>
+    />
   );
 }
