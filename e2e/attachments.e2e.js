@@ -147,7 +147,6 @@ test('a profile photo is redrawn as a JPEG, and waits for signal like a flyer', 
   await page.context().setOffline(true);
   await openTab(page, 'Settings');
   await press(page, /^Public profile/);
-  await press(page, 'Show my profile', 'switch');
   await fill(page, 'Link name', 'with-photo');
   await choose(
     page,
@@ -156,7 +155,7 @@ test('a profile photo is redrawn as a JPEG, and waits for signal like a flyer', 
     Buffer.concat([flyer, Buffer.from('GPS position')]),
   );
   await control(page, 'Change photo').waitFor();
-  await press(page, 'Save');
+  await press(page, 'Show my profile', 'switch');
   await see(page, /once this device has synced/);
 
   const uploaded = page.waitForResponse(

@@ -51,15 +51,17 @@ async function confirmType(picked, {mime, size_bytes = picked.size}) {
 
 async function download({db, api}, file) {
   const {storage_key, file_name: name, size_bytes} = file;
-  const picked = await api.authorized((headers) =>
-    downloadFile({
-      name,
-      url: `${api.serverUrl}/files/${storage_key}`,
-      headers,
-      timeoutMs: timeAllowedFor(size_bytes),
-    }),
-  );
+  let picked;
   try {
+    // After a sign-out this rejects even though the bytes have arrived.
+    await api.authorized(async (headers) => {
+      picked = await downloadFile({
+        name,
+        url: `${api.serverUrl}/files/${storage_key}`,
+        headers,
+        timeoutMs: timeAllowedFor(size_bytes),
+      });
+    });
     const mime = await confirmType(picked, file);
     await keepPicked(picked, keptFile(db, storage_key, mime));
     await recordDownloadedFile(db, {
@@ -68,7 +70,9 @@ async function download({db, api}, file) {
       size_bytes: picked.size,
     });
   } finally {
-    await releasePicked(picked);
+    if (picked) {
+      await releasePicked(picked);
+    }
   }
 }
 

@@ -251,6 +251,22 @@ test('a download that is cut off, or is not the file, is not kept', async () => 
   expect(phone.filesOnDisk()).toEqual([]);
 });
 
+test('a download that ends after a sign-out leaves nothing behind', async () => {
+  const phone = await startPhone();
+  await phone.attach('s', pdf());
+  const [row] = await phone.list('s');
+  await eraseAccountFiles(account.user.id);
+  const {downloadFile} = RNFS;
+  jest.spyOn(RNFS, 'downloadFile').mockImplementation((options) => {
+    phone.api.close();
+    return downloadFile(options);
+  });
+  await expect(ensureCopy(phone, row)).rejects.toMatchObject({
+    code: 'signed_out',
+  });
+  expect(phone.filesOnDisk()).toEqual([]);
+});
+
 test('the limit of 20 applies when adding, and sync drops nothing', async () => {
   const phone = await startPhone();
   await phone.uploader.setOnline(false);
