@@ -78,7 +78,9 @@ test('acceptance check 9: public profile privacy', async () => {
 test('acceptance check 10: profile off, and it says so while the page is still visible', async () => {
   const {phone} = await signUp();
   await switchOn('closing-door');
+  await fill('Bio', 'Typed while saving');
   await screen.findByText('Your profile is visible.');
+  expect(screen.getByLabelText('Bio')).toHaveDisplayValue('Typed while saving');
 
   act(() => phone.setOnline(false));
   await fill('Link name', '!');

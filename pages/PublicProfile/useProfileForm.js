@@ -53,6 +53,17 @@ export default function useProfileForm(profile) {
     },
   );
 
+  // Whatever was typed while the save ran stays, as unsaved text.
+  function markSaved(typed, saved) {
+    const typedSince = Object.entries(form.getValues()).filter(
+      ([name, value]) => value !== typed[name],
+    );
+    form.reset(saved, {keepDirtyValues: false});
+    typedSince.forEach(([name, value]) =>
+      form.setValue(name, value, {shouldDirty: true}),
+    );
+  }
+
   const saveWith = (switched) =>
     form.handleSubmit((typed) => {
       const values = {...typed, slug: tidySlug(typed.slug)};
@@ -62,7 +73,7 @@ export default function useProfileForm(profile) {
       );
       saving.mutate(
         {...Object.fromEntries(changed), ...switched},
-        {onSuccess: () => form.reset(values, {keepDirtyValues: false})},
+        {onSuccess: () => markSaved(typed, values)},
       );
     })();
 
