@@ -3,9 +3,10 @@ import {buildApp} from '../server/app.js';
 import {copyBack, copyOut} from '../server/backup/copyStorage.js';
 import {tidyUp} from '../server/housekeeping.js';
 import {readSettings} from '../server/settings.js';
+import {PASSWORD} from './httpClient.js';
 import {openMemoryStorage, openTestStorage} from './testStorage.js';
 
-export const PASSWORD = 'correct horse battery';
+export {PASSWORD};
 const IN_PROCESS_URL = 'http://localhost';
 const cheapPasswords = createPasswords({memoryCost: 8, timeCost: 1});
 

@@ -54,22 +54,22 @@ export async function limitGuesses({db, now, settings}, {target, ip}, isRight) {
     [{address}, most * WRONG_IN_ALL],
   ].filter(([, limit]) => limit > 0);
 
-  async function refuseIfSpent() {
-    for (const [subject, limit] of limits) {
-      const tries = await readTries(db, subject, now());
-      if (tries?.count >= limit) {
-        throw tooManyTries(tries.expires_at - now());
-      }
+  async function refuseIfOver(tally, pending) {
+    const tallies = await Promise.all(
+      limits.map(([subject]) => tally(db, subject, now())),
+    );
+    const over = tallies.find(
+      (tries, index) => tries?.count + pending > limits[index][1],
+    );
+    if (over) {
+      throw tooManyTries(over.expires_at - now());
     }
   }
 
-  await refuseIfSpent();
+  await refuseIfOver(readTries, 1);
   const wasRight = await isRight();
   // Guesses sent all at once pass the first check together.
-  await refuseIfSpent();
-  if (!wasRight) {
-    await Promise.all(limits.map(([subject]) => addTry(db, subject, now())));
-  }
+  await (wasRight ? refuseIfOver(readTries, 1) : refuseIfOver(addTry, 0));
   return wasRight;
 }
 

@@ -1,4 +1,5 @@
 // A storage is `{db, blobs}`. Backup and restore copy one to another.
+import {Readable} from 'node:stream';
 import {AppError} from '../../logic/contract/AppError.js';
 import {dropFiles, listAsLoose, sweepBlobs} from '../files/looseBlobs.js';
 import {beginNewEpoch} from '../records/index.js';
@@ -26,7 +27,7 @@ async function copyBlob(source, target, {blob_id, size_bytes}) {
   if (bytes.length !== size_bytes) {
     throw damaged(blob_id);
   }
-  await target.blobs.put(blob_id, bytes, size_bytes);
+  await target.blobs.put(blob_id, Readable.from(bytes), size_bytes);
   return true;
 }
 

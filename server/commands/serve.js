@@ -3,6 +3,7 @@ import {join} from 'node:path';
 import {createResetSender} from '../accounts/resetMail.js';
 import {buildApp} from '../app.js';
 import {keepTidy} from '../housekeeping.js';
+import {takeTurns} from '../http/takeTurns.js';
 import {badSetting} from '../settings.js';
 import {withStorage} from './withStorage.js';
 
@@ -30,6 +31,7 @@ export const serve = (settings) =>
     const sendResetLink = await createResetSender(settings, console.log);
     const app = await buildApp({settings, ...storage, sendResetLink});
     keepTidy(app);
+    takeTurns(app);
     if (!existsSync(join(settings.webDir, 'index.html'))) {
       app.log.warn('WEB_DIR has no browser build, so only the API is served');
     }

@@ -3,7 +3,7 @@ import pg from 'pg';
 import cursor from 'pg-cursor';
 
 const CONNECT_TIMEOUT_MS = 10_000;
-const QUERY_TIMEOUT_MS = 60_000;
+const KEEP_ALIVE_MS = 10_000;
 
 // Every bigint here (times, sizes, money) is a safe integer, as on SQLite.
 const types = new pg.TypeOverrides();
@@ -19,8 +19,9 @@ export function openPostgres(connectionString) {
     connectionString,
     types,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    query_timeout: QUERY_TIMEOUT_MS,
+    // Finds a dead server. A query timeout would also cut a long backup short.
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
   });
   outliveErrors(pool).on('connect', outliveErrors);
   return new Kysely({dialect: new PostgresDialect({pool, cursor})});

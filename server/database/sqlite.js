@@ -1,6 +1,9 @@
 import Database from 'better-sqlite3';
 import {Kysely, sql, SqliteAdapter, SqliteDialect} from 'kysely';
 
+const MOST_CACHED_STATEMENTS = 500;
+const LONGEST_CACHED_SQL = 4000;
+
 // Kysely assumes otherwise, and would leave a failed migration half applied.
 class TransactionalAdapter extends SqliteAdapter {
   get supportsTransactionalDdl() {
@@ -14,14 +17,38 @@ class Dialect extends SqliteDialect {
   }
 }
 
+/** Kysely prepares each query afresh, which is a third of a small one's cost. */
+function withStatementCache(database) {
+  const statements = new Map();
+  return {
+    close: () => database.close(),
+    prepare(text) {
+      if (text.length > LONGEST_CACHED_SQL || /^pragma/i.test(text)) {
+        return database.prepare(text);
+      }
+      if (statements.size >= MOST_CACHED_STATEMENTS) {
+        statements.clear();
+      }
+      if (!statements.has(text)) {
+        statements.set(text, database.prepare(text));
+      }
+      return statements.get(text);
+    },
+  };
+}
+
 export function openSqlite(file) {
   const database = new Database(file);
+  // A sermon spans fewer pages, which halves the time that SQLite takes to store it.
+  database.pragma('page_size = 16384');
   database.pragma('journal_mode = WAL');
   // An acknowledged write must outlast a power cut.
   database.pragma('synchronous = FULL');
   // Deleted text is overwritten, so that it does not linger in free pages.
   database.pragma('secure_delete = ON');
-  return new Kysely({dialect: new Dialect({database})});
+  return new Kysely({
+    dialect: new Dialect({database: withStatementCache(database)}),
+  });
 }
 
 export const isSqlite = (db) =>

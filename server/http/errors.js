@@ -11,7 +11,7 @@ const OUT_OF_REACH =
   /^(E(CONN\w+|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|HOSTUNREACH)|SQLITE_(BUSY|IOERR)\w*|08...|53300|57P0.)$/;
 // node-postgres gives these no code.
 const LOST_CONNECTION =
-  /^(Connection terminated|Client has encountered|timeout exceeded|Query read timeout)/;
+  /^(Connection terminated|Client has encountered|timeout exceeded)/;
 
 export const notFound = (message = 'There is nothing at this address.') =>
   new AppError('not_found', message, {status: 404});

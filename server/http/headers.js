@@ -28,7 +28,7 @@ export async function setHeaders(app) {
   });
   await app.register(compress, {globalDecompression: false});
   app.addHook('onRequest', (request, reply, done) => {
-    reply.header('cache-control', 'no-store');
+    reply.raw.setHeader('cache-control', 'no-store');
     // Within one machine, compressing rows takes longer than sending them.
     if (!request.routeOptions.config.isPublic && LOOPBACK.test(request.ip)) {
       request.headers['x-no-compression'] = 'loopback';
