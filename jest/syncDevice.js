@@ -7,6 +7,13 @@ import {summariseOutbox} from '../data/database/sync/outbox.js';
 import {createSync} from '../data/sync/createSync.js';
 import {TABLES} from '../logic/contract/tables.js';
 import {openNodeConnection} from './sqlite.js';
+import {PASSWORD} from './testServer.js';
+
+/** Tokens of its own for one more device of `user`, on a server in this process. */
+export async function signInAgain({app}, {email}) {
+  const body = {email, password: PASSWORD};
+  return (await app.inject({method: 'POST', url: '/auth/signin', body})).json();
+}
 
 /**
  * The app below its screens: real SQLite, API client and sync engine, signed in
@@ -40,6 +47,7 @@ export async function openDevice({
       });
       device.api = createApi({
         serverUrl: server.url,
+        accessToken: device.api ? null : account.access_token,
         refreshToken: {
           read: async () => refreshToken,
           save: async (token) => (refreshToken = token),

@@ -26,7 +26,7 @@ async function pushPage({db, link, device}, page, epoch) {
       page,
     );
   } catch (error) {
-    if (error.status !== 413) {
+    if ((error.status ?? error.proxyStatus) !== 413) {
       throw error;
     }
     if (changes.length > 1) {

@@ -9,22 +9,30 @@ import {isoTime, timeAfter} from './times.js';
  * `baseEpoch` is set only when `base` dates from before a restore.
  *
  * What the server holds is `{row, purged, lineage}`. The lineage describes the
- * write that won, and its `history` lists `{at, row, text}` for the latest ones.
+ * write that won, and its `history` lists `{at, by, row, text}` for the latest ones.
  */
 
 const HISTORY_LENGTH = 20;
 
+/** A row that the device has not edited, and sends again because of a restore. */
+const isResent = ({baseEpoch, base, row}) =>
+  Boolean(baseEpoch) && base === row.updated_at;
+
+const isSameWrite = (write, {row, by}) =>
+  row === write.print.row && (by === write.deviceId || isResent(write));
+
 /** Whether a device is writing again from the same start, not having heard the answer. */
 const followsOwnWrite = ({deviceId, base}, lineage) =>
-  deviceId === lineage.device_id &&
+  deviceId === lineage.history.at(-1).by &&
   (base === lineage.base || base === lineage.sent_at);
 
+// A time names one version of a row only within one epoch.
 const canTrustBase = ({baseEpoch}, lineage) =>
   !baseEpoch || baseEpoch === lineage.epoch;
 
 function relate(write, {row: held, lineage}) {
   const at = write.row.updated_at;
-  if (lineage.history.some(({row}) => row === write.print.row)) {
+  if (lineage.history.some((entry) => isSameWrite(write, entry))) {
     return 'repeats';
   }
   if (canTrustBase(write, lineage) && write.base === held.updated_at) {
@@ -39,7 +47,7 @@ function relate(write, {row: held, lineage}) {
     if (write.base > held.updated_at && at >= write.base) {
       return 'follows';
     }
-    if (at === write.base) {
+    if (isResent(write)) {
       return 'precedes';
     }
   }
@@ -59,36 +67,41 @@ function seenText(write, lineage, relation) {
 const isPublic = (table, row) =>
   Boolean(row[PUBLIC_FLAG[table]]) && !row.deleted_at;
 
-function record(write, row, {epoch, history = [], isOverruled = false}) {
+const hidden = (table, row) => ({...row, [PUBLIC_FLAG[table]]: false});
+
+const extend = (history, entry) => [...history, entry].slice(-HISTORY_LENGTH);
+
+function record(
+  write,
+  row,
+  {epoch, isConflict, history = [], isOverruled = false},
+) {
+  const isAsBefore =
+    isResent(write) && !isConflict && row.updated_at === write.base;
   return {
     row,
     lineage: {
-      device_id: write.deviceId,
       device_name: write.deviceName,
       base: write.base,
       sent_at: write.row.updated_at,
-      epoch,
+      epoch: isAsBefore ? write.baseEpoch : epoch,
       is_overruled: isOverruled,
-      history: [...history, {at: row.updated_at, ...write.print}].slice(
-        -HISTORY_LENGTH,
-      ),
+      history: extend(history, {
+        at: row.updated_at,
+        by: write.deviceId,
+        ...write.print,
+      }),
     },
   };
 }
 
 /** What the server holds, taken out of public view and otherwise unchanged. */
-export function withdraw(table, {row, lineage}) {
-  const updated_at = timeAfter(row.updated_at);
+export function withdraw(table, {row, lineage}, epoch) {
+  const at = timeAfter(row.updated_at);
+  const history = extend(lineage.history, {...lineage.history.at(-1), at});
   return {
-    row: {...row, updated_at, [PUBLIC_FLAG[table]]: false},
-    lineage: {
-      ...lineage,
-      is_overruled: true,
-      history: [
-        ...lineage.history,
-        {...lineage.history.at(-1), at: updated_at},
-      ].slice(-HISTORY_LENGTH),
-    },
+    row: hidden(table, {...row, updated_at: at}),
+    lineage: {...lineage, epoch, is_overruled: true, history},
   };
 }
 
@@ -102,61 +115,52 @@ function withoutFutureTimes(row, now) {
   };
 }
 
-function win(write, row, held, {relation, epoch, seen}) {
+function win(write, row, held, {relation, isConflict, epoch, seen}) {
   const {table} = write;
-  const {lineage} = held;
-  const missedWithdrawal =
-    relation === 'conflicts' ||
-    (relation === 'continues' && lineage.is_overruled);
+  const {history, is_overruled, device_name} = held.lineage;
+  const isUnaware = isConflict || (relation === 'continues' && is_overruled);
   const isOverruled =
-    missedWithdrawal && isPublic(table, row) && !isPublic(table, held.row);
+    isUnaware && isPublic(table, row) && !isPublic(table, held.row);
+  // An overruled row gets a time of its own, as it is not the row that was sent.
   const updated_at = timeAfter(
     held.row.updated_at,
     Date.parse(row.updated_at) + Number(isOverruled),
   );
-  const heldText = lineage.history.at(-1).text;
-  const losesText =
-    !held.purged && ![seen, write.print.text].includes(heldText);
+  const stored = {...(isOverruled ? hidden(table, row) : row), updated_at};
+  const {text} = history.at(-1);
+  const losesText = !held.purged && ![seen, write.print.text].includes(text);
   return {
     outcome: 'applied',
-    next: record(
-      write,
-      {...row, updated_at, ...(isOverruled && {[PUBLIC_FLAG[table]]: false})},
-      {epoch, history: lineage.history, isOverruled},
-    ),
-    loser: losesText
-      ? {row: held.row, deviceName: lineage.device_name, text: heldText}
-      : null,
+    next: record(write, stored, {epoch, isConflict, history, isOverruled}),
+    loser: losesText ? {row: held.row, deviceName: device_name, text} : null,
   };
 }
 
-function lose(write, row, held, {relation, epoch, now, bringsText}) {
+function lose(write, row, held, {isConflict, epoch, now, seen}) {
   const {table} = write;
+  const {history} = held.lineage;
+  const {text} = write.print;
+  const bringsText = ![seen, history.at(-1).text].includes(text);
   if (held.purged && bringsText) {
-    // The delete stands, but text that nobody has seen gets its own 30 days.
-    const deleted = {
+    // The delete stands, but text that it never saw gets 30 days of its own.
+    const deleted = hidden(table, {
       ...row,
-      is_public: false,
       updated_at: timeAfter(held.row.updated_at),
       deleted_at: isoTime(now),
-    };
+    });
     const next = record({...write, deviceId: null}, deleted, {
       epoch,
-      history: held.lineage.history,
+      history,
       isOverruled: true,
     });
     return {outcome: 'superseded', next};
   }
-  const isWithdrawal =
-    relation === 'conflicts' &&
-    held.row[PUBLIC_FLAG[table]] &&
-    !isPublic(table, row);
+  const withdraws =
+    isConflict && held.row[PUBLIC_FLAG[table]] && !isPublic(table, row);
   return {
     outcome: 'superseded',
-    next: isWithdrawal ? withdraw(table, held) : null,
-    loser: bringsText
-      ? {row, deviceName: write.deviceName, text: write.print.text}
-      : null,
+    next: withdraws ? withdraw(table, held, epoch) : null,
+    loser: bringsText ? {row, deviceName: write.deviceName, text} : null,
   };
 }
 
@@ -165,38 +169,28 @@ function lose(write, row, held, {relation, epoch, now, bringsText}) {
  * the `outcome`, the `next` thing to hold if that changes, and the `loser` whose
  * text must be kept, with `isConflict` if neither writer had seen the other.
  */
-export function settle(write, held, {now, epoch: currentEpoch}) {
+export function settle(write, held, {now, epoch}) {
   const row = withoutFutureTimes(write.row, now);
-  const isResent = write.baseEpoch && write.base === write.row.updated_at;
-  const firstEpoch = isResent ? write.baseEpoch : currentEpoch;
   if (!held || held.purged === 'with_sermon') {
-    return {outcome: 'applied', next: record(write, row, {epoch: firstEpoch})};
+    return {outcome: 'applied', next: record(write, row, {epoch})};
   }
 
   const relation = relate(write, held);
-  const latest = held.lineage.history.at(-1);
   if (relation === 'repeats' || relation === 'overtaken') {
-    const stands = latest.row === write.print.row && !held.purged;
+    const stands =
+      !held.purged && isSameWrite(write, held.lineage.history.at(-1));
     return {outcome: stands ? 'applied' : 'superseded'};
   }
 
   const isConflict = relation === 'conflicts';
-  const seen = seenText(write, held.lineage, relation);
-  const bringsText = ![seen, latest.text].includes(write.print.text);
   const isLater = isConflict
     ? row.updated_at > held.row.updated_at
     : relation !== 'precedes';
   const deletesAgain = held.purged && row.deleted_at;
-  const facts = {
-    relation,
-    seen,
-    bringsText,
-    now,
-    epoch: isConflict ? currentEpoch : firstEpoch,
+  const seen = seenText(write, held.lineage, relation);
+  const decide = isLater && !deletesAgain ? win : lose;
+  return {
+    ...decide(write, row, held, {relation, isConflict, seen, now, epoch}),
+    isConflict,
   };
-  const settled =
-    isLater && !deletesAgain
-      ? win(write, row, held, facts)
-      : lose(write, row, held, facts);
-  return {...settled, isConflict};
 }

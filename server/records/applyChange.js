@@ -34,6 +34,7 @@ function refuseOverQuota({ledger, quotaBytes}, write, held, growth) {
 function describeResult(write, outcome, {row, purged, lineage}) {
   const isAsSent =
     outcome === 'applied' &&
+    !write.isBare &&
     !lineage.is_overruled &&
     row.deleted_at === write.row.deleted_at;
   return isAsSent
@@ -46,8 +47,7 @@ async function applyWrite(push, write, held) {
   const {table, row} = write;
   const settled = settle(write, held, push);
   const entry =
-    settled.next &&
-    entryOf(table, {...settled.next, purged: write.isMarker && 'deleted'});
+    settled.next && entryOf(table, {...settled.next, purged: write.purged});
   const version = settled.loser && (await draftVersion(ledger, settled, push));
   const growth =
     (entry ? entry.bytes - (held?.bytes ?? 0) : 0) + (version?.bytes ?? 0);
@@ -83,7 +83,7 @@ export async function applyChange(push, change) {
   } catch (error) {
     // Whatever else is wrong with the row, what it takes down leaves public view.
     if (held?.row[PUBLIC_FLAG[table]] && takesDown(table, row, held)) {
-      push.ledger.put(entryOf(table, withdraw(table, held)));
+      push.ledger.put(entryOf(table, withdraw(table, held, push.epoch)));
     }
     throw error;
   }

@@ -1,5 +1,5 @@
+import {hash} from 'node:crypto';
 import {settle} from '../../logic/contract/conflictRule.js';
-import {derivedId} from '../../logic/contract/ids.js';
 import {textOf} from '../../logic/contract/tables.js';
 import {isoTime, timeAfter} from '../../logic/contract/times.js';
 import {entryOf} from './ledger.js';
@@ -7,9 +7,12 @@ import {printOf} from './readWrite.js';
 
 const TABLE = 'sermon_versions';
 
-// The id comes from the text, so that a repeated push keeps it only once.
+// A UUID that comes from the text, so that a repeated push keeps it only once.
 const versionId = (sermonId, textPrint) =>
-  derivedId('version', sermonId, textPrint);
+  hash('sha256', `${sermonId} ${textPrint}`).replace(
+    /^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/,
+    '$1-$2-5$3-8$4-$5',
+  );
 
 /** The version that the server has kept of this text, if there is one. */
 export async function findVersion(ledger, sermonId, textPrint) {

@@ -34,13 +34,14 @@ function readContent(table, given, held) {
     const text = held?.lineage.history.at(-1).text;
     return {
       row: marker,
-      isMarker: true,
+      isBare: true,
+      purged: 'deleted',
       print: {row: fingerprint(marker.updated_at), text},
     };
   }
   const flag = PUBLIC_FLAG[table];
   const row = {...held.row, ...marker, ...(flag && {[flag]: false})};
-  return {row, print: printOf(table, row)};
+  return {row, isBare: true, print: printOf(table, row)};
 }
 
 /** A pushed change as a write for the conflict rule. Throws `invalid_row`. */

@@ -1,0 +1,123 @@
+import {
+  expectAgreement,
+  meanwhile,
+  noSignal,
+  onFirst,
+  setUpPair,
+} from '../../../jest/syncSuite.js';
+
+describe('rule 14: after the server is restored from a backup', () => {
+  test('devices send what it lacks, and nothing is taken for deleted or for a conflict', async () => {
+    const {server, phone, tablet, edit, addDevice, sermonOn, syncAll} =
+      await setUpPair();
+    const restore = await server.backUp();
+    await phone.addSermon({title: 'After the backup', themes: ['Hope']});
+    await edit(phone, {manuscript: 'Second draft'});
+    await syncAll(phone, tablet);
+    await edit(phone, {manuscript: 'Third draft', is_public: true});
+    await syncAll(phone);
+    await restore();
+    const fresh = await addDevice('New');
+    await syncAll(fresh, tablet, phone, tablet, fresh);
+
+    expect(await fresh.rows('sermons')).toHaveLength(2);
+    expect(await sermonOn(fresh)).toMatchObject({
+      manuscript: 'Third draft',
+      is_public: true,
+    });
+    expect(
+      (await fresh.rows('sermon_versions')).filter(
+        ({is_reviewed}) => !is_reviewed,
+      ),
+    ).toEqual([]);
+    await expectAgreement(phone, tablet, fresh);
+  });
+
+  test('a device pulls from the start, though its cursor was ahead of the restored stamps', async () => {
+    const {server, phone, tablet, wait, syncAll} = await setUpPair();
+    const restore = await server.backUp();
+    wait(60_000);
+    await phone.addSermon({title: 'After the backup'});
+    await syncAll(phone);
+    await restore();
+    wait(-60_000);
+    await tablet.addSermon({title: 'After the restore'});
+    await syncAll(tablet, phone, tablet);
+    expect(await phone.rows('sermons')).toHaveLength(3);
+    await expectAgreement(phone, tablet);
+  });
+
+  test('text and a withdrawal that it forgot survive a later edit from a stale device', async () => {
+    const {server, phone, tablet, edit, sermonOn, syncAll} = await setUpPair({
+      is_public: true,
+    });
+    const restore = await server.backUp();
+    await edit(tablet, {manuscript: 'Forgotten', is_public: false});
+    await syncAll(tablet);
+    await restore();
+    await edit(phone, {title: 'Typo fixed'});
+    await syncAll(phone, tablet, phone);
+    expect(await sermonOn(phone)).toMatchObject({
+      title: 'Typo fixed',
+      is_public: false,
+    });
+    expect(await phone.rows('sermon_versions')).toMatchObject([
+      {manuscript: 'Forgotten', is_reviewed: false},
+    ]);
+  });
+
+  test('a version survives that only the losing device had been told of', async () => {
+    const {server, phone, tablet, edit, syncAll} = await setUpPair();
+    const restore = await server.backUp();
+    await edit(phone, {notes: 'Loser'});
+    await edit(tablet, {notes: 'Winner'});
+    await syncAll(tablet);
+    phone.network = onFirst('/sync/pull', noSignal);
+    await phone.sync();
+    await restore();
+    await syncAll(phone, tablet);
+    expect(await tablet.rows('sermon_versions')).toContainEqual(
+      expect.objectContaining({notes: 'Loser'}),
+    );
+  });
+
+  test('a sermon purged since the backup is deleted again', async () => {
+    const {server, phone, tablet, id, waitForPurge, sermonOn, syncAll} =
+      await setUpPair({is_public: true});
+    const restore = await server.backUp();
+    await phone.remove('sermons', id);
+    await syncAll(phone);
+    await waitForPurge();
+    await syncAll(phone, tablet);
+    await restore();
+    await syncAll(phone, tablet);
+    expect(await sermonOn(tablet)).toMatchObject({
+      deleted_at: expect.any(String),
+      is_public: false,
+    });
+    await expectAgreement(phone, tablet);
+  });
+
+  test('a restore between the push and the pull loses nothing', async () => {
+    const {server, phone, tablet, edit, sermonOn, syncAll} = await setUpPair();
+    const restore = await server.backUp();
+    await edit(phone, {notes: 'Acknowledged'});
+    phone.network = onFirst('/sync/push', meanwhile(restore));
+    await syncAll(phone, tablet);
+    expect((await sermonOn(tablet)).notes).toBe('Acknowledged');
+  });
+
+  test('files are asked for again until that has been done, across a launch', async () => {
+    const {server, addDevice, syncAll} = await setUpPair();
+    const onEpochChange = jest.fn().mockRejectedValueOnce(new Error('Killed'));
+    const device = await addDevice('Uploader', {onEpochChange});
+    await syncAll(device);
+    await (
+      await server.backUp()
+    )();
+    await device.sync();
+    await device.launch();
+    await syncAll(device, device);
+    expect(onEpochChange).toHaveBeenCalledTimes(2);
+  });
+});

@@ -1,0 +1,105 @@
+import assert from 'node:assert/strict';
+import {LIMITS} from '../../logic/contract/limits.js';
+
+const KEPT_MS = LIMITS.daysBeforePurge * 24 * 60 * 60 * 1000;
+
+const textsIn = (value) => new Set(JSON.stringify(value).match(/<\d+>/g));
+
+/**
+ * Remembers what the preacher did, and knows nothing of how sync works. Every
+ * saved text is unique, so it can be looked for anywhere.
+ */
+export function createOracle(now) {
+  const owed = new Set();
+  const excused = new Set();
+  const arrivals = new Map();
+  const lastHeard = new Map();
+  const withdrawals = new Set();
+  let count = 0;
+  const tick = () => (count += 1);
+
+  return {
+    newText: () => `<${tick()}>`,
+    saved(text, replacedText) {
+      owed.add(text);
+      excused.add(replacedText);
+    },
+
+    /** Only a device that can have heard of a withdrawal may undo it. */
+    setPublic(device, id, isPublic) {
+      if (!isPublic) {
+        withdrawals.add({device, id, arrivedAt: Infinity});
+        return;
+      }
+      for (const withdrawal of withdrawals) {
+        const isKnown =
+          withdrawal.device === device ||
+          withdrawal.arrivedAt < lastHeard.get(device);
+        if (withdrawal.id === id && isKnown) {
+          withdrawals.delete(withdrawal);
+        }
+      }
+    },
+
+    /** A withdrawal that finds its row out of view already has nothing to take down. */
+    async serverGets(device, body, readPublicIds) {
+      textsIn(body).forEach((text) =>
+        arrivals.set(text, arrivals.get(text) ?? now()),
+      );
+      const arriving = [...withdrawals].filter(
+        (withdrawal) =>
+          withdrawal.device === device &&
+          withdrawal.arrivedAt === Infinity &&
+          body.includes(`"id":"${withdrawal.id}"`),
+      );
+      const publicIds = arriving.length ? await readPublicIds() : [];
+      for (const withdrawal of arriving) {
+        withdrawal.arrivedAt = tick();
+        if (!publicIds.includes(withdrawal.id)) {
+          withdrawals.delete(withdrawal);
+        }
+      }
+    },
+    deviceHeard: (device) => lastHeard.set(device, tick()),
+
+    /** A purge may take only the text of deleted sermons, 30 days after it arrived. */
+    checkPurge(before, after) {
+      const live = new Set(
+        before
+          .filter(({table, row}) => table === 'sermons' && !row.deleted_at)
+          .map(({row}) => row.id),
+      );
+      const left = textsIn(after);
+      for (const {row} of before) {
+        for (const text of [...textsIn(row)].filter((one) => !left.has(one))) {
+          assert(
+            !live.has(row.sermon_id ?? row.id),
+            `${text} was purged from a live sermon`,
+          );
+          assert(
+            excused.has(text) || now() - arrivals.get(text) >= KEPT_MS,
+            `${text} was purged early`,
+          );
+          excused.add(text);
+        }
+      }
+    },
+
+    checkNothingIsLost({sermons, sermon_versions}) {
+      const reachable = sermon_versions.filter(({sermon_id}) =>
+        sermons.some(({id}) => id === sermon_id),
+      );
+      const found = textsIn([sermons, reachable]);
+      const lost = [...owed].filter(
+        (text) => !found.has(text) && !excused.has(text),
+      );
+      assert.deepEqual(lost, [], `Saved text has vanished: ${lost}`);
+    },
+
+    checkNothingWithdrawnIsPublic(publicIds) {
+      for (const {id} of withdrawals) {
+        assert(!publicIds.includes(id), `${id} was withdrawn, and is public`);
+      }
+    },
+  };
+}
