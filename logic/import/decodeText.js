@@ -22,8 +22,9 @@ export const ENCODINGS = [
   'utf-16be',
 ];
 
-// Unmarked UTF-16 is often valid UTF-8, with a NUL beside each letter.
-const GARBLED = /\0[^\0]/;
+// Unmarked UTF-16 is often valid UTF-8, with a control character beside each letter.
+// eslint-disable-next-line no-control-regex
+const GARBLED = /[\0-\x08\x0E][^\0][\0-\x08\x0E]/;
 
 /** By the byte-order mark, or else `encoding`, or else UTF-8. Never a guess. */
 export function decodeText(bytes, encoding) {
@@ -31,7 +32,7 @@ export function decodeText(bytes, encoding) {
   try {
     const label = marked ?? encoding ?? 'utf-8';
     const text = new TextDecoder(label, {fatal: true}).decode(bytes);
-    if (!text.includes('\0') || !GARBLED.test(text)) {
+    if (!GARBLED.test(text)) {
       return text;
     }
   } catch {

@@ -7,7 +7,9 @@ const LENGTH = 90;
 export function previewEncoding(bytes, encoding) {
   try {
     const text = decodeText(bytes, encoding);
-    const start = Math.max(0, text.search(/[^\s -~]/) - BEFORE);
+    const from = Math.max(0, text.search(/[^\s -~]/) - BEFORE);
+    // On to the start of a word, if one is near.
+    const start = from && from + text.substr(from, BEFORE).search(/\s/) + 1;
     const words = Array.from(text.slice(start, start + LENGTH * 2));
     return [
       start > 0 ? '…' : '',

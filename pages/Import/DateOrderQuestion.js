@@ -1,5 +1,5 @@
 import {useController} from 'react-hook-form';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Card from '../../components/cards/Card.js';
 import Notice from '../../components/cards/Notice.js';
 import CheckRow from '../../components/inputs/CheckRow.js';
@@ -7,6 +7,7 @@ import BodyText from '../../components/text/BodyText.js';
 import {formatDay} from '../../logic/import/phrases.js';
 import {NO_DATE_ORDER} from '../../logic/import/sermonFields.js';
 import {t} from '../../logic/wording/index.js';
+import {metrics} from '../../styles/metrics.js';
 
 /** Asks how to read a date such as 03/04/2019, for a form's `dateOrder`. */
 export default function DateOrderQuestion(props) {
@@ -36,7 +37,7 @@ export default function DateOrderQuestion(props) {
         </BodyText>
       )}
       <Notice tone="error" message={fieldState.error?.message} />
-      <View role="radiogroup" aria-label={question}>
+      <View role="radiogroup" aria-label={question} style={styles.choices}>
         {Object.entries(readings).map(([order, date]) =>
           choice(order, formatDay(date), t(`importing.dates.${order}`)),
         )}
@@ -45,3 +46,5 @@ export default function DateOrderQuestion(props) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({choices: {gap: metrics.space}});

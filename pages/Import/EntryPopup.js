@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import ActionButton from '../../components/buttons/ActionButton.js';
 import Notice from '../../components/cards/Notice.js';
@@ -13,7 +14,8 @@ import ChurchFields from './ChurchFields.js';
 /** Corrects one entry. `saving` is the mutation that takes `{number, typed}`. */
 export default function EntryPopup(props) {
   const {entry, saving, onClose} = props;
-  const {control, handleSubmit} = useForm({
+  const [isAsking, setAsking] = useState(false);
+  const {control, handleSubmit, formState} = useForm({
     defaultValues: Object.fromEntries(
       ['title', 'passage', 'date', 'church', 'location'].map((name) => [
         name,
@@ -28,15 +30,28 @@ export default function EntryPopup(props) {
       validate: (day) => !day || isDate(day) || t('importing.entry.badDate'),
     },
   });
+  const {isDirty} = formState;
   const save = (typed) =>
     saving.mutate({number: entry.number, typed}, {onSuccess: onClose});
   return (
     <Popup
       title={t('importing.entry.formTitle')}
-      onClose={onClose}
+      onClose={isDirty && !isAsking ? () => setAsking(true) : onClose}
       testID="import.correction"
       footer={
-        <ActionButton label={t('common.save')} onPress={handleSubmit(save)} />
+        <>
+          <Notice
+            tone="warning"
+            message={isAsking && t('common.unsaved.message')}
+          >
+            <ActionButton
+              kind="danger"
+              label={t('common.unsaved.discard')}
+              onPress={onClose}
+            />
+          </Notice>
+          <ActionButton label={t('common.save')} onPress={handleSubmit(save)} />
+        </>
       }
     >
       <FormField

@@ -25,6 +25,7 @@ describe('text as it is really saved', () => {
       ['CR CR LF', TEXT.replace(/\n/g, '\r\r\n')],
       ['Unicode separators', TEXT.replace(/\n/g, '\u2028')],
       ['a DOS end mark and padding', `${TEXT}\x1A\0\0`],
+      ['a stray NUL', TEXT.replace('plan', 'pl\0an')],
       ['decomposed accents', TEXT.normalize('NFD')],
       ['a byte-order mark', `\uFEFF${TEXT}`],
       ['UTF-16 LE', utf16(`\uFEFF${TEXT}`)],
@@ -44,7 +45,7 @@ describe('text as it is really saved', () => {
 
   test('a preview shows the words that the encoding decides', () => {
     const bytes = Buffer.from(`${'word '.repeat(20)}caf\xE9`, 'latin1');
-    expect(previewEncoding(bytes, 'windows-1252')).toMatch(/^….* word café$/);
+    expect(previewEncoding(bytes, 'windows-1252')).toMatch(/^…(word )+café$/);
     expect(previewEncoding(bytes, 'windows-1251')).toMatch(/cafй$/);
     expect(previewEncoding(bytes, 'euc-kr')).toBeNull();
   });
@@ -56,6 +57,7 @@ test.each([
   ['a.docx', 'empty', /no text/, makeDocx('<w:p/>')],
   ['a.txt', 'encoding_unknown', /older text encoding/, WESTERN],
   ['a.txt', 'encoding_unknown', /older text encoding/, utf16('Plain words')],
+  ['a.txt', 'encoding_unknown', /older text encoding/, utf16('Благодать')],
   ['a.txt', 'unreadable', /cut short/, utf16('\uFEFFWords').subarray(0, 5)],
   ['a.doc', 'unsupported_type', /save it as \.docx/, 'x'],
   ['a.pages', 'unsupported_type', /export it to Word/, 'x'],

@@ -1,0 +1,90 @@
+import {makeDocx, makeZip, wordParagraph} from '../jest/importFiles.js';
+import {
+  control,
+  field,
+  fill,
+  press,
+  see,
+  signIn,
+  signUp,
+  syncNow,
+} from './support/actions.js';
+import {useBrowser} from './support/browser.js';
+
+const world = useBrowser();
+
+async function openImport() {
+  const page = await world.openDevice();
+  const account = await signUp(page);
+  await press(page, 'Import');
+  return {page, account};
+}
+
+async function pickZip(page, files) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    press(page, 'Choose files'),
+  ]);
+  await chooser.setFiles({
+    name: 'sermons.zip',
+    mimeType: 'application/zip',
+    buffer: Buffer.from(makeZip(files)),
+  });
+}
+
+async function searchTitles(page, query) {
+  await fill(page, 'Search', query);
+  const titles = page.getByTestId('library.row.title');
+  await titles.nth(1).waitFor({state: 'detached'});
+  await titles.first().waitFor();
+  return titles.allTextContents();
+}
+
+test('acceptance check 8: Text import', async () => {
+  const {page} = await openImport();
+  await fill(
+    page,
+    'Sermon text',
+    'The Good Shepherd\n\nOur text is Psalm 23, which we all know.',
+  );
+  await press(page, 'Continue');
+  expect(await control(page, 'Psalm 23', 'checkbox').isChecked()).toBe(true);
+  await press(page, 'Confirm');
+  await control(page, 'Save').waitFor();
+  expect(await field(page, 'Title').inputValue()).toBe('The Good Shepherd');
+  await see(page, 'Psalm 23');
+});
+
+test('a ZIP imports, is searchable, reaches a second device, and adds nothing a second time', async () => {
+  const files = {
+    'Word/bread.docx': makeDocx(
+      wordParagraph('Bread for the Road') +
+        wordParagraph('He slept under a juniper (1 Kings 19:5).'),
+    ),
+    'Old/jose.txt': Buffer.from('La fe de José\n\nGenesis 50:20', 'latin1'),
+    'Old/advent.doc': 'x',
+  };
+  for (let psalm = 1; psalm <= 120; psalm += 1) {
+    files[`Psalms/${psalm}.md`] =
+      `# Song ${psalm}\n\nText: Psalm ${psalm}\n\n${`Sing ${psalm} times. `.repeat(300)}`;
+  }
+  const {page, account} = await openImport();
+  await pickZip(page, files);
+  await see(page, /^Old\/advent\.doc: .*save it as \.docx/);
+  await press(page, 'Choose encoding');
+  await press(page, 'Use this encoding');
+  await press(page, 'Import 122 sermons');
+  await see(page, '122 sermons imported');
+  await press(page, 'Import more');
+  await pickZip(page, files);
+  await see(page, /121 are copies/);
+  expect(await control(page, 'Nothing is ticked').isDisabled()).toBe(true);
+  await press(page, 'Back');
+  expect(await searchTitles(page, 'juniper')).toEqual(['Bread for the Road']);
+  await syncNow(page);
+
+  const tablet = await world.openDevice();
+  await signIn(tablet, account);
+  await syncNow(tablet);
+  expect(await searchTitles(tablet, 'Psalm 119:105')).toEqual(['Song 119']);
+});
