@@ -1,9 +1,12 @@
+import {BOOKS} from '../../logic/scripture/index.js';
+
 export const INDEXED_TABLES = ['sermons', 'scripture_refs'];
 
-/** A condition that the sermon with this id is in the library and not deleted. */
+/** A condition that the sermon with this id has arrived and is not deleted. */
 export const isLiveSermon = (id) =>
   `EXISTS (SELECT 1 FROM sermons INDEXED BY sermons_in_brief
     WHERE id = ${id} AND deleted_at IS NULL)`;
+const OF_LIVE_SERMON = isLiveSermon('sermon_id');
 
 /**
  * Selects `columns` of each reference `r` that touches the chapters of a row of
@@ -17,6 +20,7 @@ export const touchingWanted = (columns) =>
   ]
     .map(
       (touches) => `SELECT ${columns} FROM wanted CROSS JOIN scripture_refs r
+        INDEXED BY scripture_refs_by_passage
         WHERE r.book_code = book AND r.deleted_at IS NULL AND ${touches}`,
     )
     .join(' UNION ALL ');
@@ -26,20 +30,29 @@ const countsBy = (key, rows) =>
 
 /** The number of sermons that cite each book, by its code. */
 export async function countSermonsByBook(db) {
+  // Checking each sermon once costs less than checking each of its references.
+  // The LIMIT stops SQLite from moving the check back inside.
   const rows = await db.all(
-    `SELECT book_code, count(DISTINCT sermon_id) AS sermons FROM scripture_refs
-     WHERE deleted_at IS NULL AND book_code IS NOT NULL AND ${isLiveSermon('sermon_id')}
-     GROUP BY book_code`,
+    `WITH gone AS MATERIALIZED (SELECT sermon_id FROM
+       (SELECT sermon_id FROM scripture_refs GROUP BY sermon_id LIMIT -1) WHERE NOT ${OF_LIVE_SERMON})
+     SELECT value AS book_code, (SELECT count(DISTINCT sermon_id) FROM scripture_refs
+       WHERE book_code = value AND deleted_at IS NULL AND sermon_id NOT IN gone) AS sermons
+     FROM json_each(?)`,
+    [JSON.stringify(BOOKS.map(({code}) => code))],
   );
-  return countsBy('book_code', rows);
+  return countsBy(
+    'book_code',
+    rows.filter(({sermons}) => sermons > 0),
+  );
 }
 
 /** `{sermons, chapters}`: the sermons that cite a book, and each chapter of it. */
 export async function countSermonsByChapter(db, bookCode) {
   const rows = await db.all(
     `WITH RECURSIVE
-       cited AS MATERIALIZED (SELECT sermon_id, chapter, chapter_end FROM scripture_refs
-         WHERE book_code = ? AND deleted_at IS NULL AND ${isLiveSermon('sermon_id')}),
+       cited AS MATERIALIZED (SELECT sermon_id, chapter, chapter_end
+         FROM scripture_refs INDEXED BY scripture_refs_by_book
+         WHERE book_code = ? AND deleted_at IS NULL AND ${OF_LIVE_SERMON}),
        touched AS (SELECT * FROM cited UNION ALL
          SELECT sermon_id, chapter + 1, chapter_end FROM touched WHERE chapter < chapter_end)
      SELECT 0 AS chapter, count(DISTINCT sermon_id) AS sermons FROM cited UNION ALL
@@ -57,7 +70,7 @@ export async function listChapterCitations(db, bookCode, chapter) {
      SELECT book_code, chapter, verse_start, verse_end, chapter_end,
        json_group_array(sermon_id) AS ids
      FROM (${touchingWanted('book_code, chapter, verse_start, verse_end, chapter_end, sermon_id')})
-     WHERE ${isLiveSermon('sermon_id')}
+     WHERE ${OF_LIVE_SERMON}
      GROUP BY chapter, verse_start, verse_end, chapter_end`,
     [bookCode, chapter, chapter],
   );

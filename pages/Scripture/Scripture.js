@@ -41,10 +41,10 @@ export default function Scripture() {
             ) : (
               <Notice message={t('scripture.empty')} />
             )}
-            {testaments.map(({name, books}) => (
+            {testaments.map(({name, books}, index) => (
               <Fragment key={name}>
                 <Heading>{t(`scripture.${name}`)}</Heading>
-                <TileGrid leastWidth={150}>
+                <TileGrid leastWidth={150} firstRows={index ? 0 : 11}>
                   {books.map((book) => (
                     <CountTile
                       key={book.code}

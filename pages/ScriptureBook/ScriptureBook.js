@@ -27,7 +27,7 @@ export default function ScriptureBook(props) {
               testID="scriptureBook.all"
             />
             {sermons > 0 && (
-              <TileGrid leastWidth={72}>
+              <TileGrid leastWidth={72} firstRows={8}>
                 {chapterNumbers.map((chapter) => (
                   <CountTile
                     key={chapter}
