@@ -121,10 +121,15 @@ export async function serve({storage, env, ...parts} = {}) {
 }
 
 /** The same for the server as its own process. */
-export async function serveAsProcess(...options) {
-  const server = await startServerProcess(...options);
+export async function serveAsProcess(env) {
+  const server = await startServerProcess(env);
   closeAfterTest(server.close);
-  return Object.assign(server, {guest: httpClient(server.url)});
+  async function findPid() {
+    const logged = () => server.output.match(/"pid":(\d+)/);
+    await until(logged);
+    return Number(logged()[1]);
+  }
+  return Object.assign(server, {guest: httpClient(server.url), findPid});
 }
 
 export const runCli = (args, env) =>

@@ -18,7 +18,6 @@ import {
 
 const LONGEST_TEST_MS = 600_000;
 const bytesOf = (key) => pngBytes(300_000, key);
-const pidOf = ({output}) => output.match(/"pid":(\d+)/)[1];
 
 /** Pushes and uploads from four loops, and records what the server acknowledged. */
 function createWriter(client) {
@@ -129,8 +128,9 @@ test.each(['fast', 'immediate'])(
 
 test('when the system refuses to let files grow, errors are clean until it relents', async () => {
   const server = await serveAsProcess();
+  const pid = await server.findPid();
   const limit = (bytes) =>
-    execFileSync('prlimit', ['--pid', pidOf(server), `--fsize=${bytes}:`]);
+    execFileSync('prlimit', ['--pid', `${pid}`, `--fsize=${bytes}:`]);
   const ruth = await server.guest.signUp();
   const {record, writeThrough} = createWriter(ruth);
   await writeThrough(() => limit(100_000));
@@ -152,7 +152,10 @@ test(
     });
     const ruth = await server.guest.signUp();
     const answers = await sendBadBodies(ruth, {count: 500});
-    const status = readFileSync(`/proc/${pidOf(server)}/status`, 'utf8');
+    const status = readFileSync(
+      `/proc/${await server.findPid()}/status`,
+      'utf8',
+    );
 
     expect(answers.filter((answer) => !isCleanRefusal(answer))).toEqual([]);
     // Far above the usual few milliseconds, so that a busy machine passes.
