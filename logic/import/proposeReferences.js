@@ -1,7 +1,7 @@
 import {LIMITS} from '../contract/limits.js';
 import {addReferences, findReferences} from '../scripture/index.js';
 
-// A sermon's text, quoted in full, ends within about this many characters.
+// A sermon's text, quoted in full, ends with the first paragraph or about this far in.
 const OPENING_LENGTH = 1500;
 
 export const withPrimary = (references, primary = references[0]) =>
@@ -21,9 +21,10 @@ export function proposeReferences({title, text, readings}, body, frontMatter) {
     [],
     [...named, ...found, ...findReferences(frontMatter)],
   );
+  const openingEnd = Math.max(OPENING_LENGTH, body.indexOf('\n\n'));
   return {
     references: withPrimary(all.slice(0, LIMITS.referencesPerSermon)),
     unlinkedCount: Math.max(0, all.length - LIMITS.referencesPerSermon),
-    isTextUnnamed: !named.length && found[0]?.start > OPENING_LENGTH,
+    isTextUnnamed: !named.length && found[0]?.start > openingEnd,
   };
 }

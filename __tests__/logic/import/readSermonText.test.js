@@ -63,6 +63,15 @@ describe('titles', () => {
     expect(readSermonText(text).manuscript).toBe(text);
   });
 
+  test('a long heading is not taken for prose', () => {
+    const title =
+      'Sermon 12 | "Your Rowers Have Brought You Into Great Waters."';
+    expect(readSermonText(`# ${title}\n${PROSE}`)).toMatchObject({
+      title,
+      manuscript: PROSE,
+    });
+  });
+
   test('a title in capitals that wraps is joined', () => {
     const first =
       'A LIGHT THAT IS GIVEN TO THE SOUL BY THE SPIRIT, SHOWN TO BE BOTH';
@@ -190,7 +199,7 @@ describe('references', () => {
   });
 
   test('a main passage from deep in the text is flagged', () => {
-    const opening = 'No text is named here. '.repeat(100);
+    const opening = 'No text is named here.\n\n'.repeat(100);
     expect(readSermonText(`Grace\n\n${opening}${PROSE}`).isTextUnnamed).toBe(
       true,
     );

@@ -93,7 +93,8 @@ const isWrapped = (line, next) =>
 const opensProse = (line, next) =>
   isLong(line) &&
   !isCapitals(line.plain) &&
-  (/[.,;:"”]$/.test(line.raw) ||
+  !/^[#*_%]/.test(line.raw) &&
+  (/[.,;:]["”]?$/.test(line.raw) ||
     Boolean(next?.followsClosely && next.hasWords && !next.field));
 
 function readTitle(lines, index, facts) {
