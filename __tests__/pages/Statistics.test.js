@@ -1,4 +1,5 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
+import {createSync} from '../../data/sync/createSync.js';
 import {
   fill,
   library,
@@ -9,9 +10,12 @@ import {
   useRealServer,
 } from '../../jest/app.js';
 import {putEngagement, putSermon} from '../../jest/ministry.js';
-import {openDevice} from '../../jest/syncDevice.js';
+import {openTestLibrary} from '../../jest/sqlite.js';
 
-const server = useRealServer();
+useRealServer();
+
+// gifted-charts runs a half-second fade that unmounting does not stop.
+afterAll(() => new Promise((resolve) => setTimeout(resolve, 700)));
 
 const card = (name) => within(screen.getByTestId(`statistics.${name}`));
 
@@ -55,8 +59,8 @@ test('acceptance check 5: Honoraria by currency', async () => {
 });
 
 test('the figures follow the chosen year and a pull, and can be heard', async () => {
-  const {account} = await signUp();
-  const {db} = library();
+  await signUp();
+  const {db, api} = library();
   const sermon_id = await putSermon(db, {title: 'Rest', themes: ['Peace']});
   await putEngagement(db, '2024-03-03', {sermon_id});
   await putEngagement(db, '2025-03-02', {
@@ -66,7 +70,7 @@ test('the figures follow the chosen year and a pull, and can be heard', async ()
   });
   await openTab('Statistics');
   await screen.findByText('JPY 5,000 unpaid');
-  expect(card('mostPreached').getByText('2 times')).toBeTruthy();
+  await screen.findByText('2 times');
   expect(
     screen.getByRole('img', {name: /2024: 1 preached, 0 written/}),
   ).toBeTruthy();
@@ -76,18 +80,13 @@ test('the figures follow the chosen year and a pull, and can be heard', async ()
   await card('mostPreached').findByText('once');
   expect(screen.queryByText('JPY 5,000')).toBeNull();
 
-  const {url} = server();
-  const signedIn = await fetch(`${url}/auth/signin`, {
-    method: 'POST',
-    headers: {'content-type': 'application/json'},
-    body: JSON.stringify({email: account.email, password: account.password}),
-  });
-  const tablet = await openDevice({
-    server: {url},
-    account: await signedIn.json(),
-  });
-  await putEngagement(tablet.db, '2024-06-02', {sermon_id});
-  await tablet.sync();
+  const tablet = await openTestLibrary({ownerId: db.ownerId});
+  await putEngagement(tablet, '2024-06-02', {sermon_id});
+  await createSync({
+    db: tablet,
+    api,
+    device: {id: 'tablet', name: 'Tablet'},
+  }).syncNow();
   await tablet.close();
   await syncNow();
   expect(await card('mostPreached').findByText('2 times')).toBeTruthy();

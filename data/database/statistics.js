@@ -22,15 +22,15 @@ const LOCAL_YEAR = `CAST(CASE WHEN substr(e.starts_at, 6, 5) IN ('12-31', '01-01
 const CREATED_YEAR = `CAST(CASE WHEN substr(s.created_at, 6, 5) IN ('12-31', '01-01')
   THEN datetime(s.created_at, ? || ' minutes') ELSE s.created_at END AS INTEGER)`;
 
-// One row for each year in which a sermon was preached, or else for the year of
-// its making. Its values are the device's offset at New Year, then the time now.
+// One row for each time that a sermon was preached, or else one for its making.
+// Its values are the device's offset at New Year, then the time now.
 const SERMON_YEARS = `sermon_years AS (
   SELECT s.id, s.title, s.occasion, coalesce(${LOCAL_YEAR}, ${CREATED_YEAR}) AS year,
-    COUNT(e.starts_at) AS times
+    e.starts_at IS NOT NULL AS times
   FROM sermons s INDEXED BY sermons_in_brief
   LEFT JOIN engagements e
     ON e.sermon_id = s.id AND e.deleted_at IS NULL AND e.starts_at <= ?
-  WHERE s.deleted_at IS NULL GROUP BY s.id, year)`;
+  WHERE s.deleted_at IS NULL)`;
 
 function sermonYearsValues(db) {
   const newYear = new Date(new Date(db.now()).getFullYear(), 0, 1);
@@ -41,7 +41,8 @@ function sermonYearsValues(db) {
 async function countByYear(db) {
   const sermons = await db.all(
     `WITH ${SERMON_YEARS}
-     SELECT year, SUM(times > 0) AS preached, SUM(times = 0) AS unpreached
+     SELECT year, COUNT(DISTINCT id) - SUM(times = 0) AS preached,
+       SUM(times = 0) AS unpreached
      FROM sermon_years GROUP BY year ORDER BY year DESC`,
     sermonYearsValues(db),
   );
@@ -63,7 +64,7 @@ async function rankWithin(db, year) {
   const rows = await db.all(
     `WITH ${SERMON_YEARS}, counted AS MATERIALIZED (
        SELECT id, title, occasion, SUM(times) AS times FROM sermon_years
-       WHERE year = coalesce(?, year) GROUP BY id)
+       WHERE ? IS NULL OR year = ? GROUP BY id)
      SELECT * FROM (
        SELECT 'theme' AS kind, t.id, t.name, COUNT(*) AS total
        FROM themes t
@@ -76,8 +77,9 @@ async function rankWithin(db, year) {
      UNION ALL SELECT 'sermons', NULL, occasion, COUNT(*) FROM counted GROUP BY occasion
      UNION ALL SELECT 'engagements', NULL, occasion, COUNT(*)
        FROM engagements e NOT INDEXED
-       WHERE deleted_at IS NULL AND coalesce(? = ${LOCAL_YEAR}, 1) GROUP BY occasion`,
-    [...sermonYearsValues(db), year, year],
+       WHERE deleted_at IS NULL AND (? IS NULL OR ${LOCAL_YEAR} = ?)
+       GROUP BY occasion`,
+    [...sermonYearsValues(db), year, year, year, year],
   );
   const ofKind = (wanted) =>
     rows

@@ -46,7 +46,7 @@ export default function SermonsByYear(props) {
         accessible
         role="img"
         onLayout={({nativeEvent: {layout}}) =>
-          layout.width && setWidth(layout.width)
+          layout.width && setWidth(Math.floor(layout.width))
         }
         aria-label={bars
           .map((bar) => t('statistics.yearFigures', bar))

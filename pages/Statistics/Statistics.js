@@ -3,29 +3,9 @@ import PickerField from '../../components/inputs/PickerField.js';
 import EmptyState from '../../components/layout/EmptyState.js';
 import Page from '../../components/layout/Page.js';
 import QueryState from '../../components/layout/QueryState.js';
-import {counted} from '../../logic/statistics/counted.js';
 import {t} from '../../logic/wording/index.js';
-import Honoraria from './Honoraria.js';
-import Ranking from './Ranking.js';
-import SermonsByYear from './SermonsByYear.js';
-import Totals from './Totals.js';
+import Figures from './Figures.js';
 import useStatistics from './useStatistics.js';
-
-const occasionRow = ({name, sermons, engagements}) => ({
-  id: name ?? '',
-  name: name ?? t('statistics.noOccasion'),
-  figure: [
-    sermons && counted('sermons', sermons),
-    engagements && counted('engagements', engagements),
-  ]
-    .filter(Boolean)
-    .join('\n'),
-});
-
-const countedIn = (unit) => (row) => ({
-  ...row,
-  figure: counted(unit, row.total),
-});
 
 export default function Statistics() {
   const {statistics, year, yearOptions, chooseYear, openSermon, writeSermon} =
@@ -50,19 +30,7 @@ export default function Statistics() {
         value={year}
         onChange={chooseYear}
       />
-      <Totals figures={figures} />
-      <SermonsByYear years={figures.sermonsByYear} chosenYear={figures.year} />
-      <Honoraria years={figures.honoraria} />
-      <Ranking
-        subject="themes"
-        rows={figures.themes.map(countedIn('sermons'))}
-      />
-      <Ranking
-        subject="mostPreached"
-        rows={figures.mostPreached.map(countedIn('times'))}
-        onOpen={openSermon}
-      />
-      <Ranking subject="occasions" rows={figures.occasions.map(occasionRow)} />
+      <Figures figures={figures} onOpenSermon={openSermon} />
     </>
   );
 

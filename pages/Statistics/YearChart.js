@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {BarChart} from 'react-native-gifted-charts';
 import BodyText from '../../components/text/BodyText.js';
@@ -17,7 +18,7 @@ const totalLabel = (bar) => () => (
   </BodyText>
 );
 
-export default function YearChart(props) {
+function YearChart(props) {
   const {bars, room, chosenYear, colors, width, height} = props;
   const slot = width / room;
   const barWidth = slot * 0.8;
@@ -52,6 +53,8 @@ export default function YearChart(props) {
     />
   );
 }
+
+export default memo(YearChart);
 
 const styles = StyleSheet.create({
   year: {color: palette.slate, fontSize: fontSizes.small, textAlign: 'center'},

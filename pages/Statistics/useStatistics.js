@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {keepPreviousData} from '@tanstack/react-query';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {
   readStatistics,
   STATISTICS_TABLES,
@@ -27,7 +27,10 @@ export default function useStatistics() {
     year: year === null ? null : String(year),
     yearOptions: years.map(String).map((value) => ({label: value, value})),
     chooseYear: (text) => setYear(text === null ? null : Number(text)),
-    openSermon: (sermonId) => navigation.push('SermonDetail', {sermonId}),
+    openSermon: useCallback(
+      (sermonId) => navigation.push('SermonDetail', {sermonId}),
+      [navigation],
+    ),
     writeSermon: () => navigation.navigate('SermonEditor', {}),
   };
 }
