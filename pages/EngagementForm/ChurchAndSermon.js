@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import IconAction from '../../components/buttons/IconAction.js';
 import Tag from '../../components/buttons/Tag.js';
@@ -16,7 +17,7 @@ import SermonPicker from './SermonPicker.js';
 import useChurchAndSermon from './useChurchAndSermon.js';
 
 /** Where and what, with what that church has already heard. */
-export default function ChurchAndSermon(props) {
+function ChurchAndSermon(props) {
   const {control} = props;
   const choice = useChurchAndSermon(props);
   const {suggestions, hasSermon, sermonTitle = ''} = choice;
@@ -90,6 +91,8 @@ export default function ChurchAndSermon(props) {
     </>
   );
 }
+
+export default memo(ChurchAndSermon);
 
 const {backgroundColor, borderColor, borderRadius, borderWidth} = inputBox;
 

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {memo, useDeferredValue, useMemo} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import CheckRow from '../../components/inputs/CheckRow.js';
 import FormField from '../../components/inputs/FormField.js';
@@ -8,7 +8,7 @@ import {readAmount} from '../../logic/engagements/readAmount.js';
 import {t} from '../../logic/wording/index.js';
 import FieldPair from './FieldPair.js';
 
-export default function HonorariumFields(props) {
+function HonorariumFields(props) {
   const {control, decimalSeparator} = props;
   const amount = useWatch({control, name: 'amount'});
   const {field: paid} = useController({control, name: 'paid'});
@@ -20,9 +20,14 @@ export default function HonorariumFields(props) {
   const read = (text, code) =>
     readAmount(text, {currency: code, decimalSeparator});
   const {minor = null} = read(amount, currency.value);
+  // The form is drawn first with the chosen currency alone, and then with the long list.
+  const isSettled = useDeferredValue(true, false);
   const options = useMemo(
-    () => currencyChoices(currency.value),
-    [currency.value],
+    () =>
+      currencyChoices(currency.value).filter(
+        ({value}) => isSettled || value === currency.value,
+      ),
+    [currency.value, isSettled],
   );
 
   return (
@@ -63,3 +68,5 @@ export default function HonorariumFields(props) {
     </>
   );
 }
+
+export default memo(HonorariumFields);

@@ -1,4 +1,4 @@
-import {Fragment} from 'react';
+import {Fragment, memo} from 'react';
 import {Controller} from 'react-hook-form';
 import {Platform} from 'react-native';
 import DateTimeField from '../../components/device/DateTimeField.js';
@@ -17,7 +17,7 @@ import FieldPair from './FieldPair.js';
 // The wheels of iOS open under their field, and need the whole width.
 const Pair = Platform.OS === 'ios' ? Fragment : FieldPair;
 
-export default function StartFields(props) {
+function StartFields(props) {
   const {control, saved} = props;
   const picker = (name, problemOf) => (
     <Controller
@@ -52,3 +52,5 @@ export default function StartFields(props) {
     </>
   );
 }
+
+export default memo(StartFields);
