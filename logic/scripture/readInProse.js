@@ -1,7 +1,7 @@
 import {LETTER, matchAt, skip} from './patterns.js';
 import {readBookEndingWith} from './readBook.js';
 import {readCitation} from './readCitation.js';
-import {ordinalBefore, readNumberFirst} from './readNumberFirst.js';
+import {readNthBehind, readNumberFirst} from './readNumberFirst.js';
 
 const WORD_BEHIND = new RegExp(
   `(?<=(${LETTER}{2,21})([^A-Za-z\\d]{0,20}))`,
@@ -39,7 +39,7 @@ function readNameFirst(text, at, floor) {
 function readFromChapterWord(text, at, floor) {
   const passages = readNumberFirst(text, at, floor, false);
   // "Romans, the eighth chapter"
-  const nth = !passages && ordinalBefore(text, at, floor);
+  const nth = !passages && readNthBehind(text, at, floor);
   return nth ? readNameFirst(text, nth.start, floor) : passages;
 }
 

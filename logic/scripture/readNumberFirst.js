@@ -16,7 +16,7 @@ const PSALM =
   /(?:Psalm|PSALM|psalm(?!\s(?:of\s(?:the|a)|we|[Ii]|that|which|in)\s))\b(?!\s\d)/y;
 
 /** `{start, value}` of "the fifth " before `at`, or null. */
-export function ordinalBefore(text, at, floor) {
+export function readNthBehind(text, at, floor) {
   const match = lookBack(ORDINAL_BEHIND, text, at, floor);
   return (
     match && {
@@ -86,7 +86,7 @@ function citeNumberedChapter(text, at, floor, isTyped) {
 export function readNumberFirst(text, at, floor, isTyped) {
   const psalmEnd = skip(PSALM, text, at);
   const chapterEnd = skip(CHAPTER, text, at);
-  const nth = (psalmEnd || chapterEnd) && ordinalBefore(text, at, floor);
+  const nth = (psalmEnd || chapterEnd) && readNthBehind(text, at, floor);
   const name =
     nth &&
     (psalmEnd
