@@ -1,7 +1,10 @@
 import {useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 import IconAction from '../../components/buttons/IconAction.js';
-import {INPUT_PART_SIZE} from '../../components/device/inputPartSize.js';
+import {
+  INPUT_PART_SIZE,
+  longInputRef,
+} from '../../components/device/longInput.js';
 import BodyText from '../../components/text/BodyText.js';
 import {cutPart} from '../../logic/manuscript/sections.js';
 import {t} from '../../logic/wording/index.js';
@@ -57,6 +60,7 @@ export default function ManuscriptWriter(props) {
       )}
       <TextInput
         key={part.visit}
+        ref={longInputRef}
         testID="sermonEditor.manuscript"
         aria-label={t('common.fields.manuscript')}
         multiline

@@ -3,3 +3,6 @@
  * manuscript over twice this length (an hour's speaking) is edited in parts.
  */
 export const INPUT_PART_SIZE = 25_000;
+
+/** A ref for a long input. Only a browser has anything to do with it. */
+export function longInputRef() {}
