@@ -1,5 +1,6 @@
 import {LIMITS} from '../../logic/contract/limits.js';
 import {PUBLIC_FLAG} from '../../logic/contract/tables.js';
+import {rowJson} from './rowJson.js';
 
 const DAYS_KEPT_MS = LIMITS.daysBeforePurge * 24 * 60 * 60 * 1000;
 const ROWS_PER_STATEMENT = 1000;
@@ -27,17 +28,12 @@ export function* inBatches(list, size = ROWS_PER_STATEMENT) {
   }
 }
 
-/** A row's place in a pull. A marker says that it is purged, and whether with its sermon. */
-export const changeOf = (table, {row, purged}) => ({
-  table,
-  row,
-  ...(purged && {purged}),
-});
-
-/** `{row, lineage, purged}` made ready for the ledger, which adds the stamp. */
-export function entryOf(table, held) {
-  const change_json = JSON.stringify(changeOf(table, held));
-  return {...held, table, change_json, bytes: Buffer.byteLength(change_json)};
+/** `{row, lineage, purged}` with the JSON that a pull sends for it. The ledger adds the stamp. */
+export function entryOf(table, {row, lineage, purged}) {
+  const marked = purged ? `,"purged":"${purged}"` : '';
+  const change_json = `{"table":"${table}","row":${rowJson(row)}${marked}}`;
+  const bytes = Buffer.byteLength(change_json);
+  return {table, row, lineage, purged, change_json, bytes};
 }
 
 const fromRecord = ({table_name, bytes, lineage, change_json}) => ({

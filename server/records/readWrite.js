@@ -1,7 +1,16 @@
 import {hash} from 'node:crypto';
-import {PUBLIC_FLAG, textOf} from '../../logic/contract/tables.js';
+import {
+  PUBLIC_FLAG,
+  SERMON_TEXT_FIELDS,
+  TABLES,
+  textOf,
+} from '../../logic/contract/tables.js';
 import {invalidRow, isBareDelete, readMarker, readRow} from './readRow.js';
 import {readTime} from './readTime.js';
+
+const OTHER_SERMON_FIELDS = Object.keys(TABLES.sermons).filter(
+  (name) => !(name in SERMON_TEXT_FIELDS),
+);
 
 const fingerprint = (text) => hash('sha256', text, 'base64url').slice(0, 16);
 
@@ -9,9 +18,12 @@ export function printOf(table, row) {
   if (table !== 'sermons') {
     return {row: fingerprint(JSON.stringify(row))};
   }
-  const text = fingerprint(Object.values(textOf(row)).join('\0'));
-  const {manuscript, outline, notes, ...shortFields} = row;
-  return {row: fingerprint(text + JSON.stringify(shortFields)), text};
+  const {manuscript, ...otherText} = textOf(row);
+  const text = fingerprint(
+    fingerprint(manuscript) + Object.values(otherText).join('\0'),
+  );
+  const others = OTHER_SERMON_FIELDS.map((name) => row[name]);
+  return {row: fingerprint([text, ...others].join()), text};
 }
 
 function readBase(given) {
