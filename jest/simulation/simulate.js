@@ -9,6 +9,11 @@ import {createWorld} from './world.js';
 const START = Date.UTC(2030, 0, 1);
 const MOST_ROUNDS = 6;
 
+// Under Jest, SQLite's rows come from another realm, whose prototypes never compare equal.
+const plain = (value) => JSON.parse(JSON.stringify(value ?? null));
+const assertSame = (actual, expected, message) =>
+  assert.deepEqual(plain(actual), plain(expected), message);
+
 /** Syncs every device, without faults, until a round has sent nothing. Gives their one library. */
 async function settleDown(world) {
   const {devices, server} = world;
@@ -38,12 +43,8 @@ async function settleDown(world) {
       0,
       `${device.name} has unsent rows`,
     );
-    assert.deepEqual(device.refusals, [], `${device.name} was signed out`);
-    assert.deepEqual(
-      await device.everything(),
-      library,
-      `${device.name} disagrees`,
-    );
+    assertSame(device.refusals, [], `${device.name} was signed out`);
+    assertSame(await device.everything(), library, `${device.name} disagrees`);
   }
   return library;
 }
@@ -62,7 +63,7 @@ async function checkPublicView({server, oracle}, {sermons, public_profiles}) {
     headers: {accept: 'application/json'},
   });
   const titles = (list) => list?.map(({title}) => title).sort();
-  assert.deepEqual(
+  assertSame(
     titles(page.json().sermons),
     enabled.length ? titles(published) : undefined,
   );
@@ -86,7 +87,7 @@ async function checkLastWriteStands(world, device, before) {
       written.text,
       'The last write was undone',
     );
-    assert.deepEqual(
+    assertSame(
       after.sermon_versions,
       before.sermon_versions,
       'A lone write was taken for a conflict',
