@@ -53,6 +53,7 @@ test("words are found in any script on the browser's SQLite, and a filter is a r
   const page = await libraryOf(['Plain', 'Psalm 23']);
   await press(page, 'New sermon');
   await fill(page, 'Title', 'Many Tongues');
+  await page.getByTestId('sermonEditor.openManuscript').click();
   await fill(
     page,
     'Manuscript',

@@ -6,6 +6,10 @@ import SermonRow from '../cards/SermonRow.js';
 import {pageContent} from './Page.js';
 import QueryState from './QueryState.js';
 
+const keyById = ({id}) => id;
+// Each keystroke brings other sermons, and refilling a row costs less than making one.
+const keyByPlace = (_, index) => String(index);
+
 /**
  * The paged list for what `useSermonSearch` returns. `header` scrolls with the rows,
  * `empty` shows when there are none, and other props go to the FlatList.
@@ -26,6 +30,7 @@ export default function SermonResults(props) {
           ref={listRef}
           testID={`${testID}.list`}
           data={rows}
+          keyExtractor={search.isSearch ? keyByPlace : keyById}
           renderItem={renderItem}
           onEndReached={search.loadMore}
           initialNumToRender={7}

@@ -40,6 +40,8 @@ async function openMarkedFile(mark) {
     );
   }
   const database = await openFile(freeFile);
+  // A browser charges for each write far more than for its size.
+  await database.execute('PRAGMA page_size = 32768');
   await database.execute(`PRAGMA application_id = ${mark}`);
   return database;
 }

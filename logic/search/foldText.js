@@ -1,4 +1,5 @@
-const NOT_ASCII = /[^\0-\x7f]/;
+// Anything but ASCII, dashes, curly quotation marks and bullets.
+const MAY_DECOMPOSE = /[^\0-\x7f\u2012-\u2015\u2018-\u2022]/;
 const APOSTROPHES = /[‘’ʼ`´᾽᾿]/g;
 // Latin and Greek accents, Hebrew and Arabic points, and invisible joiners.
 const MARKS =
@@ -17,12 +18,13 @@ const SPELLINGS = {
 };
 const RESPELLED = new RegExp(`[${Object.keys(SPELLINGS).join('')}]`, 'g');
 
-export const isAscii = (text) => !NOT_ASCII.test(text);
+/** Whether folding leaves every character where it is, as in most English. */
+export const foldsInPlace = (text) => !MAY_DECOMPOSE.test(text);
 
 /** Text without case, accents, breathings, Hebrew points or curly apostrophes. */
 export function foldText(text) {
   const straight = text.replace(APOSTROPHES, "'");
-  if (isAscii(straight)) {
+  if (foldsInPlace(straight)) {
     return straight.toLowerCase();
   }
   return straight

@@ -1,7 +1,9 @@
-import {foldText, isAscii} from './foldText.js';
+import {foldText, foldsInPlace} from './foldText.js';
 
 const CHARACTERS_BEFORE = 36;
 const CHARACTERS_AFTER = 80;
+
+const composed = (text) => (foldsInPlace(text) ? text : text.normalize('NFC'));
 
 const splitsPair = (text, index) => /[\udc00-\udfff]/.test(text[index] ?? '');
 const wholeCharacter = (text, index) => index - Number(splitsPair(text, index));
@@ -11,7 +13,7 @@ function unfoldIndex(text, folded, target) {
   if (target >= folded.length) {
     return text.length;
   }
-  if (isAscii(text)) {
+  if (foldsInPlace(text)) {
     return target;
   }
   if (foldText(text.slice(0, target)).length === target) {
@@ -45,7 +47,7 @@ function unfoldIndex(text, folded, target) {
  * `text` as `[{text, isMatch}]`. `find(folded, term, from)` says where a term is.
  */
 export function highlight(text, terms, find) {
-  const shown = text.normalize('NFC');
+  const shown = composed(text);
   const folded = foldText(shown);
   const ranges = [];
   for (const term of terms) {
@@ -85,7 +87,7 @@ function cutAround(text, start, end) {
 
 /** A line or two of `text` around the first match of `term`, highlighted; or null. */
 export function snippet(text, term, {terms, find}) {
-  const shown = text.normalize('NFC');
+  const shown = composed(text);
   const folded = foldText(shown);
   const range = find(folded, term, 0);
   if (!range) {
