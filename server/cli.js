@@ -14,6 +14,9 @@ const COMMANDS = {
   restore: (options) => restore(readSettings(process.env), options),
 };
 
+// Sermons are private, also from other users of this machine.
+process.umask(0o077);
+
 try {
   const {command, ...options} = readCommandLine(process.argv.slice(2));
   await COMMANDS[command](options);

@@ -23,6 +23,11 @@ function withStatementCache(database) {
   return {
     close: () => database.close(),
     prepare(text) {
+      // A commit that fails has rolled back already. Kysely's own rollback would
+      // then fail too, and hide the cause.
+      if (text === 'rollback' && !database.inTransaction) {
+        return database.prepare('select 1');
+      }
       if (text.length > LONGEST_CACHED_SQL || /^pragma/i.test(text)) {
         return database.prepare(text);
       }

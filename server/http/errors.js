@@ -58,6 +58,9 @@ export function sendError(error, request, reply) {
   if (error.retryAfterSeconds) {
     reply.header('retry-after', error.retryAfterSeconds);
   }
+  // Hanging up on a body that is still arriving would hide the answer from its sender.
+  reply.removeHeader('connection');
+  request.raw.resume();
   return reply
     .code(status)
     .header('cache-control', 'no-store')

@@ -8,7 +8,7 @@ body { background: ${seafoam}; color: ${ink}; font: 1.125rem/1.5 system-ui, sans
 header { background: ${sage}; padding: 2.5rem 1.25rem 2rem; text-align: center }
 main, footer { max-width: 42rem; margin: auto; padding: 1.25rem; display: grid; gap: 1.25rem }
 footer { padding-top: 0; color: ${slate}; font-size: .875rem; text-align: center }
-h1 { font-size: 1.75rem; line-height: 1.2 }
+h1 { font-size: 1.75rem; line-height: 1.2; text-wrap: balance }
 h2, h3 { font-size: 1.25rem; line-height: 1.3 }
 img { display: block; margin: 0 auto 1rem; border: 4px solid ${mist}; border-radius: 50%; object-fit: cover }
 ul { padding: 0; list-style: none }
