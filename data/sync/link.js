@@ -26,7 +26,7 @@ export function createLink(api, now) {
   function resize(bytes) {
     pageBytes = Math.max(
       SMALLEST_PAGE_BYTES,
-      Math.min(mostBytes, Math.floor(bytes)),
+      Math.floor(Math.min(mostBytes, bytes)),
     );
   }
 

@@ -109,6 +109,12 @@ test("pushes shrink to a proxy's limit, and a row that cannot fit blocks no othe
   expect(await listRejected(phone.db)).toMatchObject([{id, code: 'too_large'}]);
 });
 
+test('a page size stays a whole number after a refusal of an odd size', () => {
+  const link = createLink({}, Date.now);
+  link.noteRefusedSize(100_001);
+  expect(link.pageBytes()).toBe(50_000);
+});
+
 describe('a slow link', () => {
   /** Requests take as long as their bytes need, on a clock of their own. */
   function slowLink(bytesPerMs, bytesOf) {
