@@ -35,11 +35,16 @@ function relate(write, {row: held, lineage}) {
   if (lineage.history.some((entry) => isSameWrite(write, entry))) {
     return 'repeats';
   }
-  if (canTrustBase(write, lineage) && write.base === held.updated_at) {
+  const isTrusted = canTrustBase(write, lineage);
+  if (isTrusted && write.base === held.updated_at) {
     if (at > held.updated_at) {
       return 'follows';
     }
-  } else if (followsOwnWrite(write, lineage) && at !== lineage.sent_at) {
+  } else if (
+    isTrusted &&
+    followsOwnWrite(write, lineage) &&
+    at !== lineage.sent_at
+  ) {
     return at > lineage.sent_at ? 'continues' : 'overtaken';
   }
   // Before the restore, the server put these two in order itself.

@@ -81,6 +81,26 @@ describe('rule 14: after the server is restored from a backup', () => {
     );
   });
 
+  test('text survives a second restore, to a backup whose times it happens to share', async () => {
+    const {server, phone, id, wait, syncAll} = await setUpPair();
+    // With the server's clock behind, each write is stored a millisecond after the last.
+    wait(-60_000);
+    const restoreOlder = await server.backUp();
+    for (const status of ['ready', 'archived']) {
+      await phone.save('sermons', {id, status});
+      await syncAll(phone);
+    }
+    const restoreNewer = await server.backUp();
+    await restoreOlder();
+    await phone.save('sermons', {id, notes: 'Between the restores'});
+    await syncAll(phone);
+    await restoreNewer();
+    await syncAll(phone);
+    expect(JSON.stringify(await phone.everything())).toContain(
+      'Between the restores',
+    );
+  });
+
   test('a sermon purged since the backup is deleted again', async () => {
     const {server, phone, tablet, id, waitForPurge, sermonOn, syncAll} =
       await setUpPair({is_public: true});
