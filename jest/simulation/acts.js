@@ -49,7 +49,11 @@ export const ACTS = {
 
   togglePublic: onSermon(async ({oracle, device, sermon: {id, is_public}}) => {
     await device.save('sermons', {id, is_public: !is_public});
-    oracle.setPublic(device, id, !is_public);
+    oracle.setPublic(
+      device,
+      await device.connection.peek('sermons', id),
+      !is_public,
+    );
   }),
 
   async toggleDeleted({oracle}, device, {target}) {
@@ -58,7 +62,11 @@ export const ACTS = {
       await (isLive(sermon)
         ? device.remove('sermons', sermon.id)
         : device.save('sermons', {id: sermon.id, deleted_at: null}));
-      oracle.setPublic(device, sermon.id, sermon.is_public && !isLive(sermon));
+      oracle.setPublic(
+        device,
+        await device.connection.peek('sermons', sermon.id),
+        sermon.is_public && !isLive(sermon),
+      );
     }
   },
 
@@ -66,7 +74,11 @@ export const ACTS = {
     const id = device.db.ownerId;
     const enabled = !(await device.row('public_profiles', id))?.enabled;
     await device.save('public_profiles', {id, slug: SLUG, enabled});
-    oracle.setPublic(device, id, enabled);
+    oracle.setPublic(
+      device,
+      await device.connection.peek('public_profiles', id),
+      enabled,
+    );
   },
 
   async reviewVersion(world, device, {target}) {

@@ -21,6 +21,10 @@ export function openCrashingConnection() {
       (statementsLeft -= 1) < 0
         ? Promise.reject(new Error('The app was killed'))
         : connection.execute(sql, values),
+    /** Reads a row for the oracle, which no crash may interrupt. */
+    peek: async (table, id) =>
+      (await connection.execute(`SELECT * FROM ${table} WHERE id = ?`, [id]))
+        .rows[0],
     crashAfter(statements) {
       statementsLeft = statements;
     },

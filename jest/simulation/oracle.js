@@ -25,20 +25,31 @@ export function createOracle(now) {
       excused.add(replacedText);
     },
 
-    /** Only a device that can have heard of a withdrawal may undo it. */
-    setPublic(device, id, isPublic) {
+    /**
+     * Only a device that can have heard of a withdrawal may undo it. Two that
+     * leave the very same row, to the millisecond, count as one.
+     */
+    setPublic(device, {number, ...row}, isPublic) {
+      const {id} = row;
       if (!isPublic) {
-        withdrawals.add({device, id, arrivedAt: Infinity});
+        withdrawals.add({
+          device,
+          id,
+          left: JSON.stringify(row),
+          arrivedAt: Infinity,
+        });
         return;
       }
-      for (const withdrawal of withdrawals) {
-        const isKnown =
-          withdrawal.device === device ||
-          withdrawal.arrivedAt < lastHeard.get(device);
-        if (withdrawal.id === id && isKnown) {
-          withdrawals.delete(withdrawal);
-        }
-      }
+      const ofRow = [...withdrawals].filter((one) => one.id === id);
+      const known = ofRow
+        .filter(
+          (one) =>
+            one.device === device || one.arrivedAt < lastHeard.get(device),
+        )
+        .map(({left}) => left);
+      ofRow
+        .filter(({left}) => known.includes(left))
+        .forEach((one) => withdrawals.delete(one));
     },
 
     /** A withdrawal that finds its row out of view already has nothing to take down. */

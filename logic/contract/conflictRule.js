@@ -160,8 +160,11 @@ function lose(write, row, held, {isConflict, epoch, now, seen}) {
     });
     return {outcome: 'superseded', next};
   }
-  const withdraws =
-    isConflict && held.row[PUBLIC_FLAG[table]] && !isPublic(table, row);
+  // After a restore the row may look private while a publish that missed this
+  // withdrawal is still unsent. A new time makes that publish a conflict.
+  const flag = held.row[PUBLIC_FLAG[table]];
+  const mayBePublic = flag || (flag === false && Boolean(write.baseEpoch));
+  const withdraws = isConflict && mayBePublic && !isPublic(table, row);
   return {
     outcome: 'superseded',
     next: withdraws ? withdraw(table, held, epoch) : null,

@@ -101,6 +101,34 @@ describe('rule 14: after the server is restored from a backup', () => {
     );
   });
 
+  test('a resent withdrawal that loses still stops a publish that never saw it', async () => {
+    const {
+      server,
+      phone,
+      tablet,
+      id,
+      edit,
+      wait,
+      addDevice,
+      sermonOn,
+      syncAll,
+    } = await setUpPair({is_public: true});
+    const laptop = await addDevice('Laptop');
+    await syncAll(laptop);
+    const restoreOlder = await server.backUp();
+    await laptop.remove('sermons', id);
+    wait();
+    await edit(phone, {is_public: false});
+    await syncAll(phone, tablet);
+    const restoreNewer = await server.backUp();
+    await edit(tablet, {is_public: true});
+    await restoreOlder();
+    await syncAll(laptop);
+    await restoreNewer();
+    await syncAll(laptop, tablet);
+    expect((await sermonOn(tablet)).is_public).toBe(false);
+  });
+
   test('a sermon purged since the backup is deleted again', async () => {
     const {server, phone, tablet, id, waitForPurge, sermonOn, syncAll} =
       await setUpPair({is_public: true});
