@@ -5,6 +5,7 @@ import {t} from '../../logic/wording/index.js';
 import {writeAsOwner} from '../database/writeAsOwner.js';
 import {applyChange} from './applyChange.js';
 import {readEpoch} from './epoch.js';
+import {shelterVersion} from './lateVersion.js';
 import {inBatches, keyOf, openLedger, recordsOf} from './ledger.js';
 import {invalidRow, isId, isTable} from './readRow.js';
 
@@ -63,6 +64,22 @@ async function survey({trx, ownerId, ledger}, changes) {
   return {deferred, purged};
 }
 
+/** What the arrival of a part means for a sermon that is deleted or purged. */
+async function attendToSermon(push, {table, id}, {isNew, purged}) {
+  const {row} = push.ledger.get(table, id);
+  if (!SERMON_PARTS.includes(table) || !row.sermon_id) {
+    return;
+  }
+  const isPurged = purged.has(keyOf('sermons', row.sermon_id));
+  if (table === 'sermon_versions' && isNew && !row.deleted_at) {
+    const hasReturned = await shelterVersion(push, row, isPurged);
+    push.hasUntoldChanges ||= hasReturned;
+  } else if (isPurged) {
+    // The part waits 30 days for the sermon's return.
+    push.ledger.reprieve(row.sermon_id);
+  }
+}
+
 async function resultOf(push, change, {deferred, purged}) {
   const address = {
     table: textOrNull(change?.table),
@@ -73,16 +90,9 @@ async function resultOf(push, change, {deferred, purged}) {
     if (deferred.has(address.id)) {
       throw new AppError('push_too_large', t('sync.pushTooLarge'));
     }
+    const isNew = !push.ledger.get(address.table, address.id);
     const result = await applyChange(push, change);
-    // A part that arrives after its sermon's purge waits 30 days for the sermon's return.
-    const {sermon_id} = change.row;
-    if (
-      SERMON_PARTS.includes(change.table) &&
-      isId(sermon_id) &&
-      purged.has(keyOf('sermons', sermon_id))
-    ) {
-      push.ledger.reprieve(sermon_id);
-    }
+    await attendToSermon(push, address, {isNew, purged});
     return {...address, ...result};
   } catch (error) {
     if (!(error instanceof AppError)) {
@@ -116,7 +126,8 @@ export const pushChanges = (db, ownerId, body, {clock, quotaBytes}) =>
     }
     const {after, through} = await ledger.save();
     // A rejected row can have changed on the server without the answer showing how.
-    const isComplete = answer.results.every(({error}) => !error);
+    const isComplete =
+      !push.hasUntoldChanges && answer.results.every(({error}) => !error);
     if (isComplete && through > after) {
       answer.written = [isoTime(after), isoTime(through)];
     }

@@ -218,6 +218,25 @@ describe('rule 7: the purge', () => {
     expect(onEpochChange).toHaveBeenCalledTimes(1);
   });
 
+  test('returns the sermon to Recently deleted for a version that it never held', async () => {
+    const {phone, tablet, id, deleteOnTablet, waitForPurge, sermonOn, syncAll} =
+      await deleteWholeSermon();
+    await phone.save('sermon_versions', {
+      id: 'late',
+      sermon_id: id,
+      title: 'Unseen',
+      written_at: at(0),
+    });
+    await deleteOnTablet();
+    await waitForPurge();
+    await syncAll(phone, tablet);
+    expect(await sermonOn(tablet)).toMatchObject({
+      title: 'Unseen',
+      deleted_at: expect.any(String),
+    });
+    await expectAgreement(phone, tablet);
+  });
+
   test('also takes a part that arrives after it', async () => {
     const {server, phone, id, deleteOnTablet, waitForPurge, syncAll} =
       await deleteWholeSermon();
