@@ -11,9 +11,9 @@ import {
   signUp,
   syncNow,
 } from './support/actions.js';
-import {useBrowser} from './support/browser.js';
+import {withBrowser} from './support/browser.js';
 
-const world = useBrowser();
+const world = withBrowser();
 const flyer = readFileSync('web/public/icon-512.png');
 
 async function choose(page, button, name, buffer) {

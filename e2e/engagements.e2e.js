@@ -11,9 +11,9 @@ import {
   signUp,
   syncNow,
 } from './support/actions.js';
-import {useBrowser} from './support/browser.js';
+import {withBrowser} from './support/browser.js';
 
-const world = useBrowser();
+const world = withBrowser();
 
 test('acceptance check 4: Engagement moves status', async () => {
   const page = await world.openDevice();

@@ -9,9 +9,9 @@ import {
   see,
   signUp,
 } from './support/actions.js';
-import {useBrowser} from './support/browser.js';
+import {withBrowser} from './support/browser.js';
 
-const world = useBrowser();
+const world = withBrowser();
 
 function nextDownloads(page, count) {
   const texts = [];

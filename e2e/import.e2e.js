@@ -9,9 +9,9 @@ import {
   signUp,
   syncNow,
 } from './support/actions.js';
-import {useBrowser} from './support/browser.js';
+import {withBrowser} from './support/browser.js';
 
-const world = useBrowser();
+const world = withBrowser();
 
 async function openImport() {
   const page = await world.openDevice();

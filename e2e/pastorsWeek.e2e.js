@@ -12,9 +12,9 @@ import {
   signUp,
   syncNow,
 } from './support/actions.js';
-import {useBrowser} from './support/browser.js';
+import {withBrowser} from './support/browser.js';
 
-const world = useBrowser();
+const world = withBrowser();
 
 test("a pastor's week, offline, then on a second device", async () => {
   const page = await world.openDevice();

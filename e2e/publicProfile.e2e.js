@@ -1,7 +1,7 @@
 import {control, fill, openTab, press, see, signUp} from './support/actions.js';
-import {useBrowser} from './support/browser.js';
+import {withBrowser} from './support/browser.js';
 
-const world = useBrowser();
+const world = withBrowser();
 
 async function switchOn(page, slug) {
   await openTab(page, 'Settings');

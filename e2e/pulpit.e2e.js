@@ -1,7 +1,7 @@
 import {fill, press, see, shown, signUp} from './support/actions.js';
-import {useBrowser} from './support/browser.js';
+import {withBrowser} from './support/browser.js';
 
-const world = useBrowser();
+const world = withBrowser();
 
 const paragraph = (number) =>
   `${number % 100 ? '' : `## Part ${number / 100 + 1}\n\n`}Verse ${number}. ${'Grace upon grace. '.repeat(8)}`;

@@ -9,9 +9,9 @@ import {
   shown,
   signUp,
 } from './support/actions.js';
-import {useBrowser} from './support/browser.js';
+import {withBrowser} from './support/browser.js';
 
-const world = useBrowser();
+const world = withBrowser();
 
 test('acceptance check 1: First sermon', async () => {
   const page = await world.openDevice();

@@ -10,9 +10,9 @@ import {
   signUp,
   syncNow,
 } from './support/actions.js';
-import {useBrowser} from './support/browser.js';
+import {withBrowser} from './support/browser.js';
 
-const world = useBrowser();
+const world = withBrowser();
 
 test('a sermon saved offline survives a reload and a server restart, and is found by verse on a second device', async () => {
   const first = await world.openDevice();

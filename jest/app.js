@@ -14,7 +14,7 @@ let running = null;
 let server;
 
 /** Gives a test file one real server, and closes the app after each test. */
-export function useRealServer(env) {
+export function withRealServer(env) {
   beforeAll(async () => {
     server = await startServerProcess(env);
   });

@@ -9,11 +9,11 @@ import {
   signIn,
   signUp,
   syncNow,
-  useRealServer,
+  withRealServer,
 } from '../../jest/app.js';
 import {MEGABYTE, jpegBytes, pdfBytes} from '../../jest/sampleFiles.js';
 
-useRealServer();
+withRealServer();
 afterEach(() => jest.restoreAllMocks());
 
 async function startSermon(title) {

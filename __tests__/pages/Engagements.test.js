@@ -14,11 +14,11 @@ import {
   openTab,
   press,
   signUp,
-  useRealServer,
+  withRealServer,
 } from '../../jest/app.js';
 import {putEngagement, putSermon} from '../../jest/ministry.js';
 
-useRealServer();
+withRealServer();
 
 const formIsClosed = () =>
   waitFor(() =>

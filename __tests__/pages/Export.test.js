@@ -5,11 +5,11 @@ import {
   openTab,
   press,
   signUp,
-  useRealServer,
+  withRealServer,
 } from '../../jest/app.js';
 import {putEngagement, putSermon} from '../../jest/ministry.js';
 
-useRealServer();
+withRealServer();
 
 async function openExport() {
   const {phone, account} = await signUp();

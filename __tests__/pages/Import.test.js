@@ -12,11 +12,11 @@ import {
   press,
   signUp,
   syncNow,
-  useRealServer,
+  withRealServer,
 } from '../../jest/app.js';
 import {makeDocx, makeZip, wordParagraph} from '../../jest/importFiles.js';
 
-useRealServer();
+withRealServer();
 
 const WESTERN = Buffer.from('La fe de José\n\nGenesis 50:20', 'latin1');
 

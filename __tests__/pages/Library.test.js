@@ -6,11 +6,11 @@ import {
   openTab,
   press,
   signUp,
-  useRealServer,
+  withRealServer,
 } from '../../jest/app.js';
 import {addSearchable} from '../../jest/searchLibrary.js';
 
-useRealServer();
+withRealServer();
 
 const textOf = (node) =>
   typeof node === 'string' ? node : node.children.map(textOf).join('');

@@ -8,12 +8,12 @@ import {
   press,
   signUp,
   syncNow,
-  useRealServer,
+  withRealServer,
 } from '../../jest/app.js';
 import {directFetch} from '../../jest/phone.js';
 import {parseReferences} from '../../logic/scripture/index.js';
 
-const server = useRealServer();
+const server = withRealServer();
 
 async function visit(slug) {
   const answer = await directFetch(`${server().url}/p/${slug}`, {

@@ -1,9 +1,9 @@
 import {screen} from '@testing-library/react-native';
-import {launchApp, press, signUp, useRealServer} from '../../jest/app.js';
+import {launchApp, press, signUp, withRealServer} from '../../jest/app.js';
 import {openSermon} from '../../jest/sermons.js';
 import {palette} from '../../styles/palette.js';
 
-useRealServer();
+withRealServer();
 
 test('the pulpit works offline, hides the notes, keeps its look and ends in the log', async () => {
   const {phone} = await signUp();

@@ -6,11 +6,11 @@ import {
   openTab,
   press,
   signUp,
-  useRealServer,
+  withRealServer,
 } from '../../jest/app.js';
 import {putSermon} from '../../jest/ministry.js';
 
-useRealServer();
+withRealServer();
 
 async function put(sermon) {
   let id;

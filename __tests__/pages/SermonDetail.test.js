@@ -1,9 +1,9 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {fill, press, signUp, useRealServer} from '../../jest/app.js';
+import {fill, press, signUp, withRealServer} from '../../jest/app.js';
 import {openSermon} from '../../jest/sermons.js';
 import {parseReferences} from '../../logic/scripture/index.js';
 
-useRealServer();
+withRealServer();
 
 const GRACE = {
   title: 'Grace Enough',

@@ -12,12 +12,12 @@ import {
   library,
   press,
   signUp,
-  useRealServer,
+  withRealServer,
 } from '../../jest/app.js';
 import {openSermon} from '../../jest/sermons.js';
 import * as measure from '../../logic/manuscript/measure.js';
 
-useRealServer();
+withRealServer();
 
 let phone;
 beforeEach(async () => {

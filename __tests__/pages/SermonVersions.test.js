@@ -7,10 +7,10 @@ import {
   signIn,
   signUp,
   syncNow,
-  useRealServer,
+  withRealServer,
 } from '../../jest/app.js';
 
-useRealServer();
+withRealServer();
 
 async function retitleOffline(phone, title) {
   phone.setOnline(false);

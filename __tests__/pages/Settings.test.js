@@ -16,12 +16,12 @@ import {
   signUp,
   submitAccount,
   syncNow,
-  useRealServer,
+  withRealServer,
 } from '../../jest/app.js';
 import {directFetch} from '../../jest/phone.js';
 import {newAccount} from '../../jest/server.js';
 
-const server = useRealServer();
+const server = withRealServer();
 
 const post = (path, body) =>
   directFetch(server().url + path, {

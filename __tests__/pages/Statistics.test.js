@@ -7,12 +7,12 @@ import {
   press,
   signUp,
   syncNow,
-  useRealServer,
+  withRealServer,
 } from '../../jest/app.js';
 import {putEngagement, putSermon} from '../../jest/ministry.js';
 import {openTestLibrary} from '../../jest/sqlite.js';
 
-useRealServer();
+withRealServer();
 
 // gifted-charts runs a half-second fade that unmounting does not stop.
 afterAll(() => new Promise((resolve) => setTimeout(resolve, 700)));

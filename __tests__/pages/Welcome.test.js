@@ -7,11 +7,11 @@ import {
   signIn,
   signUp,
   submitAccount,
-  useRealServer,
+  withRealServer,
 } from '../../jest/app.js';
 import {createPhone} from '../../jest/phone.js';
 
-const server = useRealServer();
+const server = withRealServer();
 
 test('shows no library before sign-in, and names what is missing', async () => {
   await launchNewPhone();

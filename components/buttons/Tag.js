@@ -41,7 +41,7 @@ export default function Tag(props) {
         <Touchable
           label={pressName}
           aria-pressed={selected}
-          accessibilityState={{selected}}
+
           onPress={onPress}
           style={styles.content}
         >

@@ -50,7 +50,12 @@ const styles = StyleSheet.create({
   inputIOS: input,
   inputIOSContainer: {pointerEvents: 'none'},
   inputAndroid: input,
-  inputWeb: {...input, appearance: 'none', width: '100%'},
+  inputWeb: {
+    ...input,
+    appearance: 'none',
+    textOverflow: 'ellipsis',
+    width: '100%',
+  },
   placeholder: {color: palette.slate},
   done: {color: palette.deepPine},
   iconContainer: {

@@ -5,7 +5,7 @@ import {launchChromium, PHONE} from './chromium.js';
  * Gives a test file one real server and one Chromium. `openDevice()` is a page
  * in a new profile. An uncaught error on any page fails the test.
  */
-export function useBrowser(env) {
+export function withBrowser(env) {
   const errors = [];
   let browser;
   const world = {

@@ -9,7 +9,7 @@ export const LIMITS = {
   outline: 100_000,
   notes: 100_000,
   shortText: 200,
-  searchQuery: 500,
+  queryLength: 500,
   email: 254,
   passwordMin: 8,
   passwordMax: 1024,

@@ -92,7 +92,7 @@ async function readRows(db, entries, terms) {
 const tooLong = (query) =>
   t('common.tooLong', {
     field: t('library.search'),
-    limit: formatCount(LIMITS.searchQuery),
+    limit: formatCount(LIMITS.queryLength),
     length: formatCount(countCharacters(query)),
   });
 
@@ -105,7 +105,7 @@ export async function findSermons(
   db,
   {query = '', filters = {}, after = null, limit} = {},
 ) {
-  if (isLongerThan(query, LIMITS.searchQuery)) {
+  if (isLongerThan(query, LIMITS.queryLength)) {
     return {rows: [], next: null, isSearch: true, problem: tooLong(query)};
   }
   const terms = parseQuery(query);
