@@ -1,6 +1,8 @@
-import {mkdtempSync, readFileSync, rmSync} from 'node:fs';
+import {mkdtempSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
+import {gunzipSync} from 'node:zlib';
+import {findSermons} from '../../../data/database/search/findSermons.js';
 import {addSermons} from '../../../data/database/addSermons.js';
 import {MIGRATIONS} from '../../../data/database/migrations/index.js';
 import {openTestLibrary} from '../../../jest/sqlite.js';
@@ -74,4 +76,17 @@ test('text over a limit is refused with the limit, counted in characters', async
     'Title is too long: the limit is 200 characters, and this has 201.',
   );
   expect(await titles(db)).toHaveLength(1);
+});
+
+test('opens a version 1 library whole', async () => {
+  writeFileSync(
+    file,
+    gunzipSync(readFileSync('__tests__/fixtures/phone-database-1.sqlite.gz')),
+  );
+  const db = await openTestLibrary({file});
+  const {rows} = await findSermons(db, {query: 'lighthouse 2 Cor 12:9'});
+  expect(rows).toMatchObject([
+    {title: 'Grace Enough', themes: ['Grace'], timesPreached: 1},
+  ]);
+  await db.close();
 });
