@@ -6,7 +6,7 @@ const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export const PHONE = {viewport: {width: 390, height: 844}, locale: 'en-US'};
 
-export function launchChromium() {
+function launchOptions() {
   const executablePath =
     process.env.CHROMIUM ??
     process.env.PATH.split(delimiter)
@@ -17,8 +17,11 @@ export function launchChromium() {
       'Chromium is not on PATH. Install it, or set CHROMIUM to its path.',
     );
   }
-  return chromium.launch({
-    executablePath,
-    args: ['--disable-gpu', '--disable-quic'],
-  });
+  return {executablePath, args: ['--disable-gpu', '--disable-quic']};
 }
+
+export const launchChromium = () => chromium.launch(launchOptions());
+
+/** A phone-sized browser that stores in `folder`. Those of launchChromium store in memory. */
+export const launchProfile = (folder) =>
+  chromium.launchPersistentContext(folder, {...launchOptions(), ...PHONE});
