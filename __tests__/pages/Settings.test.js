@@ -4,6 +4,7 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {refreshToken} from '../../data/account/tokens.js';
 import {addSermons} from '../../data/database/addSermons.js';
 import {indexPending} from '../../data/database/search/catchUp.js';
+import {readSecret} from '../../data/device/secrets.js';
 import {
   createSermon,
   fill,
@@ -19,7 +20,7 @@ import {
   withRealServer,
 } from '../../jest/app.js';
 import {directFetch} from '../../jest/phone.js';
-import {newAccount} from '../../jest/server.js';
+import {newAccount, startServerProcess} from '../../jest/server.js';
 
 const server = withRealServer();
 
@@ -107,6 +108,38 @@ test('signing out warns about unsent work, then clears the device and revokes th
   phone.setOnline(true);
   await launchApp(phone);
   await waitFor(() => expect(phone.keychain.size).toBe(0));
+  expect((await post('/auth/refresh', {refresh_token: token})).status).toBe(
+    401,
+  );
+});
+
+test('a sign-out reaches its server although an earlier server has gone for good', async () => {
+  const {account} = await signUp();
+  const signOut = async () => {
+    await openTab('Settings');
+    await press('Sign out');
+    await screen.findByText('Welcome back');
+    await press('Change server');
+  };
+  await signOut();
+  const gone = await startServerProcess();
+  try {
+    await fill('Server address', gone.url);
+    await press('Sign up');
+    await fill('Display name', account.display_name);
+    await submitAccount(account, 'Create account');
+  } finally {
+    await gone.close();
+  }
+  await signOut();
+  await fill('Server address', server().url);
+  await submitAccount(account, 'Sign in');
+  const token = await refreshToken.read();
+
+  await signOut();
+  await waitFor(async () =>
+    expect(await readSecret('retired-tokens')).not.toContain(token),
+  );
   expect((await post('/auth/refresh', {refresh_token: token})).status).toBe(
     401,
   );

@@ -26,15 +26,19 @@ export async function retireRefreshToken(serverUrl) {
   }
 }
 
-/** Rejects without signal, and leaves the rest for the next launch or sign-in. */
+async function revoke({serverUrl, token}) {
+  await sendJson(`${serverUrl}/auth/signout`, {
+    method: 'POST',
+    body: {refresh_token: token},
+  });
+  await saveRetired(
+    (await readRetired()).filter((retired) => retired.token !== token),
+  );
+}
+
+/** A token whose server cannot be reached waits for the next launch or sign-in, and holds up no other. */
 export async function revokeRetiredTokens() {
-  for (const {serverUrl, token} of await readRetired()) {
-    await sendJson(`${serverUrl}/auth/signout`, {
-      method: 'POST',
-      body: {refresh_token: token},
-    });
-    await saveRetired(
-      (await readRetired()).filter((retired) => retired.token !== token),
-    );
+  for (const retired of await readRetired()) {
+    await revoke(retired).catch(() => {});
   }
 }
