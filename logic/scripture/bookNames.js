@@ -140,3 +140,24 @@ let meanings;
 
 /** Every known spelling, in lower case, with what it means. Built on first use. */
 export const bookMeanings = () => (meanings ??= buildMeanings());
+
+const NUMBER_SPELLINGS = {
+  1: ['1 ', '1', 'i '],
+  2: ['2 ', '2', 'ii '],
+  3: ['3 ', '3', 'iii '],
+};
+
+/** The ways in which a book is usually written before a chapter, in lower case. */
+export function usualSpellings(code) {
+  const {name, singular} = bookByCode(code);
+  const [, number, stem] = /^(?:(\d) )?(.*)/.exec(name.toLowerCase());
+  const first = BOOKS.find((book) => keyOf(book) === keyOf({name}));
+  const abbreviations = ABBREVIATIONS[first.code]
+    .split(' ')
+    .filter((word) => !DOUBTFUL_WORDS.has(word));
+  return number
+    ? NUMBER_SPELLINGS[number].flatMap((prefix) =>
+        [stem, ...abbreviations].map((word) => prefix + word),
+      )
+    : [...new Set([stem, singular.toLowerCase(), ...abbreviations])];
+}

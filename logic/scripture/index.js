@@ -1,3 +1,4 @@
+export {usualSpellings} from './bookNames.js';
 export {BOOKS, bookByCode} from './canon.js';
 export {findReferences} from './findReferences.js';
 export {parseReferences} from './parseReferences.js';

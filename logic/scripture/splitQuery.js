@@ -24,19 +24,23 @@ const isBookName = ({book, meaning}, after) =>
     (meaning.kind === ABBREVIATION && !meaning.isEveryday));
 
 /**
- * Splits a search query, which may be half typed, into its `references`, its
- * bare book names (`books`) and the `rest`. Quoted phrases stay in the rest.
+ * Splits a search query, which may be half typed, into its `citations`, each
+ * `{written, references}`, its bare book names (`books`) and the `rest`. Quoted
+ * phrases stay in the rest.
  */
 export function splitQuery(query) {
   const text = query.replace(PHRASE, (phrase) => '"'.repeat(phrase.length));
-  const references = [];
+  const citations = [];
   const books = [];
   const rest = [];
   let done = 0;
   for (const {start, end, name, passages} of scanTyped(text)) {
     const read = passages?.map((passage) => soFar(passage, text));
     if (read?.every(({exists}) => exists)) {
-      references.push(...read.map(toReference));
+      citations.push({
+        written: query.slice(start, end),
+        references: read.map(toReference),
+      });
       rest.push(query.slice(done, start));
       done = end + UNFINISHED.exec(text.slice(end))[0].length;
     } else if (name && isBookName(name, text.slice(end, end + 1))) {
@@ -50,7 +54,7 @@ export function splitQuery(query) {
   }
   rest.push(query.slice(done));
   return {
-    references,
+    citations,
     books,
     rest: rest
       .map((part) => part.trim())

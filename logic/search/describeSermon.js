@@ -3,7 +3,7 @@ import {referenceSpan} from '../scripture/index.js';
 import {shownStatus} from '../sermons/status.js';
 import {churchFacet, facet} from './facets.js';
 import {fieldForm} from './searchForms.js';
-import {RANK, shortFields} from './shortFields.js';
+import {RANK, referencesIn, shortFields} from './shortFields.js';
 
 const FILTERED_FIELDS = new Set(['theme', 'series', 'occasion', 'location']);
 
@@ -33,11 +33,11 @@ export function describeSermon(sermon, now) {
     words: `${heading}\n${wordsOf(RANK.field)}`,
     headingLength: countCharacters(heading),
     facets: joinDistinct(facets, ''),
-    spans: fields.flatMap(({references, rank, isLinked = false}) =>
-      references
+    spans: fields.flatMap(({rank, text, linked}) =>
+      referencesIn({text, linked})
         .map(referenceSpan)
         .filter(Boolean)
-        .map((span) => ({...span, rank, isLinked})),
+        .map((span) => ({...span, rank, isLinked: Boolean(linked)})),
     ),
   };
 }

@@ -2,43 +2,49 @@ import {referencesOverlap} from '../scripture/index.js';
 import {findInField} from './findWords.js';
 import {highlight, snippet} from './highlight.js';
 import {fieldForm} from './searchForms.js';
-import {RANK, shortFields} from './shortFields.js';
+import {RANK, referencesIn} from './shortFields.js';
 
-const cites = ({references}, {reference}) =>
-  reference && references.some((each) => referencesOverlap(each, reference));
+const cites = (field, {references}) =>
+  references.some((sought) =>
+    referencesIn(field).some((cited) => referencesOverlap(cited, sought)),
+  );
+
+const hasNeedle = ({text}, {needle}) =>
+  needle && fieldForm(text).includes(needle);
+
+/** The fields that show a term best: the title and main passage, or else one other. */
+function fieldsShowing(term, fields) {
+  const having = (rank) => (field) =>
+    field.rank === rank && (hasNeedle(field, term) || cites(field, term));
+  const headings = fields.filter(having(RANK.heading));
+  return headings.length
+    ? headings
+    : [fields.find(having(RANK.field))].filter(Boolean);
+}
 
 /**
- * Why a sermon matched, as far as its short fields tell: `title` and `passage`
- * highlighted (or null), `reasons` as `[{field, parts}]` for other fields, and
- * `textTerms`, which can only have matched its long text.
+ * Why a sermon matched, as far as these short fields of it tell. `match` has `title`
+ * and `passage` highlighted (or null), and `reasons` as `[{field, parts}]` for other
+ * fields. `textTerms` can only have matched its long text.
  */
-export function explainMatch(sermon, terms, rank) {
-  const match = {title: null, passage: null, reasons: [], textTerms: []};
-  if (rank === RANK.text && terms.length === 1) {
-    return {...match, textTerms: terms};
-  }
-  const fields = shortFields(sermon)
-    .sort((one, other) => one.rank - other.rank)
-    .map((field) => ({...field, form: fieldForm(field.text)}));
+export function explainMatch(fields, terms) {
+  const match = {title: null, passage: null, reasons: []};
+  const textTerms = [];
   const explained = new Set();
 
   for (const term of terms) {
-    const hasNeedle = ({form}) => term.needle && form.includes(term.needle);
-    const matching = fields.filter(
-      (field) => hasNeedle(field) || cites(field, term),
-    );
-    if (!matching.length) {
-      match.textTerms.push(term);
+    const showing = fieldsShowing(term, fields);
+    if (!showing.length) {
+      textTerms.push(term);
     }
-    const headings = matching.filter((field) => field.rank === RANK.heading);
-    for (const field of headings.length ? headings : matching.slice(0, 1)) {
+    for (const field of showing) {
       if (explained.has(field)) {
         continue;
       }
       explained.add(field);
       const whole = [{text: field.text, isMatch: true}];
       if (field.rank === RANK.heading) {
-        match[field.name] = hasNeedle(field)
+        match[field.name] = hasNeedle(field, term)
           ? highlight(field.text, terms, findInField)
           : whole;
       } else {
@@ -47,5 +53,5 @@ export function explainMatch(sermon, terms, rank) {
       }
     }
   }
-  return match;
+  return {match, textTerms};
 }

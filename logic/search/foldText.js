@@ -1,6 +1,7 @@
+const NEEDS_MORE_THAN_CASE = /[^\0-_a-\x7f]/;
 // Anything but ASCII, dashes, curly quotation marks and bullets.
 const MAY_DECOMPOSE = /[^\0-\x7f\u2012-\u2015\u2018-\u2022]/;
-const APOSTROPHES = /[‘’ʼ`´᾽᾿]/g;
+const APOSTROPHES = /[‘’‛′ʼʻ`´᾽᾿]/g;
 // Latin and Greek accents, Hebrew and Arabic points, and invisible joiners.
 const MARKS =
   // eslint-disable-next-line no-misleading-character-class -- each is dropped alone
@@ -23,6 +24,9 @@ export const foldsInPlace = (text) => !MAY_DECOMPOSE.test(text);
 
 /** Text without case, accents, breathings, Hebrew points or curly apostrophes. */
 export function foldText(text) {
+  if (!NEEDS_MORE_THAN_CASE.test(text)) {
+    return text.toLowerCase();
+  }
   const straight = text.replace(APOSTROPHES, "'");
   if (foldsInPlace(straight)) {
     return straight.toLowerCase();

@@ -3,8 +3,6 @@ import {foldText, foldsInPlace} from './foldText.js';
 const CHARACTERS_BEFORE = 36;
 const CHARACTERS_AFTER = 80;
 
-const composed = (text) => (foldsInPlace(text) ? text : text.normalize('NFC'));
-
 const splitsPair = (text, index) => /[\udc00-\udfff]/.test(text[index] ?? '');
 const wholeCharacter = (text, index) => index - Number(splitsPair(text, index));
 
@@ -12,9 +10,6 @@ const wholeCharacter = (text, index) => index - Number(splitsPair(text, index));
 function unfoldIndex(text, folded, target) {
   if (target >= folded.length) {
     return text.length;
-  }
-  if (foldsInPlace(text)) {
-    return target;
   }
   if (foldText(text.slice(0, target)).length === target) {
     // A mark that folding dropped belongs to the letter before it.
@@ -43,12 +38,21 @@ function unfoldIndex(text, folded, target) {
   return low;
 }
 
+/** A text as it is `shown` and as it is `folded`, and the way from an index in one to the other. */
+function bothForms(text) {
+  if (foldsInPlace(text)) {
+    return {shown: text, folded: foldText(text), unfold: (index) => index};
+  }
+  const shown = text.normalize('NFC');
+  const folded = foldText(shown);
+  return {shown, folded, unfold: (index) => unfoldIndex(shown, folded, index)};
+}
+
 /**
  * `text` as `[{text, isMatch}]`. `find(folded, term, from)` says where a term is.
  */
 export function highlight(text, terms, find) {
-  const shown = composed(text);
-  const folded = foldText(shown);
+  const {shown, folded, unfold} = bothForms(text);
   const ranges = [];
   for (const term of terms) {
     let range = find(folded, term, 0);
@@ -66,8 +70,8 @@ export function highlight(text, terms, find) {
     }
   }
   for (const {start, end} of ranges.sort((a, b) => a.start - b.start)) {
-    addUpTo(unfoldIndex(shown, folded, start), false);
-    addUpTo(unfoldIndex(shown, folded, end), true);
+    addUpTo(unfold(start), false);
+    addUpTo(unfold(end), true);
   }
   addUpTo(shown.length, false);
   return parts;
@@ -87,16 +91,11 @@ function cutAround(text, start, end) {
 
 /** A line or two of `text` around the first match of `term`, highlighted; or null. */
 export function snippet(text, term, {terms, find}) {
-  const shown = composed(text);
-  const folded = foldText(shown);
+  const {shown, folded, unfold} = bothForms(text);
   const range = find(folded, term, 0);
   if (!range) {
     return null;
   }
-  const cut = cutAround(
-    shown,
-    unfoldIndex(shown, folded, range.start),
-    unfoldIndex(shown, folded, range.end),
-  );
-  return highlight(cut.replace(/\s+/g, ' ').trim(), terms, find);
+  const cut = cutAround(shown, unfold(range.start), unfold(range.end));
+  return highlight(cut.replace(/\s{2,}|[^\S ]/g, ' ').trim(), terms, find);
 }

@@ -3,12 +3,17 @@ import {foldText} from './foldText.js';
 // The two forms in which text is indexed. A query is put in the same form as
 // the text that it is compared with.
 
-const SEPARATORS =
-  /[\0-\x20!"(),\-./:;?[\]{}\x7f-\xa1«·»¿\u05be\u2000-\u206f\u3000-\u3003\u3008-\u3011]+/g;
+/** What comes between the words of a short field. */
+export const SEPARATOR =
+  /[\0-\x20!"(),\-./:;?[\]{}\x7f-\xa1«·»¿\u05be\u2000-\u206f\u3000-\u3003\u3008-\u3011]/;
+const SEPARATORS = new RegExp(`${SEPARATOR.source}+`, 'g');
 
-/** For short fields, which are matched anywhere: folded, with one space between words. */
+/**
+ * For short fields, which are matched anywhere: folded, with one space between
+ * words and no apostrophes, since few people type the one in "St Mary's".
+ */
 export const fieldForm = (text) =>
-  foldText(text).replace(SEPARATORS, ' ').trim();
+  foldText(text).replace(/'/g, '').replace(SEPARATORS, ' ').trim();
 
 // What SQLite's tokenizer folds just as foldText does: ASCII, nearly all of
 // Latin-1's letters, dashes, quotation marks, bullets and the ellipsis.

@@ -4,24 +4,27 @@ import {mainPassage} from '../sermons/mainPassage.js';
 /** Results come in this order. */
 export const RANK = {heading: 0, field: 1, text: 2};
 
-function field(name, text, rank = RANK.field) {
-  // "Psalm 23" as a title is a reference too, though nobody linked it.
-  const references = text && /\d/.test(text) ? findReferences(text) : [];
-  return {name, text, rank, references};
-}
+const field = (name, text, rank = RANK.field) => ({name, text, rank});
 
 function referenceField(reference, isMain) {
   return {
     name: isMain ? 'passage' : 'reference',
     text: reference.label,
     rank: isMain ? RANK.heading : RANK.field,
-    references: [reference],
-    isLinked: true,
+    linked: reference,
   };
 }
 
+/** What a field cites. "Psalm 23" as a title counts, though nobody linked it. */
+export function referencesIn({text, linked}) {
+  if (linked) {
+    return [linked];
+  }
+  return /\d/.test(text) ? findReferences(text) : [];
+}
+
 /**
- * Each short field that search covers, as `{name, text, rank, references, isLinked}`,
+ * Each short field that search covers, as `{name, text, rank, linked}`,
  * for a sermon with its `themes`, `references` and `engagements`.
  */
 export function shortFields(sermon) {

@@ -118,5 +118,7 @@ test('any text gives matches in order, and no error', () =>
     expect([0, ...places, text.length]).toEqual(
       [0, ...places, text.length].sort((a, b) => a - b),
     );
-    expect(splitQuery(text).references.every(referenceSpan)).toBe(true);
+    const {citations} = splitQuery(text);
+    const queried = citations.flatMap(({references}) => references);
+    expect(queried.every(referenceSpan)).toBe(true);
   }));

@@ -115,8 +115,9 @@ test.each([
   ['Romans 17', [], [], 'Romans 17'],
   ['rom 8 -law', ['Romans 8'], [], 'law'],
 ])('the query %s is split as it is typed', (query, references, books, rest) => {
-  const split = splitQuery(query);
-  expect({...split, references: labels(split.references)}).toEqual({
+  const {citations, ...split} = splitQuery(query);
+  const cited = citations.flatMap((citation) => labels(citation.references));
+  expect({...split, references: cited}).toEqual({
     references,
     books: books.map(([book_code, word]) => ({book_code, word})),
     rest,

@@ -3,17 +3,13 @@ import {
   isLongerThan,
   LIMITS,
 } from '../../../logic/contract/limits.js';
-import {explainMatch} from '../../../logic/search/explainMatch.js';
 import {parseQuery} from '../../../logic/search/parseQuery.js';
-import {mainPassage} from '../../../logic/sermons/mainPassage.js';
-import {shownStatus} from '../../../logic/sermons/status.js';
 import {formatCount, t} from '../../../logic/wording/index.js';
 import {catchUp, hasWork, readBacklog} from './catchUp.js';
 import {filterConditions} from './filterConditions.js';
-import {readBriefs} from './readBriefs.js';
+import {readRows} from './readRows.js';
 import {selectPage} from './selectPage.js';
 import {sql} from './sqlPieces.js';
-import {readTextSnippets} from './textSnippets.js';
 
 export const SEARCHED_TABLES = [
   'sermons',
@@ -30,7 +26,7 @@ const FIRST_MATCHES = 8;
 // Enough that whatever was just saved is found, however long the backlog.
 const stepFor = (terms, isSearch) => ({
   sermons: isSearch ? 200 : 0,
-  bytes: terms.some(({words}) => words.length) ? 250_000 : 0,
+  bytes: terms.some(({phrases}) => phrases.length) ? 250_000 : 0,
 });
 
 async function catchUpIfPossible(db, step) {
@@ -45,48 +41,26 @@ async function catchUpIfPossible(db, step) {
   }
 }
 
-const toRow = (sermon, {listed_at, times_preached}) => ({
-  id: sermon.id,
-  title: sermon.title,
-  status: shownStatus(sermon.status, times_preached),
-  passage: mainPassage(sermon.references)?.label ?? null,
-  themes: sermon.themes,
-  series: sermon.series,
-  occasion: sermon.occasion,
-  created_at: sermon.created_at,
-  timesPreached: times_preached,
-  lastPreached:
-    (times_preached > 0 &&
-      sermon.engagements.find(({starts_at}) => starts_at === listed_at)) ||
-    null,
-  match: null,
-});
-
-async function readRows(db, entries, terms) {
-  const briefs = await readBriefs(
-    db,
-    entries.map(({number}) => number),
-    {onlyMainPassage: !terms.length},
-  );
-  const rows = new Map();
-  const soughtInText = new Map();
-  for (const entry of entries.filter(({number}) => briefs.has(number))) {
-    const sermon = briefs.get(entry.number);
-    const row = toRow(sermon, entry);
-    if (terms.length) {
-      const {textTerms, ...match} = explainMatch(sermon, terms, entry.rank);
-      row.match = match;
-      if (textTerms.length) {
-        soughtInText.set(entry.number, textTerms[0]);
-      }
+// One round nearly always fills the page, but readRows can turn an entry down.
+async function readPage(db, {after, size, ...search}) {
+  const rows = [];
+  let next = after;
+  do {
+    const entries = await selectPage(db, {
+      ...search,
+      after: next,
+      limit: size + 1,
+    });
+    const found = await readRows(db, entries.slice(0, size), search.terms);
+    const taken = found.slice(0, size - rows.length);
+    rows.push(...taken.map(({row}) => row));
+    if (taken.length < found.length) {
+      next = taken[taken.length - 1].entry;
+    } else {
+      next = entries.length > size ? entries[size - 1] : null;
     }
-    rows.set(entry.number, row);
-  }
-  const snippets = await readTextSnippets(db, soughtInText, terms);
-  snippets.forEach((reason, number) =>
-    rows.get(number).match.reasons.push(reason),
-  );
-  return [...rows.values()];
+  } while (next && rows.length < size);
+  return {rows, next};
 }
 
 const tooLong = (query) =>
@@ -114,18 +88,13 @@ export async function findSermons(
   const size = limit ?? (terms.length && !after ? FIRST_MATCHES : PAGE_SIZE);
   const step = stepFor(terms, isSearch);
   const backlog = await catchUpIfPossible(db, step);
-  return db.read(async (reader) => {
-    const entries = await selectPage(reader, {
+  const page = await db.read((reader) =>
+    readPage(reader, {
       terms,
       conditions: isSearch ? conditions : [sql`NOT is_archived`],
       after,
-      limit: size + 1,
-    });
-    return {
-      rows: await readRows(reader, entries.slice(0, size), terms),
-      next: entries.length > size ? entries[size - 1] : null,
-      isIndexing: hasWork(backlog, step),
-      isSearch,
-    };
-  });
+      size,
+    }),
+  );
+  return {...page, isIndexing: hasWork(backlog, step), isSearch};
 }

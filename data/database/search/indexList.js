@@ -60,9 +60,13 @@ export async function indexShortFields(tx, now, most) {
       facets,
     ]),
   );
-  await tx.run(`DELETE FROM sermon_spans WHERE number IN ${LISTED}`, [
-    JSON.stringify(numbers),
-  ]);
+  const listed = [JSON.stringify(numbers)];
+  await tx.run(
+    `INSERT OR REPLACE INTO sermon_trigrams (rowid, words)
+     SELECT number, words FROM sermon_list WHERE number IN ${LISTED} ORDER BY number`,
+    listed,
+  );
+  await tx.run(`DELETE FROM sermon_spans WHERE number IN ${LISTED}`, listed);
   await tx.runForRows(
     (tuples) => `INSERT OR IGNORE INTO sermon_spans VALUES ${tuples}`,
     entries.flatMap(({number, spans}) =>

@@ -14,14 +14,14 @@ const byPosition = (one, other) =>
 export async function readBriefs(db, numbers, {onlyMainPassage} = {}) {
   const rows = await db.all(
     `SELECT number, id, status, created_at, title, summary, series, occasion, default_location,
-      (SELECT json_group_array(name) FROM sermon_themes link
+      (SELECT json_group_array(DISTINCT name) FROM sermon_themes link
         JOIN themes theme ON theme.id = link.theme_id AND theme.deleted_at IS NULL
         WHERE link.sermon_id = s.id AND link.deleted_at IS NULL) AS themes,
       (SELECT json_group_array(json_object('id', id, 'updated_at', updated_at,
           'book_code', book_code, 'chapter', chapter, 'verse_start', verse_start,
           'verse_end', verse_end, 'chapter_end', chapter_end, 'label', label,
           'is_primary', is_primary, 'position', position))
-        ${LIVE_REFERENCES} ${onlyMainPassage ? COULD_BE_MAIN : ''}) AS refs,
+        ${LIVE_REFERENCES} ${onlyMainPassage ? COULD_BE_MAIN : ''}) AS "references",
       (SELECT json_group_array(json_object('starts_at', starts_at,
           'utc_offset_minutes', utc_offset_minutes, 'church', church,
           'location', location, 'occasion', occasion))
@@ -29,15 +29,10 @@ export async function readBriefs(db, numbers, {onlyMainPassage} = {}) {
      FROM sermons s WHERE number IN ${LISTED}`,
     [JSON.stringify(numbers)],
   );
-  return new Map(
-    rows.map(({themes, refs, engagements, ...sermon}) => [
-      sermon.number,
-      {
-        ...sermon,
-        themes: [...new Set(JSON.parse(themes))].sort(),
-        references: JSON.parse(refs).sort(byPosition),
-        engagements: JSON.parse(engagements),
-      },
-    ]),
-  );
+  for (const row of rows) {
+    row.themes = JSON.parse(row.themes).sort();
+    row.references = JSON.parse(row.references).sort(byPosition);
+    row.engagements = JSON.parse(row.engagements);
+  }
+  return new Map(rows.map((row) => [row.number, row]));
 }

@@ -9,20 +9,24 @@ import {
   textsOfSermon,
 } from './longTexts.js';
 
-const WINDOW_BEFORE = 80;
-const WINDOW_LENGTH = 320;
+const WINDOW_BEFORE = 60;
+const WINDOW_LENGTH = 240;
 
 // A LIMIT keeps SQLite from merging a subquery, and so reading a text repeatedly.
-const WANTED_TEXTS = `SELECT value ->> 0 AS text_id, value ->> 1 AS clue,
-    ${textSql('(value ->> 0)')} AS body
-  FROM json_each(?) CROSS JOIN sermons ON number = ${sermonOfTextSql('(value ->> 0)')}
+const WANTED_TEXTS = `SELECT key + 0 AS text_id, value AS clue, ${textSql('key')} AS body
+  FROM json_each(?) CROSS JOIN sermons ON number = ${sermonOfTextSql('key')}
   LIMIT -1`;
 
-// How the term is nearly always written, which SQLite can find by itself. Only
-// a short word gets a space in front, which is slower but skips "heart" for "art".
-function clueFor({words, needle}) {
-  const text = needle ?? words.slice(0, 2).join(' ');
-  return text.length > 4 || hasUnspacedScript(text) ? text : ` ${text}`;
+// What SQLite can look for by itself. A long term loses its first letter, which may
+// be a capital. A short word gets a space in front, to skip "heart" for "art".
+function clueFor({written}) {
+  if (hasUnspacedScript(written)) {
+    return written;
+  }
+  if (written.length > 7) {
+    return written.replace(/^[a-z]/, '');
+  }
+  return /^\S{5}/.test(written) ? written : ` ${written}`;
 }
 
 const readWindows = (db, wanted) =>
@@ -42,7 +46,7 @@ const readWholeTexts = (db, wanted) =>
 // A window starts and ends in mid-word, where a match would be a false one.
 function withoutCutWords({body, place}) {
   const start = place > WINDOW_BEFORE + 1 ? body.replace(/^\w+/, '') : body;
-  return body.length >= WINDOW_LENGTH ? start.replace(/\w+$/, '') : start;
+  return body.length >= WINDOW_LENGTH ? start.replace(/\b\w+$/, '') : start;
 }
 
 /**
@@ -53,11 +57,13 @@ function withoutCutWords({body, place}) {
 export async function readTextSnippets(db, sought, terms) {
   const found = new Map();
   const stillWanted = () =>
-    [...sought]
-      .filter(([number]) => !found.has(number))
-      .flatMap(([number, term]) =>
-        textsOfSermon(number).map((textId) => [textId, clueFor(term)]),
-      );
+    Object.fromEntries(
+      [...sought]
+        .filter(([number]) => !found.has(number))
+        .flatMap(([number, term]) =>
+          textsOfSermon(number).map((textId) => [textId, clueFor(term)]),
+        ),
+    );
   function cut(textId, text) {
     const number = sermonOfText(textId);
     const parts =

@@ -104,6 +104,21 @@ describe('words', () => {
     ['son of man', 'man, son of dust', '[man], [son] [of] dust'],
     ['grace -law', 'law and grace', '[law] and [grace]'],
     ['AND', 'law and grace', 'law [and] grace'],
+    ['God′s', "It is God's way", "It is [God's] way"],
+    ["Hawai'i", 'In Hawaiʻi now', 'In [Hawaiʻi] now'],
+    ['grace/law', 'law and grace', '[law] and [grace]'],
+    ['grace—law', 'law and grace', '[law] and [grace]'],
+    ['9/11', 'on 11 May, after 9/11', 'on 11 May, after [9/11]'],
+    ['lazarus', 'Then Lazarus rose', 'Then [Lazarus] rose'],
+    ['Rom 8:28', 'See Rom 8:28.', 'See [Rom 8:28].'],
+    ['Romans 8:28', 'See (Rom. 8.28-30)', 'See ([Rom. 8.28]-30)'],
+    ['Rom. viii. 28', 'See Rom. viii. 28', 'See [Rom. viii. 28]'],
+    ['Psalm 23', 'Ps. 23 or Psalms 23', '[Ps. 23] or [Psalms 23]'],
+    ['2 Corinthians 5', 'II Cor. 5, 2Cor 5', '[II Cor. 5], [2Cor 5]'],
+    ['Rom 8:28, 31', 'See Romans 8:31', 'See [Romans 8:31]'],
+    ['John 3:16', '1. John 3:16', '1. [John 3:16]'],
+    ['John 3:16', 'Luke 8:1 John 3:16', 'Luke 8:1 [John 3:16]'],
+    ['John 3:16', '1 John 3:16, Jn 3:16', '1 John 3:16, [Jn 3:16]'],
     ['art', 'the heart, thou (art)', 'the heart, thou ([art])'],
   ])('%s finds %j', async (query, manuscript, snippet) => {
     await add({title: 'X', manuscript}, {title: 'Y', manuscript: 'Nothing'});
@@ -120,11 +135,30 @@ describe('words', () => {
     ['"waters still"', 'still waters'],
     ['"the law"', 'the lawn'],
     ['grace OR law', 'grace'],
+    ['John 3:16', 'First John 3:16, I Jn 3:16 and (1st John 3:16)'],
+    ['Isaiah 40', 'He is 40 today'],
+    ['1 Cor 13', '2 Cor 13'],
     ['%', 'grace'],
     ['gr_ce', 'grace'],
   ])('%s does not find %j', async (query, manuscript) => {
     await add({title: 'X', manuscript});
     expect(await titles(query)).toEqual([]);
+  });
+
+  test.each([
+    ['lords prayer', 'The [Lord’s] [Prayer]'],
+    ['"lords prayer"', 'The [Lord’s Prayer]'],
+    ["mother's day", "[Mothers]' [Day]"],
+    ['"mother\'s day"', "[Mothers' Day]"],
+    ["st mary's", '[St] [Marys]'],
+    ['grace&law', '[Grace] & [Law]'],
+    ['q&a', '[Q&A] at last'],
+    ['"grace & law"', '[Grace & Law]'],
+    ['🙏🙏🙏', 'Thanks [🙏🙏🙏]'],
+  ])('%s finds the title %s', async (query, shown) => {
+    await add({title: shown.replace(/[[\]]/g, '')}, {title: 'Nothing'});
+    const rows = await rowsOf(query);
+    expect(rows.map(({match}) => marked(match.title))).toEqual([shown]);
   });
 
   test('match anywhere in every short field, and the result says which', async () => {
@@ -228,8 +262,29 @@ describe('verses', () => {
     ['grace john 3', ['Gospel']],
     ['ps 23', ['Psalm 23 at night', 'Aside']],
     ['ps 2', []],
+    ['John 3:16, 30', ['Gospel', 'Across']],
+    ['John 1:1; 4:1', ['Across']],
+    ['John 3:16 Gen 1', ['Across']],
   ])('%s', async (query, expected) => {
     expect(await titles(query)).toEqual(expected);
+  });
+
+  test("pages stay full and in order when most texts cite John's letter instead", async () => {
+    const numbers = Array.from({length: 40}, (_, n) => n);
+    await add(
+      ...numbers.map((n) => ({
+        title: `Text ${n}`,
+        manuscript: n % 4 ? 'See 1 John 5:4.' : 'See John 5:4.',
+      })),
+    );
+    const pages = [];
+    let after = null;
+    do {
+      const page = await findSermons(db, {query: 'John 5:4', after, limit: 3});
+      pages.push(page.rows.map(({title}) => Number(title.slice(5))));
+      after = page.next;
+    } while (after);
+    expect(pages).toEqual([[36, 32, 28], [24, 20, 16], [12, 8, 4], [0]]);
   });
 
   test('the reference that matched is shown', async () => {

@@ -1,4 +1,4 @@
-import {saveRows} from '../../../../data/database/edits.js';
+import {deleteRows, saveRows} from '../../../../data/database/edits.js';
 import {
   indexPending,
   readBacklog,
@@ -107,6 +107,17 @@ test('neither indexing plain text nor drawing rows reads a manuscript out of SQL
   await findSermons(db);
   expect((await findSermons(db, {query: 'lighthouse'})).rows).toHaveLength(5);
   expect(JSON.stringify(answers).length).toBeLessThan(LONG.length);
+});
+
+test("a deleted sermon's short fields leave the index", async () => {
+  const [id] = await addMany(1);
+  const indexed = async () => {
+    await indexPending(db);
+    return db.all("SELECT rowid FROM sermon_trigrams('ser')");
+  };
+  expect(await indexed()).toHaveLength(1);
+  await db.write((tx) => deleteRows(tx, 'sermons', [id]));
+  expect(await indexed()).toEqual([]);
 });
 
 test('a theme or reference that arrives after its sermon, or before it, is found', async () => {
