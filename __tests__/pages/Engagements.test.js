@@ -182,3 +182,69 @@ test('an edit keeps the engagement’s clock and what another device changed; de
   await press('Delete');
   expect(await screen.findByText('No engagements yet')).toBeTruthy();
 });
+
+test('a church typed out in full brings its town and currency, and replaces nothing typed', async () => {
+  await signUp();
+  const {db} = library();
+  const fee = (currency) => ({honorarium_minor: 5000, currency});
+  await putEngagement(db, '2025-01-05', {church: 'Bethel', ...fee('GBP')});
+  await putEngagement(db, '2025-02-02', {
+    church: 'Zion',
+    location: 'Salem',
+    ...fee('CAD'),
+  });
+  await putSermon(db, {title: 'Rest', default_location: 'York'});
+  await press(/Rest/);
+  await press('Add engagement');
+  await screen.findByRole('button', {name: 'Zion, Salem'});
+  const town = () => screen.getByLabelText('Location').props.value;
+
+  await fill('Church', 'Zion');
+  expect(town()).toBe('Salem');
+  await fill('Church', 'Zion Baptist');
+  expect(town()).toBe('York');
+  await fill('Church', 'bethel');
+  await screen.findByText(/You were last at Bethel, Leeds/);
+  await fill('Honorarium', '60');
+  await screen.findByText('Read as GBP 60.00');
+
+  await fill('Location', 'Hull');
+  await fill('Church', 'Zion');
+  expect(town()).toBe('Hull');
+  await fill('Location', 'Salem');
+  await screen.findByText(/You were last at Zion, Salem/);
+  expect(screen.getByText('Read as GBP 60.00')).toBeOnTheScreen();
+});
+
+test('logging a preaching offers the day’s booking, so that it counts once', async () => {
+  await signUp();
+  const {db} = library();
+  const now = new Date();
+  const today = (fields) =>
+    putEngagement(db, now.toISOString(), {
+      utc_offset_minutes: -now.getTimezoneOffset(),
+      ...fields,
+    });
+  const sermon_id = await putSermon(db, {title: 'Rest'});
+  const id = await today({honorarium_minor: 7500, currency: 'GBP'});
+  await today({
+    church: 'Zion',
+    sermon_id: await putSermon(db, {title: 'Other'}),
+  });
+  await putEngagement(db, new Date(now - 864e5).toISOString(), {
+    utc_offset_minutes: -now.getTimezoneOffset(),
+    church: 'Bethel',
+  });
+  await press(/Rest/);
+  await press('Preach');
+  await press('Log this preaching');
+  const offer = within(await screen.findByTestId('engagementForm.bookedToday'));
+  expect(offer.getAllByRole('button')).toHaveLength(1);
+  await press('Open St Mary’s, Leeds');
+  await screen.findByText('Read as GBP 75.00');
+  await press('Save');
+  await formIsClosed();
+
+  expect(await storedEngagements()).toHaveLength(3);
+  expect(await readEngagement(db, id)).toMatchObject({sermon_id});
+});

@@ -1,6 +1,7 @@
 import {newId} from '../../logic/contract/ids.js';
 import {isoTime} from '../../logic/contract/times.js';
 import {churchKey} from '../../logic/engagements/churchKey.js';
+import {localDateAndTime} from '../../logic/engagements/localTime.js';
 import {addRows, deleteRows, saveRows} from './edits.js';
 import {fromSqlRow, selectRows} from './rows.js';
 
@@ -8,6 +9,7 @@ import {fromSqlRow, selectRows} from './rows.js';
 export const ENGAGEMENT_TABLES = ['engagements', 'sermons'];
 
 const PAGE_SIZE = 30;
+const MOST_BOOKINGS = 3;
 
 export const nowText = (db) => isoTime(db.now());
 
@@ -122,6 +124,28 @@ export async function readLastCurrency(db) {
      WHERE deleted_at IS NULL AND currency IS NOT NULL`,
   );
   return row.currency;
+}
+
+/** The currency of the latest honorarium at a church, if any. */
+export async function readChurchCurrency(db, place) {
+  const row = await db.get(
+    `SELECT currency, MAX(starts_at) FROM engagements e
+     WHERE deleted_at IS NULL AND currency IS NOT NULL AND ${AT_CHURCH}`,
+    [await spellingsOf(db, place)],
+  );
+  return row.currency;
+}
+
+/** The engagements on the same local date as `engagement`, with its sermon or none. */
+export function listSameDay(db, engagement) {
+  const {date} = localDateAndTime(engagement);
+  return selectEngagements(
+    db,
+    `e.starts_at BETWEEN date(?, '-1 day') AND date(?, '+2 days')
+     AND date(e.starts_at, e.utc_offset_minutes || ' minutes') = ?
+     AND (s.id IS NULL OR s.id = ?) ORDER BY e.starts_at LIMIT ?`,
+    [date, date, date, engagement.sermon_id, MOST_BOOKINGS],
+  );
 }
 
 export async function readEngagement(db, id) {

@@ -1,6 +1,7 @@
 import {t} from '../wording/index.js';
 import {
   isDate,
+  isInOtherTimeZone,
   isTime,
   localDateAndTime,
   startAt,
@@ -52,10 +53,12 @@ export const toFormValues = (engagement, {currency, decimalSeparator}) => ({
 });
 
 /**
- * The row's fields for valid form values. `keptOffset` is a saved engagement's
- * own; a new one takes this device's.
+ * The row's fields for valid form values. A `saved` engagement from another time
+ * zone keeps its offset; any other takes this device's on its date.
  */
-export function toEngagement(values, {decimalSeparator, keptOffset}) {
+export function toEngagement(values, {decimalSeparator, saved}) {
+  const keptOffset =
+    saved && isInOtherTimeZone(saved) ? saved.utc_offset_minutes : undefined;
   const {minor = null} = readAmount(values.amount, {
     currency: values.currency,
     decimalSeparator,

@@ -9,6 +9,7 @@ import ConfirmPopup from '../../components/popups/ConfirmPopup.js';
 import DiscardPopup from '../../components/popups/DiscardPopup.js';
 import {textRules} from '../../logic/contract/textRules.js';
 import {t} from '../../logic/wording/index.js';
+import BookedToday from './BookedToday.js';
 import ChurchAndSermon from './ChurchAndSermon.js';
 import HonorariumFields from './HonorariumFields.js';
 import StartFields from './StartFields.js';
@@ -43,11 +44,13 @@ export default function OpenForm(props) {
         </>
       }
     >
+      <BookedToday bookings={start.bookings} onOpen={form.openBooking} />
       <StartFields control={control} saved={start.saved} />
       <ChurchAndSermon
         control={control}
         setValue={form.setValue}
-        engagementId={start.saved?.id}
+        getValues={form.getValues}
+        start={start}
       />
       <Controller
         control={control}

@@ -16,8 +16,11 @@ import {
   describeRepeats,
 } from '../../logic/engagements/describeMemory.js';
 import {t} from '../../logic/wording/index.js';
+import useChurchDefaults from './useChurchDefaults.js';
 
-export default function useChurchAndSermon({control, setValue, engagementId}) {
+export default function useChurchAndSermon(form) {
+  const {control, setValue, start} = form;
+  const engagementId = start.saved?.id;
   const [isPicking, setIsPicking] = useState(false);
   const [church, location] = useWatch({control, name: ['church', 'location']});
   const {field: sermonField} = useController({control, name: 'sermon_id'});
@@ -35,6 +38,7 @@ export default function useChurchAndSermon({control, setValue, engagementId}) {
     enabled: Boolean(sermonId),
   });
   const places = matchingChurches(churches, {church, location});
+  useChurchDefaults(form, {churches, church, places});
   const memory = useLibraryQuery({
     key: ['churchMemory', places, sermonId, engagementId],
     tables: MEMORY_TABLES,

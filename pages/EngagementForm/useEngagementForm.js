@@ -1,5 +1,7 @@
 import {readSermonBrief} from '../../data/database/churchMemory.js';
 import {
+  listSameDay,
+  readChurchCurrency,
   readEngagement,
   readLastCurrency,
 } from '../../data/database/engagements.js';
@@ -28,10 +30,20 @@ async function readStart(db, {engagementId, sermonId, place}) {
   return {
     saved: engagementId ? engagement : null,
     decimalSeparator,
-    values: toFormValues(engagement, {
-      decimalSeparator,
-      currency: (await readLastCurrency(db)) ?? currency,
-    }),
+    bookings:
+      sermonId && !engagementId ? await listSameDay(db, engagement) : [],
+    values: toFormValues(
+      {...engagement, sermon_id: sermonId ?? engagement.sermon_id},
+      {
+        decimalSeparator,
+        currency:
+          (engagement.church
+            ? await readChurchCurrency(db, engagement)
+            : null) ??
+          (await readLastCurrency(db)) ??
+          currency,
+      },
+    ),
   };
 }
 

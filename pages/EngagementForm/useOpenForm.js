@@ -19,13 +19,15 @@ import {
 import {t} from '../../logic/wording/index.js';
 
 async function store(db, {saved, values: opened, decimalSeparator}, values) {
-  const options = {decimalSeparator, keptOffset: saved?.utc_offset_minutes};
+  const options = {decimalSeparator, saved};
   const fields = toEngagement(values, options);
   if (!saved) {
     await addEngagement(db, fields);
     return;
   }
-  const changes = changedFields(toEngagement(opened, options), fields);
+  // A booking opened from a sermon shows that sermon before it is linked.
+  const before = {...toEngagement(opened, options), sermon_id: saved.sermon_id};
+  const changes = changedFields(before, fields);
   if (Object.keys(changes).length) {
     await updateEngagement(db, saved.id, changes);
   }
@@ -33,7 +35,7 @@ async function store(db, {saved, values: opened, decimalSeparator}, values) {
 
 export default function useOpenForm(start) {
   const navigation = useNavigation();
-  const {control, handleSubmit, setValue, formState} = useForm({
+  const {control, handleSubmit, getValues, setValue, formState} = useForm({
     defaultValues: start.values,
   });
   const [isAskingToDelete, setIsAskingToDelete] = useState(false);
@@ -64,7 +66,13 @@ export default function useOpenForm(start) {
 
   return {
     control,
+    getValues,
     setValue,
+    openBooking: ({id}) =>
+      navigation.replace('EngagementForm', {
+        engagementId: id,
+        sermonId: start.values.sermon_id,
+      }),
     ownOccasions: occasions.data,
     save: handleSubmit((values) => saving.mutate(values)),
     isSaving: saving.isPending || isFinished,
