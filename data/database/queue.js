@@ -20,17 +20,29 @@ function storageError(error) {
  */
 export function queueConnection(connection, context) {
   const listeners = new Set();
-  let lastJob = Promise.resolve();
+  let lastWrite = Promise.resolve();
+  let allJobs = lastWrite;
   let isClosed = false;
 
-  function enqueue(job) {
-    const result = lastJob.then(() => {
+  function runAfter(earlier, job) {
+    const result = earlier.then(() => {
       if (isClosed) {
         throw new AppError('library_closed', t('common.signedOut'));
       }
       return job();
     });
-    lastJob = result.catch(() => {});
+    const before = allJobs;
+    const finish = () => before;
+    allJobs = result.then(finish, finish);
+    return result;
+  }
+
+  // Reads overlap, so that a screen's statements travel to SQLite's thread together.
+  const share = (job) => runAfter(lastWrite, job);
+
+  function runAlone(job) {
+    const result = runAfter(allJobs, job);
+    lastWrite = allJobs;
     return result;
   }
 
@@ -87,19 +99,19 @@ export function queueConnection(connection, context) {
 
   return {
     ...context,
-    all: (sql, values) => enqueue(() => all(sql, values)),
-    get: (sql, values) => enqueue(() => get(sql, values)),
+    all: (sql, values) => share(() => all(sql, values)),
+    get: (sql, values) => share(() => get(sql, values)),
     /** Several reads with no write between them. Use only the reader it hands over. */
-    read: (work) => enqueue(() => work(reader)),
+    read: (work) => share(() => work(reader)),
     /** One transaction. Use only the `tx` it hands over: `db` would wait for ever. */
-    write: (work) => enqueue(() => transact(work)),
+    write: (work) => runAlone(() => transact(work)),
     /** Calls `listener` with the set of table names after each commit. */
     onChange(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
     close: () =>
-      enqueue(() => {
+      runAlone(() => {
         isClosed = true;
         listeners.clear();
         return connection.close();

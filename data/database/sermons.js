@@ -38,12 +38,16 @@ const listReferenceRows = (db, sermonId) =>
 /** A sermon's row with `themes` (names) and `references`, even if it is deleted; or null. */
 export const readSermon = (db, id) =>
   db.read(async (reader) => {
-    const row = await readRow(reader, id);
+    const [row, themes, references] = await Promise.all([
+      readRow(reader, id),
+      listSermonThemes(reader, id),
+      listReferenceRows(reader, id),
+    ]);
     return (
       row && {
         ...row,
-        themes: (await listSermonThemes(reader, id)).map(({name}) => name),
-        references: shownReferences(await listReferenceRows(reader, id)),
+        themes: themes.map(({name}) => name),
+        references: shownReferences(references),
       }
     );
   });
