@@ -1,10 +1,13 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
-import {StyleSheet} from 'react-native';
+import {useQueryClient} from '@tanstack/react-query';
+import {StyleSheet, View} from 'react-native';
 import PageGuard from './components/layout/PageGuard.js';
 import TabBar from './components/layout/TabBar.js';
 import {reportError} from './data/device/crashReports.js';
+import {catchUpShownQueries} from './data/store/queryClient.js';
+import {usePreloadedTabs} from './data/store/usePreloadedTabs.js';
 import {t} from './logic/wording/index.js';
 import ChurchHistory from './pages/ChurchHistory/ChurchHistory.js';
 import DeleteAccount from './pages/DeleteAccount/DeleteAccount.js';
@@ -60,12 +63,16 @@ const Stack = createStackNavigator();
 const BottomTabs = createBottomTabNavigator();
 
 const styles = StyleSheet.create({card: {flex: 1}});
+// By this mark, web/page.css takes hidden screens out of layout and of the Tab key's way.
+const SCREEN_MARK = {screen: ''};
 const stackProps = {
   screenOptions: {headerShown: false, cardStyle: styles.card},
   screenLayout: ({children}) => (
-    <PageGuard onError={(error) => reportError(error, 'screen')}>
-      {children}
-    </PageGuard>
+    <View dataSet={SCREEN_MARK} style={styles.card}>
+      <PageGuard onError={(error) => reportError(error, 'screen')}>
+        {children}
+      </PageGuard>
+    </View>
   ),
 };
 const documentTitle = {formatter: () => t('common.appName')};
@@ -88,17 +95,22 @@ function TabStack(props) {
 }
 
 function Tabs() {
+  const preloaded = usePreloadedTabs(TABS.length);
   return (
     <BottomTabs.Navigator
       tabBar={renderTabBar}
       screenOptions={{headerShown: false}}
     >
-      {TABS.map(({name, icon}) => (
+      {TABS.map(({name, icon}, index) => (
         <BottomTabs.Screen
           key={name}
           name={`${name}Tab`}
           component={TabStack}
-          options={{title: t(`common.tabs.${name}`), icon}}
+          options={{
+            title: t(`common.tabs.${name}`),
+            icon,
+            lazy: index >= preloaded,
+          }}
         />
       ))}
     </BottomTabs.Navigator>
@@ -106,8 +118,13 @@ function Tabs() {
 }
 
 export default function Navigation() {
+  const queryClient = useQueryClient();
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={documentTitle}>
+    <NavigationContainer
+      theme={navigationTheme}
+      documentTitle={documentTitle}
+      onStateChange={() => catchUpShownQueries(queryClient)}
+    >
       <Stack.Navigator {...stackProps}>
         {screensOf({Tabs, ...PAGES_OVER_TABS})}
       </Stack.Navigator>

@@ -20,3 +20,8 @@ body {
   background: #c8dad3;
   box-shadow: 0 0 24px rgb(8 74 69 / 30%);
 }
+
+/* A hidden screen keeps its layout and scroll position, costs nothing, and cannot take the focus. */
+[aria-hidden='true'] [data-screen] {
+  content-visibility: hidden;
+}

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import PickerSelect from 'react-native-picker-select';
 import {t} from '../../logic/wording/index.js';
@@ -14,7 +15,7 @@ const Arrow = () => <Icon name="menu-down" />;
  * One choice among `options` ([{label, value}], with text values). With a
  * `placeholder`, choosing it calls `onChange(null)`.
  */
-export default function PickerField(props) {
+function PickerField(props) {
   const {label, value, options, placeholder, onChange, ...frameProps} = props;
   const chosen = options.find((option) => option.value === value);
   return (
@@ -43,6 +44,8 @@ export default function PickerField(props) {
     </FieldFrame>
   );
 }
+
+export default memo(PickerField);
 
 const input = {...inputBox, paddingRight: metrics.touch};
 

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {memo, useEffect, useState} from 'react';
 import {Keyboard, StyleSheet, Text, View} from 'react-native';
 import {palette} from '../../styles/palette.js';
 import Touchable from '../buttons/Touchable.js';
@@ -16,50 +16,64 @@ function useIsKeyboardOpen() {
   return isOpen;
 }
 
-// Tabs are as wide as their labels need, so that "Engagements" fits a small phone.
-export default function TabBar(props) {
-  const {state, descriptors, navigation, insets} = props;
-  if (useIsKeyboardOpen()) {
-    return null;
-  }
+const Tab = memo((props) => {
+  const {routeKey, name, title, icon, isCurrent, navigation} = props;
+  const color = isCurrent ? palette.deepPine : palette.ink;
 
-  function open({key, name}, isCurrent) {
-    navigation.emit({type: 'tabPress', target: key, canPreventDefault: true});
+  function open() {
+    navigation.emit({
+      type: 'tabPress',
+      target: routeKey,
+      canPreventDefault: true,
+    });
     if (!isCurrent) {
       navigation.navigate(name);
     }
   }
 
   return (
+    <Touchable
+      role="tab"
+      label={title}
+      aria-selected={isCurrent}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={title}
+      onPress={open}
+      style={styles.tab}
+    >
+      <View style={[styles.pill, isCurrent && styles.currentPill]}>
+        <Icon name={icon} color={color} size={24} />
+      </View>
+      <Text
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={[styles.label, {color}]}
+      >
+        {title}
+      </Text>
+    </Touchable>
+  );
+});
+
+// Tabs are as wide as their labels need, so that "Engagements" fits a small phone.
+export default function TabBar(props) {
+  const {state, descriptors, navigation, insets} = props;
+  if (useIsKeyboardOpen()) {
+    return null;
+  }
+  return (
     <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
-      {state.routes.map((route, index) => {
-        const {title, icon} = descriptors[route.key].options;
-        const isCurrent = index === state.index;
-        const color = isCurrent ? palette.deepPine : palette.ink;
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            label={title}
-            aria-selected={isCurrent}
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={title}
-            onPress={() => open(route, isCurrent)}
-            style={styles.tab}
-          >
-            <View style={[styles.pill, isCurrent && styles.currentPill]}>
-              <Icon name={icon} color={color} size={24} />
-            </View>
-            <Text
-              allowFontScaling={false}
-              numberOfLines={1}
-              style={[styles.label, {color}]}
-            >
-              {title}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {state.routes.map(({key, name}, index) => (
+        <Tab
+          key={key}
+          routeKey={key}
+          name={name}
+          title={descriptors[key].options.title}
+          icon={descriptors[key].options.icon}
+          isCurrent={index === state.index}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }

@@ -9,7 +9,7 @@ import {reportError} from '../device/crashReports.js';
 import {readDeviceName} from '../device/deviceName.js';
 import {openConnection} from '../device/sqlite.js';
 import {transport} from '../device/transport.js';
-import {createRefresher} from '../store/queryClient.js';
+import {createRefresher, isScreenReading} from '../store/queryClient.js';
 import {syncChanged} from '../store/syncSlice.js';
 import {createSync} from '../sync/createSync.js';
 import {scheduleSync} from './scheduleSync.js';
@@ -90,7 +90,8 @@ export async function startLibrary({
   });
   const stopDates = watchPassingDates(db, () => refresh(['engagements']));
   const stopIndexing = keepIndexFresh(db, {
-    isPaused: () => store.getState().sync.phase === 'syncing',
+    isPaused: () =>
+      store.getState().sync.phase === 'syncing' || isScreenReading(queryClient),
     onError: (error) => reportError(error, 'indexing'),
   });
   uploader.start();

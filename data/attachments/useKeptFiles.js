@@ -1,7 +1,7 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useQueries} from '@tanstack/react-query';
 import {useSelector} from 'react-redux';
 import {useLibrary} from '../store/LibraryContext.js';
+import {useRestWhileHidden} from '../store/libraryQueries.js';
 import {ensureCopy} from './transfers.js';
 
 // A row can arrive while the other device is still sending its file.
@@ -16,14 +16,14 @@ export const copyQuery = (library, file) => ({
 /** The address of each file's copy, or undefined until it has been fetched. */
 export function useKeptFiles(files) {
   const library = useLibrary();
-  const isFocused = useIsFocused();
+  const enabled = useRestWhileHidden();
   const isOnline = useSelector((state) => state.sync.isOnline);
-  const asksAgain = isFocused && isOnline;
   return useQueries({
     queries: files.map((file) => ({
       ...copyQuery(library, file),
+      enabled,
       refetchInterval: ({state}) =>
-        asksAgain && !state.data && askAgainAfter(state.errorUpdateCount),
+        isOnline && !state.data && askAgainAfter(state.errorUpdateCount),
     })),
   }).map(({data}) => data);
 }

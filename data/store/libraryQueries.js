@@ -1,16 +1,24 @@
-import {useIsFocused} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {useInfiniteQuery, useMutation, useQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {useLibrary} from './LibraryContext.js';
 
-// A screen that is out of sight keeps what it has, and catches up when it is shown.
+/**
+ * A query's `enabled`: once it has an answer, it rests while its screen is out
+ * of sight. `useIsFocused` would redraw both screens at every navigation.
+ */
+export function useRestWhileHidden() {
+  const navigation = useNavigation();
+  return (query) => !query.isFetched() || navigation.isFocused();
+}
+
 function useQueryOptions({key, tables, enabled = true, ...options}) {
-  const isFocused = useIsFocused();
+  const isAwake = useRestWhileHidden();
   return {
     ...options,
     queryKey: key,
     meta: {tables},
-    enabled: enabled && isFocused,
+    enabled: enabled && isAwake,
   };
 }
 

@@ -16,6 +16,18 @@ export const createQueryClient = () =>
     },
   });
 
+/** Call after each navigation: a screen that has come into sight rereads what it missed. */
+export const catchUpShownQueries = (queryClient) =>
+  queryClient.refetchQueries(
+    {predicate: ({state}) => state.isInvalidated || state.status === 'error'},
+    {cancelRefetch: false},
+  );
+
+export const isScreenReading = (queryClient) =>
+  queryClient.isFetching({predicate: ({meta}) => Boolean(meta?.tables)}) > 0;
+
+const rest = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+
 /**
  * Makes `refresh(tables)`, which rereads the queries over those tables. Rereads
  * never overlap, so that a burst of commits cannot starve a screen.
@@ -26,6 +38,8 @@ export function createRefresher(queryClient) {
 
   async function drain() {
     isRefreshing = true;
+    // A form closes on saving, and its own queries must not hold up the screen behind it.
+    await rest(0);
     while (changed.size) {
       const tables = changed;
       changed = new Set();
@@ -40,9 +54,7 @@ export function createRefresher(queryClient) {
       );
       await queryClient.invalidateQueries({predicate});
       if (changed.size) {
-        await new Promise((resolve) =>
-          setTimeout(resolve, REST_BETWEEN_REFRESHES_MS),
-        );
+        await rest(REST_BETWEEN_REFRESHES_MS);
       }
     }
     isRefreshing = false;

@@ -5,13 +5,13 @@ import {ENGAGEMENT_TABLES, listEngagements} from '../database/engagements.js';
 import {readLocale} from '../device/locale.js';
 import {useLibraryPages} from './libraryQueries.js';
 
-/** The props of an EngagementList: every engagement, or those at one `place`. */
-export function useEngagementList(place) {
+/** The props of an EngagementList: every engagement, or those that listEngagements' `filter` keeps. */
+export function useEngagementList(filter) {
   const navigation = useNavigation();
   const query = useLibraryPages({
-    key: ['engagements', place],
+    key: ['engagements', filter],
     tables: ENGAGEMENT_TABLES,
-    read: (db, after) => listEngagements(db, {place, after}),
+    read: (db, after) => listEngagements(db, {...filter, after}),
   });
   return {
     query,

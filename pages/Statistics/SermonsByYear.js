@@ -1,4 +1,4 @@
-import {lazy, Suspense, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import IconAction from '../../components/buttons/IconAction.js';
 import WrapRow from '../../components/layout/WrapRow.js';
@@ -7,8 +7,7 @@ import {barsAround, yearBars} from '../../logic/statistics/yearBars.js';
 import {t} from '../../logic/wording/index.js';
 import {palette} from '../../styles/palette.js';
 import FigureCard from './FigureCard.js';
-
-const YearChart = lazy(() => import('./YearChart.js'));
+import LazyYearChart from './LazyYearChart.js';
 
 const CHART_HEIGHT = 190;
 const NARROWEST_YEAR = 54;
@@ -53,16 +52,14 @@ export default function SermonsByYear(props) {
           .join('. ')}
       >
         <View aria-hidden inert style={styles.chart}>
-          <Suspense>
-            <YearChart
-              bars={bars}
-              room={room}
-              chosenYear={chosenYear}
-              colors={COLORS}
-              width={width}
-              height={CHART_HEIGHT}
-            />
-          </Suspense>
+          <LazyYearChart
+            bars={bars}
+            room={room}
+            chosenYear={chosenYear}
+            colors={COLORS}
+            width={width}
+            height={CHART_HEIGHT}
+          />
         </View>
       </View>
       <View style={styles.row}>

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {keepPreviousData} from '@tanstack/react-query';
-import {useCallback, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {
   readStatistics,
   STATISTICS_TABLES,
@@ -16,17 +16,23 @@ export default function useStatistics() {
     read: (db) => readStatistics(db, year),
     placeholderData: keepPreviousData,
   });
-  const years = statistics.data?.years ?? [];
+  const years = statistics.data?.years;
   // An edit can take away the last thing in the chosen year.
-  if (year !== null && statistics.data && !years.includes(year)) {
+  if (year !== null && years && !years.includes(year)) {
     setYear(null);
   }
 
   return {
     statistics,
     year: year === null ? null : String(year),
-    yearOptions: years.map(String).map((value) => ({label: value, value})),
-    chooseYear: (text) => setYear(text === null ? null : Number(text)),
+    yearOptions: useMemo(
+      () => years?.map(String).map((value) => ({label: value, value})),
+      [years],
+    ),
+    chooseYear: useCallback(
+      (text) => setYear(text === null ? null : Number(text)),
+      [],
+    ),
     openSermon: useCallback(
       (sermonId) => navigation.push('SermonDetail', {sermonId}),
       [navigation],
