@@ -1,18 +1,12 @@
 import {StyleSheet} from 'react-native';
 import ActionButton from '../../components/buttons/ActionButton.js';
-import Touchable from '../../components/buttons/Touchable.js';
 import WrapRow from '../../components/layout/WrapRow.js';
-import BodyText from '../../components/text/BodyText.js';
-import Icon from '../../components/text/Icon.js';
 import {t} from '../../logic/wording/index.js';
+import SermonTool from './SermonTool.js';
+import StudyTool from './StudyTool.js';
 
 const tool = (icon, label, onPress) => (
-  <Touchable label={label} onPress={onPress} style={styles.tool}>
-    <Icon name={icon} size={24} />
-    <BodyText small tone="accent">
-      {label}
-    </BodyText>
-  </Touchable>
+  <SermonTool icon={icon} label={label} onPress={onPress} />
 );
 
 export default function SermonActions(props) {
@@ -41,7 +35,7 @@ export default function SermonActions(props) {
             t('sermonDetail.markReady'),
             page.markReady,
           )}
-        {tool('lightbulb-on-outline', t('studyHelp.title'), page.study.open)}
+        <StudyTool sermon={detail.sermon} onOpenSermon={page.open.sermon} />
         {tool('content-copy', t('sermonDetail.duplicate'), page.open.duplicate)}
         {detail.status === 'archived'
           ? tool(
@@ -61,5 +55,4 @@ export default function SermonActions(props) {
 
 const styles = StyleSheet.create({
   main: {flexGrow: 1},
-  tool: {alignItems: 'center', flexGrow: 1, paddingVertical: 4},
 });

@@ -4,7 +4,6 @@ import EmptyState from '../../components/layout/EmptyState.js';
 import Page from '../../components/layout/Page.js';
 import QueryState from '../../components/layout/QueryState.js';
 import ConfirmPopup from '../../components/popups/ConfirmPopup.js';
-import StudyHelpPopup from '../../components/popups/StudyHelpPopup.js';
 import {LIMITS} from '../../logic/contract/limits.js';
 import {t} from '../../logic/wording/index.js';
 import SermonBody from './SermonBody.js';
@@ -62,7 +61,6 @@ export default function SermonDetail(props) {
           )
         }
       </QueryState>
-      <StudyHelpPopup {...page.study.popup} />
       {sermon && (
         <ConfirmPopup
           visible={deletion.isAsking}

@@ -23,14 +23,16 @@ import {
 import {splitSections} from '../../logic/manuscript/sections.js';
 import {shownStatus} from '../../logic/sermons/status.js';
 import {shareSermon} from './shareSermon.js';
-import {useDetailStudy} from './useDetailStudy.js';
 
 async function readDetail(db, sermonId) {
-  const sermon = await readSermon(db, sermonId);
+  const [sermon, engagements, versions] = await Promise.all([
+    readSermon(db, sermonId),
+    listSermonEngagements(db, sermonId),
+    countVersions(db, sermonId),
+  ]);
   if (!sermon || sermon.deleted_at) {
     return null;
   }
-  const engagements = await listSermonEngagements(db, sermonId);
   const timesPreached = engagements.filter(({is_past}) => is_past).length;
   return {
     sermon,
@@ -38,7 +40,7 @@ async function readDetail(db, sermonId) {
     timesPreached,
     status: shownStatus(sermon.status, timesPreached),
     series: sermon.series ? await listSeriesSermons(db, sermon.series) : [],
-    versions: await countVersions(db, sermonId),
+    versions,
   };
 }
 
@@ -90,7 +92,6 @@ export function useSermonDetail(sermonId) {
     uses24HourClock: readLocale().uses24HourClock,
     open,
     attachments: useAttachments(sermonId),
-    study: useDetailStudy(sermon, open.sermon),
     problem: action.error?.message ?? shareProblem,
     markReady: () =>
       action.mutate((db) => updateSermon(db, sermonId, {status: 'ready'})),

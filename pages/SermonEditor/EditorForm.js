@@ -3,6 +3,7 @@ import ActionButton from '../../components/buttons/ActionButton.js';
 import IconAction from '../../components/buttons/IconAction.js';
 import AttachmentPanel from '../../components/cards/AttachmentPanel.js';
 import Notice from '../../components/cards/Notice.js';
+import BelowTheFold from '../../components/layout/BelowTheFold.js';
 import FieldScroller from '../../components/layout/FieldScroller.js';
 import Page, {pageContent} from '../../components/layout/Page.js';
 import {t} from '../../logic/wording/index.js';
@@ -81,18 +82,20 @@ export default function EditorForm(props) {
             choices={editor.choices}
             manuscript={manuscript}
           />
-          <AttachmentPanel
-            editable
-            attachments={editor.attachments}
-            testID="sermonEditor.attachments"
-          />
-          {draft.hasDraft && !opening.stored && (
-            <ActionButton
-              kind="danger"
-              label={t('sermonEditor.draft.discard')}
-              onPress={editor.discard.ask}
+          <BelowTheFold>
+            <AttachmentPanel
+              editable
+              attachments={editor.attachments}
+              testID="sermonEditor.attachments"
             />
-          )}
+            {draft.hasDraft && !opening.stored && (
+              <ActionButton
+                kind="danger"
+                label={t('sermonEditor.draft.discard')}
+                onPress={editor.discard.ask}
+              />
+            )}
+          </BelowTheFold>
         </FieldScroller>
       </View>
       {manuscript.isOpen && (

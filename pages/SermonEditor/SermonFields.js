@@ -1,8 +1,10 @@
+import {memo} from 'react';
 import {Controller} from 'react-hook-form';
 import FormField from '../../components/inputs/FormField.js';
 import OccasionField from '../../components/inputs/OccasionField.js';
 import PickerField from '../../components/inputs/PickerField.js';
 import ReferenceField from '../../components/inputs/ReferenceField.js';
+import BelowTheFold from '../../components/layout/BelowTheFold.js';
 import {textRules} from '../../logic/contract/textRules.js';
 import {LIST_RULES} from '../../logic/sermons/settleValues.js';
 import {t} from '../../logic/wording/index.js';
@@ -18,7 +20,7 @@ const statusOptions = (current) =>
     label: t(`common.status.${value}`),
   }));
 
-export default function SermonFields(props) {
+function SermonFields(props) {
   const {control, choices, manuscript} = props;
   const text = (name) => ({
     control,
@@ -68,24 +70,28 @@ export default function SermonFields(props) {
       {controlled('themes', LIST_RULES.themes, (field) => (
         <ThemeField {...field} known={choices.themes} />
       ))}
-      {suggesting('series', choices.series)}
-      {controlled('occasion', textRules('sermons', 'occasion'), (field) => (
-        <OccasionField {...field} ownOccasions={choices.occasions} />
-      ))}
-      {suggesting('default_location', choices.locations)}
-      {controlled('status', undefined, (field) => (
-        <PickerField
-          {...field}
-          label={t('sermonEditor.status')}
-          hint={t('sermonEditor.statusHint')}
-          options={statusOptions(field.value)}
+      <BelowTheFold>
+        {suggesting('series', choices.series)}
+        {controlled('occasion', textRules('sermons', 'occasion'), (field) => (
+          <OccasionField {...field} ownOccasions={choices.occasions} />
+        ))}
+        {suggesting('default_location', choices.locations)}
+        {controlled('status', undefined, (field) => (
+          <PickerField
+            {...field}
+            label={t('sermonEditor.status')}
+            hint={t('sermonEditor.statusHint')}
+            options={statusOptions(field.value)}
+          />
+        ))}
+        <FormField
+          {...text('notes')}
+          multiline
+          hint={t('sermonEditor.notesHint')}
         />
-      ))}
-      <FormField
-        {...text('notes')}
-        multiline
-        hint={t('sermonEditor.notesHint')}
-      />
+      </BelowTheFold>
     </>
   );
 }
+
+export default memo(SermonFields);

@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useAttachments} from '../../data/attachments/useAttachments.js';
 import {discardAttachments} from '../../data/database/attachments.js';
@@ -47,10 +47,17 @@ export function useEditorForm(opening) {
   // The manuscript's input keeps its own text, so it is registered without one.
   form.register('manuscript', textRules('sermons', 'manuscript'));
   const {errors, submitCount} = form.formState;
-  const shouldValidate = Boolean(errors.manuscript);
-  const setManuscript = useCallback(
-    (text) => form.setValue('manuscript', text, {shouldValidate}),
-    [form, shouldValidate],
+  const error = errors.manuscript?.message;
+  const manuscript = useMemo(
+    () => ({
+      isOpen: isWriting,
+      error,
+      open: () => setIsWriting(true),
+      read: () => form.getValues('manuscript'),
+      write: (text) =>
+        form.setValue('manuscript', text, {shouldValidate: Boolean(error)}),
+    }),
+    [error, form, isWriting],
   );
 
   const saving = useLibraryMutation(
@@ -100,17 +107,12 @@ export function useEditorForm(opening) {
     changeElsewhere: isSaving ? null : changeElsewhere,
     draft,
     exit,
-    manuscript: {
-      isOpen: isWriting,
-      error: errors.manuscript?.message,
-      open: () => setIsWriting(true),
-      read: () => form.getValues('manuscript'),
-      write: setManuscript,
-    },
+    manuscript,
     save: form.handleSubmit(
       (values) => saving.mutate(values),
-      ({manuscript, ...others}) =>
-        Object.keys(others).length && setIsWriting(false),
+      (faults) =>
+        Object.keys(faults).some((name) => name !== 'manuscript') &&
+        setIsWriting(false),
     ),
     isSaving,
     saveProblem: saving.error?.message,
