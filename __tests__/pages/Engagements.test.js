@@ -248,3 +248,35 @@ test('logging a preaching offers the day’s booking, so that it counts once', a
   expect(await storedEngagements()).toHaveLength(3);
   expect(await readEngagement(db, id)).toMatchObject({sermon_id});
 });
+
+test('what is owed is totalled by currency, and listed until it is paid', async () => {
+  await signUp();
+  const {db} = library();
+  const put = (date, honorarium_minor, currency, paid = false) =>
+    putEngagement(db, date, {honorarium_minor, currency, paid});
+  const ids = [
+    await put('2019-03-03', 5000, 'GBP'),
+    await put('2024-03-03', 2550, 'GBP'),
+    await put('2025-03-02', 10000, 'USD'),
+  ];
+  await put('2025-04-06', 7000, 'GBP', true);
+  await put('2025-05-04', 0, 'EUR');
+  await put('2999-01-06', 9000, 'USD');
+  await openTab('Engagements');
+  await screen.findByText('GBP 75.50 · USD 100.00');
+  await press('Only what I am owed', 'switch');
+  await waitFor(() =>
+    expect(screen.getAllByTestId('engagements.list.row')).toHaveLength(3),
+  );
+  expect(screen.queryByText('Upcoming')).not.toBeOnTheScreen();
+
+  await db.write((tx) =>
+    saveRows(
+      tx,
+      'engagements',
+      ids.map((id) => ({id, paid: true})),
+    ),
+  );
+  await screen.findByText('Upcoming');
+  expect(screen.queryByTestId('engagements.owed')).not.toBeOnTheScreen();
+});

@@ -81,7 +81,19 @@ export async function listOccasions(db) {
   return rows.map(({occasion}) => occasion);
 }
 
-function selectPeriod(db, {isPast, spellings, after, limit}) {
+const UNPAID = 'NOT e.paid AND e.honorarium_minor > 0';
+
+/** The unpaid honoraria of past engagements: `[{currency, total}]`, each total in digits. */
+export const sumOwed = (db) =>
+  db.all(
+    `SELECT currency, CAST(SUM(honorarium_minor) AS TEXT) AS total
+     FROM engagements e NOT INDEXED
+     WHERE deleted_at IS NULL AND ${UNPAID} AND starts_at <= ?
+     GROUP BY currency ORDER BY currency`,
+    [nowText(db)],
+  );
+
+function selectPeriod(db, {isPast, spellings, isOwed, after, limit}) {
   const [side, onward, order] = isPast
     ? ['<=', '<', 'DESC']
     : ['>', '>', 'ASC'];
@@ -91,6 +103,7 @@ function selectPeriod(db, {isPast, spellings, after, limit}) {
       : [`e.starts_at ${side} ?`, nowText(db)],
     // The plus keeps SQLite on the date index, so that a page needs no sort.
     ...(spellings ? [[`+(${AT_CHURCH})`, spellings]] : []),
+    ...(isOwed ? [[UNPAID]] : []),
   ];
   return selectEngagements(
     db,
@@ -102,15 +115,26 @@ function selectPeriod(db, {isPast, spellings, after, limit}) {
 
 /**
  * One page `{rows, next}` of the upcoming engagements, soonest first, followed by
- * the past ones, latest first. `place` keeps one church's; `after` is a page's `next`.
+ * the past ones, latest first. `place` keeps one church's, and `isOwed` the past
+ * and unpaid. `after` is a page's `next`.
  */
-export const listEngagements = (db, {place, after, limit = PAGE_SIZE} = {}) =>
+export const listEngagements = (
+  db,
+  {place, isOwed, after, limit = PAGE_SIZE} = {},
+) =>
   db.read(async (reader) => {
     const spellings = place && (await spellingsOf(reader, place));
     const select = (isPast, from, count) =>
-      selectPeriod(reader, {isPast, spellings, after: from, limit: count});
-    const found = await select(after?.is_past, after, limit + 1);
-    if (!after?.is_past && found.length <= limit) {
+      selectPeriod(reader, {
+        isPast,
+        spellings,
+        isOwed,
+        after: from,
+        limit: count,
+      });
+    const startsInPast = isOwed || after?.is_past;
+    const found = await select(startsInPast, after, limit + 1);
+    if (!startsInPast && found.length <= limit) {
       found.push(...(await select(true, null, limit + 1 - found.length)));
     }
     const rows = found.slice(0, limit);

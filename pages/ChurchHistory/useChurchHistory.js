@@ -8,7 +8,7 @@ export default function useChurchHistory({church, location}) {
   const place = {church, location};
   return {
     title: placeName(place),
-    list: useEngagementList(place),
+    list: useEngagementList({place}),
     add: () => navigation.navigate('EngagementForm', {place}),
     listUnheard: () =>
       navigation.push('SermonList', {

@@ -4,10 +4,11 @@ import EngagementList from '../../components/cards/EngagementList.js';
 import EmptyState from '../../components/layout/EmptyState.js';
 import Page from '../../components/layout/Page.js';
 import {t} from '../../logic/wording/index.js';
+import Owed from './Owed.js';
 import useEngagements from './useEngagements.js';
 
 export default function Engagements() {
-  const {list, isRefreshing, refresh, add, openChurch} = useEngagements();
+  const {list, owed, isRefreshing, refresh, add, openChurch} = useEngagements();
   return (
     <Page
       testID="engagements"
@@ -25,6 +26,7 @@ export default function Engagements() {
         onChurchPress={openChurch}
         refreshing={isRefreshing}
         onRefresh={refresh}
+        ListHeaderComponent={<Owed {...owed} />}
         ListEmptyComponent={
           <EmptyState
             icon="calendar-month-outline"

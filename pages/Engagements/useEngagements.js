@@ -1,15 +1,29 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
-import {useCallback} from 'react';
+import {useCallback, useState} from 'react';
+import {sumOwed} from '../../data/database/engagements.js';
 import {useLibrary} from '../../data/store/LibraryContext.js';
+import {useLibraryQuery} from '../../data/store/libraryQueries.js';
 import {useEngagementList} from '../../data/store/useEngagementList.js';
 
 export default function useEngagements() {
   const navigation = useNavigation();
   const {sync} = useLibrary();
   const syncing = useMutation({mutationFn: () => sync.syncNow()});
+  const [isOwed, setIsOwed] = useState(false);
+  const list = useEngagementList({isOwed});
+  const {data: totals = []} = useLibraryQuery({
+    key: ['owed'],
+    tables: ['engagements'],
+    read: sumOwed,
+  });
+  // Once the last one is paid, the whole list comes back.
+  if (isOwed && !totals.length) {
+    setIsOwed(false);
+  }
   return {
-    list: useEngagementList(),
+    list,
+    owed: {totals, isListed: isOwed, setIsListed: setIsOwed},
     isRefreshing: syncing.isPending,
     refresh: syncing.mutate,
     add: () => navigation.navigate('EngagementForm', {}),
