@@ -7,6 +7,7 @@ import {
   isTimeOfDay,
   looksLikeClock,
   mayCount,
+  namesModel,
   pausesAt,
   startsSentence,
   surelyCounts,
@@ -116,6 +117,13 @@ function believesChapterInDigits(text, name, point, gap) {
     return true;
   }
   if (kind !== NAME && gap === '') {
+    return false;
+  }
+  // "Ruth (4)" is a child's age.
+  if (
+    (isPerson && gap.includes('(')) ||
+    namesModel(text, name.start, point.end)
+  ) {
     return false;
   }
   if (!isPerson && !isEveryday && !follows(ARTICLE, text, name)) {

@@ -16,6 +16,9 @@ import {isFiller, unparsedEntries} from './unparsed.js';
 // A wiki-link's folders and alias are no part of what it names.
 const WIKI_LINK =
   /!?\[\[(?:[^[\]|]{0,200}\/)?([^[\]|/]{1,100})(?:\|[^[\]]{0,200})?\]\]/g;
+// "1 & 2 Timothy" and "1-2 Kings", as an entry to itself
+const PAIR_OF_BOOKS =
+  /(^|[;\n] ?)(?:1|I|1st|First) ?(?:&|and|[-–/]) ?(?:2|II|2nd|Second) ([a-z]{2,15})\.?(?= ?(?:[;\n]|$))/gi;
 const STRAY_NUMBER = new RegExp(
   `^\\s{0,3}(?:${BOOK_NUMBER}|\\d)${SPACE}$`,
   'i',
@@ -81,7 +84,9 @@ const toEntry = (read) => {
 };
 
 const readEntries = remembering((typed) => {
-  const text = typed.replace(WIKI_LINK, '$1');
+  const text = typed
+    .replace(WIKI_LINK, '$1')
+    .replace(PAIR_OF_BOOKS, '$1 1 $2; 2 $2');
   const found = scanTyped(text);
   const read = [];
   let done = 0;

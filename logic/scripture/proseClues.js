@@ -34,6 +34,17 @@ const NEXT_WORD = ahead(`(?=\\s) ${ADJECTIVE}([a-z]{1,20})`, '');
 const PAUSE_AHEAD = /[^\S\n]{0,3}(?:[^\w\s]|[\n_]|$)/y;
 const CAPITAL_AHEAD = /[^\S\n]{1,3}["“‘']?[A-Z]/y;
 
+// A capital in mid-sentence, unless it says when or what is read: "Last Sunday Mark 2".
+const NOT_A_MAKE =
+  anyOf(`[A-Z][a-z]{2,5}day January February March April May June
+  July August September October November December Advent Christmas Epiphany Lent
+  Easter Pentecost Morning Evening Gospel Bible Testament Scripture St Saint`);
+const MAKE_BEHIND = new RegExp(
+  `(?<=[A-Za-z] (?!${NOT_A_MAKE} )[A-Z][a-z]{1,15}(?: \\d{1,3}[A-Z])? )`,
+  'y',
+);
+const PROSE_AHEAD = /[.,]? [a-z]|\. [A-Z]/y;
+
 const COUNTED = wordSet('of people men women children things verses words');
 // Words ending in "s" that follow a passage as its verb, or are no noun at all.
 const NOT_PLURAL = wordSet(`is was has does as this his its yes always perhaps
@@ -70,6 +81,12 @@ export function mayCount(text, end) {
 export const pausesAt = (text, end) => skip(PAUSE_AHEAD, text, end) > 0;
 
 export const startsSentence = (text, end) => skip(CAPITAL_AHEAD, text, end) > 0;
+
+/** "a Jaguar Mark 2": a sentence names a model from `start` to `end`. */
+export const namesModel = (text, start, end) =>
+  text.startsWith('Mark ', start) &&
+  skip(MAKE_BEHIND, text, start) > 0 &&
+  skip(PROSE_AHEAD, text, end) > 0;
 
 export const looksLikeClock = ({chapter, verse}) =>
   chapter <= 12 && verse >= 10 && verse < 60 && verse % 5 === 0;

@@ -8,7 +8,12 @@ import {
   mayCount,
   pausesAt,
 } from './proseClues.js';
-import {bookStartedBy, isOutlineNumber, readPoint} from './readPoint.js';
+import {
+  bookStartedBy,
+  isOutlineNumber,
+  outrunsChapters,
+  readPoint,
+} from './readPoint.js';
 import {readNthVerse, readRangeEnd} from './readRange.js';
 import {toPassage} from './reference.js';
 
@@ -106,8 +111,8 @@ function readListItem(citing, last) {
     return null;
   }
   citing.isBracketed = Boolean(sign[3]) || (isBracketed && !leavesBracket);
-  // "Romans 8:28; 31" can only mean the verse.
-  return hasVerses && point.isBare && point.chapter > name.book.verses.length
+  // "Romans 8:28; 31" and "1 Cor 15:3; 12-20" can only mean verses.
+  return hasVerses && point.isBare && outrunsChapters(citing, point.number)
     ? readPoint(citing, at, last.lastChapter, true)
     : point;
 }

@@ -28,7 +28,8 @@ const NTH_VERSE = ahead(
 );
 const VERSE_SIGN = ahead(`${SPACE}(?:::?|[：∶]) [(\\[]?|\\.(?=\\d)|#\\^?v?`);
 const ROMAN_VERSE_SIGN = ahead('[.,]{0,2} (?=\\d)');
-const LOOSE_VERSE_SIGN = ahead(`[.,]?${SPACE}`);
+const LOOSE_VERSE_SIGN = ahead(`[.,;]?${SPACE}`);
+const RANGE_END = /[-–](\d{1,3})(?![\d:])/y;
 const SPOKEN_ZERO = /[-\s]oh?[-\s]/iy;
 const PART = /[a-e]{1,3}(?![a-z])/y;
 // "7th", "2nite", "62%", "3,000", "4/23/2023", "1.5.2023": not a chapter or a verse.
@@ -94,8 +95,27 @@ export const ordinalNumber = (match, start) => ({
   style: SPOKEN,
 });
 
+/** Whether `number`, or the range that it starts, goes past the book's last chapter. */
+export const outrunsChapters = ({text, name}, number) =>
+  Math.max(number.value, matchAt(RANGE_END, text, number.end)?.[1] ?? 0) >
+  name.book.verses.length;
+
+// A comma or a semicolon lists chapters, unless no list would read that way:
+// "Rom 8,28", "Mt 5,1-12", or "Rom 8;28" for want of the Shift key.
+function isVerseAfterListSign(citing, chapter, verse) {
+  const isJoined = verse.start === chapter.end + 1;
+  const isPastChapters = outrunsChapters(citing, verse);
+  if (citing.text[chapter.end] === ';') {
+    return isJoined && isPastChapters;
+  }
+  return isJoined
+    ? isPastChapters || verse.value <= chapter.value
+    : isPastChapters && citing.isTyped;
+}
+
 // "rom 8 28", "Rom. 8. 28" and "Rom 8,28" have no sign that only a verse would have.
-function readUnsignedVerse({text, isTyped, name}, chapter) {
+function readUnsignedVerse(citing, chapter) {
+  const {text, isTyped, name} = citing;
   const at = skip(LOOSE_VERSE_SIGN, text, chapter.end);
   const verse = at > chapter.end && readNumber(text, at);
   const isOtherThing =
@@ -111,10 +131,8 @@ function readUnsignedVerse({text, isTyped, name}, chapter) {
   const sign = text[chapter.end];
   const exists = verse.value <= highestVerse(name.book, chapter.value);
   let isLikely = isTyped;
-  if (sign === ',') {
-    const isJoined =
-      at === chapter.end + 1 || (isTyped && verse.style === SPOKEN);
-    isLikely = isJoined && exists && verse.value > name.book.verses.length;
+  if (sign === ',' || sign === ';') {
+    isLikely = exists && isVerseAfterListSign(citing, chapter, verse);
   } else if (!isTyped) {
     isLikely =
       exists &&

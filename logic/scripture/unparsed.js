@@ -5,7 +5,8 @@ import {unparsedReference} from './reference.js';
 import {scanTyped} from './scanTyped.js';
 
 const VERSION = anyOf(`n?kjv av n?rsv(?:ue)? esv t?niv nirv nlt nasb? h?csb asv
-  amp msg net ceb cev gn[bt] n?jb nab(?:re)? neb reb rv web ylt lsb bsb lxx`);
+  amp msg net ceb cev gn[bt] n?jb nab(?:re)? neb reb rv web ylt lsb bsb lxx
+  (?:the\\s)?message`);
 const LIST_MARKER = '^\\W{0,4}(?:\\d{1,3}|[ivx]{1,4}|[a-z])[.)](?!\\d)';
 const PUNCTUATION = '[\\s!-/:-@[-`{-~\\u200b-\\u2027\\u2060\\uff0c\\uff1b]';
 const FILLER = new RegExp(
