@@ -2,7 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {useQueryClient} from '@tanstack/react-query';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import PageGuard from './components/layout/PageGuard.js';
 import TabBar from './components/layout/TabBar.js';
 import {reportError} from './data/device/crashReports.js';
@@ -66,6 +66,8 @@ const styles = StyleSheet.create({card: {flex: 1}});
 // By this mark, web/page.css takes hidden screens out of layout and of the Tab key's way.
 const SCREEN_MARK = {screen: ''};
 const stackProps = {
+  // A browser would lay a detached screen out again from nothing on Back.
+  detachInactiveScreens: Platform.OS !== 'web',
   screenOptions: {headerShown: false, cardStyle: styles.card},
   screenLayout: ({children}) => (
     <View dataSet={SCREEN_MARK} style={styles.card}>

@@ -51,6 +51,7 @@ export default function EngagementList(props) {
           stickySectionHeadersEnabled={false}
           windowSize={7}
           onEndReached={query.loadMore}
+          onEndReachedThreshold={1.5}
           contentContainerStyle={styles.content}
         />
       )}

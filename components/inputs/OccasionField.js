@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {occasionChoices} from '../../logic/engagements/occasions.js';
 import {t} from '../../logic/wording/index.js';
@@ -10,7 +10,7 @@ import TextField from './TextField.js';
 const ANOTHER = ' another ';
 
 /** An occasion from the list or in the user's own words. None is ''. */
-export default function OccasionField(props) {
+function OccasionField(props) {
   const {value, onChange, ownOccasions, error, testID} = props;
   const [isNaming, setIsNaming] = useState(false);
   const picked = isNaming ? null : value;
@@ -56,5 +56,7 @@ export default function OccasionField(props) {
     </View>
   );
 }
+
+export default memo(OccasionField);
 
 const styles = StyleSheet.create({field: {gap: metrics.space}});

@@ -33,7 +33,9 @@ export default function SermonResults(props) {
           keyExtractor={search.isSearch ? keyByPlace : keyById}
           renderItem={renderItem}
           onEndReached={search.loadMore}
-          initialNumToRender={7}
+          // A search's first page is short, and must not bring a second at each keystroke.
+          onEndReachedThreshold={search.isSearch ? 0.2 : 1.5}
+          initialNumToRender={6}
           windowSize={5}
           onScrollBeginDrag={Keyboard.dismiss}
           keyboardShouldPersistTaps="handled"
@@ -47,7 +49,7 @@ export default function SermonResults(props) {
             ) : null
           }
           ListHeaderComponentStyle={styles.header}
-          ListEmptyComponent={empty}
+          ListEmptyComponent={rows.length ? null : empty}
           {...listProps}
         />
       )}

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useInfiniteQuery, useMutation, useQuery} from '@tanstack/react-query';
-import {useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import {useLibrary} from './LibraryContext.js';
 
 /**
@@ -40,6 +40,7 @@ export function useLibraryPages({read, ...options}) {
     initialPageParam: null,
     getNextPageParam: (page) => page.next,
   });
+  const {hasNextPage, fetchNextPage} = query;
   const pages = query.data?.pages;
   const rows = useMemo(() => pages?.flatMap((page) => page.rows), [pages]);
   return {
@@ -48,8 +49,10 @@ export function useLibraryPages({read, ...options}) {
     error: query.error,
     isPlaceholderData: query.isPlaceholderData,
     refetch: query.refetch,
-    loadMore: () =>
-      query.hasNextPage && query.fetchNextPage({cancelRefetch: false}),
+    loadMore: useCallback(
+      () => hasNextPage && fetchNextPage({cancelRefetch: false}),
+      [hasNextPage, fetchNextPage],
+    ),
   };
 }
 

@@ -30,11 +30,11 @@ export function useLibraryTab() {
     [navigation],
   );
 
-  async function pullToSync() {
+  const pullToSync = useCallback(async () => {
     setPulling(true);
     await sync.syncNow();
     setPulling(false);
-  }
+  }, [sync]);
 
   return {
     query,

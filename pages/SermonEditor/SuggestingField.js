@@ -1,9 +1,10 @@
+import {memo} from 'react';
 import TextField from '../../components/inputs/TextField.js';
 import {suggest} from '../../logic/sermons/suggest.js';
 import Suggestions from './Suggestions.js';
 
 /** A one-line field that offers the values already in use. */
-export default function SuggestingField(props) {
+function SuggestingField(props) {
   const {value, onChange, known, ...fieldProps} = props;
   return (
     <>
@@ -20,3 +21,5 @@ export default function SuggestingField(props) {
     </>
   );
 }
+
+export default memo(SuggestingField);

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import Tag from '../../components/buttons/Tag.js';
 import FieldFrame from '../../components/inputs/FieldFrame.js';
 import TextField from '../../components/inputs/TextField.js';
@@ -12,7 +13,7 @@ import {t} from '../../logic/wording/index.js';
 import Suggestions from './Suggestions.js';
 
 /** Themes as chips. A comma or Return ends one; `value` is `{names, text}`. */
-export default function ThemeField(props) {
+function ThemeField(props) {
   const {value, onChange, known, error, testID} = props;
   const {names, text} = value;
 
@@ -58,3 +59,5 @@ export default function ThemeField(props) {
     </FieldFrame>
   );
 }
+
+export default memo(ThemeField);
