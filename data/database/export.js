@@ -1,6 +1,6 @@
-import {selectEngagements} from './engagements.js';
+import {nowText} from './engagements.js';
+import {isLiveSermon} from './liveSermons.js';
 import {LISTED, selectRows} from './rows.js';
-import {isLiveSermon} from './scriptureIndex.js';
 
 const BYTES_A_PAGE = 1_000_000;
 const BYTES_BESIDE_TEXT = 2000;
@@ -13,33 +13,21 @@ const bytesOf = (fields) =>
   fields.map((field) => `octet_length(${field})`).join(' + ');
 
 /** Each page's row numbers as a JSON list: a few bytes a row, and none of its text. */
-const planPages = (db, {table, order, where = 'TRUE', sized}) =>
-  db.all(
+async function planPages(db, {table, order, where = 'TRUE', sized}) {
+  const pages = await db.all(
     `SELECT json_group_array(place) AS places FROM (
        SELECT rowid AS place, SUM(${bytesOf(sized)} + ${BYTES_BESIDE_TEXT})
          OVER (ORDER BY ${order} ROWS UNBOUNDED PRECEDING) / ${BYTES_A_PAGE} AS page
-       FROM ${table} NOT INDEXED WHERE deleted_at IS NULL AND ${where})
+       FROM ${table} WHERE deleted_at IS NULL AND ${where})
      GROUP BY page ORDER BY page`,
   );
-
-/**
- * Hands `onPage` every live row, about a megabyte at a time. Each page is its own
- * read, so the app can save and sync while a long export runs.
- */
-async function eachPage(db, source, onPage) {
-  const {table, order, complete} = source;
-  const rest = `NOT INDEXED WHERE deleted_at IS NULL AND rowid IN ${LISTED} ORDER BY ${order}`;
-  for (const {places} of await planPages(db, source)) {
-    const rows = await db.read(async (reader) => {
-      const page = await selectRows(reader, table, rest, [places]);
-      const ids = JSON.stringify(page.map(({id}) => id));
-      return complete ? complete(reader, page, ids) : page;
-    });
-    if (rows.length) {
-      await onPage(rows);
-    }
-  }
+  return pages.map(({places}) => places);
 }
+
+const inOrderOf = (order) => (one, other) => {
+  const column = order.find((name) => one[name] !== other[name]);
+  return one[column] < other[column] ? -1 : 1;
+};
 
 function bySermon(rows) {
   const groups = new Map();
@@ -52,78 +40,100 @@ function bySermon(rows) {
   return (sermonId) => groups.get(sermonId) ?? [];
 }
 
-async function withSermonParts(db, sermons, ids) {
-  const childrenIn = async (table, order) =>
-    bySermon(
-      await selectRows(
-        db,
-        table,
-        `WHERE deleted_at IS NULL AND sermon_id IN ${LISTED} ORDER BY ${order}, id`,
-        [ids],
-      ),
-    );
-  const references = await childrenIn('scripture_refs', 'position');
-  const attachments = await childrenIn('attachments', 'created_at');
-  const themes = bySermon(
-    await db.all(
-      `SELECT link.sermon_id, t.name FROM sermon_themes link
-       JOIN themes t ON t.id = link.theme_id AND t.deleted_at IS NULL
-       WHERE link.deleted_at IS NULL AND link.sermon_id IN ${LISTED}
-       ORDER BY t.name COLLATE NOCASE`,
+async function withSermonParts(db, sermons) {
+  const ids = JSON.stringify(sermons.map(({id}) => id));
+  const ofThese = `deleted_at IS NULL AND sermon_id IN ${LISTED}`;
+  const childrenIn = (table, order) =>
+    selectRows(db, table, `WHERE ${ofThese} ORDER BY ${order}, id`, [ids]);
+  const parts = await Promise.all([
+    childrenIn('scripture_refs', 'position'),
+    childrenIn('attachments', 'created_at'),
+    db.all(
+      `SELECT sermon_id, name FROM sermon_themes link
+       JOIN themes t ON t.id = theme_id AND t.deleted_at IS NULL
+       WHERE link.${ofThese} ORDER BY name COLLATE NOCASE`,
       [ids],
     ),
-  );
-  const engagements = bySermon(
-    await selectEngagements(
-      db,
-      `e.sermon_id IN ${LISTED} ORDER BY e.starts_at DESC`,
-      [ids],
+    // The offset comes from the row that has the max.
+    db.all(
+      `SELECT sermon_id, count(*) AS times, max(starts_at) AS starts_at, utc_offset_minutes
+       FROM engagements INDEXED BY engagements_by_sermon
+       WHERE ${ofThese} AND starts_at <= ? GROUP BY sermon_id`,
+      [ids, nowText(db)],
     ),
-  );
-  return sermons.map((sermon) => ({
-    ...sermon,
-    themes: themes(sermon.id).map(({name}) => name),
-    references: references(sermon.id),
-    attachments: attachments(sermon.id),
-    preachings: engagements(sermon.id).filter(({is_past}) => is_past),
-  }));
+  ]);
+  const [references, attachments, themes, preached] = parts.map(bySermon);
+  return sermons.map((sermon) => {
+    const [last = null] = preached(sermon.id);
+    return Object.assign(sermon, {
+      themes: themes(sermon.id).map(({name}) => name),
+      references: references(sermon.id),
+      attachments: attachments(sermon.id),
+      timesPreached: last?.times ?? 0,
+      lastPreached: last,
+    });
+  });
 }
 
 /** A link to a deleted sermon is left out with the sermon. */
-async function withLiveSermon(db, engagements, ids) {
-  const listed = await selectEngagements(db, `e.id IN ${LISTED}`, [ids]);
-  const links = new Map(listed.map((row) => [row.id, row]));
-  return engagements.map((engagement) => {
-    const {sermon_id, sermon_title} = links.get(engagement.id);
-    return {...engagement, sermon_id, sermon_title};
-  });
+async function withLiveSermon(db, engagements) {
+  const sermons = await db.all(
+    `SELECT id, title FROM sermons INDEXED BY sermons_in_brief
+     WHERE deleted_at IS NULL AND id IN ${LISTED}`,
+    [JSON.stringify(engagements.map(({sermon_id}) => sermon_id))],
+  );
+  const titles = new Map(sermons.map(({id, title}) => [id, title]));
+  return engagements.map((engagement) =>
+    Object.assign(engagement, {
+      sermon_id: titles.has(engagement.sermon_id) ? engagement.sermon_id : null,
+      sermon_title: titles.get(engagement.sermon_id) ?? null,
+    }),
+  );
 }
 
 const SOURCES = {
   sermons: {
     table: 'sermons',
-    order: 'created_at, id',
+    order: ['created_at', 'id'],
     sized: LONG_FIELDS,
     complete: withSermonParts,
   },
   engagements: {
     table: 'engagements',
-    order: 'starts_at, id',
+    order: ['starts_at', 'id'],
     sized: ['notes'],
     complete: withLiveSermon,
   },
-  themes: {table: 'themes', sized: ['name'], order: 'id'},
+  themes: {table: 'themes', sized: ['name'], order: ['id']},
   earlier_versions: {
     table: 'sermon_versions',
     where: isLiveSermon('sermon_id'),
     sized: LONG_FIELDS,
-    order: 'id',
+    order: ['id'],
   },
 };
 
-/** `kind` is sermons, engagements, themes or earlier_versions. */
-export const eachExportPage = (db, kind, onPage) =>
-  eachPage(db, SOURCES[kind], onPage);
+/**
+ * Hands `onPage` every live row of `kind` (sermons, engagements, themes or
+ * earlier_versions), about a megabyte at a time. Each page is its own read, so the
+ * app can save and sync while a long export runs.
+ */
+export async function eachExportPage(db, kind, onPage) {
+  const source = SOURCES[kind];
+  const {table, order, complete} = source;
+  const rest = `NOT INDEXED WHERE deleted_at IS NULL AND rowid IN ${LISTED}`;
+  for (const places of await planPages(db, source)) {
+    const rows = await db.read(async (reader) => {
+      const page = await selectRows(reader, table, rest, [places]);
+      // SQLite would copy every manuscript to sort them.
+      page.sort(inOrderOf(order));
+      return complete ? complete(reader, page) : page;
+    });
+    if (rows.length) {
+      await onPage(rows);
+    }
+  }
+}
 
 export async function readExportedProfile(db) {
   const rest = 'WHERE deleted_at IS NULL ORDER BY updated_at DESC';
@@ -144,7 +154,8 @@ export const measureLongColumns = (db) =>
   db.read(async (reader) => ({
     sermons: {
       ...(await reader.get(
-        `SELECT ${longest(LONG_FIELDS)} FROM sermons WHERE deleted_at IS NULL`,
+        `SELECT ${longest(LONG_FIELDS)} FROM sermons INDEXED BY sermons_by_creation
+         WHERE deleted_at IS NULL`,
       )),
       ...(await reader.get(
         `SELECT MAX(bytes) AS scripture FROM (
@@ -153,6 +164,6 @@ export const measureLongColumns = (db) =>
       )),
     },
     engagements: await reader.get(
-      `SELECT ${longest(['notes'])} FROM engagements WHERE deleted_at IS NULL`,
+      `SELECT ${longest(['notes'])} FROM engagements NOT INDEXED WHERE deleted_at IS NULL`,
     ),
   }));

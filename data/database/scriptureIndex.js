@@ -1,11 +1,8 @@
 import {BOOKS} from '../../logic/scripture/index.js';
+import {goneSermonsOf, isLiveSermon} from './liveSermons.js';
 
 export const INDEXED_TABLES = ['sermons', 'scripture_refs'];
 
-/** A condition that the sermon with this id has arrived and is not deleted. */
-export const isLiveSermon = (id) =>
-  `EXISTS (SELECT 1 FROM sermons INDEXED BY sermons_in_brief
-    WHERE id = ${id} AND deleted_at IS NULL)`;
 const OF_LIVE_SERMON = isLiveSermon('sermon_id');
 
 /**
@@ -30,11 +27,8 @@ const countsBy = (key, rows) =>
 
 /** The number of sermons that cite each book, by its code. */
 export async function countSermonsByBook(db) {
-  // Checking each sermon once costs less than checking each of its references.
-  // The LIMIT stops SQLite from moving the check back inside.
   const rows = await db.all(
-    `WITH gone AS MATERIALIZED (SELECT sermon_id FROM
-       (SELECT sermon_id FROM scripture_refs GROUP BY sermon_id LIMIT -1) WHERE NOT ${OF_LIVE_SERMON})
+    `WITH gone AS MATERIALIZED (${goneSermonsOf('scripture_refs')})
      SELECT value AS book_code, (SELECT count(DISTINCT sermon_id) FROM scripture_refs
        WHERE book_code = value AND deleted_at IS NULL AND sermon_id NOT IN gone) AS sermons
      FROM json_each(?)`,
@@ -50,13 +44,17 @@ export async function countSermonsByBook(db) {
 export async function countSermonsByChapter(db, bookCode) {
   const rows = await db.all(
     `WITH RECURSIVE
-       cited AS MATERIALIZED (SELECT sermon_id, chapter, chapter_end
-         FROM scripture_refs INDEXED BY scripture_refs_by_book
-         WHERE book_code = ? AND deleted_at IS NULL AND ${OF_LIVE_SERMON}),
-       touched AS (SELECT * FROM cited UNION ALL
-         SELECT sermon_id, chapter + 1, chapter_end FROM touched WHERE chapter < chapter_end)
-     SELECT 0 AS chapter, count(DISTINCT sermon_id) AS sermons FROM cited UNION ALL
-     SELECT chapter, count(DISTINCT sermon_id) FROM touched GROUP BY chapter`,
+       cited AS MATERIALIZED (SELECT number, chapter, chapter_end
+         FROM scripture_refs r INDEXED BY scripture_refs_by_book
+         CROSS JOIN sermons s INDEXED BY sermons_in_brief ON s.id = sermon_id
+         WHERE book_code = ? AND r.deleted_at IS NULL AND s.deleted_at IS NULL),
+       later (number, chapter, chapter_end) AS (
+         SELECT number, chapter + 1, chapter_end FROM cited WHERE chapter < chapter_end UNION ALL
+         SELECT number, chapter + 1, chapter_end FROM later WHERE chapter < chapter_end)
+     SELECT 0 AS chapter, count(DISTINCT number) AS sermons FROM cited UNION ALL
+     SELECT chapter, count(DISTINCT number)
+     FROM (SELECT number, chapter FROM cited UNION ALL SELECT number, chapter FROM later)
+     GROUP BY chapter`,
     [bookCode],
   );
   const {0: sermons, ...chapters} = countsBy('chapter', rows);

@@ -1,10 +1,11 @@
 import memoize from 'lodash.memoize';
-import {
-  addUpHonoraria,
-  mergeOccasions,
-  MINOR_UNITS_SPLIT,
-} from '../../logic/statistics/figures.js';
+import {addUpHonoraria} from '../../logic/statistics/figures.js';
 import {nowText} from './engagements.js';
+import {
+  addUpEngagements,
+  countSermonsByYear,
+  rankSermons,
+} from './statisticsCounts.js';
 
 export const STATISTICS_TABLES = [
   'sermons',
@@ -13,89 +14,25 @@ export const STATISTICS_TABLES = [
   'sermon_themes',
 ];
 
-const MOST_RANKED = 10;
-
-// The year where it took place. Only the days around New Year need the sum.
-const LOCAL_YEAR = `CAST(CASE WHEN substr(e.starts_at, 6, 5) IN ('12-31', '01-01')
-  THEN datetime(e.starts_at, e.utc_offset_minutes || ' minutes')
-  ELSE e.starts_at END AS INTEGER)`;
-const CREATED_YEAR = `CAST(CASE WHEN substr(s.created_at, 6, 5) IN ('12-31', '01-01')
-  THEN datetime(s.created_at, ? || ' minutes') ELSE s.created_at END AS INTEGER)`;
-
-// One row for each time that a sermon was preached, or else one for its making.
-// Its values are the device's offset at New Year, then the time now.
-const SERMON_YEARS = `sermon_years AS (
-  SELECT s.id, s.title, s.occasion, coalesce(${LOCAL_YEAR}, ${CREATED_YEAR}) AS year,
-    e.starts_at IS NOT NULL AS times
-  FROM sermons s INDEXED BY sermons_in_brief
-  LEFT JOIN engagements e
-    ON e.sermon_id = s.id AND e.deleted_at IS NULL AND e.starts_at <= ?
-  WHERE s.deleted_at IS NULL)`;
-
-function sermonYearsValues(db) {
+function clockOf(db) {
   const newYear = new Date(new Date(db.now()).getFullYear(), 0, 1);
-  return [-newYear.getTimezoneOffset(), nowText(db)];
+  return {now: nowText(db), offset: -newYear.getTimezoneOffset()};
 }
 
-/** What does not depend on the chosen year, each by year, the latest first. */
+/** What does not depend on the chosen year. */
 async function countByYear(db) {
-  const sermons = await db.all(
-    `WITH ${SERMON_YEARS}
-     SELECT year, COUNT(DISTINCT id) - SUM(times = 0) AS preached,
-       SUM(times = 0) AS unpreached
-     FROM sermon_years GROUP BY year ORDER BY year DESC`,
-    sermonYearsValues(db),
-  );
-  // Summed in two parts, so that no total can overflow or lose a digit.
-  const engagements = await db.all(
-    `SELECT ${LOCAL_YEAR} AS year, currency, paid, COUNT(*) AS total,
-       SUM(starts_at > ?) AS upcoming,
-       SUM(honorarium_minor / ${MINOR_UNITS_SPLIT}) AS high,
-       SUM(honorarium_minor % ${MINOR_UNITS_SPLIT}) AS low
-     FROM engagements e NOT INDEXED WHERE deleted_at IS NULL
-     GROUP BY year, currency, paid ORDER BY year DESC, currency`,
-    [nowText(db)],
+  const [sermons, engagements] = await Promise.all(
+    [countSermonsByYear, addUpEngagements].map((count) =>
+      count(db, clockOf(db)),
+    ),
   );
   return {sermons, engagements};
-}
-
-// One statement, so that the sermons of the year are worked out once.
-async function rankWithin(db, year) {
-  const rows = await db.all(
-    `WITH ${SERMON_YEARS}, counted AS MATERIALIZED (
-       SELECT id, title, occasion, SUM(times) AS times FROM sermon_years
-       WHERE ? IS NULL OR year = ? GROUP BY id)
-     SELECT * FROM (
-       SELECT 'theme' AS kind, t.id, t.name, COUNT(*) AS total
-       FROM themes t
-       JOIN sermon_themes link ON link.theme_id = t.id AND link.deleted_at IS NULL
-       WHERE t.deleted_at IS NULL AND +link.sermon_id IN (SELECT id FROM counted)
-       GROUP BY t.id ORDER BY total DESC, t.name COLLATE NOCASE LIMIT ${MOST_RANKED})
-     UNION ALL SELECT * FROM (
-       SELECT 'sermon', id, title, times FROM counted WHERE times > 0
-       ORDER BY times DESC, title COLLATE NOCASE, id LIMIT ${MOST_RANKED})
-     UNION ALL SELECT 'sermons', NULL, occasion, COUNT(*) FROM counted GROUP BY occasion
-     UNION ALL SELECT 'engagements', NULL, occasion, COUNT(*)
-       FROM engagements e NOT INDEXED
-       WHERE deleted_at IS NULL AND (? IS NULL OR ${LOCAL_YEAR} = ?)
-       GROUP BY occasion`,
-    [...sermonYearsValues(db), year, year, year, year],
-  );
-  const ofKind = (wanted) =>
-    rows
-      .filter(({kind}) => kind === wanted)
-      .map(({id, name, total}) => ({id, name, total}));
-  return {
-    themes: ofKind('theme'),
-    mostPreached: ofKind('sermon'),
-    occasions: mergeOccasions(ofKind('sermons'), ofKind('engagements')),
-  };
 }
 
 const sumOf = (rows, name) => rows.reduce((sum, row) => sum + row[name], 0);
 
 async function workOut(db, byYear, year) {
-  const ranked = await rankWithin(db, year);
+  const ranked = await rankSermons(db, clockOf(db), year);
   const engagements = byYear.engagements.filter(
     (row) => year === null || row.year === year,
   );
@@ -143,7 +80,7 @@ export const readStatistics = (db, year = null) =>
   db.read(async (reader) => {
     const cache = cacheOf(db);
     // Time changes the figures only when an engagement's start goes by.
-    const [offset, now] = sermonYearsValues(db);
+    const {offset, now} = clockOf(db);
     const {start} = await reader.get(
       `SELECT MAX(starts_at) AS start FROM engagements
        WHERE deleted_at IS NULL AND starts_at <= ?`,

@@ -19,10 +19,10 @@ export const CSV_COLUMNS = {
     themes: ({themes}) => listed(themes),
     ...fields('series', 'occasion'),
     location: field('default_location'),
-    status: ({status, preachings}) => shownStatus(status, preachings.length),
-    times_preached: ({preachings}) => preachings.length,
-    last_preached: ({preachings: [last]}) =>
-      last && localDateAndTime(last).date,
+    status: ({status, timesPreached}) => shownStatus(status, timesPreached),
+    times_preached: field('timesPreached'),
+    last_preached: ({lastPreached}) =>
+      lastPreached && localDateAndTime(lastPreached).date,
     is_public: yesOrNo('is_public'),
     attachment_names: ({attachments}) =>
       listed(attachments.map(field('file_name'))),

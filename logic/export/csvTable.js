@@ -8,7 +8,7 @@ const OPTIONS = {
   // Papa's own pattern misses a formula behind a space or in full-width signs.
   escapeFormulae: /^(?:[\t\r]|\s*[=+\-@＝＋－＠])/,
   // Where lists use semicolons, Excel splits an unquoted cell at them.
-  quotes: (value) => typeof value === 'string' && /[;\t]/.test(value),
+  quotes: (value) => value.includes(';') || value.includes('\t'),
 };
 
 const splitsPair = (text, at) => text.codePointAt(at - 1) > 0xffff;
@@ -17,6 +17,9 @@ const splitsPair = (text, at) => text.codePointAt(at - 1) > 0xffff;
 function cutIntoCells(text, count) {
   if (text.length > count * CELL_LENGTH) {
     throw new AppError('library_changed', t('exporting.changedMeanwhile'));
+  }
+  if (count === 1) {
+    return [text];
   }
   const edge = (index) => {
     const at = index * CELL_LENGTH;
@@ -44,10 +47,13 @@ export function csvTable(columns, lengths) {
       index ? `${name}_${index + 1}` : name,
     ),
   );
-  const cellsOf = (item) =>
-    layout.flatMap(({valueOf, cells}) =>
-      cutIntoCells(String(valueOf(item) ?? ''), cells),
-    );
+  function cellsOf(item) {
+    const row = [];
+    for (const {valueOf, cells} of layout) {
+      row.push(...cutIntoCells(String(valueOf(item) ?? ''), cells));
+    }
+    return row;
+  }
   return {
     header: Papa.BYTE_ORDER_MARK + lines([names]),
     rows: (items) => lines(items.map(cellsOf)),

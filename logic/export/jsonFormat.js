@@ -5,9 +5,19 @@ import {shownStatus} from '../sermons/status.js';
 // format unnoticed. Renaming or removing one needs a new version.
 const FORMAT = {format: 'sermon-library', version: 1};
 
-const only = (names) => (row) =>
-  Object.fromEntries(names.split(/\s+/).map((name) => [name, row[name]]));
+/** Makes a function that copies these fields of a row. */
+function only(list) {
+  const names = list.split(/\s+/);
+  return (row) => {
+    const item = {};
+    for (const name of names) {
+      item[name] = row[name];
+    }
+    return item;
+  };
+}
 
+const versionHead = only('id sermon_id written_at device_name');
 const sermonText = only(Object.keys(SERMON_TEXT_FIELDS).join(' '));
 const reference = only(
   'id label book_code chapter verse_start chapter_end verse_end is_primary',
@@ -30,9 +40,12 @@ export const jsonHeader = ({exportedAt, account, publicProfile}) => ({
 /** The export's lists in their order, each with the shape of its items. */
 export const JSON_LISTS = {
   sermons: (sermon) => ({
-    ...only('id created_at updated_at is_public')(sermon),
-    status: shownStatus(sermon.status, sermon.preachings.length),
-    times_preached: sermon.preachings.length,
+    id: sermon.id,
+    created_at: sermon.created_at,
+    updated_at: sermon.updated_at,
+    is_public: sermon.is_public,
+    status: shownStatus(sermon.status, sermon.timesPreached),
+    times_preached: sermon.timesPreached,
     ...sermonText(sermon),
     themes: sermon.themes,
     references: sermon.references.map(reference),
@@ -45,7 +58,7 @@ export const JSON_LISTS = {
     occasion honorarium_minor currency paid notes updated_at`),
   themes: only('id name'),
   earlier_versions: (version) => ({
-    ...only('id sermon_id written_at device_name')(version),
+    ...versionHead(version),
     ...sermonText(version),
   }),
 };

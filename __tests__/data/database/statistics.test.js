@@ -102,6 +102,33 @@ test('occasions count sermons and engagements, whatever their case', async () =>
   ]);
 });
 
+test('a deleted sermon, or one that has not arrived, counts nowhere', async () => {
+  const ids = [];
+  for (const title of ['Kept', 'Deleted', 'On its way']) {
+    const sermon_id = await putSermon(db, {
+      title,
+      themes: ['Hope'],
+      occasion: 'Lent',
+    });
+    await putEngagement(db, '2025-03-09', {sermon_id});
+    ids.push(sermon_id);
+  }
+  await putEngagement(db, '2025-03-16');
+  await db.write(async (tx) => {
+    await deleteRows(tx, 'sermons', [ids[1]]);
+    await tx.run('DELETE FROM sermons WHERE id = ?', [ids[2]]);
+  });
+  for (const year of [null, 2025]) {
+    expect(await readStatistics(db, year)).toMatchObject({
+      sermonsByYear: [{year: 2025, preached: 1, unpreached: 0}],
+      sermonCount: 1,
+      engagementCount: 4,
+      themes: [{name: 'Hope', total: 1}],
+      mostPreached: [{name: 'Kept', total: 1}],
+    });
+  }
+});
+
 describe('cached figures', () => {
   let sermon_id;
   let figures;

@@ -5,6 +5,7 @@ import records from './001/records.js';
 import scripture from './001/scripture.js';
 import search from './001/search.js';
 import sync from './001/sync.js';
+import counting from './002/counting.js';
 import shortFieldIndex from './002/search.js';
 
 /** Entry n holds the statements that take `PRAGMA user_version` from n to n + 1. */
@@ -18,5 +19,5 @@ export const MIGRATIONS = [
     ...files,
     ...imports,
   ],
-  [...shortFieldIndex],
+  [...shortFieldIndex, ...counting],
 ];

@@ -1,0 +1,19 @@
+// These cover Statistics and an export's plan, in the order in which each is read.
+// A query uses an indexed expression only if it repeats it, so they are exported.
+
+/** The year where an engagement took place. Only the days around New Year need the sum. */
+export const LOCAL_YEAR = `CAST(CASE WHEN substr(starts_at, 6, 5) IN ('12-31', '01-01')
+  THEN datetime(starts_at, utc_offset_minutes || ' minutes') ELSE starts_at END AS INTEGER)`;
+
+const LIVE = 'WHERE deleted_at IS NULL';
+
+export default [
+  `CREATE INDEX engagements_by_year ON engagements
+    (${LOCAL_YEAR}, sermon_id, starts_at, utc_offset_minutes, deleted_at) ${LIVE}`,
+  `CREATE INDEX engagements_to_add_up ON engagements
+    (${LOCAL_YEAR}, currency, paid, honorarium_minor, starts_at, utc_offset_minutes, deleted_at) ${LIVE}`,
+  `CREATE INDEX engagements_by_occasion ON engagements (occasion, deleted_at) ${LIVE}`,
+  `CREATE INDEX sermons_by_occasion ON sermons (occasion, deleted_at) ${LIVE}`,
+  `CREATE INDEX sermons_by_creation ON sermons (created_at, id,
+    octet_length(outline), octet_length(notes), octet_length(manuscript), deleted_at) ${LIVE}`,
+];
