@@ -5,7 +5,9 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {PaperProvider} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider, useSelector} from 'react-redux';
+import PageGuard from './components/layout/PageGuard.js';
 import Icon from './components/text/Icon.js';
+import {reportError} from './data/device/crashReports.js';
 import {
   LibraryContext,
   RuntimeContext,
@@ -46,7 +48,9 @@ export default function App(props) {
             <SafeAreaProvider>
               <PaperProvider theme={paperTheme} settings={paperSettings}>
                 <StatusBar barStyle="dark-content" />
-                <CurrentPhase />
+                <PageGuard onError={(error) => reportError(error, 'screen')}>
+                  <CurrentPhase />
+                </PageGuard>
               </PaperProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>

@@ -30,7 +30,7 @@ test('acceptance check 4: Engagement moves status', async () => {
   await fill(page, 'Church', 'St Mary’s');
   await press(page, 'Save');
 
-  await see(page, 'Preached');
+  await see(page, 'Preached once');
   expect(await shown(page, /Preached once/).count()).toBe(1);
   expect(await shown(page, 'Draft').count()).toBe(0);
 });
@@ -65,7 +65,7 @@ test('23:00 on 31 December in Chicago stays there when edited in London', async 
 
   await syncNow(chicago);
   await openTab(chicago, 'Engagements');
-  await see(chicago, 'Tue 31 Dec 2024, 11:30 pm · Watch night');
+  await see(chicago, 'Tue 31 Dec 2024, 11:30 PM · Watch night');
   await openTab(chicago, 'Statistics');
   await see(chicago, 'EUR 1,250.00');
   expect(

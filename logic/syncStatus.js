@@ -1,4 +1,4 @@
-import {formatMoment} from './formatMoment.js';
+import {formatMoment} from './engagements/localTime.js';
 import {formatCount, t} from './wording/index.js';
 
 const counted = (key, count) =>
@@ -12,12 +12,12 @@ function reasonOf({isOnline, problem}) {
  * Puts the sync state into words: `{state, title, detail, progress, lastSynced,
  * rejected}`, where `state` is 'syncing', 'synced' or 'unsynced'.
  */
-export function describeSync(sync) {
+export function describeSync(sync, uses24HourClock) {
   const {phase, done, total, count, rejected, waitingUploads, lastSyncedAt} =
     sync;
   const lastSynced = lastSyncedAt
     ? t('settings.sync.last', {
-        time: formatMoment(lastSyncedAt),
+        time: formatMoment(lastSyncedAt, uses24HourClock),
       })
     : t('settings.sync.never');
   const status = (state, detail, progress = null) => ({
@@ -27,7 +27,6 @@ export function describeSync(sync) {
     progress,
     lastSynced,
     rejected,
-    hasEverSynced: Boolean(lastSyncedAt),
   });
 
   if (phase === 'syncing') {

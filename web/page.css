@@ -12,6 +12,24 @@ body {
   background: #93b5b3;
 }
 
+/* Browsers draw the ring in two tones, so it shows on dark and pale grounds alike. */
+:focus-visible {
+  outline-color: #0f7a72;
+}
+
+[aria-invalid='true']:focus-visible {
+  outline-color: #a3241c;
+}
+
+input {
+  text-overflow: ellipsis;
+}
+
+/* A form's text areas grow with their text, as they do on a phone. */
+textarea[aria-invalid] {
+  field-sizing: content;
+}
+
 #app {
   display: flex;
   height: 100%;

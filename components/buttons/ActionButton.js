@@ -14,13 +14,17 @@ const INKS = {
 };
 
 // Paper's Button cuts its label to one line, which loses words at large text sizes.
-/** `kind` is 'primary', 'secondary', 'danger' or 'plain'. `name` overrides the spoken label. */
+/**
+ * `kind` is 'primary', 'secondary', 'danger' or 'plain'. `small` is for a button
+ * inside a row or a notice, and `name` overrides the spoken label.
+ */
 export default function ActionButton(props) {
   const {
     label,
     name = label,
     kind = 'primary',
     icon,
+    small,
     busy,
     disabled,
     style,
@@ -32,11 +36,13 @@ export default function ActionButton(props) {
       {...rest}
       label={name}
       disabled={disabled || busy}
-      style={[styles.button, styles[kind], style]}
+      style={[styles.button, styles[kind], small && styles.small, style]}
     >
       {busy && <ActivityIndicator aria-hidden color={color} size={18} />}
-      {icon && !busy && <Icon name={icon} color={color} size={22} />}
-      <BodyText bold style={[styles.label, {color}]}>
+      {icon && !busy && (
+        <Icon name={icon} color={color} size={small ? 18 : 22} />
+      )}
+      <BodyText bold small={small} style={[styles.label, {color}]}>
         {label}
       </BodyText>
     </Touchable>
@@ -61,6 +67,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: metrics.space,
   },
+  small: {gap: 6, paddingHorizontal: 12, paddingVertical: 6},
   label: {flexShrink: 1, textAlign: 'center'},
   primary: {backgroundColor: palette.pine},
   secondary: outlined(palette.pine),

@@ -41,14 +41,15 @@ export default function Tag(props) {
         <Touchable
           label={pressName}
           aria-pressed={selected}
-
           onPress={onPress}
-          style={styles.content}
+          style={[styles.content, styles.roomy]}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={[styles.content, onRemove && styles.roomy]}>
+          {content}
+        </View>
       )}
       {onRemove && (
         <IconAction
@@ -87,6 +88,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: metrics.space,
     paddingVertical: 2,
   },
+  roomy: {paddingVertical: 6},
   label: {flexShrink: 1},
   remove: {marginLeft: -metrics.space},
 });

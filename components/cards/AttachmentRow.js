@@ -75,6 +75,7 @@ export default function AttachmentRow(props) {
       {hasFailed && (
         <Notice tone="error" message={item.problem}>
           <ActionButton
+            small
             kind="secondary"
             icon="refresh"
             label={t('attachments.retry')}

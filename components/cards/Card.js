@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.mist,
     borderRadius: metrics.radius,
     boxShadow: cardShadow,
-    gap: 6,
+    gap: metrics.space,
     padding: 14,
   },
 });

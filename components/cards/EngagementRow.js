@@ -58,7 +58,7 @@ export default function EngagementRow(props) {
         </Touchable>
       )}
       <Touchable
-        label={[when, place, sermon, honorarium].filter(Boolean).join(', ')}
+        label={[when, sermon, honorarium, place].filter(Boolean).join(', ')}
         onPress={() => onPress(engagement)}
         style={styles.part}
       >

@@ -10,6 +10,7 @@ export default function FileProblem(props) {
     <Notice tone="error" message={problem?.message}>
       {problem?.code === 'photos_denied' && (
         <ActionButton
+          small
           kind="secondary"
           label={t('attachments.openSettings')}
           onPress={() => Linking.openSettings()}

@@ -1,11 +1,10 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {formatCount, t} from '../../logic/wording/index.js';
-import {metrics} from '../../styles/metrics.js';
 import ActionButton from '../buttons/ActionButton.js';
 import BodyText from '../text/BodyText.js';
-import Heading from '../text/Heading.js';
 import Icon from '../text/Icon.js';
+import Card from './Card.js';
 
 const SHOWN_AT_FIRST = 5;
 const SHOWN_PER_TAP = 40;
@@ -22,8 +21,11 @@ export default function FoundReferences(props) {
     ...found.filter(({key}) => !offered.has(key)),
   ];
   return (
-    <View testID={testID} style={styles.section}>
-      <Heading>{t('studyHelp.found.heading')}</Heading>
+    <Card
+      title={t('studyHelp.found.heading')}
+      testID={testID}
+      style={styles.card}
+    >
       <BodyText small tone="quiet" aria-live="polite">
         {found.length
           ? t('studyHelp.found.summary', {
@@ -44,6 +46,7 @@ export default function FoundReferences(props) {
             </>
           ) : (
             <ActionButton
+              small
               kind="secondary"
               label={t('studyHelp.found.link')}
               name={t('studyHelp.found.linkNamed', {label: reference.label})}
@@ -59,12 +62,12 @@ export default function FoundReferences(props) {
           onPress={() => setShown(shown + SHOWN_PER_TAP)}
         />
       )}
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  section: {gap: 4, marginBottom: metrics.space},
+  card: {gap: 4},
   row: {alignItems: 'center', flexDirection: 'row', gap: 4, minHeight: 48},
   label: {flex: 1},
 });

@@ -26,6 +26,7 @@ export default function Notice(props) {
       <View style={styles.content}>
         <BodyText
           small
+          style={styles.message}
           role={tone === 'info' ? undefined : 'alert'}
           aria-live="polite"
           tone={tone === 'error' ? 'error' : 'plain'}
@@ -49,5 +50,6 @@ const styles = StyleSheet.create({
     padding: metrics.space,
   },
   warning: {backgroundColor: palette.highlight, borderColor: palette.highlight},
+  message: {alignSelf: 'stretch'},
   content: {alignItems: 'flex-start', flex: 1, gap: 6},
 });

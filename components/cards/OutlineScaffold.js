@@ -1,10 +1,8 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {t} from '../../logic/wording/index.js';
-import {metrics} from '../../styles/metrics.js';
 import ActionButton from '../buttons/ActionButton.js';
 import BodyText from '../text/BodyText.js';
-import Heading from '../text/Heading.js';
+import Card from './Card.js';
 import Notice from './Notice.js';
 
 export default function OutlineScaffold(props) {
@@ -17,8 +15,7 @@ export default function OutlineScaffold(props) {
   }
 
   return (
-    <View testID={testID} style={styles.section}>
-      <Heading>{t('studyHelp.scaffold.heading')}</Heading>
+    <Card title={t('studyHelp.scaffold.heading')} testID={testID}>
       <BodyText>{t('studyHelp.scaffold.text').replace(/\n+/g, ' · ')}</BodyText>
       {wasAsked && !hasFailed ? (
         <Notice message={t('studyHelp.scaffold.inserted')} />
@@ -35,10 +32,6 @@ export default function OutlineScaffold(props) {
           />
         </>
       )}
-    </View>
+    </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  section: {gap: 6, marginBottom: metrics.space},
-});

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {metrics} from '../../styles/metrics.js';
+import {metrics, textLimits} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
 import BodyText from '../text/BodyText.js';
 import Icon from '../text/Icon.js';
@@ -16,7 +16,13 @@ export default function SyncBanner(props) {
   return (
     <View testID={testID} style={styles.banner}>
       <Icon name={SYNC_ICONS[status.state]} color={palette.slate} size={18} />
-      <BodyText small tone="quiet" numberOfLines={1} style={styles.words}>
+      <BodyText
+        small
+        tone="quiet"
+        numberOfLines={1}
+        maxFontSizeMultiplier={textLimits.pinned}
+        style={styles.words}
+      >
         {[status.title, status.detail].filter(Boolean).join(' · ')}
       </BodyText>
     </View>

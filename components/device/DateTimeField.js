@@ -3,17 +3,13 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import moment from 'moment';
 import {useState} from 'react';
-import {Keyboard, Platform, StyleSheet, View} from 'react-native';
+import {Keyboard, Platform, StyleSheet} from 'react-native';
 import {uses24HourClock} from 'react-native-localize';
+import {clockFormat} from '../../logic/engagements/localTime.js';
 import {t} from '../../logic/wording/index.js';
-import {metrics} from '../../styles/metrics.js';
-import {palette} from '../../styles/palette.js';
 import ActionButton from '../buttons/ActionButton.js';
-import IconAction from '../buttons/IconAction.js';
-import Touchable from '../buttons/Touchable.js';
-import FieldFrame, {inputBox} from '../inputs/FieldFrame.js';
-import BodyText from '../text/BodyText.js';
-import Icon from '../text/Icon.js';
+import ChoiceBox from '../inputs/ChoiceBox.js';
+import FieldFrame from '../inputs/FieldFrame.js';
 
 // Noon, and a day in January, exist whatever a change of the clocks skips.
 const MODES = {
@@ -26,7 +22,7 @@ const MODES = {
   time: {
     icon: 'clock-outline',
     stored: 'HH:mm',
-    shown: () => (uses24HourClock() ? 'HH:mm' : 'h:mm A'),
+    shown: () => clockFormat(uses24HourClock()),
     toMoment: (value) => moment(`2001-01-15T${value}`),
   },
 };
@@ -62,28 +58,18 @@ export default function DateTimeField(props) {
 
   return (
     <FieldFrame label={label} {...frameProps}>
-      <View style={[styles.box, frameProps.error && styles.invalid]}>
-        <Touchable
-          label={label}
-          aria-valuetext={text}
-          onPress={open}
-          style={styles.value}
-          testID={testID}
-        >
-          <BodyText tone={value ? 'plain' : 'quiet'} style={styles.text}>
-            {text}
-          </BodyText>
-          <Icon name={icon} size={22} />
-        </Touchable>
-        {clearable && Boolean(value) && (
-          <IconAction
-            icon="close"
-            size={22}
-            label={t('device.clear', {label})}
-            onPress={() => onChange('')}
-          />
-        )}
-      </View>
+      <ChoiceBox
+        label={label}
+        aria-valuetext={text}
+        text={text}
+        isSet={Boolean(value)}
+        icon={icon}
+        isInvalid={Boolean(frameProps.error)}
+        onPress={open}
+        clearLabel={clearable && t('device.clear', {label})}
+        onClear={() => onChange('')}
+        testID={testID}
+      />
       {isOpen && (
         <>
           <DateTimePicker
@@ -105,14 +91,5 @@ export default function DateTimeField(props) {
 }
 
 const styles = StyleSheet.create({
-  box: {...inputBox, flexDirection: 'row', padding: 0},
-  invalid: {borderColor: palette.brick},
-  value: {
-    alignItems: 'center',
-    flex: 1,
-    flexDirection: 'row',
-    padding: metrics.space,
-  },
-  text: {flex: 1},
   wheels: {alignSelf: 'center'},
 });

@@ -1,8 +1,7 @@
 import {StyleSheet, View, unstable_createElement} from 'react-native';
 import {t} from '../../logic/wording/index.js';
-import {palette} from '../../styles/palette.js';
 import IconAction from '../buttons/IconAction.js';
-import FieldFrame, {inputBox} from '../inputs/FieldFrame.js';
+import FieldFrame, {inputBox, invalidBox} from '../inputs/FieldFrame.js';
 
 export default function DateTimeField(props) {
   const {label, mode, value, onChange, clearable, testID, ...frameProps} =
@@ -18,7 +17,7 @@ export default function DateTimeField(props) {
           'aria-label': label,
           'aria-invalid': Boolean(frameProps.error),
           onChange: (event) => onChange(event.target.value),
-          style: [styles.input, frameProps.error && styles.invalid],
+          style: [styles.input, frameProps.error && invalidBox],
           testID,
         })}
         {clearable && Boolean(value) && (
@@ -44,5 +43,4 @@ const styles = StyleSheet.create({
     fontFamily: 'System',
     minWidth: 0,
   },
-  invalid: {borderColor: palette.brick},
 });

@@ -15,6 +15,8 @@ export const inputBox = {
   padding: metrics.space,
 };
 
+export const invalidBox = {borderColor: palette.brick};
+
 /** A label above an input, and its error or hint below. */
 export default function FieldFrame(props) {
   const {label, error, hint, children, style, testID} = props;

@@ -1,4 +1,4 @@
-import {useMemo, useRef, useState} from 'react';
+import {useImperativeHandle, useMemo, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {
   referencesProblem,
@@ -41,9 +41,10 @@ function chooseShown(references, primary, count) {
  * and on leaving the field.
  */
 export default function ReferenceField(props) {
-  const {value, onChange, error, testID = 'references'} = props;
+  const {value, onChange, error, inputRef, testID = 'references'} = props;
   const {references, text} = value;
   const input = useRef(null);
+  useImperativeHandle(inputRef, () => input.current, []);
   const [count, setCount] = useState(SHOWN_AT_FIRST);
   const settled = useMemo(
     () => settleReferences({references, text}),

@@ -1,6 +1,6 @@
 import {StyleSheet, TextInput} from 'react-native';
 import {palette} from '../../styles/palette.js';
-import FieldFrame, {inputBox} from './FieldFrame.js';
+import FieldFrame, {inputBox, invalidBox} from './FieldFrame.js';
 
 /** A labelled text input. `hideLabel` leaves the label to screen readers; other props go to TextInput. */
 export default function TextField(props) {
@@ -16,13 +16,14 @@ export default function TextField(props) {
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
+        returnKeyType={inputProps.multiline ? undefined : 'done'}
         placeholderTextColor={palette.slate}
         cursorColor={palette.pine}
         {...inputProps}
         style={[
           styles.input,
           inputProps.multiline && styles.multiline,
-          error && styles.invalid,
+          error && invalidBox,
           style,
         ]}
       />
@@ -33,5 +34,4 @@ export default function TextField(props) {
 const styles = StyleSheet.create({
   input: inputBox,
   multiline: {maxHeight: 220, minHeight: 110, textAlignVertical: 'top'},
-  invalid: {borderColor: palette.brick},
 });

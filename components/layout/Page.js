@@ -1,9 +1,11 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useContext} from 'react';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {metrics} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
+import FieldScroller from './FieldScroller.js';
+import Footer from './Footer.js';
 import PageHeader from './PageHeader.js';
 
 /** The padding and spacing of a page's content, for lists that scroll themselves. */
@@ -18,16 +20,7 @@ export const pageContent = {
  * keyboard and the system bars. `scroll={false}` is for a body with its own list.
  */
 export default function Page(props) {
-  const {
-    title,
-    actions,
-    onBack,
-    footer,
-    scroll = true,
-    scrollRef,
-    children,
-    testID,
-  } = props;
+  const {title, actions, footer, scroll = true, children, testID} = props;
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   return (
@@ -40,21 +33,17 @@ export default function Page(props) {
         {marginLeft: insets.left, marginRight: insets.right},
       ]}
     >
-      {title !== undefined && (
-        <PageHeader title={title} actions={actions} onBack={onBack} />
-      )}
-      {scroll ? (
-        <ScrollView
-          ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={pageContent}
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={styles.page}>{children}</View>
-      )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {title !== undefined && <PageHeader title={title} actions={actions} />}
+      <View style={styles.body}>
+        {scroll ? (
+          <FieldScroller contentContainerStyle={pageContent}>
+            {children}
+          </FieldScroller>
+        ) : (
+          children
+        )}
+      </View>
+      {footer && <Footer>{footer}</Footer>}
       {!hasTabBar && (
         <View style={[footer && styles.bar, {height: insets.bottom}]} />
       )}
@@ -65,9 +54,10 @@ export default function Page(props) {
 const styles = StyleSheet.create({
   page: {backgroundColor: palette.seafoam, flex: 1},
   bar: {backgroundColor: palette.sage},
-  footer: {
-    backgroundColor: palette.sage,
-    gap: metrics.space,
-    padding: metrics.space,
+  body: {
+    alignSelf: 'center',
+    flex: 1,
+    maxWidth: metrics.widestPage,
+    width: '100%',
   },
 });

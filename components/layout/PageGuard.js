@@ -1,3 +1,5 @@
+import {NavigationContext} from '@react-navigation/native';
+import {useContext} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {t} from '../../logic/wording/index.js';
 import ActionButton from '../buttons/ActionButton.js';
@@ -6,8 +8,10 @@ import Page from './Page.js';
 
 function FailedPage(props) {
   const {resetErrorBoundary} = props;
+  // Before sign-in there is no navigator, and so no header with a way back.
+  const isInNavigator = Boolean(useContext(NavigationContext));
   return (
-    <Page title={t('common.appName')}>
+    <Page title={isInNavigator ? t('common.appName') : undefined}>
       <EmptyState
         icon="alert-circle-outline"
         title={t('common.pageFailed')}

@@ -1,39 +1,40 @@
-import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useNavigation, useRoute} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {t} from '../../logic/wording/index.js';
-import {metrics} from '../../styles/metrics.js';
+import {metrics, textLimits} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
 import IconAction from '../buttons/IconAction.js';
 import Heading from '../text/Heading.js';
+import TextLimit from '../text/TextLimit.js';
 
 export default function PageHeader(props) {
-  const {title, actions, onBack} = props;
+  const {title, actions} = props;
   const navigation = useNavigation();
+  const {key} = useRoute();
   const {top} = useSafeAreaInsets();
-  // A page mounts on top of its stack, so this is its own place in it.
-  const [isPushed] = useState(() => navigation.getState().index > 0);
-  const goBack = onBack ?? (isPushed ? navigation.goBack : null);
+  const isPushed = navigation.getState().routes[0].key !== key;
   return (
     <View style={[styles.bar, {paddingTop: top}]}>
-      {goBack && (
-        <IconAction
-          icon="arrow-left"
-          label={t('common.back')}
-          onPress={goBack}
-        />
-      )}
-      <Heading
-        aria-level={1}
-        large={!goBack}
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
-        style={[styles.title, !goBack && styles.firstTitle]}
-      >
-        {title}
-      </Heading>
-      {actions}
+      <TextLimit value={textLimits.header}>
+        {isPushed && (
+          <IconAction
+            icon="arrow-left"
+            label={t('common.back')}
+            onPress={navigation.goBack}
+          />
+        )}
+        <Heading
+          aria-level={1}
+          large={!isPushed}
+          numberOfLines={2}
+
+          style={[styles.title, !isPushed && styles.firstTitle]}
+        >
+          {title}
+        </Heading>
+        {actions}
+      </TextLimit>
     </View>
   );
 }
@@ -46,6 +47,6 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingHorizontal: 6,
   },
-  title: {flex: 1, marginVertical: 16},
+  title: {flex: 1, marginRight: 4, marginVertical: 16},
   firstTitle: {marginLeft: metrics.space, marginVertical: 13},
 });

@@ -4,6 +4,8 @@ import {palette} from '../../styles/palette.js';
 import Touchable from '../buttons/Touchable.js';
 import Icon from '../text/Icon.js';
 
+const EDGE = 4;
+
 function useIsKeyboardOpen() {
   const [isOpen, setIsOpen] = useState(false);
   useEffect(() => {
@@ -62,7 +64,17 @@ export default function TabBar(props) {
     return null;
   }
   return (
-    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        {
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left + EDGE,
+          paddingRight: insets.right + EDGE,
+        },
+      ]}
+    >
       {state.routes.map(({key, name}, index) => (
         <Tab
           key={key}

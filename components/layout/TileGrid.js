@@ -11,7 +11,8 @@ const GUTTER = 4;
 export default function TileGrid(props) {
   const {leastWidth, firstRows, children, testID} = props;
   const {width, fontScale} = useWindowDimensions();
-  const room = width - 2 * (metrics.space - GUTTER);
+  const room =
+    Math.min(width, metrics.widestPage) - 2 * (metrics.space - GUTTER);
   const columns = Math.max(1, Math.floor(room / (leastWidth * fontScale)));
   // A hair under the exact share, since rounding up would wrap the last column.
   const cell = [styles.cell, {width: `${99.99 / columns}%`}];

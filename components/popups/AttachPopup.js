@@ -22,7 +22,12 @@ export default function AttachPopup(props) {
   }
 
   return (
-    <Popup title={t('attachments.attach')} onClose={onClose} testID={testID}>
+    <Popup
+      hasCards
+      title={t('attachments.attach')}
+      onClose={onClose}
+      testID={testID}
+    >
       {CHOICES.map(({kind, icon, word}) => (
         <MenuRow
           key={kind}

@@ -1,37 +1,38 @@
+import {useEffect} from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {t} from '../../logic/wording/index.js';
-import {metrics} from '../../styles/metrics.js';
+import {metrics, textLimits} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
 import IconAction from '../buttons/IconAction.js';
+import FieldScroller from '../layout/FieldScroller.js';
+import Footer from '../layout/Footer.js';
 import {pageContent} from '../layout/Page.js';
 import Heading from '../text/Heading.js';
 
-/**
- * The one frame for every dialog and sheet: title bar, close button, scrolling
- * body and fixed `footer`. `scroll={false}` gives a full-height body for a list.
- */
-export default function Popup(props) {
+// Events rise through a Modal, and the page below would scroll to a field that is not its own.
+const keepFromPage = (event) => event.stopPropagation();
+
+function OpenPopup(props) {
   const {
-    visible = true,
     title,
     onClose,
     footer,
+    hasCards,
     scroll = true,
     children,
     testID,
   } = props;
   const {top, bottom} = useSafeAreaInsets();
-  if (!visible) {
-    return null;
-  }
+  // KeyboardAvoidingView does not notice a keyboard that was open before it.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       transparent
@@ -39,9 +40,13 @@ export default function Popup(props) {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={() => onClose()}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.veil}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        onFocus={keepFromPage}
+        style={styles.veil}
+      >
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -53,6 +58,7 @@ export default function Popup(props) {
           testID={testID}
           style={[
             styles.popup,
+            hasCards && styles.behindCards,
             !scroll && styles.fill,
             {
               marginTop: top + metrics.space,
@@ -61,7 +67,10 @@ export default function Popup(props) {
           ]}
         >
           <View style={styles.titleBar}>
-            <Heading maxFontSizeMultiplier={1.4} style={styles.title}>
+            <Heading
+              maxFontSizeMultiplier={textLimits.header}
+              style={styles.title}
+            >
               {title}
             </Heading>
             <IconAction
@@ -71,20 +80,29 @@ export default function Popup(props) {
             />
           </View>
           {scroll ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.body}
+            <FieldScroller
+              contentContainerStyle={hasCards ? pageContent : styles.body}
             >
               {children}
-            </ScrollView>
+            </FieldScroller>
           ) : (
             <View style={styles.fill}>{children}</View>
           )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && <Footer>{footer}</Footer>}
         </View>
       </KeyboardAvoidingView>
     </Modal>
   );
+}
+
+/**
+ * The one frame for every dialog and sheet: title bar, close button, scrolling
+ * body and fixed `footer`. `scroll={false}` gives a full-height body for a list,
+ * and `hasCards` the page's colour behind it. Android's Back calls `onClose`.
+ */
+export default function Popup(props) {
+  const {visible = true, ...rest} = props;
+  return visible ? <OpenPopup {...rest} /> : null;
 }
 
 const styles = StyleSheet.create({
@@ -100,8 +118,9 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     maxWidth: 560,
     overflow: 'hidden',
-    width: '94%',
+    width: '92%',
   },
+  behindCards: {backgroundColor: palette.seafoam},
   fill: {flex: 1},
   titleBar: {
     alignItems: 'center',
@@ -111,5 +130,4 @@ const styles = StyleSheet.create({
   },
   title: {flex: 1, margin: metrics.space},
   body: {...pageContent, padding: 14},
-  footer: {gap: metrics.space, padding: 14, paddingTop: 4},
 });

@@ -19,6 +19,7 @@ export default function StudyHelpPopup(props) {
   } = props;
   return (
     <Popup
+      hasCards
       visible={visible}
       title={t('studyHelp.title')}
       onClose={onClose}

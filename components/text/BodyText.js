@@ -1,12 +1,15 @@
+import {useContext} from 'react';
 import {StyleSheet, Text} from 'react-native';
 import {fontSizes} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
+import TextLimit from './TextLimit.js';
 
 /** `tone` is 'plain', 'quiet', 'accent' or 'error'. Other props go to Text. */
 export default function BodyText(props) {
   const {tone = 'plain', small, bold, style, ...textProps} = props;
   return (
     <Text
+      maxFontSizeMultiplier={useContext(TextLimit)}
       {...textProps}
       style={[
         small ? styles.small : styles.body,

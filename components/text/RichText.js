@@ -1,8 +1,9 @@
-import {memo, useMemo} from 'react';
+import {memo, useContext, useMemo} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import {readBlocks} from '../../logic/manuscript/readBlocks.js';
 import {fontSizes} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
+import TextLimit from './TextLimit.js';
 
 const HEADING_SCALES = [1.3, 1.18, 1.06];
 const DEEPEST_INDENT = 12;
@@ -21,7 +22,7 @@ const spanOf = ({text, isBold, isItalic}, index) =>
     text
   );
 
-function blockOf(block, key, {size, color, accent, selectable}) {
+function blockOf(block, key, {size, color, accent, selectable, limit}) {
   const {kind, spans, marker, level, indent, isQuoted, isTight} = block;
   const isHeading = kind === 'heading';
   const fontSize = size * (isHeading ? (HEADING_SCALES[level - 1] ?? 1) : 1);
@@ -44,9 +45,14 @@ function blockOf(block, key, {size, color, accent, selectable}) {
   }
   return (
     <View key={key} style={frame}>
-      {marker && <Text style={[type, styles.marker]}>{marker}</Text>}
+      {marker && (
+        <Text maxFontSizeMultiplier={limit} style={[type, styles.marker]}>
+          {marker}
+        </Text>
+      )}
       <Text
         selectable={selectable}
+        maxFontSizeMultiplier={limit}
         {...(isHeading && {role: 'heading', 'aria-level': 3})}
         style={[
           type,
@@ -71,7 +77,8 @@ export default memo(function RichText(props) {
     selectable,
   } = props;
   const blocks = useMemo(() => readBlocks(text), [text]);
-  const look = {size, color, accent, selectable};
+  const limit = useContext(TextLimit);
+  const look = {size, color, accent, selectable, limit};
   return <View>{blocks.map((block, key) => blockOf(block, key, look))}</View>;
 });
 

@@ -14,6 +14,9 @@ export function useLeaveGuard(hasUnsavedText) {
   return {
     visible: Boolean(heldAction),
     onClose: () => setHeldAction(null),
-    onConfirm: () => navigation.dispatch(heldAction),
+    onConfirm() {
+      setHeldAction(null);
+      navigation.dispatch(heldAction);
+    },
   };
 }

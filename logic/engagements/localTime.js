@@ -11,6 +11,13 @@ const wallClock = ({starts_at, utc_offset_minutes = 0}) =>
 /** Any instant, as its date on this device: "6 Jan 2027". */
 export const formatDate = (iso) => moment(iso).format(DAY);
 
+export const clockFormat = (uses24HourClock) =>
+  uses24HourClock ? TIME_FIELD : 'h:mm A';
+
+/** Any instant, on this device's clock: "6 Jan 2027, 9:45 AM". */
+export const formatMoment = (iso, uses24HourClock) =>
+  moment(iso).format(`${DAY}, ${clockFormat(uses24HourClock)}`);
+
 /** The date where the engagement took place, wherever this device is. */
 export const formatEngagementDate = (engagement) =>
   wallClock(engagement).format(DAY);
@@ -18,11 +25,9 @@ export const formatEngagementDate = (engagement) =>
 export const formatEngagementMonth = (engagement) =>
   wallClock(engagement).format('MMMM YYYY');
 
-/** "Sun 3 Jan 2027, 10:30 am", on the clock where it took place. */
+/** "Sun 3 Jan 2027, 10:30 AM", on the clock where it took place. */
 export const formatEngagementStart = (engagement, uses24HourClock) =>
-  wallClock(engagement).format(
-    `ddd ${DAY}, ${uses24HourClock ? TIME_FIELD : 'h:mm a'}`,
-  );
+  wallClock(engagement).format(`ddd ${DAY}, ${clockFormat(uses24HourClock)}`);
 
 /** "UTC-06:00" */
 export function formatUtcOffset(minutes) {

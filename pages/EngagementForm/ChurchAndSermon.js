@@ -1,18 +1,14 @@
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
-import IconAction from '../../components/buttons/IconAction.js';
 import Tag from '../../components/buttons/Tag.js';
-import Touchable from '../../components/buttons/Touchable.js';
 import Notice from '../../components/cards/Notice.js';
-import FieldFrame, {inputBox} from '../../components/inputs/FieldFrame.js';
+import ChoiceBox from '../../components/inputs/ChoiceBox.js';
+import FieldFrame from '../../components/inputs/FieldFrame.js';
 import FormField from '../../components/inputs/FormField.js';
+import {useReturnKeys} from '../../components/inputs/useReturnKeys.js';
 import WrapRow from '../../components/layout/WrapRow.js';
-import BodyText from '../../components/text/BodyText.js';
-import Icon from '../../components/text/Icon.js';
 import {textRules} from '../../logic/contract/textRules.js';
 import {placeName} from '../../logic/engagements/churches.js';
 import {t} from '../../logic/wording/index.js';
-import {metrics} from '../../styles/metrics.js';
 import SermonPicker from './SermonPicker.js';
 import useChurchAndSermon from './useChurchAndSermon.js';
 
@@ -21,8 +17,10 @@ function ChurchAndSermon(props) {
   const {control} = props;
   const choice = useChurchAndSermon(props);
   const {suggestions, hasSermon, sermonTitle = ''} = choice;
+  const returnKey = useReturnKeys(['church', 'location']);
   const placeField = (name) => (
     <FormField
+      {...returnKey(name)}
       testID={`engagementForm.${name}`}
       control={control}
       name={name}
@@ -51,30 +49,20 @@ function ChurchAndSermon(props) {
       {placeField('location')}
       <Notice testID="engagementForm.lastVisit" message={choice.lastVisit} />
       <FieldFrame label={t('engagements.form.sermon')}>
-        <View style={styles.box}>
-          <Touchable
-            testID="engagementForm.sermon"
-            label={
-              hasSermon
-                ? t('engagements.form.changeSermon', {title: sermonTitle})
-                : t('engagements.form.chooseSermon')
-            }
-            onPress={() => choice.setIsPicking(true)}
-            style={styles.sermon}
-          >
-            <BodyText tone={hasSermon ? 'plain' : 'quiet'} style={styles.title}>
-              {hasSermon ? sermonTitle : t('engagements.form.chooseSermon')}
-            </BodyText>
-            {!hasSermon && <Icon name="magnify" />}
-          </Touchable>
-          {hasSermon && (
-            <IconAction
-              icon="close"
-              label={t('engagements.form.unlinkSermon')}
-              onPress={() => choice.chooseSermon(null)}
-            />
-          )}
-        </View>
+        <ChoiceBox
+          testID="engagementForm.sermon"
+          label={
+            hasSermon
+              ? t('engagements.form.changeSermon', {title: sermonTitle})
+              : t('engagements.form.chooseSermon')
+          }
+          text={hasSermon ? sermonTitle : t('engagements.form.chooseSermon')}
+          isSet={hasSermon}
+          icon={!hasSermon && 'magnify'}
+          onPress={() => choice.setIsPicking(true)}
+          clearLabel={t('engagements.form.unlinkSermon')}
+          onClear={() => choice.chooseSermon(null)}
+        />
       </FieldFrame>
       <Notice
         testID="engagementForm.repeatWarning"
@@ -93,23 +81,3 @@ function ChurchAndSermon(props) {
 }
 
 export default memo(ChurchAndSermon);
-
-const {backgroundColor, borderColor, borderRadius, borderWidth} = inputBox;
-
-const styles = StyleSheet.create({
-  box: {
-    alignItems: 'center',
-    backgroundColor,
-    borderColor,
-    borderRadius,
-    borderWidth,
-    flexDirection: 'row',
-  },
-  sermon: {
-    alignItems: 'center',
-    flex: 1,
-    flexDirection: 'row',
-    padding: metrics.space,
-  },
-  title: {flex: 1},
-});

@@ -1,6 +1,6 @@
 import {Controller} from 'react-hook-form';
 import ActionButton from '../../components/buttons/ActionButton.js';
-import IconAction from '../../components/buttons/IconAction.js';
+import SaveButton from '../../components/buttons/SaveButton.js';
 import Notice from '../../components/cards/Notice.js';
 import FormField from '../../components/inputs/FormField.js';
 import OccasionField from '../../components/inputs/OccasionField.js';
@@ -24,25 +24,13 @@ export default function OpenForm(props) {
       testID="engagementForm"
       title={title}
       actions={
-        start.saved && (
-          <IconAction
-            icon="trash-can-outline"
-            label={t('engagements.form.delete')}
-            onPress={form.askToDelete}
-          />
-        )
+        <SaveButton
+          testID="engagementForm.save"
+          busy={form.isSaving}
+          onPress={form.save}
+        />
       }
-      footer={
-        <>
-          <Notice tone="error" message={form.problem} />
-          <ActionButton
-            testID="engagementForm.save"
-            label={t('common.save')}
-            busy={form.isSaving}
-            onPress={form.save}
-          />
-        </>
-      }
+      footer={form.problem && <Notice tone="error" message={form.problem} />}
     >
       <BookedToday bookings={start.bookings} onOpen={form.openBooking} />
       <StartFields control={control} saved={start.saved} />
@@ -78,6 +66,13 @@ export default function OpenForm(props) {
         rules={textRules('engagements', 'notes')}
         multiline
       />
+      {start.saved && (
+        <ActionButton
+          kind="danger"
+          label={t('engagements.form.delete')}
+          onPress={form.askToDelete}
+        />
+      )}
       <ConfirmPopup
         {...form.deleteQuestion}
         testID="engagementForm.deleteQuestion"

@@ -5,7 +5,6 @@ import SermonResults from '../../components/layout/SermonResults.js';
 import Popup from '../../components/popups/Popup.js';
 import {t} from '../../logic/wording/index.js';
 import {metrics} from '../../styles/metrics.js';
-import {palette} from '../../styles/palette.js';
 import useSermonPicker from './useSermonPicker.js';
 
 export default function SermonPicker(props) {
@@ -13,6 +12,7 @@ export default function SermonPicker(props) {
   const {query, setQuery, search} = useSermonPicker();
   return (
     <Popup
+      hasCards
       title={t('engagements.form.chooseSermon')}
       scroll={false}
       onClose={onClose}
@@ -32,7 +32,7 @@ export default function SermonPicker(props) {
         testID="engagementForm.picker"
         search={search}
         onOpen={({id}) => onChoose(id)}
-        style={styles.results}
+
         empty={
           <EmptyState
             title={t('engagements.form.noSermons')}
@@ -45,6 +45,5 @@ export default function SermonPicker(props) {
 }
 
 const styles = StyleSheet.create({
-  search: {margin: metrics.space},
-  results: {backgroundColor: palette.seafoam},
+  search: {margin: metrics.space, marginBottom: 0},
 });

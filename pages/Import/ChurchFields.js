@@ -4,7 +4,7 @@ import {t} from '../../logic/wording/index.js';
 
 /** A form's `church` and `location`. `isNeeded(values)` says when the church may not be blank. */
 export default function ChurchFields(props) {
-  const {control, hint, isNeeded} = props;
+  const {control, returnKey, hint, isNeeded} = props;
   const validate = (church, values) =>
     (!church.trim() && !isNeeded(values)) ||
     (textProblem('engagements', 'church', church) ?? true);
@@ -13,6 +13,7 @@ export default function ChurchFields(props) {
       <FormField
         control={control}
         name="church"
+        {...returnKey('church')}
         label={t('common.fields.church')}
         hint={hint}
         autoCapitalize="words"
@@ -21,6 +22,7 @@ export default function ChurchFields(props) {
       <FormField
         control={control}
         name="location"
+        {...returnKey('location')}
         label={t('common.fields.location')}
         autoCapitalize="words"
         rules={textRules('engagements', 'location')}

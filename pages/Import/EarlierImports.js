@@ -1,12 +1,12 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import ActionButton from '../../components/buttons/ActionButton.js';
 import Card from '../../components/cards/Card.js';
 import Notice from '../../components/cards/Notice.js';
+import WrapRow from '../../components/layout/WrapRow.js';
 import BodyText from '../../components/text/BodyText.js';
 import {formatDate} from '../../logic/engagements/localTime.js';
 import {counted, sentences} from '../../logic/import/phrases.js';
 import {t} from '../../logic/wording/index.js';
-import {metrics} from '../../styles/metrics.js';
 
 export default function EarlierImports(props) {
   const {imports, outcome, problem, ask} = props.undo;
@@ -27,15 +27,16 @@ export default function EarlierImports(props) {
             const date = formatDate(imported_at);
             const what = t('importing.undo.row', {count, date});
             return (
-              <View key={id} style={styles.row}>
+              <WrapRow key={id} style={styles.row}>
                 <BodyText style={styles.words}>{what}</BodyText>
                 <ActionButton
-                  kind="plain"
+                  small
+                  kind="secondary"
                   label={t('importing.undo.action')}
                   name={t('importing.undo.actionFor', {what})}
                   onPress={() => ask(id)}
                 />
-              </View>
+              </WrapRow>
             );
           })}
         </Card>
@@ -45,6 +46,6 @@ export default function EarlierImports(props) {
 }
 
 const styles = StyleSheet.create({
-  row: {alignItems: 'center', flexDirection: 'row', gap: metrics.space},
-  words: {flex: 1},
+  row: {justifyContent: 'space-between'},
+  words: {maxWidth: '100%'},
 });

@@ -4,6 +4,7 @@ import ActionButton from '../../components/buttons/ActionButton.js';
 import Notice from '../../components/cards/Notice.js';
 import DateTimeField from '../../components/device/DateTimeField.js';
 import FormField from '../../components/inputs/FormField.js';
+import {useReturnKeys} from '../../components/inputs/useReturnKeys.js';
 import Popup from '../../components/popups/Popup.js';
 import {textRules} from '../../logic/contract/textRules.js';
 import {isDate} from '../../logic/engagements/localTime.js';
@@ -30,13 +31,14 @@ export default function EntryPopup(props) {
       validate: (day) => !day || isDate(day) || t('importing.entry.badDate'),
     },
   });
+  const returnKey = useReturnKeys(['title', 'passage', 'church', 'location']);
   const {isDirty} = formState;
   const save = (typed) =>
     saving.mutate({number: entry.number, typed}, {onSuccess: onClose});
   return (
     <Popup
       title={t('importing.entry.formTitle')}
-      onClose={isDirty && !isAsking ? () => setAsking(true) : onClose}
+      onClose={isDirty ? () => setAsking(!isAsking) : onClose}
       testID="import.correction"
       footer={
         <>
@@ -45,6 +47,7 @@ export default function EntryPopup(props) {
             message={isAsking && t('common.unsaved.message')}
           >
             <ActionButton
+              small
               kind="danger"
               label={t('common.unsaved.discard')}
               onPress={onClose}
@@ -57,12 +60,14 @@ export default function EntryPopup(props) {
       <FormField
         control={control}
         name="title"
+        {...returnKey('title')}
         label={t('common.fields.title')}
         rules={textRules('sermons', 'title')}
       />
       <FormField
         control={control}
         name="passage"
+        {...returnKey('passage')}
         label={t('importing.entry.passage')}
         autoCorrect={false}
         rules={{validate: (text) => passageProblem(text) ?? true}}
@@ -76,6 +81,7 @@ export default function EntryPopup(props) {
         error={date.fieldState.error?.message}
       />
       <ChurchFields
+        returnKey={returnKey}
         control={control}
         hint={t('importing.entry.churchHint')}
         isNeeded={({location}) => location.trim() !== ''}

@@ -29,7 +29,7 @@ export default function ImportSteps() {
       )}
       {encoding && <EncodingPopup {...encoding} />}
       {undo.question && <UndoPopup undo={undo} />}
-      <DiscardPopup {...leaving} />
+      <DiscardPopup {...(step === 'proposal' ? single.leaving : leaving)} />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import Tag from '../../components/buttons/Tag.js';
+import Card from '../../components/cards/Card.js';
 import Notice from '../../components/cards/Notice.js';
 import FormField from '../../components/inputs/FormField.js';
 import WrapRow from '../../components/layout/WrapRow.js';
@@ -25,20 +26,22 @@ export default function ProposalHeader(props) {
       {proposal.isCopy && (
         <Notice tone="warning" message={t('importing.proposal.inLibrary')} />
       )}
-      <FormField
-        control={control}
-        name="title"
-        label={t('common.fields.title')}
-        rules={textRules('sermons', 'title')}
-        testID="import.proposal.title"
-      />
-      {facts.length > 0 && (
-        <WrapRow>
-          {facts.map(([icon, label]) => (
-            <Tag key={icon + label} icon={icon} label={label} />
-          ))}
-        </WrapRow>
-      )}
+      <Card>
+        <FormField
+          control={control}
+          name="title"
+          label={t('common.fields.title')}
+          rules={textRules('sermons', 'title')}
+          testID="import.proposal.title"
+        />
+        {facts.length > 0 && (
+          <WrapRow>
+            {facts.map(([icon, label]) => (
+              <Tag key={icon + label} icon={icon} label={label} />
+            ))}
+          </WrapRow>
+        )}
+      </Card>
       {unclearDate && (
         <DateOrderQuestion control={control} unclearDate={unclearDate} />
       )}

@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import ActionButton from '../../components/buttons/ActionButton.js';
 import Page from '../../components/layout/Page.js';
@@ -8,15 +8,19 @@ import ProposedReference from './ProposedReference.js';
 import StepList from './StepList.js';
 
 export default function ProposalStep(props) {
-  const {proposal, confirm} = props.single;
+  const {proposal, confirm, setIsEdited} = props.single;
   const {references, words} = proposal;
   const list = useRef(null);
-  const {control, handleSubmit} = useForm({
+  const {control, handleSubmit, formState} = useForm({
     defaultValues: {title: proposal.title, dateOrder: ''},
   });
   const [unticked, setUnticked] = useState(new Set());
   const [starred, setStarred] = useState(references[0]);
   const main = [starred, ...references].find((one) => !unticked.has(one));
+
+  const isEdited =
+    formState.isDirty || unticked.size > 0 || starred !== references[0];
+  useEffect(() => setIsEdited(isEdited), [isEdited, setIsEdited]);
 
   function tick(reference, isTicked) {
     const others = [...unticked].filter((other) => other !== reference);

@@ -3,6 +3,7 @@ import ActionButton from '../../components/buttons/ActionButton.js';
 import Card from '../../components/cards/Card.js';
 import Notice from '../../components/cards/Notice.js';
 import CheckRow from '../../components/inputs/CheckRow.js';
+import {useReturnKeys} from '../../components/inputs/useReturnKeys.js';
 import BodyText from '../../components/text/BodyText.js';
 import {counted, sentences} from '../../logic/import/phrases.js';
 import {t} from '../../logic/wording/index.js';
@@ -14,6 +15,7 @@ export default function ReviewHeader(props) {
   const {control} = review.form;
   const {total, failed, copies, ticked, undecoded, unclearDate} = summary;
   const {field: recorded} = useController({control, name: 'isRecorded'});
+  const returnKey = useReturnKeys(['church', 'location']);
   const newCount = total - failed - copies;
   return (
     <>
@@ -43,6 +45,7 @@ export default function ReviewHeader(props) {
         )}
         {recorded.value && (
           <ChurchFields
+            returnKey={returnKey}
             control={control}
             isNeeded={({isRecorded}) => isRecorded}
           />
@@ -57,6 +60,7 @@ export default function ReviewHeader(props) {
       )}
       <Notice tone="warning" message={counted('encoding.notice', undecoded)}>
         <ActionButton
+          small
           kind="secondary"
           label={t('importing.encoding.open')}
           onPress={review.askEncoding}

@@ -27,7 +27,7 @@ export default function ReviewStep(props) {
       testID="import.review"
       actions={
         <IconAction
-          icon="delete-outline"
+          icon="trash-can-outline"
           label={t('importing.review.discard')}
           onPress={() => setDiscarding(true)}
         />

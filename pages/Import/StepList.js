@@ -1,12 +1,15 @@
 import {FlatList, StyleSheet} from 'react-native';
+import FieldScroller from '../../components/layout/FieldScroller.js';
 import {pageContent} from '../../components/layout/Page.js';
 import {metrics} from '../../styles/metrics.js';
+
+const renderScroller = (props) => <FieldScroller {...props} />;
 
 /** A step's long list, under a header that holds form fields. */
 export default function StepList(props) {
   return (
     <FlatList
-      keyboardShouldPersistTaps="handled"
+      renderScrollComponent={renderScroller}
       removeClippedSubviews={false}
       windowSize={7}
       contentContainerStyle={pageContent}

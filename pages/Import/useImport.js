@@ -73,11 +73,15 @@ export default function useImport() {
   });
 
   // Back steps out of what is under way; only from the start does it leave.
-  const goBack = {progress: batch.stop, proposal: single.clear}[step];
+  const goBack = {progress: batch.stop, proposal: single.goBack}[step];
   usePreventRemove(Boolean(goBack), ({data: {action}}) =>
     action.type === 'REPLACE' ? navigation.dispatch(action) : goBack(),
   );
-  const leaving = useLeaveGuard(!goBack && pasted.trim() !== '');
+  const {church, location} = review.form.formState.dirtyFields;
+  const hasTypedPlace = step === 'review' && Boolean(church || location);
+  const leaving = useLeaveGuard(
+    hasTypedPlace || (!goBack && pasted.trim() !== ''),
+  );
 
   return {
     step,

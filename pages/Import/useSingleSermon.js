@@ -14,6 +14,8 @@ export default function useSingleSermon() {
   const navigation = useNavigation();
   const {db} = useLibrary();
   const [proposal, setProposal] = useState(null);
+  const [isEdited, setIsEdited] = useState(false);
+  const [isAsking, setIsAsking] = useState(false);
   const [undecoded, setUndecoded] = useState(null);
 
   async function propose(sermon) {
@@ -55,12 +57,23 @@ export default function useSingleSermon() {
     navigation.replace('SermonEditor', {prefill});
   }
 
+  function clear() {
+    setIsAsking(false);
+    setProposal(null);
+  }
+
   return {
     proposal,
     readFile,
     readText: (text) => propose(readSermonText(text)),
     confirm,
-    clear: () => setProposal(null),
+    setIsEdited,
+    goBack: isEdited ? () => setIsAsking(true) : clear,
+    leaving: {
+      visible: isAsking,
+      onClose: () => setIsAsking(false),
+      onConfirm: clear,
+    },
     encoding: undecoded && {
       samples: [undecoded],
       choice: decoding,

@@ -25,7 +25,7 @@ export default function Library() {
       />
       <IconAction
         icon="plus"
-        size={32}
+
         label={t('library.newSermon')}
         onPress={library.writeSermon}
       />

@@ -3,7 +3,7 @@ import IconAction from '../../components/buttons/IconAction.js';
 import TextField from '../../components/inputs/TextField.js';
 import Icon from '../../components/text/Icon.js';
 import {t} from '../../logic/wording/index.js';
-import {metrics} from '../../styles/metrics.js';
+import {metrics, textLimits} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
 
 export default function SearchBar(props) {
@@ -21,6 +21,7 @@ export default function SearchBar(props) {
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="search"
+          maxFontSizeMultiplier={textLimits.pinned}
           testID={testID}
           style={[styles.input, query !== '' && styles.filled]}
         />
@@ -52,7 +53,7 @@ const BOX_HEIGHT = 48;
 const styles = StyleSheet.create({
   bar: {alignItems: 'flex-start', flexDirection: 'row', gap: 6},
   field: {flex: 1},
-  input: {paddingLeft: 38},
+  input: {paddingLeft: 38, paddingVertical: 0},
   filled: {paddingRight: metrics.touch},
   lens: {
     height: BOX_HEIGHT,

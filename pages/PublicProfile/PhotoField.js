@@ -1,5 +1,5 @@
 import {Image, StyleSheet} from 'react-native';
-import Tag from '../../components/buttons/Tag.js';
+import ActionButton from '../../components/buttons/ActionButton.js';
 import FileProblem from '../../components/cards/FileProblem.js';
 import Notice from '../../components/cards/Notice.js';
 import WrapRow from '../../components/layout/WrapRow.js';
@@ -18,18 +18,30 @@ export default function PhotoField(props) {
             style={styles.photo}
           />
         )}
-        <Tag
+        <ActionButton
+          small
+          kind="secondary"
           icon="image-outline"
           label={t(isSet ? 'profile.changePhoto' : 'profile.addPhoto')}
           onPress={choose}
         />
         {isSet && (
-          <Tag icon="close" label={t('profile.removePhoto')} onPress={remove} />
+          <ActionButton
+            small
+            kind="plain"
+            label={t('profile.removePhoto')}
+            onPress={remove}
+          />
         )}
       </WrapRow>
       <FileProblem problem={problem} />
       <Notice tone="error" message={uploadProblem}>
-        <Tag label={t('common.tryAgain')} onPress={retry} />
+        <ActionButton
+          small
+          kind="secondary"
+          label={t('common.tryAgain')}
+          onPress={retry}
+        />
       </Notice>
     </>
   );

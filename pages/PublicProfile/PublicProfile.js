@@ -1,17 +1,16 @@
-import {StyleSheet} from 'react-native';
 import ActionButton from '../../components/buttons/ActionButton.js';
 import Tag from '../../components/buttons/Tag.js';
 import Card from '../../components/cards/Card.js';
 import Notice from '../../components/cards/Notice.js';
 import CheckRow from '../../components/inputs/CheckRow.js';
 import FormField from '../../components/inputs/FormField.js';
+import {useReturnKeys} from '../../components/inputs/useReturnKeys.js';
 import Page from '../../components/layout/Page.js';
 import QueryState from '../../components/layout/QueryState.js';
 import WrapRow from '../../components/layout/WrapRow.js';
 import DiscardPopup from '../../components/popups/DiscardPopup.js';
 import BodyText from '../../components/text/BodyText.js';
 import {t} from '../../logic/wording/index.js';
-import {metrics} from '../../styles/metrics.js';
 import LinkCard from './LinkCard.js';
 import PhotoField from './PhotoField.js';
 import SermonChooser from './SermonChooser.js';
@@ -22,7 +21,9 @@ const SETTLED = ['off', 'visible'];
 export default function PublicProfile() {
   const {stored, form, photo, chooser, url, copying, preview} =
     usePublicProfile();
+  const returnKey = useReturnKeys(['slug', 'display_name', 'role', 'bio']);
   const field = (name) => ({
+    ...returnKey(name),
     control: form.control,
     name,
     rules: form.rules[name],
@@ -46,7 +47,7 @@ export default function PublicProfile() {
         />
         <Notice tone="error" message={refusal} />
       </Card>
-      <Card style={styles.form}>
+      <Card>
         <FormField
           {...field('slug')}
           label={t('profile.slug')}
@@ -104,5 +105,3 @@ export default function PublicProfile() {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({form: {gap: metrics.space}});

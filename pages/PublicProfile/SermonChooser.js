@@ -35,6 +35,8 @@ export default function SermonChooser(props) {
         value={query}
         onChangeText={setQuery}
         error={results.problem}
+        autoCorrect={false}
+        enterKeyHint="search"
         frameStyle={styles.search}
       />
       <QueryState query={results}>

@@ -4,6 +4,7 @@ import Touchable from '../../components/buttons/Touchable.js';
 import Icon from '../../components/text/Icon.js';
 import {formatElapsed, readClock} from '../../logic/sermons/clock.js';
 import {t} from '../../logic/wording/index.js';
+import {textLimits} from '../../styles/metrics.js';
 
 export default function ElapsedClock(props) {
   const {clock, color, onPress} = props;
@@ -23,7 +24,7 @@ export default function ElapsedClock(props) {
     >
       <Text
         testID="pulpit.clock"
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={textLimits.pinned}
         style={[styles.time, {color}]}
       >
         {elapsed}

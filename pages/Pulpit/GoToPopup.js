@@ -9,7 +9,7 @@ export default function GoToPopup(props) {
   const {text, onJump, onClose} = props;
   const headings = useMemo(() => listHeadings(text), [text]);
   return (
-    <Popup title={t('pulpit.goTo')} onClose={onClose}>
+    <Popup hasCards title={t('pulpit.goTo')} onClose={onClose}>
       <MenuRow
         icon="format-vertical-align-top"
         label={t('pulpit.start')}

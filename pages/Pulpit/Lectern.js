@@ -10,8 +10,11 @@ import ActionButton from '../../components/buttons/ActionButton.js';
 import IconAction from '../../components/buttons/IconAction.js';
 import Touchable from '../../components/buttons/Touchable.js';
 import BodyText from '../../components/text/BodyText.js';
+import Heading from '../../components/text/Heading.js';
+import TextLimit from '../../components/text/TextLimit.js';
 import {mainPassage} from '../../logic/sermons/mainPassage.js';
 import {t} from '../../logic/wording/index.js';
+import {textLimits} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
 import ElapsedClock from './ElapsedClock.js';
 import GoToPopup from './GoToPopup.js';
@@ -54,7 +57,7 @@ export default function Lectern(props) {
       <BodyText
         small
         bold
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={textLimits.header}
         style={{color: colors.accent}}
       >
         {word}
@@ -91,42 +94,44 @@ export default function Lectern(props) {
           lectern.clock.runningSince === null && lectern.resetClock,
         )}
       </View>
-      <ScriptReader
-        // Anything that reflows the text lays it out afresh around the same place.
-        key={[source, size, width, fontScale, lectern.jumps].join()}
-        text={text}
-        offset={lectern.offset}
-        size={size}
-        colors={colors}
-        onPlace={lectern.markPlace}
-        onJump={lectern.jumpTo}
-        opening={
-          <>
-            <Text
-              role="heading"
-              aria-level={1}
-              style={[
-                styles.title,
-                {color: colors.words, fontSize: size * 1.3},
-              ]}
-            >
-              {title}
-            </Text>
-            {passage && (
-              <Text style={{color: colors.accent, fontSize: size * 0.85}}>
-                {passage}
-              </Text>
-            )}
-          </>
-        }
-        ending={
-          <ActionButton
-            icon="calendar-check"
-            label={t('pulpit.log')}
-            onPress={lectern.logPreaching}
-          />
-        }
-      />
+      {/* The pulpit has its own sizes, up to a few words a line. */}
+      <TextLimit value={textLimits.header}>
+        <ScriptReader
+          // Anything that reflows the text lays it out afresh around the same place.
+          key={[source, size, width, fontScale, lectern.jumps].join()}
+          text={text}
+          offset={lectern.offset}
+          size={size}
+          colors={colors}
+          onPlace={lectern.markPlace}
+          onJump={lectern.jumpTo}
+          opening={
+            <>
+              <Heading
+                aria-level={1}
+                style={{color: colors.words, fontSize: size * 1.3}}
+              >
+                {title}
+              </Heading>
+              {passage && (
+                <Text
+                  maxFontSizeMultiplier={textLimits.header}
+                  style={{color: colors.accent, fontSize: size * 0.85}}
+                >
+                  {passage}
+                </Text>
+              )}
+            </>
+          }
+          ending={
+            <ActionButton
+              icon="calendar-check"
+              label={t('pulpit.log')}
+              onPress={lectern.logPreaching}
+            />
+          }
+        />
+      </TextLimit>
       <View style={styles.bar}>
         {control('format-font-size-decrease', 'smaller', lectern.shrink)}
         {control('format-font-size-increase', 'larger', lectern.enlarge)}
@@ -161,5 +166,4 @@ const styles = StyleSheet.create({
     padding: 6,
   },
   link: {justifyContent: 'center', paddingHorizontal: 6},
-  title: {fontWeight: '700'},
 });

@@ -1,5 +1,5 @@
 import {FlatList, StyleSheet} from 'react-native';
-import Tag from '../../components/buttons/Tag.js';
+import ActionButton from '../../components/buttons/ActionButton.js';
 import Card from '../../components/cards/Card.js';
 import Notice from '../../components/cards/Notice.js';
 import EmptyState from '../../components/layout/EmptyState.js';
@@ -22,7 +22,9 @@ export default function RecentlyDeleted() {
         <BodyText small tone="quiet">
           {t('versions.deleted.daysLeft', {count: daysLeft(sermon)})}
         </BodyText>
-        <Tag
+        <ActionButton
+          small
+          kind="secondary"
           icon="restore"
           label={t('versions.deleted.restore')}
           name={t('versions.deleted.restoreNamed', {title: sermon.title})}

@@ -1,4 +1,4 @@
-import Tag from '../../components/buttons/Tag.js';
+import ActionButton from '../../components/buttons/ActionButton.js';
 import Notice from '../../components/cards/Notice.js';
 import {t} from '../../logic/wording/index.js';
 
@@ -12,13 +12,20 @@ export default function DetailNotices(props) {
         tone="warning"
         message={versions.unreviewed > 0 && t('sermonDetail.versionsWaiting')}
       >
-        <Tag
+        <ActionButton
+          small
+          kind="secondary"
           label={t('sermonDetail.reviewVersions')}
           onPress={page.open.versions}
         />
       </Notice>
       <Notice message={page.hasDraft && t('sermonDetail.draftWaiting')}>
-        <Tag label={t('sermonDetail.continueDraft')} onPress={page.open.edit} />
+        <ActionButton
+          small
+          kind="secondary"
+          label={t('sermonDetail.continueDraft')}
+          onPress={page.open.edit}
+        />
       </Notice>
     </>
   );

@@ -35,7 +35,7 @@ export default function SermonDetail(props) {
               onPress={page.share}
             />
             <IconAction
-              icon="pencil"
+              icon="pencil-outline"
               label={t('common.edit')}
               onPress={open.edit}
             />

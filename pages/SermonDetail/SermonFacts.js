@@ -8,7 +8,6 @@ import Heading from '../../components/text/Heading.js';
 import {formatDate} from '../../logic/engagements/localTime.js';
 import {mainPassage} from '../../logic/sermons/mainPassage.js';
 import {t} from '../../logic/wording/index.js';
-import {metrics} from '../../styles/metrics.js';
 
 function referenceTag(reference, main, open) {
   const {label, book_code} = reference;
@@ -33,6 +32,9 @@ export default function SermonFacts(props) {
   const {references, themes, series, summary} = sermon;
   const main = mainPassage(references);
   const mainFirst = [...new Set([main, ...references])].filter(Boolean);
+  const howOften =
+    timesPreached > 0 && t('library.preachedTimes', {count: timesPreached});
+  const isPreached = howOften && status === 'preached';
   const facts = [
     ['common.fields.occasion', sermon.occasion],
     ['common.fields.default_location', sermon.default_location],
@@ -40,20 +42,16 @@ export default function SermonFacts(props) {
   ].filter(([, value]) => value);
 
   return (
-    <Card style={styles.card}>
+    <Card>
       <Heading large selectable testID="sermonDetail.title">
         {sermon.title}
       </Heading>
       <WrapRow>
         <Tag
           testID="sermonDetail.status"
-          label={t(`common.status.${status}`)}
+          label={isPreached ? howOften : t(`common.status.${status}`)}
         />
-        {timesPreached > 0 && (
-          <BodyText small tone="quiet" testID="sermonDetail.timesPreached">
-            {t('sermonDetail.timesPreached', {count: timesPreached})}
-          </BodyText>
-        )}
+        {howOften && !isPreached && <Tag label={howOften} />}
         {sermon.is_public && (
           <Tag icon="earth" label={t('sermonDetail.published')} />
         )}
@@ -90,9 +88,9 @@ export default function SermonFacts(props) {
           ))}
         </WrapRow>
       )}
-      <View>
+      <View style={styles.facts}>
         {facts.map(([name, value]) => (
-          <WrapRow key={name}>
+          <WrapRow key={name} style={styles.fact}>
             <BodyText small tone="quiet" style={styles.name}>
               {t(name)}
             </BodyText>
@@ -107,7 +105,8 @@ export default function SermonFacts(props) {
 }
 
 const styles = StyleSheet.create({
-  card: {gap: metrics.space},
+  facts: {gap: 4},
+  fact: {alignItems: 'flex-start', rowGap: 0},
   name: {minWidth: 80},
-  value: {flexShrink: 1},
+  value: {flexBasis: 160, flexGrow: 1, flexShrink: 1},
 });

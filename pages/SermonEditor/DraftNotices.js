@@ -1,4 +1,4 @@
-import Tag from '../../components/buttons/Tag.js';
+import ActionButton from '../../components/buttons/ActionButton.js';
 import Notice from '../../components/cards/Notice.js';
 import WrapRow from '../../components/layout/WrapRow.js';
 import {t} from '../../logic/wording/index.js';
@@ -13,12 +13,19 @@ export default function DraftNotices(props) {
       >
         <WrapRow>
           {onStartAnother && (
-            <Tag
+            <ActionButton
+              small
+              kind="secondary"
               label={t('sermonEditor.draft.startAnother')}
               onPress={onStartAnother}
             />
           )}
-          <Tag label={t('sermonEditor.draft.discard')} onPress={onDiscard} />
+          <ActionButton
+            small
+            kind="danger"
+            label={t('sermonEditor.draft.discard')}
+            onPress={onDiscard}
+          />
         </WrapRow>
       </Notice>
       <Notice

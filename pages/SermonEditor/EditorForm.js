@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import ActionButton from '../../components/buttons/ActionButton.js';
 import IconAction from '../../components/buttons/IconAction.js';
+import SaveButton from '../../components/buttons/SaveButton.js';
 import AttachmentPanel from '../../components/cards/AttachmentPanel.js';
 import Notice from '../../components/cards/Notice.js';
 import BelowTheFold from '../../components/layout/BelowTheFold.js';
@@ -50,12 +51,10 @@ export default function EditorForm(props) {
             label={t('studyHelp.title')}
             onPress={editor.study.open}
           />
-          <ActionButton
+          <SaveButton
             testID="sermonEditor.save"
-            label={t('common.save')}
             busy={editor.isSaving}
             onPress={editor.save}
-            style={styles.save}
           />
         </>
       }
@@ -113,5 +112,4 @@ export default function EditorForm(props) {
 const styles = StyleSheet.create({
   form: {flex: 1},
   hidden: {display: 'none'},
-  save: {marginRight: 4, paddingVertical: 6},
 });

@@ -4,6 +4,7 @@ import FormField from '../../components/inputs/FormField.js';
 import OccasionField from '../../components/inputs/OccasionField.js';
 import PickerField from '../../components/inputs/PickerField.js';
 import ReferenceField from '../../components/inputs/ReferenceField.js';
+import {useReturnKeys} from '../../components/inputs/useReturnKeys.js';
 import BelowTheFold from '../../components/layout/BelowTheFold.js';
 import {textRules} from '../../logic/contract/textRules.js';
 import {LIST_RULES} from '../../logic/sermons/settleValues.js';
@@ -22,6 +23,7 @@ const statusOptions = (current) =>
 
 function SermonFields(props) {
   const {control, choices, manuscript} = props;
+  const returnKey = useReturnKeys(['title', 'scripture']);
   const text = (name) => ({
     control,
     name,
@@ -54,9 +56,13 @@ function SermonFields(props) {
     ));
   return (
     <>
-      <FormField {...text('title')} autoCapitalize="words" />
+      <FormField
+        {...text('title')}
+        {...returnKey('title')}
+        autoCapitalize="words"
+      />
       {controlled('scripture', LIST_RULES.scripture, (field) => (
-        <ReferenceField {...field} />
+        <ReferenceField {...field} {...returnKey('scripture')} />
       ))}
       {!manuscript.isOpen && (
         <ManuscriptCard control={control} manuscript={manuscript} />

@@ -4,7 +4,7 @@ import Page from '../../components/layout/Page.js';
 import QueryState from '../../components/layout/QueryState.js';
 import Popup from '../../components/popups/Popup.js';
 import BodyText from '../../components/text/BodyText.js';
-import {formatMoment} from '../../logic/formatMoment.js';
+import {formatMoment} from '../../logic/engagements/localTime.js';
 import {t} from '../../logic/wording/index.js';
 import useSermonVersions from './useSermonVersions.js';
 import VersionReader from './VersionReader.js';
@@ -18,8 +18,15 @@ const noVersions = (
 );
 
 export default function SermonVersions(props) {
-  const {versions, comparison, open, close, restore, restoring} =
-    useSermonVersions(props.route.params.sermonId);
+  const {
+    versions,
+    comparison,
+    open,
+    close,
+    restore,
+    restoring,
+    uses24HourClock,
+  } = useSermonVersions(props.route.params.sermonId);
 
   const renderList = (rows) => (
     <>
@@ -29,7 +36,10 @@ export default function SermonVersions(props) {
           key={version.id}
           icon="history"
           label={version.title}
-          detail={[formatMoment(version.written_at), version.device_name]
+          detail={[
+            formatMoment(version.written_at, uses24HourClock),
+            version.device_name,
+          ]
             .filter(Boolean)
             .join(' · ')}
           value={version.is_reviewed ? null : t('versions.unread')}

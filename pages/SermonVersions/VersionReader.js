@@ -9,7 +9,6 @@ import Heading from '../../components/text/Heading.js';
 import {SERMON_TEXT_FIELDS} from '../../logic/contract/tables.js';
 import {t} from '../../logic/wording/index.js';
 import {metrics} from '../../styles/metrics.js';
-import {palette} from '../../styles/palette.js';
 import Passage from './Passage.js';
 
 const wholeText = (version) =>
@@ -47,7 +46,9 @@ export default function VersionReader(props) {
       <WrapRow style={styles.fieldBar}>
         <Heading>{name}</Heading>
         {differing.length > 1 && differing.includes(field) && (
-          <Tag
+          <ActionButton
+            small
+            kind="secondary"
             icon="restore"
             label={t('versions.restoreField', {field: name.toLowerCase()})}
             onPress={() => onRestore([field])}
@@ -93,14 +94,13 @@ export default function VersionReader(props) {
       data={rows}
       renderItem={renderRow}
       ListHeaderComponent={header}
-      style={styles.sheet}
+
       contentContainerStyle={pageContent}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  sheet: {backgroundColor: palette.mist},
   header: {gap: metrics.space},
   fieldBar: {justifyContent: 'space-between', marginTop: metrics.space},
 });

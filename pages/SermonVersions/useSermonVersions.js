@@ -5,6 +5,7 @@ import {
   readVersion,
   restoreVersion,
 } from '../../data/database/versions.js';
+import {readLocale} from '../../data/device/locale.js';
 import {useLibrary} from '../../data/store/LibraryContext.js';
 import {
   useLibraryMutation,
@@ -42,6 +43,7 @@ export default function useSermonVersions(sermonId) {
   const restoring = useLibraryMutation(restoreVersion);
 
   return {
+    uses24HourClock: readLocale().uses24HourClock,
     versions,
     comparison: openId && comparison,
     open({id, is_reviewed}) {

@@ -15,7 +15,7 @@ export default function Honoraria(props) {
   return (
     <FigureCard subject="honoraria" isEmpty={!years.length}>
       {shown.map(({year, totals}) => (
-        <View key={year} accessible style={figureRow}>
+        <View key={year} accessible style={styles.row}>
           <BodyText>{year}</BodyText>
           <View style={styles.totals}>
             {totals.map(({currency, total, unpaid}) => (
@@ -47,6 +47,7 @@ export default function Honoraria(props) {
 }
 
 const styles = StyleSheet.create({
-  totals: {flex: 1, gap: 2},
+  row: {...figureRow, flexWrap: 'wrap', rowGap: 0},
+  totals: {flexGrow: 1, flexShrink: 1, gap: 2},
   amount: {textAlign: 'right'},
 });

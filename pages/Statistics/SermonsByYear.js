@@ -5,6 +5,7 @@ import WrapRow from '../../components/layout/WrapRow.js';
 import BodyText from '../../components/text/BodyText.js';
 import {barsAround, yearBars} from '../../logic/statistics/yearBars.js';
 import {t} from '../../logic/wording/index.js';
+import {metrics} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
 import FigureCard from './FigureCard.js';
 import LazyYearChart from './LazyYearChart.js';
@@ -20,11 +21,10 @@ export default function SermonsByYear(props) {
   const {years, chosenYear} = props;
   const screen = useWindowDimensions();
   const [turned, setTurned] = useState(null);
-  const [width, setWidth] = useState(screen.width - MARGINS);
-  const room = Math.max(
-    1,
-    Math.floor(width / (NARROWEST_YEAR * screen.fontScale)),
+  const [width, setWidth] = useState(
+    Math.min(screen.width, metrics.widestPage) - MARGINS,
   );
+  const room = Math.max(1, Math.floor(width / NARROWEST_YEAR));
   const focus = turned?.from === chosenYear ? turned.to : chosenYear;
   const {bars, earlier, later} = useMemo(
     () => barsAround(yearBars(years), focus, room),
@@ -54,7 +54,7 @@ export default function SermonsByYear(props) {
         <View aria-hidden inert style={styles.chart}>
           <LazyYearChart
             bars={bars}
-            room={room}
+
             chosenYear={chosenYear}
             colors={COLORS}
             width={width}
@@ -62,7 +62,7 @@ export default function SermonsByYear(props) {
           />
         </View>
       </View>
-      <View style={styles.row}>
+      <WrapRow>
         <WrapRow style={styles.legend}>
           {Object.entries(COLORS).map(([part, backgroundColor]) => (
             <View key={part} style={styles.row}>
@@ -74,12 +74,12 @@ export default function SermonsByYear(props) {
           ))}
         </WrapRow>
         {Boolean(earlier || later) && (
-          <>
+          <View style={styles.row}>
             {arrow('earlier', 'chevron-left', earlier)}
             {arrow('later', 'chevron-right', later)}
-          </>
+          </View>
         )}
-      </View>
+      </WrapRow>
     </FigureCard>
   );
 }
@@ -87,7 +87,7 @@ export default function SermonsByYear(props) {
 const styles = StyleSheet.create({
   chart: {minHeight: CHART_HEIGHT, overflow: 'hidden', pointerEvents: 'none'},
   row: {alignItems: 'center', flexDirection: 'row', gap: 6, maxWidth: '100%'},
-  legend: {columnGap: 14, flex: 1, rowGap: 0},
+  legend: {columnGap: 14, flexGrow: 1, flexShrink: 1, rowGap: 0},
   swatch: {borderRadius: 3, height: 14, width: 14},
   key: {flexShrink: 1},
 });

@@ -1,14 +1,21 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Card from '../../components/cards/Card.js';
 import BodyText from '../../components/text/BodyText.js';
 import {counted} from '../../logic/statistics/counted.js';
 import {formatCount, t} from '../../logic/wording/index.js';
 import {fontSizes, metrics} from '../../styles/metrics.js';
 
+const NARROWEST = 140;
+
 export default function Totals(props) {
   const {sermonCount, engagementCount, upcomingCount} = props.figures;
+  const {fontScale} = useWindowDimensions();
   const total = (name, count, detail) => (
-    <Card accessible testID={`statistics.${name}`} style={styles.total}>
+    <Card
+      accessible
+      testID={`statistics.${name}`}
+      style={[styles.total, {flexBasis: NARROWEST * fontScale}]}
+    >
       <BodyText small tone="quiet">
         {t(`statistics.${name}`)}
       </BodyText>
@@ -36,6 +43,6 @@ export default function Totals(props) {
 
 const styles = StyleSheet.create({
   totals: {flexDirection: 'row', flexWrap: 'wrap', gap: metrics.space},
-  total: {flexGrow: 1, gap: 0, minWidth: 130},
+  total: {flexGrow: 1, flexShrink: 1, gap: 0},
   count: {fontSize: fontSizes.title, lineHeight: 32},
 });

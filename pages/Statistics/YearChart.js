@@ -3,28 +3,45 @@ import {StyleSheet} from 'react-native';
 import {BarChart} from 'react-native-gifted-charts';
 import BodyText from '../../components/text/BodyText.js';
 import {formatCount} from '../../logic/wording/index.js';
-import {fontSizes} from '../../styles/metrics.js';
+import {textLimits} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
 
 // The library draws the years below the height that it is given.
 const LABEL_ROOM = 40;
+const WIDEST_BAR = 72;
 const TOTAL_HEIGHT = 28;
 
 const totalOf = ({preached, unpreached}) => preached + unpreached;
 
 const totalLabel = (bar) => () => (
-  <BodyText small bold numberOfLines={1} maxFontSizeMultiplier={1.3}>
+  <BodyText
+    small
+    bold
+    numberOfLines={1}
+    maxFontSizeMultiplier={textLimits.header}
+  >
     {formatCount(totalOf(bar))}
   </BodyText>
 );
 
+const yearLabel = (year, isChosen) => () => (
+  <BodyText
+    small
+    bold={isChosen}
+    tone={isChosen ? 'accent' : 'quiet'}
+    maxFontSizeMultiplier={textLimits.header}
+    style={styles.year}
+  >
+    {year}
+  </BodyText>
+);
+
 function YearChart(props) {
-  const {bars, room, chosenYear, colors, width, height} = props;
-  const slot = width / room;
-  const barWidth = slot * 0.8;
+  const {bars, chosenYear, colors, width, height} = props;
+  const slot = width / bars.length;
+  const barWidth = Math.min(slot * 0.7, WIDEST_BAR);
   const stackData = bars.map((bar) => ({
-    label: String(bar.year),
-    labelTextStyle: [styles.year, bar.year === chosenYear && styles.chosen],
+    labelComponent: yearLabel(bar.year, bar.year === chosenYear),
     stacks: Object.entries(colors).map(([part, color]) => ({
       value: bar[part],
       color,
@@ -40,7 +57,7 @@ function YearChart(props) {
       maxValue={Math.max(1, ...bars.map(totalOf)) * 1.2}
       barWidth={barWidth}
       spacing={slot - barWidth}
-      initialSpacing={2}
+      initialSpacing={(slot - barWidth) / 2}
       endSpacing={0}
       hideRules
       hideYAxisText
@@ -57,7 +74,6 @@ function YearChart(props) {
 export default memo(YearChart);
 
 const styles = StyleSheet.create({
-  year: {color: palette.slate, fontSize: fontSizes.small, textAlign: 'center'},
+  year: {textAlign: 'center'},
   total: {height: TOTAL_HEIGHT, top: -TOTAL_HEIGHT},
-  chosen: {color: palette.deepPine, fontWeight: '700'},
 });

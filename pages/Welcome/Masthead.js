@@ -3,8 +3,9 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import BodyText from '../../components/text/BodyText.js';
 import Heading from '../../components/text/Heading.js';
 import Icon from '../../components/text/Icon.js';
+import TextLimit from '../../components/text/TextLimit.js';
 import {t} from '../../logic/wording/index.js';
-import {metrics} from '../../styles/metrics.js';
+import {metrics, textLimits} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
 
 export default function Masthead() {
@@ -14,12 +15,14 @@ export default function Masthead() {
       <View style={styles.mark}>
         <Icon name="book-open-page-variant" color={palette.mist} size={44} />
       </View>
-      <Heading large aria-level={1} style={styles.centred}>
-        {t('common.appName')}
-      </Heading>
-      <BodyText tone="quiet" style={styles.centred}>
-        {t('welcome.promise')}
-      </BodyText>
+      <TextLimit value={textLimits.header}>
+        <Heading large aria-level={1} style={styles.centred}>
+          {t('common.appName')}
+        </Heading>
+        <BodyText tone="quiet" style={styles.centred}>
+          {t('welcome.promise')}
+        </BodyText>
+      </TextLimit>
     </View>
   );
 }

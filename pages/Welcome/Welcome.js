@@ -2,7 +2,9 @@ import {StyleSheet, View} from 'react-native';
 import ActionButton from '../../components/buttons/ActionButton.js';
 import Card from '../../components/cards/Card.js';
 import Notice from '../../components/cards/Notice.js';
+import {useBackButton} from '../../components/device/backButton.js';
 import FormField from '../../components/inputs/FormField.js';
+import {useReturnKeys} from '../../components/inputs/useReturnKeys.js';
 import Page from '../../components/layout/Page.js';
 import {LIMITS} from '../../logic/contract/limits.js';
 import {t} from '../../logic/wording/index.js';
@@ -19,13 +21,16 @@ const AS_TYPED = {autoCapitalize: 'none', autoCorrect: false};
 
 export default function Welcome() {
   const welcome = useWelcome();
-  const {way, control, rules, focus, submit} = welcome;
-  const field = (name, next) => ({
+  const {way, fields, control, rules, submit} = welcome;
+  const returnKey = useReturnKeys(fields);
+  useBackButton(way !== 'signin' && (() => welcome.changeWay('signin')));
+  const field = (name) => ({
     control,
     name,
     rules: rules[name],
-    returnKeyType: next ? 'next' : 'go',
-    onSubmitEditing: () => (next ? focus(next) : submit()),
+    returnKeyType: 'go',
+    onSubmitEditing: () => submit(),
+    ...returnKey(name),
     testID: `welcome.${name}`,
   });
   const isNew = way === 'signup';
@@ -36,31 +41,31 @@ export default function Welcome() {
         <Masthead />
         <Notice message={welcome.notice} />
         <Card title={t(`welcome.headings.${way}`)} style={styles.form}>
-          {welcome.isServerShown && (
+          {fields.includes('server') && (
             <FormField
-              {...field('server', 'email')}
+              {...field('server')}
               {...AS_TYPED}
               label={t('welcome.server')}
               hint={t('welcome.serverHint')}
               inputMode="url"
             />
           )}
-          {isNew && (
+          {fields.includes('display_name') && (
             <FormField
-              {...field('display_name', 'email')}
+              {...field('display_name')}
               label={t('common.fields.display_name')}
               autoCapitalize="words"
               autoComplete="name"
             />
           )}
           <FormField
-            {...field('email', way !== 'reset' && 'password')}
+            {...field('email')}
             {...AS_TYPED}
             label={t('welcome.email')}
             autoComplete="email"
             inputMode="email"
           />
-          {way !== 'reset' && (
+          {fields.includes('password') && (
             <FormField
               {...field('password')}
               {...AS_TYPED}
@@ -87,7 +92,7 @@ export default function Welcome() {
             onPress={() => welcome.changeWay(other)}
           />
         ))}
-        {welcome.canChangeServer && !welcome.isServerShown && (
+        {welcome.canChangeServer && !fields.includes('server') && (
           <ActionButton
             kind="plain"
             label={t('welcome.changeServer')}

@@ -33,6 +33,8 @@ export default function useWelcome() {
   const [way, setWay] = useState('signin');
   const [isServerShown, setIsServerShown] = useState(!knownServer);
   const {control, handleSubmit, clearErrors, setFocus} = useForm({
+    // It would go by the order in which the fields first appeared.
+    shouldFocusError: false,
     defaultValues: {
       email: lastEmail,
       password: '',
@@ -47,14 +49,27 @@ export default function useWelcome() {
       if (way === 'reset') {
         return accounts.requestReset({serverUrl, email});
       }
-      const fields = {email, password, ...(way === 'signup' && {display_name})};
-      return accounts.enter({way, serverUrl, fields});
+      return accounts.enter({
+        way,
+        serverUrl,
+        fields: {email, password, ...(way === 'signup' && {display_name})},
+      });
     },
   });
   const checkServer = (text) => serverProblem(text, ALLOWS_PLAIN_HTTP);
 
+  const fields = [
+    CAN_CHANGE_SERVER &&
+      (isServerShown || checkServer(knownServer)) &&
+      'server',
+    way === 'signup' && 'display_name',
+    'email',
+    way !== 'reset' && 'password',
+  ].filter(Boolean);
+
   return {
     way,
+    fields,
     changeWay(nextWay) {
       request.reset();
       clearErrors();
@@ -69,17 +84,17 @@ export default function useWelcome() {
       display_name: ruleFrom(displayNameProblem),
       server: ruleFrom(checkServer),
     },
-    focus: setFocus,
+
     submit: handleSubmit(
       (values) => request.isPending || request.mutate(values),
+      (errors) => setFocus(fields.find((name) => errors[name])),
     ),
     isBusy: request.isPending,
     error: request.error?.message,
     notice:
       way === 'reset' && request.isSuccess ? t('welcome.resetSent') : notice,
     canChangeServer: CAN_CHANGE_SERVER,
-    isServerShown:
-      CAN_CHANGE_SERVER && (isServerShown || Boolean(checkServer(knownServer))),
+
     showServer: () => setIsServerShown(true),
   };
 }

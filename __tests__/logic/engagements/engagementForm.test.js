@@ -41,7 +41,7 @@ test('an engagement shows the clock where it took place', () => {
   );
   expect(
     formatEngagementStart({...chicagoWatchNight, utc_offset_minutes: 15}),
-  ).toBe('Thu 1 Jan 2026, 5:15 am');
+  ).toBe('Thu 1 Jan 2026, 5:15 AM');
   expect([-210, 0, 345].map(formatUtcOffset)).toEqual([
     'UTC-03:30',
     'UTC+00:00',

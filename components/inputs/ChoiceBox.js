@@ -1,0 +1,54 @@
+import {StyleSheet, View} from 'react-native';
+import {metrics} from '../../styles/metrics.js';
+import IconAction from '../buttons/IconAction.js';
+import Touchable from '../buttons/Touchable.js';
+import BodyText from '../text/BodyText.js';
+import Icon from '../text/Icon.js';
+import {inputBox, invalidBox} from './FieldFrame.js';
+
+/**
+ * A field's box whose value is chosen elsewhere: `text`, greyed unless `isSet`.
+ * With a `clearLabel` it can be emptied. Other props go to its button.
+ */
+export default function ChoiceBox(props) {
+  const {text, isSet, icon, isInvalid, clearLabel, onClear, ...rest} = props;
+  return (
+    <View style={[styles.box, isInvalid && invalidBox]}>
+      <Touchable {...rest} style={styles.value}>
+        <BodyText tone={isSet ? 'plain' : 'quiet'} style={styles.text}>
+          {text}
+        </BodyText>
+        {icon && <Icon name={icon} size={22} />}
+      </Touchable>
+      {isSet && clearLabel && (
+        <IconAction
+          icon="close"
+          size={22}
+          label={clearLabel}
+          onPress={onClear}
+        />
+      )}
+    </View>
+  );
+}
+
+const {backgroundColor, borderColor, borderRadius, borderWidth, minHeight} =
+  inputBox;
+
+const styles = StyleSheet.create({
+  box: {
+    backgroundColor,
+    borderColor,
+    borderRadius,
+    borderWidth,
+    flexDirection: 'row',
+    minHeight,
+  },
+  value: {
+    alignItems: 'center',
+    flex: 1,
+    flexDirection: 'row',
+    padding: metrics.space,
+  },
+  text: {flex: 1},
+});

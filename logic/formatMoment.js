@@ -1,4 +1,0 @@
-import moment from 'moment';
-
-/** When something happened, in this device's time zone. */
-export const formatMoment = (time) => moment(time).format('D MMM YYYY, LT');
