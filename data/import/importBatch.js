@@ -2,6 +2,7 @@ import {newId} from '../../logic/contract/ids.js';
 import {recordsFor} from '../../logic/import/batchEntries.js';
 import {addSermons} from '../database/addSermons.js';
 import {addRows} from '../database/edits.js';
+import {listChurches} from '../database/engagements.js';
 import {keepFingerprints, markCopies} from '../database/imports/copies.js';
 import {
   discardBatch,
@@ -15,9 +16,11 @@ import {STEP} from './stepSize.js';
 
 // A sermon, its links and the removal of its entry share one transaction, so an
 // interrupted import leaves whole sermons and can go on from where it stopped.
-async function importStep(tx, batch, after) {
+async function importStep(tx, batch, {after, churches}) {
   const entries = await nextEntries(tx, 'ticked', {after, most: STEP});
-  const records = entries.map((entry) => recordsFor(entry, batch, tx.now()));
+  const records = entries.map((entry) =>
+    recordsFor(entry, batch, {now: tx.now(), churches}),
+  );
   const ids = await addSermons(
     tx,
     records.map(({sermon}) => sermon),
@@ -47,12 +50,15 @@ export async function importBatch(db, batch, {signal, onProgress} = {}) {
   await markCopies(db);
   const {ticked, total} = await summariseEntries(db);
   const result = {sermons: 0, engagements: 0, leftOut: total - ticked};
+  const churches = await listChurches(db);
   let after;
   while (result.sermons < ticked) {
     if (signal?.aborted) {
       return {...result, isWhole: false};
     }
-    const step = await db.write((tx) => importStep(tx, batch, after));
+    const step = await db.write((tx) =>
+      importStep(tx, batch, {after, churches}),
+    );
     if (!step.numbers.length) {
       break;
     }

@@ -1,4 +1,5 @@
 import {LIMITS} from '../contract/limits.js';
+import {townOf} from '../engagements/churches.js';
 import {addReferences, parseReferences} from '../scripture/index.js';
 import {formatCount, t} from '../wording/index.js';
 import {fingerprint} from './fingerprint.js';
@@ -7,9 +8,11 @@ import {withPrimary} from './proposeReferences.js';
 import {noonOn, sermonFields, settledDate} from './sermonFields.js';
 
 /** What the user should check in a proposed sermon, or null. */
-export const noteOn = ({unlinkedCount, isTextUnnamed}) =>
+export const noteOn = ({unlinkedCount, isTextUnnamed, unreadText}) =>
   sentences(
-    isTextUnnamed && t('importing.textUnnamed'),
+    unreadText
+      ? t('importing.textUnread', unreadText)
+      : isTextUnnamed && t('importing.textUnnamed'),
     counted('unlinked', unlinkedCount, {
       limit: formatCount(LIMITS.referencesPerSermon),
     }),
@@ -61,8 +64,11 @@ export function correctedEntry(
   };
 }
 
-/** The sermon that an entry becomes, and its engagement if it has a past date and a church. */
-export function recordsFor(entry, batch, now) {
+/**
+ * The sermon that an entry becomes, and its engagement if it has a past date and a
+ * church. One of the known `churches` needs no town.
+ */
+export function recordsFor(entry, batch, {now, churches}) {
   const date = settledDate(entry.date, entry.unclear_date, batch.dateOrder);
   const {church, location} = entry.church ? entry : batch;
   const start = date && church?.trim() && noonOn(date);
@@ -78,7 +84,7 @@ export function recordsFor(entry, batch, now) {
         ? {
             ...start,
             church: church.trim(),
-            location: location?.trim(),
+            location: location?.trim() || townOf(churches, church, ''),
             occasion: entry.details.occasion,
           }
         : null,

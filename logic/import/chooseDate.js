@@ -1,5 +1,8 @@
 import {findReferences} from '../scripture/index.js';
-import {findDate} from './dates.js';
+import {findDate, findDateInYearFolder} from './dates.js';
+
+// "Backup 2024-01-05" dates the copy, not the sermons in it.
+const COPY_OF_FOLDER = /back.?up|export|copy|archive|download|takeout/i;
 
 // "Luke 15-11-32" is a passage, though it has the shape of a date.
 function isPassage(text, {written, index}) {
@@ -17,16 +20,17 @@ function dateInName(text, isFileName) {
 
 /**
  * `{date, unclearDate}` from the heading's date, or else the file's name, its
- * folders or the title. `unclearDate` is `{written, readings}`, to be asked about.
+ * folder or the title. `unclearDate` is `{written, readings}`, to be asked about.
  */
 export function chooseDate({headingDate, name = '', title}) {
+  const [fileName, ...folders] = name.split('/').reverse();
+  const [ownFolder = ''] = folders;
   const found = [
     headingDate,
-    ...name
-      .split('/')
-      .reverse()
-      .map((part) => dateInName(part, true)),
+    dateInName(fileName, true),
+    !COPY_OF_FOLDER.test(ownFolder) && dateInName(ownFolder, true),
     dateInName(title, false),
+    findDateInYearFolder(folders, fileName),
   ].filter(Boolean);
   const [best] = found;
   if (!best?.readings) {

@@ -11,6 +11,9 @@ const WEEKDAY =
 const TIME =
   '(?:(?:T|,? (?:at )?)\\d\\d?:\\d\\d(?::\\d\\d(?:\\.\\d{1,9})?)?(?: ?(?:[ap]m|Z|[+-]\\d\\d:?\\d\\d))?)?';
 
+const datePattern = (form) =>
+  new RegExp(`${WEEKDAY}(?<![\\d:])${form}${TIME}(?!\\d)`, 'i');
+
 const FORMS = [
   `${YEAR}(?<gap>[-/._ ])(?<month>\\d\\d?)\\k<gap>(?<day>\\d\\d?)`,
   `${YEAR}(?<month>\\d\\d)(?<day>\\d\\d)`,
@@ -21,7 +24,16 @@ const FORMS = [
   `${DAY}${GAP}${MONTH}${GAP}${ANY_YEAR}`,
   `(?<first>\\d\\d?)(?<gap>[-/._ ]|\\. )(?<second>\\d\\d?)\\k<gap>${YEAR}`,
   '(?<!\\d[-/._])(?<first>\\d\\d?)(?<gap>[-/._])(?<second>\\d\\d?)\\k<gap>(?<year>\\d\\d)',
-].map((form) => new RegExp(`${WEEKDAY}(?<![\\d:])${form}${TIME}(?!\\d)`, 'i'));
+].map(datePattern);
+const FILE_NAME_FORMS = [
+  ...FORMS,
+  datePattern('(?<first>\\d\\d)(?<second>\\d\\d)(?<year>(?:19|20)?\\d\\d)'),
+];
+// "Mar 6" may be Mark's sixth chapter, and "1-10" a sermon's place in a series.
+const DAY_AND_MONTH = new RegExp(
+  `^(?:\\d\\d([-._])\\d\\d(?![-._]?\\d)|(?!mar\\b)${MONTH}${GAP}\\d\\d?(?:st|nd|rd|th)?\\b|${DAY}${GAP}${MONTH.replace('<name>', ':')}\\b)`,
+  'i',
+);
 
 function fullYear(digits) {
   const year = Number(digits);
@@ -61,7 +73,7 @@ export function findDate(text, {isFileName = false} = {}) {
   if (!/\d\d/.test(text)) {
     return null;
   }
-  for (const form of FORMS) {
+  for (const form of isFileName ? FILE_NAME_FORMS : FORMS) {
     const match = form.exec(text);
     const readings = match
       ? Object.entries(readingsOf(match.groups, isFileName)).filter(
@@ -79,6 +91,15 @@ export function findDate(text, {isFileName = false} = {}) {
     }
   }
   return null;
+}
+
+/** The date of a file such as "2014/April 6 Bread.docx", whose year is a folder. */
+export function findDateInYearFolder(folders, fileName) {
+  const year = folders
+    .map((folder) => /^(?:\D+ )?((?:19|20)\d\d)(?: \D+)?$/.exec(folder)?.[1])
+    .find(Boolean);
+  const [written, gap = ' '] = DAY_AND_MONTH.exec(fileName) ?? [];
+  return year && written ? findDate(written + gap + year) : null;
 }
 
 /** Whether `text` says nothing besides the date that was found in it. */

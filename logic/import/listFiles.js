@@ -37,10 +37,23 @@ async function filesInZip(archive) {
   );
 }
 
+// "Part 2" comes before "Part 10", as in a computer's own list of files.
+const sortKey = ({name}) =>
+  name
+    .toLowerCase()
+    .replace(/\.\w+$/, '')
+    .replace(/\d+/g, (digits) => digits.padStart(12, '0'));
+
+const inNameOrder = (files) =>
+  files
+    .map((file) => ({file, key: sortKey(file)}))
+    .sort((one, other) => (one.key > other.key) - (one.key < other.key))
+    .map(({file}) => file);
+
 /**
- * The files to import from what was picked (`[{name, size, read(range?)}]`), with
- * each ZIP opened out and nothing unpacked yet. A bad ZIP among other files is
- * listed with its `error`.
+ * The files to import from what was picked (`[{name, size, read(range?)}]`), in
+ * order of name, with each ZIP opened out and nothing unpacked yet. A bad ZIP among
+ * other files is listed with its `error`.
  */
 export async function listFiles(sources) {
   let files = [];
@@ -61,7 +74,7 @@ export async function listFiles(sources) {
   if (!files.length) {
     throw importError('empty', 'noFiles');
   }
-  return files;
+  return inNameOrder(files);
 }
 
 /** The bytes of one listed file. One of the wrong type or size is refused unread. */

@@ -31,8 +31,8 @@ const distinctThemes = (names) =>
 /**
  * Proposes a sermon from pasted or decoded text: `{title, manuscript, date,
  * unclearDate, themes, series, occasion, location, references, unlinkedCount,
- * isTextUnnamed}`. What was not understood stays in the manuscript. `unlinkedCount`
- * is how many references lie past a sermon's limit.
+ * isTextUnnamed, unreadText}`. What was not understood stays in the manuscript.
+ * `unlinkedCount` is how many references lie past a sermon's limit.
  */
 export function readSermonText(source, {name, isMarkdown = false} = {}) {
   const text = tidyText(source, isMarkdown).trimStart();
@@ -56,6 +56,6 @@ export function readSermonText(source, {name, isMarkdown = false} = {}) {
     series: facts.series ?? null,
     occasion: facts.occasion ?? null,
     location: facts.location ?? null,
-    ...proposeReferences({...facts, title}, body, kept),
+    ...proposeReferences({...facts, title, name}, body, kept),
   };
 }

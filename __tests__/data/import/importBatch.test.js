@@ -20,6 +20,7 @@ import {
   makeSource,
   wordParagraph,
 } from '../../../jest/importFiles.js';
+import {putEngagement} from '../../../jest/ministry.js';
 import {openNodeConnection, openTestLibrary} from '../../../jest/sqlite.js';
 import {localDateAndTime} from '../../../logic/engagements/localTime.js';
 import {correctedEntry} from '../../../logic/import/batchEntries.js';
@@ -157,7 +158,7 @@ test('one encoding is applied to every file that waits for it, and to no other',
 test('dates become created dates, and past ones engagements at the given church', async () => {
   await stage({
     'a.txt': sermonText('Unclear', 'Date: 03/04/2019\nOccasion: Lent'),
-    '2014-04-06.txt': sermonText('Elsewhere'),
+    'b 2014-04-06.txt': sermonText('Elsewhere'),
     'c.txt': sermonText('Future', 'Date: 1 May 2026'),
     'd.txt': sermonText('Undated'),
   });
@@ -198,6 +199,16 @@ test('dates become created dates, and past ones engagements at the given church'
   ).toMatchObject([
     {label: 'Romans 8:28', is_primary: 1},
     {label: 'John 3:16', is_primary: 0},
+  ]);
+});
+
+test('a known church that is named without its town is the same church', async () => {
+  await putEngagement(db, '2013-01-06');
+  await stage({'2014-04-06.txt': sermonText('Grace')});
+  await confirm({church: 'St Mary’s', location: ''});
+  expect(await live('engagements')).toMatchObject([
+    {location: 'Leeds'},
+    {location: 'Leeds'},
   ]);
 });
 
@@ -253,7 +264,7 @@ test('undo removes the import and its engagements, but keeps every sermon change
   const names = ['Untouched', 'Edited', 'Unlinked', 'Preached again', 'Paid'];
   await stage(
     Object.fromEntries(
-      names.map((name) => [`2019-04-21 ${name}.txt`, sermonText(name)]),
+      names.map((name, at) => [`2019-04-2${at}.txt`, sermonText(name)]),
     ),
   );
   const {id} = await readBatch(db);

@@ -25,6 +25,14 @@ describe("a sermon's date", () => {
     ['Easter_21_April_2019.txt', '2019-04-21'],
     ['Sermon 4-21-19.txt', '2019-04-21'],
     ['2019.04.21/notes.txt', '2019-04-21'],
+    ['21042019 Easter.txt', '2019-04-21'],
+    ['Sermons 2019/Lent/April 21 Easter.txt', '2019-04-21'],
+    ['2019/21st Apr.txt', '2019-04-21'],
+    ['2019/04-21 Easter.txt', '2019-04-21'],
+    ['2019/Mar 6.txt', null],
+    ['2019/1-14 Easter.txt', null],
+    ['Backup 2024-01-15/Easter.txt', null],
+    ['2024-01-15/Sermons/Easter.txt', null],
     ['Luke 15-11-32.txt', null],
     ['Mark 3 2019.txt', null],
   ])('the name %j', (name, date) => {
@@ -57,11 +65,11 @@ describe("a sermon's date", () => {
     expect(readSermonText(text, {name: '2019-03-04.txt'}).date).toBe(
       '2019-03-04',
     );
-    expect(
-      readSermonText('Risen', {name: '19-04-21.txt'}).unclearDate.readings,
-    ).toEqual({
-      dayFirst: '2021-04-19',
-      yearFirst: '2019-04-21',
-    });
+    for (const name of ['19-04-21.txt', '190421 Easter.txt']) {
+      expect(readSermonText('Risen', {name}).unclearDate.readings).toEqual({
+        dayFirst: '2021-04-19',
+        yearFirst: '2019-04-21',
+      });
+    }
   });
 });

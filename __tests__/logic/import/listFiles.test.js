@@ -42,9 +42,17 @@ test('folders, hidden files and lock files are skipped', async () => {
   );
   expect(files.map(({name}) => name)).toEqual([
     './Sermons/José.txt',
-    'Old/b.md',
     'c.pages',
+    'Old/b.md',
   ]);
+});
+
+test('files come in order of name, with numbers by value', async () => {
+  const names = ['acts 2.txt', 'Acts 2 copy.txt', 'Acts 10.txt', 'Job.txt'];
+  const zip = makeZip(
+    Object.fromEntries([...names].reverse().map((name) => [name, ''])),
+  );
+  expect((await listArchive(zip)).map(({name}) => name)).toEqual(names);
 });
 
 test('stored and streamed entries are read', async () => {

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {noteOn} from '../../../logic/import/batchEntries.js';
 import {readSermonText} from '../../../logic/import/index.js';
 import {surroundingWords} from '../../../logic/import/surroundingWords.js';
 
@@ -180,6 +181,43 @@ describe('heading lines', () => {
     });
   });
 
+  test.each([
+    'Grace\nSeries: Elijah\tDate: 6 April 2014\tText: 1 Kings 19',
+    'Grace    Date: 6 April 2014\nText: 1 Kings 19 | Series: Elijah',
+    '# Grace\n**Series:** Elijah · **Date:** 6 April 2014; Text: 1 Kings 19',
+    'Title:\nGrace\nSeries: Elijah\nText:\n\n1 Kings 19\n\nDate:\n6 April 2014',
+  ])('fields may share a line, or go below their labels: %j', (heading) => {
+    const sermon = readSermonText(`${heading}\n\n${PROSE}`);
+    expect(sermon).toMatchObject({
+      title: 'Grace',
+      series: 'Elijah',
+      date: '2014-04-06',
+      manuscript: PROSE,
+    });
+    expect(labelsOf(sermon)).toEqual(['1 Kings 19', 'Romans 8:28']);
+  });
+
+  test.each([
+    ['Preacher: A. Visitor | Series: Elijah', 'Preacher: A. Visitor'],
+    ['Series: Elijah\tPreacher: A. Visitor', 'Preacher: A. Visitor'],
+    ['Hymn 12\tSeries: Elijah\tBy: Jo\nAmen', 'Hymn 12\nBy: Jo\nAmen'],
+    ['Series:\nIntroduction', 'Series:\nIntroduction'],
+  ])('of %j, the manuscript keeps %j', (lines, kept) => {
+    expect(readSermonText(`Grace\n${lines}\n\n${PROSE}`).manuscript).toBe(
+      `${kept}\n\n${PROSE}`,
+    );
+  });
+
+  test('a named text that is no passage is pointed out', () => {
+    const noteFor = (lines) =>
+      noteOn(readSermonText(`Grace\n${lines}\n\n${PROSE}`));
+    expect(noteFor('Text: Romans 8:82')).toBe(
+      'Check the main passage: its text, “Romans 8:82”, could not be linked. Romans 8 has 39 verses.',
+    );
+    expect(noteFor('Text: Sirach 3:1\nText: John 3')).toBeNull();
+    expect(noteFor('Scripture: The Word of Life')).toBeNull();
+  });
+
   test('labels further down are only text', () => {
     expect(
       readSermonText(`Grace\n\n${PROSE}\n\nSeries: Thorns`).series,
@@ -196,6 +234,20 @@ describe('references', () => {
       null,
       '…and the shepherd had counted his sheep twice (Romans 8:28). Again, Rom 8:28.',
     ]);
+  });
+
+  test.each([
+    ['Old/John 3_16 - Loved.txt', '', 'John 3:16'],
+    ['2014_04_06_Luke_15_11-32.txt', '', 'Luke 15:11-32'],
+    ['1 Cor 13.4.docx', '', '1 Corinthians 13:4'],
+    ['John 3.16.txt', 'Text: Mark 2', 'Mark 2'],
+    ['John 3.16.txt', 'John 3:14-21', 'John 3:14-21'],
+    ['Acts 12.txt', '', 'Romans 8:28'],
+    ['Mark 4_6_14.txt', '', 'Romans 8:28'],
+  ])('the file %j under %j has the main passage %s', (name, line, label) => {
+    expect(
+      labelsOf(readSermonText(`Grace\n${line}\n\n${PROSE}`, {name}))[0],
+    ).toBe(label);
   });
 
   test('a main passage from deep in the text is flagged', () => {
@@ -235,6 +287,7 @@ test('every made-up word of any heading survives somewhere, under a legal title'
     'tags: [',
     'series: "',
     'other: ',
+    'Date:',
   ];
   const middles = [
     '',
@@ -242,6 +295,8 @@ test('every made-up word of any heading survives somewhere, under a legal title'
     '3 May 2020 ',
     '03/04/2019 ',
     ': ',
+    'Hope\tSeries: ',
+    'x | By: ',
     'word '.repeat(45),
   ];
   const line = fc.tuple(

@@ -7,30 +7,55 @@ const DECORATION = /^[-=_*~#+%—–•\u200B ]+$/;
 const PICTURE_OR_COMMENT = /^(?:!\[.*[)\]]|<!--.*-->)$/;
 const LABELLED =
   /^(?:[-*•] )?(\p{L}[\p{L} ()_]{0,30})(?:::?|：|\t| [-–—] )(.*)$/u;
+// "Series: Elijah    Date: 6 April 2014", with a tab, a bar or a wide gap between.
+const NEXT_LABEL =
+  /(?<=\S)(?:[ \t\u00A0]{2,80}|\t| ?[|•·;] )(?=[*_]{0,2}(\p{L}[\p{L} ]{0,30})[*_]{0,2}:)/gu;
+const LONGEST_SHARED_LINE = 400;
 
-/** The lines of `text` that could be its heading: those up to its first paragraph. */
+/** `[{raw, start, end, next}]` for each field on a line; `next` is where the text goes on. */
+function partsOf({0: line, index}) {
+  const gaps =
+    line.length > LONGEST_SHARED_LINE
+      ? []
+      : [...line.matchAll(NEXT_LABEL)].filter(([, label]) => fieldNamed(label));
+  let from = 0;
+  return [...gaps, {0: '\n', index: line.length}].map((gap) => {
+    const start = index + from;
+    const raw = line.slice(from, gap.index).trimEnd();
+    from = gap.index + gap[0].length;
+    return {raw, start, end: index + gap.index, next: index + from};
+  });
+}
+
+function readPart(part, previous, isMarkdown) {
+  const {raw} = part;
+  const plain = plainLine(raw, isMarkdown);
+  const [, label, value] = LABELLED.exec(plain) ?? [];
+  const isDecoration = !plain || DECORATION.test(raw);
+  return {
+    ...part,
+    plain,
+    label,
+    isDecoration,
+    hasWords: !isDecoration && !(isMarkdown && PICTURE_OR_COMMENT.test(raw)),
+    followsClosely: part.start === previous?.next,
+    field: label && fieldNamed(label),
+    value: value?.trim(),
+  };
+}
+
+/**
+ * The lines of `text` that could be its heading: those up to its first paragraph.
+ * Fields that share a line count as a line each.
+ */
 export function firstLines(text, isMarkdown) {
   const lines = [];
   for (const match of text.matchAll(/\S.*/g)) {
-    const raw = match[0].trimEnd();
-    const plain = plainLine(raw, isMarkdown);
-    const [, label, value] = LABELLED.exec(plain) ?? [];
-    const isDecoration = !plain || DECORATION.test(raw);
-    lines.push({
-      raw,
-      plain,
-      start: match.index,
-      end: match.index + match[0].length,
-      isDecoration,
-      hasWords: !isDecoration && !(isMarkdown && PICTURE_OR_COMMENT.test(raw)),
-      followsClosely: match.index === lines[lines.length - 1]?.end + 1,
-      field: label && fieldNamed(label),
-      value: value?.trim(),
-    });
-    if (
-      lines.length === MOST_LINES ||
-      (!label && plain.length > LIMITS.title)
-    ) {
+    for (const part of partsOf(match)) {
+      lines.push(readPart(part, lines[lines.length - 1], isMarkdown));
+    }
+    const {label, plain} = lines[lines.length - 1];
+    if (lines.length >= MOST_LINES || (!label && plain.length > LIMITS.title)) {
       break;
     }
   }
@@ -42,12 +67,19 @@ export function withoutTakenLines(text, lines) {
   let kept = '';
   let from = 0;
   let wasTaken = true;
+  let keptEnd = -1;
   for (const line of lines) {
     wasTaken = line.isTaken || (wasTaken && line.isDecoration);
-    if (wasTaken) {
-      kept += text.slice(from, line.start).replace(/(^|\n)[^\S\n]+$/, '$1');
-      from = line.end + 1;
+    if (!wasTaken) {
+      keptEnd = text[line.end] === '\n' ? -1 : line.end;
+      continue;
     }
+    // What stays of a shared line ends there.
+    kept +=
+      keptEnd > from
+        ? `${text.slice(from, keptEnd)}\n`
+        : text.slice(from, line.start).replace(/(^|\n)[^\S\n]+$/, '$1');
+    from = line.next;
   }
   const rest = text.slice(from);
   if (!kept.trim()) {

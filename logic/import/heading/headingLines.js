@@ -14,6 +14,9 @@ const PROSE_WORD =
 const SENTENCE = /^(?:\S+ ){5,}\S+[.!?]["”’]?$/;
 const MAY_BE_TITLE = new Set(['location', 'occasion', 'themes', 'person']);
 
+// Only these can be told from whatever follows a label that was left blank.
+const MAY_GO_BELOW = new Set(['title', 'date', 'text', 'readings']);
+
 const isLong = (line) => line.plain.length > LONGEST_SHORT_LINE;
 
 // "Church: The Body of Christ" at the top is the title, unless a title follows it.
@@ -44,13 +47,33 @@ function readLabel(line, facts) {
   return JSON.stringify(facts[field]) !== before;
 }
 
+/** Reads "Date:" with the line below it as its value, if all of that is understood. */
+function readLabelAbove(line, next, facts) {
+  const isPair =
+    MAY_GO_BELOW.has(line.field) &&
+    !line.value &&
+    next?.hasWords &&
+    !next.field &&
+    !isLong(next) &&
+    !(line.field === 'title' && isDateAlone(next));
+  if (isPair && takeField(facts, line.field, [next.plain])) {
+    line.isTaken = true;
+    next.isTaken = true;
+  }
+}
+
 /** Reads the labelled lines before the prose begins, and returns the others. */
 function readLabels(lines, facts) {
   const unlabelled = [];
   for (const [index, line] of lines.entries()) {
     const isTitle =
       index === 0 && !facts.title && isTitleWithColon(line, lines[1]);
-    if (!line.hasWords || (line.field && !isTitle && readLabel(line, facts))) {
+    readLabelAbove(line, lines[index + 1], facts);
+    if (
+      !line.hasWords ||
+      line.isTaken ||
+      (line.field && !isTitle && readLabel(line, facts))
+    ) {
       continue;
     }
     unlabelled.push(line);

@@ -41,6 +41,9 @@ function takeReferences(facts, field, values) {
   const isWhole = parsed.length > 0 && parsed.length === typed.length;
   const found = isWhole ? [] : findReferences(text);
   facts[field].push(...(found.length ? found : parsed));
+  if (field === 'text' && !facts.text.length) {
+    facts.unreadText ??= typed.find(({label}) => /\d/.test(label));
+  }
   return isWhole && !NAMES_TRANSLATION.test(text);
 }
 
