@@ -69,12 +69,10 @@ export async function addSermons(tx, sermons) {
     tx,
     'scripture_refs',
     rows.flatMap(({id, references = []}) =>
-      references.map((reference, position) => ({
-        ...reference,
-        id: nextId(),
-        sermon_id: id,
-        position,
-      })),
+      references.map((reference, position) =>
+        // Several times quicker than a spread that more fields follow.
+        Object.assign({}, reference, {id: nextId(), sermon_id: id, position}),
+      ),
     ),
   );
   return rows.map(({id}) => id);

@@ -73,7 +73,10 @@ export function queueConnection(connection, context) {
       const step = Math.floor(MOST_VALUES_PER_STATEMENT / width);
       for (let start = 0; start < rows.length; start += step) {
         const batch = rows.slice(start, start + step);
-        await run(sqlFor(Array(batch.length).fill(tuple).join()), batch.flat());
+        await run(
+          sqlFor(Array(batch.length).fill(tuple).join()),
+          [].concat(...batch),
+        );
       }
     }
     return {...reader, run, runForRows};

@@ -37,7 +37,12 @@ export function describeSermon(sermon, now) {
       referencesIn({text, linked})
         .map(referenceSpan)
         .filter(Boolean)
-        .map((span) => ({...span, rank, isLinked: Boolean(linked)})),
+        .map(({first, last}) => ({
+          first,
+          last,
+          rank,
+          isLinked: Boolean(linked),
+        })),
     ),
   };
 }

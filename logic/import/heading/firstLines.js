@@ -15,7 +15,7 @@ const LONGEST_SHARED_LINE = 400;
 /** `[{raw, start, end, next}]` for each field on a line; `next` is where the text goes on. */
 function partsOf({0: line, index}) {
   const gaps =
-    line.length > LONGEST_SHARED_LINE
+    line.length > LONGEST_SHARED_LINE || !line.includes(':')
       ? []
       : [...line.matchAll(NEXT_LABEL)].filter(([, label]) => fieldNamed(label));
   let from = 0;
@@ -27,18 +27,20 @@ function partsOf({0: line, index}) {
   });
 }
 
-function readPart(part, previous, isMarkdown) {
-  const {raw} = part;
+function readPart({raw, start, end, next}, previous, isMarkdown) {
   const plain = plainLine(raw, isMarkdown);
   const [, label, value] = LABELLED.exec(plain) ?? [];
   const isDecoration = !plain || DECORATION.test(raw);
   return {
-    ...part,
+    raw,
+    start,
+    end,
+    next,
     plain,
     label,
     isDecoration,
     hasWords: !isDecoration && !(isMarkdown && PICTURE_OR_COMMENT.test(raw)),
-    followsClosely: part.start === previous?.next,
+    followsClosely: start === previous?.next,
     field: label && fieldNamed(label),
     value: value?.trim(),
   };

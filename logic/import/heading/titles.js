@@ -7,21 +7,27 @@ const EMPHASIS =
   /(?<![\p{L}\p{N}\\])(\*{1,3}|_{1,3})(?=[^\s*_])(.*?[^\s\\])\1(?![\p{L}\p{N}])/gu;
 const LINK = /\[([^[\]]+)\]\([^()]*\)/g;
 
+// The pattern is slow, and most lines have no mark.
+const withoutEmphasis = (line) =>
+  (/[*_]/.test(line)
+    ? line.replace(EMPHASIS, '$2').replace(EMPHASIS, '$2')
+    : line
+  ).trim();
+
 /** A line of the heading without its Markdown marks. */
 export function plainLine(line, isMarkdown) {
   if (line.length > LONGEST_MARKED_LINE) {
     return line.trim();
   }
-  const plain = line
-    .replace(/\u200B/g, '')
-    .replace(/[^\S\t]+/g, ' ')
-    .trim()
-    .replace(HEADING_MARK, '')
-    .replace(/\s(?:#+|\{#[\w-]+\})$/, '')
-    .replace(/^=+ (.+) =+$/, '$1')
-    .replace(EMPHASIS, '$2')
-    .replace(EMPHASIS, '$2')
-    .trim();
+  const plain = withoutEmphasis(
+    line
+      .replace(/\u200B/g, '')
+      .replace(/[^\S\t]{2,}|[^\S\t ]/g, ' ')
+      .trim()
+      .replace(HEADING_MARK, '')
+      .replace(/\s(?:#+|\{#[\w-]+\})$/, '')
+      .replace(/^=+ (.+) =+$/, '$1'),
+  );
   return isMarkdown
     ? decodeHTMLStrict(
         plain.replace(LINK, '$1').replace(/\\([!-/:-@[-`])/g, '$1'),

@@ -1,5 +1,5 @@
 import {crc32} from '@exodus/bytes/crc.js';
-import {Inflate} from 'fflate';
+import {Inflate, inflateSync} from 'fflate';
 import {importError} from '../importError.js';
 import {viewOf} from './listZip.js';
 
@@ -11,7 +11,7 @@ const STEP = 16 * 1024;
 
 const damagedEntry = () => importError('unreadable', 'damagedEntry');
 
-function inflate(packed, size) {
+function inflateInSteps(packed, size) {
   const bytes = new Uint8Array(size);
   let filled = 0;
   const inflater = new Inflate((chunk) => {
@@ -19,14 +19,21 @@ function inflate(packed, size) {
     bytes.set(chunk, filled);
     filled += chunk.length;
   });
+  for (let at = 0; at < packed.length; at += STEP) {
+    inflater.push(packed.subarray(at, at + STEP), at + STEP >= packed.length);
+  }
+  return bytes.subarray(0, filled);
+}
+
+function inflate(packed, size) {
   try {
-    for (let at = 0; at < packed.length; at += STEP) {
-      inflater.push(packed.subarray(at, at + STEP), at + STEP >= packed.length);
-    }
+    // One step needs no working buffers. The spare byte shows an entry that is too long.
+    return packed.length > STEP
+      ? inflateInSteps(packed, size)
+      : inflateSync(packed, {out: new Uint8Array(size + 1)});
   } catch {
     throw damagedEntry();
   }
-  return bytes.subarray(0, filled);
 }
 
 /** The bytes of one of listZip's entries, whose `size` the caller has accepted. */
