@@ -1,5 +1,4 @@
-import {StyleSheet} from 'react-native';
-import {ActivityIndicator} from 'react-native-paper';
+import {ActivityIndicator, StyleSheet} from 'react-native';
 import {metrics} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
 import BodyText from '../text/BodyText.js';
@@ -38,7 +37,7 @@ export default function ActionButton(props) {
       disabled={disabled || busy}
       style={[styles.button, styles[kind], small && styles.small, style]}
     >
-      {busy && <ActivityIndicator aria-hidden color={color} size={18} />}
+      {busy && <ActivityIndicator aria-hidden color={color} />}
       {icon && !busy && (
         <Icon name={icon} color={color} size={small ? 18 : 22} />
       )}

@@ -19,11 +19,23 @@ export default function Tag(props) {
     onRemove,
     testID,
   } = props;
+  // Lists show many of these, so the plainest kind is a single piece of text.
+  if (!icon && !selected && !onPress && !onRemove) {
+    return (
+      <BodyText small tone="accent" testID={testID} style={styles.plain}>
+        {label}
+      </BodyText>
+    );
+  }
   const color = selected ? palette.mist : palette.deepPine;
   const content = (
     <>
       {icon && <Icon name={icon} color={color} size={18} />}
-      <BodyText small style={[styles.label, {color}]}>
+      <BodyText
+        small
+        tone="accent"
+        style={selected ? styles.selectedLabel : styles.label}
+      >
         {label}
       </BodyText>
     </>
@@ -65,14 +77,16 @@ export default function Tag(props) {
   );
 }
 
+const shape = {
+  backgroundColor: palette.seafoam,
+  borderRadius: metrics.radius,
+  maxWidth: '100%',
+};
+const padding = {paddingHorizontal: metrics.space, paddingVertical: 2};
+
 const styles = StyleSheet.create({
-  tag: {
-    alignItems: 'center',
-    backgroundColor: palette.seafoam,
-    borderRadius: metrics.radius,
-    flexDirection: 'row',
-    maxWidth: '100%',
-  },
+  plain: {...shape, ...padding, overflow: 'hidden'},
+  tag: {...shape, alignItems: 'center', flexDirection: 'row'},
   tappable: {
     backgroundColor: palette.mist,
     borderColor: palette.sage,
@@ -80,15 +94,15 @@ const styles = StyleSheet.create({
   },
   selected: {backgroundColor: palette.pine, borderColor: palette.pine},
   content: {
+    ...padding,
     alignItems: 'center',
     flexDirection: 'row',
     flexShrink: 1,
     gap: 4,
     justifyContent: 'center',
-    paddingHorizontal: metrics.space,
-    paddingVertical: 2,
   },
   roomy: {paddingVertical: 6},
   label: {flexShrink: 1},
+  selectedLabel: {color: palette.mist, flexShrink: 1},
   remove: {marginLeft: -metrics.space},
 });

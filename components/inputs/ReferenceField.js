@@ -1,4 +1,4 @@
-import {useImperativeHandle, useMemo, useRef, useState} from 'react';
+import {memo, useImperativeHandle, useMemo, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {
   referencesProblem,
@@ -40,7 +40,7 @@ function chooseShown(references, primary, count) {
  * as chips while it is typed, and moves into `references` on Return, on a paste
  * and on leaving the field.
  */
-export default function ReferenceField(props) {
+function ReferenceField(props) {
   const {value, onChange, error, inputRef, testID = 'references'} = props;
   const {references, text} = value;
   const input = useRef(null);
@@ -150,5 +150,7 @@ export default function ReferenceField(props) {
     </FieldFrame>
   );
 }
+
+export default memo(ReferenceField);
 
 const styles = StyleSheet.create({input: {minHeight: 48}});

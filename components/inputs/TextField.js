@@ -1,9 +1,10 @@
+import {memo} from 'react';
 import {StyleSheet, TextInput} from 'react-native';
 import {palette} from '../../styles/palette.js';
 import FieldFrame, {inputBox, invalidBox} from './FieldFrame.js';
 
 /** A labelled text input. `hideLabel` leaves the label to screen readers; other props go to TextInput. */
-export default function TextField(props) {
+function TextField(props) {
   const {label, hideLabel, error, hint, style, frameStyle, ...inputProps} =
     props;
   return (
@@ -30,6 +31,8 @@ export default function TextField(props) {
     </FieldFrame>
   );
 }
+
+export default memo(TextField);
 
 const styles = StyleSheet.create({
   input: inputBox,

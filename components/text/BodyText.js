@@ -1,11 +1,11 @@
-import {useContext} from 'react';
+import {memo, useContext} from 'react';
 import {StyleSheet, Text} from 'react-native';
 import {fontSizes} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
 import TextLimit from './TextLimit.js';
 
 /** `tone` is 'plain', 'quiet', 'accent' or 'error'. Other props go to Text. */
-export default function BodyText(props) {
+function BodyText(props) {
   const {tone = 'plain', small, bold, style, ...textProps} = props;
   return (
     <Text
@@ -20,6 +20,8 @@ export default function BodyText(props) {
     />
   );
 }
+
+export default memo(BodyText);
 
 const styles = StyleSheet.create({
   body: {fontSize: fontSizes.body, lineHeight: 25},

@@ -1,9 +1,10 @@
+import {memo} from 'react';
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
 import {metrics} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
 
 /** Decoration only: the control that holds it carries the accessible name. */
-export default function Icon(props) {
+function Icon(props) {
   const {name, color = palette.deepPine, size = metrics.icon, style} = props;
   return (
     <MaterialDesignIcons
@@ -15,3 +16,5 @@ export default function Icon(props) {
     />
   );
 }
+
+export default memo(Icon);

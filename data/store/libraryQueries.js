@@ -47,7 +47,6 @@ export function useLibraryPages({read, ...options}) {
     data: rows,
     pages,
     error: query.error,
-    isPlaceholderData: query.isPlaceholderData,
     refetch: query.refetch,
     loadMore: useCallback(
       () => hasNextPage && fetchNextPage({cancelRefetch: false}),

@@ -1,11 +1,24 @@
-import {useMemo} from 'react';
-import {useSelector} from 'react-redux';
+import {useNavigation} from '@react-navigation/native';
+import {useCallback, useMemo, useSyncExternalStore} from 'react';
+import {useStore} from 'react-redux';
 import {describeSync} from '../../logic/syncStatus.js';
 import {readLocale} from '../device/locale.js';
 
-/** Sync's status for display: see `describeSync`. */
+/** Sync's status for display: see `describeSync`. A screen out of sight is not redrawn for it. */
 export function useSyncStatus() {
-  const sync = useSelector((state) => state.sync);
+  const store = useStore();
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (onChange) => {
+      const stops = [
+        store.subscribe(() => navigation.isFocused() && onChange()),
+        navigation.addListener('focus', onChange),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+    [navigation, store],
+  );
+  const sync = useSyncExternalStore(subscribe, () => store.getState().sync);
   return useMemo(
     () => describeSync(sync, readLocale().uses24HourClock),
     [sync],

@@ -1,4 +1,4 @@
-import {memo, useDeferredValue, useMemo} from 'react';
+import {memo, useCallback, useDeferredValue, useMemo} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import CheckRow from '../../components/inputs/CheckRow.js';
 import FormField from '../../components/inputs/FormField.js';
@@ -29,6 +29,11 @@ function HonorariumFields(props) {
       ),
     [currency.value, isSettled],
   );
+  const {onChange: setCurrency} = currency;
+  const chooseCurrency = useCallback(
+    (code) => setCurrency(code ?? ''),
+    [setCurrency],
+  );
 
   return (
     <>
@@ -56,7 +61,7 @@ function HonorariumFields(props) {
           placeholder={t('engagements.form.noCurrency')}
           options={options}
           value={currency.value}
-          onChange={(code) => currency.onChange(code ?? '')}
+          onChange={chooseCurrency}
         />
       </FieldPair>
       <CheckRow

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import IconAction from '../../components/buttons/IconAction.js';
 import DraftList from '../../components/cards/DraftList.js';
@@ -12,24 +13,26 @@ import NoSermons from './NoSermons.js';
 import SearchBar from './SearchBar.js';
 import {useLibraryTab} from './useLibraryTab.js';
 
+const AddActions = memo(({onImport, onWrite}) => (
+  <>
+    <IconAction
+      icon="tray-arrow-down"
+      label={t('library.import')}
+      onPress={onImport}
+    />
+    <IconAction icon="plus" label={t('library.newSermon')} onPress={onWrite} />
+  </>
+));
+
 export default function Library() {
   const library = useLibraryTab();
   const {search, filters} = library;
   // An empty library offers these two in the middle of the page instead.
   const actions = (search.data || search.error) && !library.isEmpty && (
-    <>
-      <IconAction
-        icon="tray-arrow-down"
-        label={t('library.import')}
-        onPress={library.importSermons}
-      />
-      <IconAction
-        icon="plus"
-
-        label={t('library.newSermon')}
-        onPress={library.writeSermon}
-      />
-    </>
+    <AddActions
+      onImport={library.importSermons}
+      onWrite={library.writeSermon}
+    />
   );
   const header = filters.isAnySet ? (
     <FilterChips

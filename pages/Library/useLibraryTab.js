@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {useDrafts} from '../../data/drafts/useDrafts.js';
 import {useLibrary} from '../../data/store/LibraryContext.js';
+import {useOpenSermon} from '../../data/store/useOpenSermon.js';
 import {useSermonSearch} from '../../data/store/useSermonSearch.js';
 import {useSyncStatus} from '../../data/store/useSyncStatus.js';
 import {useFilters} from './useFilters.js';
@@ -25,11 +26,6 @@ export function useLibraryTab() {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, [query, filters.values]);
 
-  const openSermon = useCallback(
-    ({id}) => navigation.push('SermonDetail', {sermonId: id}),
-    [navigation],
-  );
-
   const pullToSync = useCallback(async () => {
     setPulling(true);
     await sync.syncNow();
@@ -48,10 +44,16 @@ export function useLibraryTab() {
     syncStatus,
     isPulling,
     pullToSync,
-    openSermon,
+    openSermon: useOpenSermon(),
     showArchived: () => filters.change(ARCHIVED),
     openDraft: (sermonId) => navigation.navigate('SermonEditor', {sermonId}),
-    writeSermon: () => navigation.navigate('SermonEditor', {}),
-    importSermons: () => navigation.navigate('Import'),
+    writeSermon: useCallback(
+      () => navigation.navigate('SermonEditor', {}),
+      [navigation],
+    ),
+    importSermons: useCallback(
+      () => navigation.navigate('Import'),
+      [navigation],
+    ),
   };
 }

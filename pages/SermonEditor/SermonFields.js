@@ -1,3 +1,4 @@
+import memoize from 'lodash.memoize';
 import {memo} from 'react';
 import {Controller} from 'react-hook-form';
 import FormField from '../../components/inputs/FormField.js';
@@ -15,11 +16,12 @@ import ThemeField from './ThemeField.js';
 
 const STATUSES = ['draft', 'ready', 'archived'];
 
-const statusOptions = (current) =>
+const statusOptions = memoize((current) =>
   [...new Set([...STATUSES, current])].map((value) => ({
     value,
     label: t(`common.status.${value}`),
-  }));
+  })),
+);
 
 function SermonFields(props) {
   const {control, choices, manuscript} = props;

@@ -3,7 +3,7 @@ import Touchable from '../../components/buttons/Touchable.js';
 import BodyText from '../../components/text/BodyText.js';
 import FigureCard, {figureRow} from './FigureCard.js';
 
-/** Names with their figures. With `onOpen(id)`, each can be tapped. */
+/** Names with their figures. With `onOpen({id})`, each can be tapped. */
 export default function Ranking(props) {
   const {subject, rows, onOpen} = props;
   const Row = onOpen ? Touchable : View;
@@ -13,7 +13,7 @@ export default function Ranking(props) {
         <Row
           key={id}
           accessible
-          {...(onOpen && {onPress: () => onOpen(id)})}
+          {...(onOpen && {onPress: () => onOpen({id})})}
           style={styles.row}
         >
           <BodyText tone={onOpen ? 'accent' : 'plain'} style={styles.name}>

@@ -6,6 +6,7 @@ import {
   STATISTICS_TABLES,
 } from '../../data/database/statistics.js';
 import {useLibraryQuery} from '../../data/store/libraryQueries.js';
+import {useOpenSermon} from '../../data/store/useOpenSermon.js';
 
 export default function useStatistics() {
   const navigation = useNavigation();
@@ -33,10 +34,7 @@ export default function useStatistics() {
       (text) => setYear(text === null ? null : Number(text)),
       [],
     ),
-    openSermon: useCallback(
-      (sermonId) => navigation.push('SermonDetail', {sermonId}),
-      [navigation],
-    ),
+    openSermon: useOpenSermon(),
     writeSermon: () => navigation.navigate('SermonEditor', {}),
   };
 }
