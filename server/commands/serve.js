@@ -2,6 +2,8 @@ import {existsSync} from 'node:fs';
 import {join} from 'node:path';
 import {createResetSender} from '../accounts/resetMail.js';
 import {buildApp} from '../app.js';
+import {checkpointInBackground} from '../database/checkpointInBackground.js';
+import {sqliteFile} from '../database/openDatabase.js';
 import {keepTidy} from '../housekeeping.js';
 import {takeTurns} from '../http/takeTurns.js';
 import {badSetting} from '../settings.js';
@@ -32,6 +34,9 @@ export const serve = (settings) =>
     const app = await buildApp({settings, ...storage, sendResetLink});
     keepTidy(app);
     takeTurns(app);
+    if (!settings.databaseUrl) {
+      checkpointInBackground(app, sqliteFile(settings.dataDir));
+    }
     if (!existsSync(join(settings.webDir, 'index.html'))) {
       app.log.warn('WEB_DIR has no browser build, so only the API is served');
     }

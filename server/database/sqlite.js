@@ -1,8 +1,10 @@
-import Database from 'better-sqlite3';
+import {setTimeout as delay} from 'node:timers/promises';
 import {Kysely, sql, SqliteAdapter, SqliteDialect} from 'kysely';
+import {connectToSqlite} from './connectToSqlite.js';
 
 const MOST_CACHED_STATEMENTS = 500;
 const LONGEST_CACHED_SQL = 4000;
+const CHECKPOINT_WAIT_MS = 20;
 
 // Kysely assumes otherwise, and would leave a failed migration half applied.
 class TransactionalAdapter extends SqliteAdapter {
@@ -42,26 +44,23 @@ function withStatementCache(database) {
   };
 }
 
-export function openSqlite(file) {
-  const database = new Database(file);
-  // A sermon spans fewer pages, which halves the time that SQLite takes to store it.
-  database.pragma('page_size = 16384');
-  database.pragma('journal_mode = WAL');
-  // An acknowledged write must outlast a power cut.
-  database.pragma('synchronous = FULL');
-  // Deleted text is overwritten, so that it does not linger in free pages.
-  database.pragma('secure_delete = ON');
-  return new Kysely({
-    dialect: new Dialect({database: withStatementCache(database)}),
+export const openSqlite = (file) =>
+  new Kysely({
+    dialect: new Dialect({database: withStatementCache(connectToSqlite(file))}),
   });
-}
 
 export const isSqlite = (db) =>
   db.getExecutor().adapter instanceof SqliteAdapter;
 
 /** Empties the write-ahead log, which still holds copies of deleted rows. */
 export async function forgetDeletedRows(db) {
-  if (isSqlite(db)) {
-    await sql`pragma wal_checkpoint(truncate)`.execute(db);
+  if (!isSqlite(db)) {
+    return;
+  }
+  const {rows} = await sql`pragma wal_checkpoint(truncate)`.execute(db);
+  // SQLite waits for readers and writers, but not for another thread's checkpoint.
+  if (rows[0].busy && rows[0].log < 0) {
+    await delay(CHECKPOINT_WAIT_MS);
+    await forgetDeletedRows(db);
   }
 }

@@ -47,7 +47,8 @@ async function applyWrite(push, write, held) {
   const {table, row} = write;
   const settled = settle(write, held, push);
   const entry =
-    settled.next && entryOf(table, {...settled.next, purged: write.purged});
+    settled.next &&
+    entryOf(table, {...settled.next, purged: write.purged}, write.longTexts);
   const version = settled.loser && (await draftVersion(ledger, settled, push));
   const growth =
     (entry ? entry.bytes - (held?.bytes ?? 0) : 0) + (version?.bytes ?? 0);

@@ -29,9 +29,9 @@ export function* inBatches(list, size = ROWS_PER_STATEMENT) {
 }
 
 /** `{row, lineage, purged}` with the JSON that a pull sends for it. The ledger adds the stamp. */
-export function entryOf(table, {row, lineage, purged}) {
+export function entryOf(table, {row, lineage, purged}, longTexts) {
   const marked = purged ? `,"purged":"${purged}"` : '';
-  const change_json = `{"table":"${table}","row":${rowJson(row)}${marked}}`;
+  const change_json = `{"table":"${table}","row":${rowJson(row, longTexts)}${marked}}`;
   const bytes = Buffer.byteLength(change_json);
   return {table, row, lineage, purged, change_json, bytes};
 }

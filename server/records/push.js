@@ -93,7 +93,7 @@ async function resultOf(push, change, {deferred, purged}) {
     const isNew = !push.ledger.get(address.table, address.id);
     const result = await applyChange(push, change);
     await attendToSermon(push, address, {isNew, purged});
-    return {...address, ...result};
+    return Object.assign(address, result);
   } catch (error) {
     if (!(error instanceof AppError)) {
       throw error;

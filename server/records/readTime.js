@@ -17,8 +17,8 @@ export function readTime(text) {
     zoneMinutes = '00',
   ] = parts;
   const clock = `${day}T${minute}${second}.${fraction.padEnd(3, '0').slice(0, 3)}`;
-  // Date.parse would take 30 February for a day in March.
-  if (new Date(`${clock}Z`).toJSON() !== `${clock}Z`) {
+  // Date takes 30 February for a day in March, and 24:00 for the next day.
+  if (new Date(`${clock}Z`).getUTCDate() !== Number(day.slice(-2))) {
     return null;
   }
   if (!zoneHours) {

@@ -3,11 +3,14 @@ import {
   PUBLIC_FLAG,
   SERMON_TEXT_FIELDS,
   TABLES,
-  textOf,
 } from '../../logic/contract/tables.js';
+import {longTextsOf} from '../http/longTexts.js';
 import {invalidRow, isBareDelete, readMarker, readRow} from './readRow.js';
 import {readTime} from './readTime.js';
 
+const SHORT_TEXT_FIELDS = Object.keys(SERMON_TEXT_FIELDS).filter(
+  (name) => name !== 'manuscript',
+);
 const OTHER_SERMON_FIELDS = Object.keys(TABLES.sermons).filter(
   (name) => !(name in SERMON_TEXT_FIELDS),
 );
@@ -18,10 +21,8 @@ export function printOf(table, row) {
   if (table !== 'sermons') {
     return {row: fingerprint(JSON.stringify(row))};
   }
-  const {manuscript, ...otherText} = textOf(row);
-  const text = fingerprint(
-    fingerprint(manuscript) + Object.values(otherText).join('\0'),
-  );
+  const shortTexts = SHORT_TEXT_FIELDS.map((name) => row[name]);
+  const text = fingerprint(fingerprint(row.manuscript) + shortTexts.join('\0'));
   const others = OTHER_SERMON_FIELDS.map((name) => row[name]);
   return {row: fingerprint([text, ...others].join()), text};
 }
@@ -64,6 +65,7 @@ export const readWrite = (
 ) => ({
   table,
   ...readContent(table, row, held),
+  longTexts: longTextsOf(row),
   base: readBase(base_updated_at),
   baseEpoch: typeof base_epoch === 'string' ? base_epoch.slice(0, 64) : null,
   deviceId: device.id,

@@ -1,24 +1,13 @@
-const LONG_TEXT = 1000;
-// All that JSON may escape, apart from line feeds and quotation marks.
-// eslint-disable-next-line no-control-regex
-const RARELY_IN_PROSE = /[\0-\t\v-\x1f\\\ud800-\udfff]/;
-
-const isPlainProse = (value) =>
-  typeof value === 'string' &&
-  value.length >= LONG_TEXT &&
-  !RARELY_IN_PROSE.test(value);
-
-/** JSON for a row. For a manuscript this takes under half of JSON.stringify's time. */
-export function rowJson(row) {
-  const proseNames = Object.keys(row).filter((name) => isPlainProse(row[name]));
-  if (!proseNames.length) {
-    return JSON.stringify(row);
-  }
+/** JSON for a row. A field that still holds one of `longTexts` reuses the JSON that it came in. */
+export function rowJson(row, longTexts = []) {
   const others = {...row};
-  let prose = '';
-  for (const name of proseNames) {
-    others[name] = undefined;
-    prose += `,"${name}":"${row[name].replaceAll('"', '\\"').replaceAll('\n', '\\n')}"`;
+  let reused = '';
+  for (const {name, text, json} of longTexts) {
+    // A client that escapes every Korean letter would double the room it takes.
+    if (row[name] === text && !json.includes('\\u')) {
+      others[name] = undefined;
+      reused += `,"${name}":${json}`;
+    }
   }
-  return `${JSON.stringify(others).slice(0, -1)}${prose}}`;
+  return `${JSON.stringify(others).slice(0, -1)}${reused}}`;
 }
