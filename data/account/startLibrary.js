@@ -4,6 +4,7 @@ import {countWaitingUploads} from '../database/attachments.js';
 import {openLibrary} from '../database/openLibrary.js';
 import {watchPassingDates} from '../database/passingDates.js';
 import {keepIndexFresh} from '../database/search/keepIndexFresh.js';
+import {storageError} from '../database/storageError.js';
 import {summariseOutbox} from '../database/sync/outbox.js';
 import {reportError} from '../device/crashReports.js';
 import {readDeviceName} from '../device/deviceName.js';
@@ -18,7 +19,9 @@ import {refreshToken} from './tokens.js';
 const COUNTED_TABLES = ['outbox', 'local_files'];
 
 export const connectTo = (accountId) =>
-  openConnection(`library-${accountId}.sqlite`);
+  openConnection(`library-${accountId}.sqlite`).catch((error) => {
+    throw storageError(error);
+  });
 
 /** Opens the signed-in account's library, and starts all that keeps it synced, indexed and shown. */
 export async function startLibrary({

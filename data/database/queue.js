@@ -1,17 +1,10 @@
 import {AppError} from '../../logic/contract/AppError.js';
 import {t} from '../../logic/wording/index.js';
+import {storageError} from './storageError.js';
 
 const WRITTEN_TABLE =
   /\b(?:INSERT(?: OR \w+)? INTO|UPDATE(?! SET)(?: OR \w+)?|DELETE FROM)\s+(\w+)/i;
 const MOST_VALUES_PER_STATEMENT = 8000;
-
-function storageError(error) {
-  if (/full|quota|no space/i.test(error.message)) {
-    return new AppError('storage_full', t('common.storageFull'));
-  }
-  const cause = error.message.split('Original error: ').pop();
-  return new AppError('storage_failed', t('common.storageFailed', {cause}));
-}
 
 /**
  * Puts every use of a connection through one queue, because a statement sent
