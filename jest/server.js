@@ -5,7 +5,10 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 
 /** The real server as its own process, on a free port with an empty data folder. */
-export async function startServerProcess(env = {}) {
+export async function startServerProcess(
+  env = {},
+  [command, ...args] = [process.execPath, 'server/cli.js'],
+) {
   const dataDir = mkdtempSync(join(tmpdir(), 'sermon-server-'));
   let child;
   const server = {
@@ -15,7 +18,7 @@ export async function startServerProcess(env = {}) {
     /** Starts it again after `halt`, on the same port and data. */
     start: () =>
       new Promise((resolve, reject) => {
-        child = spawn(process.execPath, ['server/cli.js'], {
+        child = spawn(command, args, {
           env: {
             PATH: process.env.PATH,
             WEB_DIR: process.env.WEB_DIR,

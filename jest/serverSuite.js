@@ -121,8 +121,8 @@ export async function serve({storage, env, ...parts} = {}) {
 }
 
 /** The same for the server as its own process. */
-export async function serveAsProcess(env) {
-  const server = await startServerProcess(env);
+export async function serveAsProcess(env, command) {
+  const server = await startServerProcess(env, command);
   closeAfterTest(server.close);
   async function findPid() {
     const logged = () => server.output.match(/"pid":(\d+)/);
