@@ -9,5 +9,5 @@ export const palette = {
   brick: '#a3241c',
   highlight: '#f6e3a1',
   night: '#10191a',
-  veil: 'rgba(38, 50, 60, 0.5)',
+  veil: 'rgba(38, 50, 60, 0.6)',
 };

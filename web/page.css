@@ -12,6 +12,10 @@ body {
   background: #93b5b3;
 }
 
+body:has([data-night]) {
+  background: #10191a;
+}
+
 /* Browsers draw the ring in two tones, so it shows on dark and pale grounds alike. */
 :focus-visible {
   outline-color: #0f7a72;

@@ -10,5 +10,5 @@ export default function SaveButton(props) {
 }
 
 const styles = StyleSheet.create({
-  save: {marginRight: 4, paddingVertical: 6},
+  save: {marginRight: 4, paddingHorizontal: 12, paddingVertical: 6},
 });

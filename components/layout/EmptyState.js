@@ -1,14 +1,17 @@
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {metrics} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
 import BodyText from '../text/BodyText.js';
 import Heading from '../text/Heading.js';
 import Icon from '../text/Icon.js';
 
-/** Says why there is nothing to show. Children are the buttons for what to do next. */
+/**
+ * Says why there is nothing to show. Children are the buttons for what to do
+ * next. `scrolls` is for where nothing around it does.
+ */
 export default function EmptyState(props) {
-  const {icon, title, hint, children, testID} = props;
-  return (
+  const {icon, title, hint, scrolls, children, testID} = props;
+  const content = (
     <View testID={testID} style={styles.empty}>
       {icon && (
         <View style={styles.disc}>
@@ -24,9 +27,20 @@ export default function EmptyState(props) {
       {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
+  return scrolls ? (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.grow}
+    >
+      {content}
+    </ScrollView>
+  ) : (
+    content
+  );
 }
 
 const styles = StyleSheet.create({
+  grow: {flexGrow: 1},
   empty: {
     alignItems: 'center',
     flexGrow: 1,

@@ -5,9 +5,9 @@ import TextLimit from '../text/TextLimit.js';
 
 /** The bar that stays under a page's or a popup's scrolling body. */
 export default function Footer(props) {
-  const {children} = props;
+  const {children, style} = props;
   return (
-    <View style={styles.footer}>
+    <View style={[styles.footer, style]}>
       <TextLimit value={textLimits.pinned}>{children}</TextLimit>
     </View>
   );

@@ -44,9 +44,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     backgroundColor: palette.sage,
     flexDirection: 'row',
-    gap: 2,
+
     paddingHorizontal: 6,
   },
-  title: {flex: 1, marginRight: 4, marginVertical: 16},
+  title: {flex: 1, marginHorizontal: 2, marginVertical: 16},
   firstTitle: {marginLeft: metrics.space, marginVertical: 13},
 });

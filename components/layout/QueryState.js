@@ -9,6 +9,7 @@ export default function QueryState(props) {
   if (query.error) {
     return (
       <EmptyState
+        scrolls
         icon="alert-circle-outline"
         title={t('common.pageFailed')}
         hint={query.error.message}

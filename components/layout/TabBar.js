@@ -100,5 +100,5 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
   },
   currentPill: {backgroundColor: palette.mist},
-  label: {fontSize: 12, fontWeight: '600'},
+  label: {fontSize: 12, fontWeight: '500'},
 });

@@ -10,7 +10,7 @@ export default function ConfirmPopup(props) {
     message,
     confirmLabel,
     cancelLabel = t('common.cancel'),
-    kind = 'danger',
+
     busy,
     error,
     onConfirm,
@@ -18,21 +18,27 @@ export default function ConfirmPopup(props) {
     ...popupProps
   } = props;
   return (
-    <Popup {...popupProps}>
+    <Popup
+      {...popupProps}
+      footer={
+        <>
+          <ActionButton
+            kind="danger"
+            label={confirmLabel}
+            busy={busy}
+            onPress={onConfirm}
+          />
+          <ActionButton
+            kind="plain"
+            label={cancelLabel}
+            onPress={popupProps.onClose}
+          />
+        </>
+      }
+    >
+      <Notice tone="error" message={error} />
       <BodyText>{message}</BodyText>
       {children}
-      <Notice tone="error" message={error} />
-      <ActionButton
-        kind={kind}
-        label={confirmLabel}
-        busy={busy}
-        onPress={onConfirm}
-      />
-      <ActionButton
-        kind="plain"
-        label={cancelLabel}
-        onPress={popupProps.onClose}
-      />
     </Popup>
   );
 }

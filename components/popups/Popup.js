@@ -88,7 +88,7 @@ function OpenPopup(props) {
           ) : (
             <View style={styles.fill}>{children}</View>
           )}
-          {footer && <Footer>{footer}</Footer>}
+          {footer && <Footer style={styles.footer}>{footer}</Footer>}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -129,5 +129,11 @@ const styles = StyleSheet.create({
     padding: 4,
   },
   title: {flex: 1, margin: metrics.space},
+  footer: {
+    backgroundColor: palette.mist,
+    borderTopColor: palette.seafoam,
+    borderTopWidth: 1,
+    paddingHorizontal: 14,
+  },
   body: {...pageContent, padding: 14},
 });

@@ -1,5 +1,6 @@
 import {Image, StyleSheet} from 'react-native';
 import ActionButton from '../../components/buttons/ActionButton.js';
+import IconAction from '../../components/buttons/IconAction.js';
 import FileProblem from '../../components/cards/FileProblem.js';
 import Notice from '../../components/cards/Notice.js';
 import WrapRow from '../../components/layout/WrapRow.js';
@@ -26,9 +27,8 @@ export default function PhotoField(props) {
           onPress={choose}
         />
         {isSet && (
-          <ActionButton
-            small
-            kind="plain"
+          <IconAction
+            icon="trash-can-outline"
             label={t('profile.removePhoto')}
             onPress={remove}
           />

@@ -32,6 +32,9 @@ const DARK = {
   accent: palette.sage,
 };
 
+// By this mark, web/page.css darkens the margins of a wide window too.
+const NIGHT_MARK = {night: ''};
+
 export default function Lectern(props) {
   const {sermonId, pulpit} = props;
   const {title, references} = pulpit.sermon;
@@ -68,6 +71,7 @@ export default function Lectern(props) {
   return (
     <View
       testID="pulpit"
+      dataSet={isDark ? NIGHT_MARK : undefined}
       style={[
         styles.page,
         {

@@ -11,6 +11,7 @@ import DetailNotices from './DetailNotices.js';
 import RelatedRecords from './RelatedRecords.js';
 import SermonActions from './SermonActions.js';
 import SermonFacts from './SermonFacts.js';
+import SermonHeading from './SermonHeading.js';
 import TextCard from './TextCard.js';
 
 const keyOf = ({start}) => String(start);
@@ -40,8 +41,9 @@ export default function SermonBody(props) {
       ListHeaderComponent={
         <>
           <DetailNotices versions={detail.versions} page={page} />
-          <SermonFacts detail={detail} open={page.open} />
+          <SermonHeading detail={detail} open={page.open} />
           <SermonActions detail={detail} page={page} />
+          <SermonFacts sermon={detail.sermon} open={page.open} />
           <TextCard title={t('common.fields.outline')} text={outline} />
           <TextCard title={t('sermonDetail.privateNotes')} text={notes} />
           <AttachmentPanel

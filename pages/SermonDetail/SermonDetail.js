@@ -49,6 +49,7 @@ export default function SermonDetail(props) {
             <SermonBody detail={detail} page={page} />
           ) : (
             <EmptyState
+              scrolls
               icon="trash-can-outline"
               title={t('sermonDetail.gone')}
               hint={t('sermonDetail.goneHint', {days})}

@@ -11,6 +11,7 @@ import VersionReader from './VersionReader.js';
 
 const noVersions = (
   <EmptyState
+    scrolls
     icon="history"
     title={t('versions.none')}
     hint={t('versions.about')}

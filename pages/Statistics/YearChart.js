@@ -57,7 +57,8 @@ function YearChart(props) {
       maxValue={Math.max(1, ...bars.map(totalOf)) * 1.2}
       barWidth={barWidth}
       spacing={slot - barWidth}
-      initialSpacing={(slot - barWidth) / 2}
+      // The library leaves this twice before stacked bars.
+      initialSpacing={(slot - barWidth) / 4}
       endSpacing={0}
       hideRules
       hideYAxisText
