@@ -1,6 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {MEGABYTE, heicBytes, pdfBytes} from '../jest/sampleFiles.js';
 import {
+  chooseFile,
   control,
   fill,
   openTab,
@@ -16,17 +17,9 @@ import {withBrowser} from './support/browser.js';
 const world = withBrowser();
 const flyer = readFileSync('web/public/icon-512.png');
 
-async function choose(page, button, name, buffer) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    press(page, button),
-  ]);
-  await chooser.setFiles({name, buffer, mimeType: 'application/octet-stream'});
-}
-
 async function attach(page, choice, name, buffer) {
   await press(page, 'Attach');
-  await choose(page, new RegExp(`^${choice},`), name, buffer);
+  await chooseFile(page, new RegExp(`^${choice},`), name, buffer);
 }
 
 async function startSermon(title) {
@@ -148,7 +141,7 @@ test('a profile photo is redrawn as a JPEG, and waits for signal like a flyer', 
   await openTab(page, 'Settings');
   await press(page, /^Public profile/);
   await fill(page, 'Link name', 'with-photo');
-  await choose(
+  await chooseFile(
     page,
     'Add photo',
     'Portrait.png',

@@ -1,5 +1,6 @@
 import {makeDocx, makeZip, wordParagraph} from '../jest/importFiles.js';
 import {
+  chooseFile,
   control,
   field,
   fill,
@@ -20,17 +21,8 @@ async function openImport() {
   return {page, account};
 }
 
-async function pickZip(page, files) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    press(page, 'Choose files'),
-  ]);
-  await chooser.setFiles({
-    name: 'sermons.zip',
-    mimeType: 'application/zip',
-    buffer: Buffer.from(makeZip(files)),
-  });
-}
+const pickZip = (page, files) =>
+  chooseFile(page, 'Choose files', 'sermons.zip', Buffer.from(makeZip(files)));
 
 async function searchTitles(page, query) {
   await fill(page, 'Search', query);

@@ -65,3 +65,12 @@ export async function syncNow(page) {
 /** Resolves once the browser has kept what it needs to open the app with no network. */
 export const readyForOffline = (page) =>
   page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+
+/** Presses `button`, and gives the file chooser that it opens one file. */
+export async function chooseFile(page, button, name, buffer) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    press(page, button),
+  ]);
+  await chooser.setFiles({name, buffer, mimeType: 'application/octet-stream'});
+}
