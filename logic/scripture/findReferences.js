@@ -4,8 +4,10 @@ import {readInProse} from './readInProse.js';
 import {NUMBER_OR_CITATION, readPlainCitation} from './readPlainCitation.js';
 import {toPlacedReference} from './reference.js';
 
+// "Psalm" is a landmark for "the 23rd Psalm". In "Psalm 23:1" the number is enough.
+const PSALM_AS_NAME = '(?<=Psalm) \\d{1,3}:\\d';
 const LANDMARK = new RegExp(
-  `${NUMBER_OR_CITATION}|[ \\n.(\\u00a0]${LANDMARK_WORD}`,
+  `${NUMBER_OR_CITATION}|[ \\n.(\\u00a0]${LANDMARK_WORD}(?!${PSALM_AS_NAME})`,
   'g',
 );
 // No citation starts inside a run of numbers, so tables are passed over whole.

@@ -4,7 +4,7 @@
 import {ABBREVIATION, DOUBTFUL} from './bookNames.js';
 import {hasOneChapter} from './canon.js';
 import {LANDMARK_WORD} from './landmarks.js';
-import {anyOf, skip} from './patterns.js';
+import {anyOf, matchAt, skip} from './patterns.js';
 import {looksLikeClock} from './proseClues.js';
 import {readBookAt} from './readBook.js';
 import {addPassage, JOINING_WORD} from './readPassages.js';
@@ -21,8 +21,12 @@ const NEXT_ITEM = new RegExp(
   'y',
 );
 
-/** Matches any number. In a plain citation it also takes the name before and the verses after. */
-export const NUMBER_OR_CITATION = `(\\d{1,3})(?:${NAME_BEHIND}(?::${VERSES})?${CLOSE}|)`;
+// The 2 of "2 Peter 3". None of these is a book without its number, as John is.
+const BOOK_NUMBER =
+  '(?<=[\\s(][12]) (?:Sam(?:uel)?|Kings|Chr(?:on(?:icles)?)?|Cor(?:inthians)?|Thes(?:s(?:alonians)?)?|Tim(?:othy)?|Pet(?:er)?)\\.? \\d';
+
+/** Matches any number but a book's. In a plain citation it also takes the name before and the verses after. */
+export const NUMBER_OR_CITATION = `(\\d{1,3})(?!${BOOK_NUMBER})(?:${NAME_BEHIND}(?::${VERSES})?${CLOSE}|)`;
 const [CHAPTER, NAME, VERSE, LAST_VERSE, CLOSING] = [1, 2, 3, 4, 5];
 
 const LINKING_WORD = anyOf(
@@ -38,7 +42,10 @@ const SENTENCE_AHEAD = new RegExp(
 const VERB_AHEAD = / (?:says|tells|is|we)\b/y;
 // Words before a name can make it another book, a person, or the chapter of a verse.
 const CLEAR_BEHIND =
-  /(?<=\(|\n\n(?<![\dIi]\W{2,3})|[,;"”] |[a-z]{4}\. |(?:as|is|\W) [iI]n )/y;
+  /(?<=\(|\n\n(?<![\dIi]\W{2,3})|[,;"”] |[a-z]{4}\. |(?:as|is|ys|\W) [iI]n |\n[-*•] |(?:\d\d|[5-9])\n|\b(?:[Ss]ee|[Cc]ompare|[Rr]ead) )/y;
+// The next line of a list of readings.
+const NAME_BELOW =
+  /(?:\n[-*•] |(?<![ ,–-][1-4])\n)((?:[123] )?[A-Z][a-z]{2,14}\.?) \d/y;
 
 const plainNames = new Map();
 
@@ -62,14 +69,22 @@ function learnName(written) {
   return plainNames.get(written);
 }
 
+const plainName = (written) =>
+  written && (plainNames.get(written) ?? learnName(written));
+
+/** Whether what follows surely ends a citation. `isDoubtful` if its last number could count a word. */
+const endsPlainly = (text, end, isDoubtful) =>
+  text[end] === '\n'
+    ? plainName(matchAt(NAME_BELOW, text, end)?.[1])
+    : skip(isDoubtful ? VERB_AHEAD : SENTENCE_AHEAD, text, end);
+
 function readChapter(text, {book, takesChapter}, match, start, end) {
   const from = {chapter: +match[CHAPTER], verse: null, part: '', start, end};
   const passage = toPassage(book, from, from);
   const isPlain =
     takesChapter &&
     passage.exists &&
-    (match[CLOSING] ||
-      skip(text[end] === ' ' ? VERB_AHEAD : SENTENCE_AHEAD, text, end));
+    (match[CLOSING] || endsPlainly(text, end, text[end] === ' '));
   return isPlain ? [passage] : null;
 }
 
@@ -99,10 +114,7 @@ function readVerses(text, book, first, citationStart, firstEnd) {
     if (!item) {
       // A word after a bare verse or a clock time may be what the number counts.
       const isDoubtful = next === ' ' && (!hasChapter || looksLikeClock(from));
-      return isLater &&
-        skip(isDoubtful ? VERB_AHEAD : SENTENCE_AHEAD, text, end)
-        ? passages
-        : null;
+      return isLater && endsPlainly(text, end, isDoubtful) ? passages : null;
     }
     start = text[end + 1] === ' ' ? end + 2 : end + 1;
     end = NEXT_ITEM.lastIndex;
@@ -112,7 +124,7 @@ function readVerses(text, book, first, citationStart, firstEnd) {
 /** The passages of the citation that a match of `NUMBER_OR_CITATION` begins, or null. */
 export function readPlainCitation(text, match, floor) {
   const written = match[NAME];
-  const name = written && (plainNames.get(written) ?? learnName(written));
+  const name = plainName(written);
   if (!name) {
     return null;
   }

@@ -45,10 +45,10 @@ const names = words(
   "John|1 John|2 John|I John|Rom.|Romans|Psalm|Ps|Jude|Mark|1 Cor.|2 Sam|Kings|Is|Is.|Job|Song of Solomon|Song of Songs|Jeremiah|Lamentations of Jeremiah|Revelation of John|St. John|Phil.|Galations|Acts|Matt|John.|Mark's gospel",
 );
 const joins = words(
-  ' | | |, |; |. |:|:|-|–| - |,|.|\n|\n\n|) | (|, "|a|ff| f. |/',
+  ' | | |, |; |. |:|:|-|–| - |,|.|\n|\n|\n- |\n\n|) | (|, "|a|ff| f. |/',
 );
 const fillers = words(
-  'and|or|to|see|in|as in|is in|of|the|verse|verses|chapter|v.|vs|pm|am|says|we|times|things|tomorrow|phoned|call|Part|third|five|viii|I|The|grace|following|end',
+  'and|or|to|see|Read|says in|in|as in|is in|of|the|verse|verses|chapter|v.|vs|pm|am|says|we|times|things|tomorrow|phoned|call|Part|third|five|viii|I|The|grace|following|end',
 );
 const numbers = fc.oneof(
   fc.integer({min: 0, max: 5}),
