@@ -1,4 +1,4 @@
-import {field, fill, press, see, signUp} from './support/actions.js';
+import {field, fill, openTab, press, see, signUp} from './support/actions.js';
 import {withBrowser} from './support/browser.js';
 
 const world = withBrowser();
@@ -43,6 +43,25 @@ test('a reload an instant after the last keystroke loses nothing', async () => {
   await press(page, 'Continue writing');
   expect(await field(page, 'Manuscript').inputValue()).toBe(`${long}Amen`);
   expect(await stashedDrafts(page)).toEqual([]);
+});
+
+test('signing out erases the drafts that the browser stashed', async () => {
+  const page = await world.openDevice();
+  const answer = page.waitForResponse('**/auth/signup');
+  await signUp(page);
+  const {user} = await (await answer).json();
+  await see(page, 'No sermons yet');
+  await page.evaluate(
+    (key) => localStorage.setItem(key, '{"typed":{"title":"Grace"}}'),
+    `draft.${user.id}.unwritten`,
+  );
+  await openTab(page, 'Settings');
+  expect(await stashedDrafts(page)).toHaveLength(1);
+  await press(page, 'Sign out');
+  await see(page, 'Welcome back');
+  await page.waitForFunction(() =>
+    Object.values(localStorage).every((value) => !value.includes('Grace')),
+  );
 });
 
 test('a saved sermon leaves no draft behind after a reload', async () => {
