@@ -68,9 +68,10 @@ export async function fillDemoAccount(url) {
     await addEngagement(device.db, {
       ...CHURCHES[(turn * 2 + Math.floor(turn / 10)) % CHURCHES.length],
       sermon_id: ids[index],
-      occasion: sermons[index].occasion,
+      occasion: turn % 4 ? 'Sunday morning' : 'Communion',
       starts_at: sunday(turn < 2 ? 4 - turn * 2 : -1 - (turn - 2) * 6),
-      paid: turn > 2,
+      // Two are still to come, and the latest honoraria are owed.
+      paid: turn > 4,
     });
   }
   const problem = await device.sync();
