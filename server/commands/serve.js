@@ -40,6 +40,11 @@ export const serve = (settings) =>
     if (!existsSync(join(settings.webDir, 'index.html'))) {
       app.log.warn('WEB_DIR has no browser build, so only the API is served');
     }
+    if (settings.smtpUrl && !settings.publicUrl) {
+      app.log.warn(
+        'PUBLIC_URL is not set, so mailed links name the listening address',
+      );
+    }
     const stopped = untilStopped();
     console.log(`Sermon Library is running at ${await listen(app, settings)}`);
     await stopped;

@@ -1,4 +1,5 @@
 import swagger from '@fastify/swagger';
+import {TABLES} from '../../logic/contract/tables.js';
 import {version} from '../version.js';
 import {objectWith} from './validation.js';
 
@@ -7,6 +8,14 @@ const FAILURE = {
   ...objectWith({code: {type: 'string'}, message: {type: 'string'}}),
 };
 
+const describeRow = (fields) => ({
+  type: 'object',
+  required: Object.keys(fields).filter(
+    (name) => !('default' in fields[name]) && name !== 'created_at',
+  ),
+  properties: fields,
+});
+
 /** Builds the OpenAPI description from the schemas of the routes added later. */
 export const describeApi = (app) =>
   app.register(swagger, {
@@ -14,6 +23,12 @@ export const describeApi = (app) =>
       openapi: '3.1.0',
       info: {title: 'Sermon Library', version},
       components: {
+        schemas: Object.fromEntries(
+          Object.entries(TABLES).map(([table, fields]) => [
+            table,
+            describeRow(fields),
+          ]),
+        ),
         securitySchemes: {accessToken: {type: 'http', scheme: 'bearer'}},
       },
     },

@@ -6,11 +6,11 @@ const FIELD_NAMES = {
   display_name: 'Display name',
 };
 
-/** The schema of an object that must have every one of `properties`. */
-export const objectWith = (properties) => ({
+/** The schema of an object that must have every one of `required`. */
+export const objectWith = (required, optional) => ({
   type: 'object',
-  required: Object.keys(properties),
-  properties,
+  required: Object.keys(required),
+  properties: {...required, ...optional},
 });
 
 /** PostgreSQL refuses NUL, and no name or address holds one. */

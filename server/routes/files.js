@@ -61,6 +61,19 @@ export default async function fileRoutes(app) {
           mime: {type: 'string', examples: ALLOWED_MIMES},
           size_bytes: {type: 'integer', minimum: 0},
         }),
+        response: {
+          200: {
+            description:
+              'Where to send the bytes, unless they are here already',
+            ...objectWith({
+              uploaded: {type: 'boolean'},
+              upload: objectWith({
+                url: {type: 'string'},
+                method: {type: 'string'},
+              }),
+            }),
+          },
+        },
       },
     },
     async (request) => {

@@ -7,48 +7,7 @@ import {pullChanges} from '../records/pull.js';
 import {pushChanges} from '../records/push.js';
 import {readTime} from '../records/readTime.js';
 import {findSlugOwner, slugTaken} from '../records/slugs.js';
-
-const described = (description, rules) => ({
-  type: 'string',
-  description,
-  ...rules,
-});
-const aSwitch = (description) =>
-  described(description, {enum: ['true', 'false']});
-
-// Rows are checked one by one, so that a bad one does not refuse the others.
-const pushBody = {
-  type: 'object',
-  required: ['device_id', 'changes'],
-  properties: {
-    device_id: {type: 'string', minLength: 1, maxLength: LIMITS.shortText},
-    device_name: {type: ['string', 'null']},
-    epoch: {
-      type: ['string', 'null'],
-      description: 'If this is not the current epoch, nothing is applied',
-    },
-    changes: {
-      type: 'array',
-      maxItems: PAGING.mostPushedRows,
-      items: {description: '{table, base_updated_at, row}'},
-    },
-  },
-};
-
-const pullQuery = {
-  type: 'object',
-  properties: {
-    since: described('last_pulled_at from the page before'),
-    max_bytes: described('The size of the page', {pattern: '^[1-9]\\d{0,9}$'}),
-    skip: described(
-      '`written` ranges to leave out, as after_through, with commas between',
-    ),
-    preview: aSwitch('Begin with the latest sermons'),
-    count: aSwitch(
-      'Add `total`, the rows to come, when there is more than a page',
-    ),
-  },
-};
+import {pullSchema, pushSchema} from './syncSchemas.js';
 
 function readStamp(name, text) {
   const time = readTime(text);
@@ -84,12 +43,14 @@ const shortName = (name) =>
 
 export default async function syncRoutes(app) {
   const {db, now, settings} = app;
+  // The answers' schemas only describe them. Serialising by them would drop rows' fields.
+  app.setSerializerCompiler(() => JSON.stringify);
 
   app.post(
     '/sync/push',
     {
       bodyLimit: PAGING.pushBodyBytes,
-      schema: {summary: 'Send changed rows', body: pushBody},
+      schema: pushSchema,
     },
     ({ownerId, body}) =>
       pushChanges(
@@ -102,7 +63,7 @@ export default async function syncRoutes(app) {
 
   app.get(
     '/sync/pull',
-    {schema: {summary: 'Fetch a page of changed rows', querystring: pullQuery}},
+    {schema: pullSchema},
     async ({ownerId, query}, reply) => {
       const page = await pullChanges(db, ownerId, readPullQuery(query), now);
       return reply

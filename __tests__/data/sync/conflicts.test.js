@@ -1,4 +1,5 @@
-import {keepVersion} from '../../../data/database/versions.js';
+import {recordNewFile} from '../../../data/database/localFiles.js';
+import {amendSermon, readSermon} from '../../../data/database/sermons.js';
 import {
   at,
   DAY,
@@ -8,6 +9,7 @@ import {
   onFirst,
   setUpPair,
 } from '../../../jest/syncSuite.js';
+import {TABLES} from '../../../logic/contract/tables.js';
 import {primaryReference} from '../../../logic/sermons/mainPassage.js';
 
 const versionsOn = (device) => device.rows('sermon_versions');
@@ -289,16 +291,38 @@ describe('rule 10: a withdrawal survives a conflict', () => {
 });
 
 test('rule 15: a save of some fields keeps a pulled change to the others, and its versions sync', async () => {
-  const {phone, tablet, edit, sermonOn, syncAll} = await setUpPair();
+  const {phone, tablet, id, edit, sermonOn, syncAll} = await setUpPair();
+  const opened = await readSermon(phone.db, id);
   await edit(tablet, {manuscript: 'Pulled', notes: 'Pulled notes'});
   await syncAll(tablet, phone);
-  const pulled = await sermonOn(phone);
-  await phone.db.write((tx) => keepVersion(tx, pulled));
-  await edit(phone, {notes: 'From the open editor'});
+  await amendSermon(phone.db, opened, {notes: 'From the open editor'});
   await syncAll(phone, tablet);
   expect(await sermonOn(tablet)).toMatchObject({
     manuscript: 'Pulled',
     notes: 'From the open editor',
   });
   expect(await versionsOn(tablet)).toMatchObject([{notes: 'Pulled notes'}]);
+});
+
+test("rule 16: a push holds an attachment's synced fields, and nothing of the device's copy", async () => {
+  const {phone, id, syncAll} = await setUpPair();
+  const file = {storage_key: 'flyer.png', mime: 'image/png', size_bytes: 10};
+  await recordNewFile(phone.db, file);
+  await phone.save('attachments', {
+    ...file,
+    id: 'flyer',
+    sermon_id: id,
+    kind: 'flyer',
+    file_name: 'Flyer.png',
+    created_at: at(0),
+  });
+  let pushed;
+  phone.network = onFirst('/sync/push', (send, {body}) => {
+    pushed = JSON.parse(body).changes;
+    return send();
+  });
+  await syncAll(phone);
+  expect(pushed.map(({row}) => Object.keys(row).sort())).toEqual([
+    Object.keys(TABLES.attachments).sort(),
+  ]);
 });
