@@ -70,6 +70,9 @@ test('acceptance check 8: Text import', async () => {
   );
   expect(screen.getByText('Psalm 23')).toBeOnTheScreen();
   await saveSermon();
+  expect(await screen.findByTestId('sermonDetail.title')).toHaveTextContent(
+    'The Good Shepherd',
+  );
   expect(await live('scripture_refs')).toMatchObject([
     {label: 'Psalm 23', is_primary: 1},
   ]);

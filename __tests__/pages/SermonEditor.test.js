@@ -154,6 +154,7 @@ test('another sermon and a duplicate leave a waiting draft alone', async () => {
   await press('Duplicate');
   await fill('Title', 'Second, revised');
   await save();
+  await see('Second, revised');
   await press('Back');
 
   await press('New sermon');

@@ -20,13 +20,23 @@ export function useEditorExit({isWriting, stopWriting, isAtRisk}) {
     }
   });
 
+  const openSermon = (sermonId) =>
+    navigation.popTo('Tabs', {
+      screen: 'LibraryTab',
+      params: {screen: 'SermonDetail', params: {sermonId}, initial: false},
+    });
+
+  function finish(go) {
+    isDone.current = true;
+    if (navigation.isFocused()) {
+      go();
+    }
+  }
+
   return {
-    leave() {
-      isDone.current = true;
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
-    },
+    openSermon,
+    leave: () => finish(navigation.goBack),
+    leaveFor: (sermonId) => finish(() => openSermon(sermonId)),
     isAsking: Boolean(heldAction),
     stay: () => setHeldAction(null),
     leaveAnyway() {

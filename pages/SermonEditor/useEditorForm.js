@@ -65,7 +65,11 @@ export function useEditorForm(opening) {
       draft.finish(() =>
         saveSermon(db, id, {base, values: settleValues(values)}),
       ),
-    {onSuccess: exit.leave},
+    // Going back would show a revision's original, or a list with an old import far down it.
+    {
+      onSuccess: () =>
+        origin === 'prefilled' ? exit.leaveFor(id) : exit.leave(),
+    },
   );
   const discarding = useLibraryMutation(
     (db) =>
@@ -101,7 +105,7 @@ export function useEditorForm(opening) {
   return {
     control: form.control,
     choices: useEditorChoices(),
-    study: useEditorStudy(form, id),
+    study: useEditorStudy(form, id, exit.openSermon),
     attachments,
     faultyFields: Object.keys(errors),
     changeElsewhere: isSaving ? null : changeElsewhere,

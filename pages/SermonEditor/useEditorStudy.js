@@ -1,12 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
 import {Keyboard} from 'react-native';
 import {useWatch} from 'react-hook-form';
 import {useStudySheet} from '../../data/study/useStudySheet.js';
 import {settleValues} from '../../logic/sermons/settleValues.js';
 
 /** Study help over the form's values, saved or not. */
-export function useEditorStudy(form, id) {
-  const navigation = useNavigation();
+export function useEditorStudy(form, id, onOpenSermon) {
   const sheet = useStudySheet({
     readSermon() {
       const {scripture, themes, manuscript, outline} = settleValues(
@@ -24,11 +22,7 @@ export function useEditorStudy(form, id) {
       references
         ? form.setValue('scripture', {references, text: ''})
         : form.setValue('outline', outline),
-    onOpenSermon: (sermonId) =>
-      navigation.popTo('Tabs', {
-        screen: 'LibraryTab',
-        params: {screen: 'SermonDetail', params: {sermonId}, initial: false},
-      }),
+    onOpenSermon,
   });
   // While the sheet is open it follows its own changes to the form.
   useWatch({
