@@ -1,5 +1,13 @@
 import {screen, waitFor} from '@testing-library/react-native';
-import {fill, press, signUp, withRealServer} from '../../jest/app.js';
+import {
+  fill,
+  launchApp,
+  press,
+  signIn,
+  signUp,
+  syncNow,
+  withRealServer,
+} from '../../jest/app.js';
 import {openSermon} from '../../jest/sermons.js';
 import {parseReferences} from '../../logic/scripture/index.js';
 
@@ -19,8 +27,9 @@ const GRACE = {
 };
 
 let phone;
+let account;
 beforeEach(async () => {
-  ({phone} = await signUp());
+  ({phone, account} = await signUp());
 });
 
 const hasStatus = (status) =>
@@ -110,4 +119,21 @@ test('a manuscript too long for a message is shared whole, as a file', async () 
   expect(phone.shared[0].files).toEqual([
     {name: 'Sermon.txt', text: `Long\n\n${manuscript}`},
   ]);
+});
+
+test('a sermon archived on one device is ready again when another unarchives it', async () => {
+  await openSermon({title: 'Grace Enough', status: 'ready'});
+  await syncNow();
+  await signIn(account);
+  await press(/Grace Enough/);
+  await press('Archive');
+  await hasStatus('Archived');
+  await syncNow();
+
+  await launchApp(phone);
+  await syncNow();
+  await press('Show archived');
+  await press(/Grace Enough/);
+  await press('Unarchive');
+  await hasStatus('Ready');
 });

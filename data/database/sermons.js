@@ -12,7 +12,7 @@ import {
 } from '../../logic/sermons/sermonForm.js';
 import {dropDraft} from './drafts.js';
 import {addRows, deleteRows, saveRows} from './edits.js';
-import {readLocalValue, writeLocalValue} from './localValues.js';
+import {readLocalValue} from './localValues.js';
 import {selectRows} from './rows.js';
 import {changeThemes, listSermonThemes} from './themes.js';
 import {keepVersion} from './versions.js';
@@ -100,9 +100,6 @@ async function changeRow(tx, row, {base, values}) {
   if (replacesUnseenText) {
     await keepVersion(tx, row);
   }
-  if (changed.includes('status') && after.status === 'archived') {
-    await rememberStatus(tx, row);
-  }
   if (changed.length || row.deleted_at) {
     const fields = changed.map((name) => [name, after[name]]);
     await saveRows(tx, 'sermons', [
@@ -160,19 +157,13 @@ export const amendSermon = (db, sermon, changes) =>
 export const updateSermon = (db, id, fields) =>
   db.write((tx) => saveRows(tx, 'sermons', [{...fields, id}]));
 
-const statusKey = (id) => `status_before_archive.${id}`;
-const rememberStatus = (tx, {id, status}) =>
-  writeLocalValue(tx, statusKey(id), status);
-
-/** Archives a sermon, or gives it back the status that it had on this device before. */
+/** Archives a sermon, or gives it back the status that the `remember_status` trigger kept. */
 export const toggleArchived = (db, {id, status}) =>
   db.write(async (tx) => {
-    let next = 'archived';
-    if (status === 'archived') {
-      next = await readLocalValue(tx, statusKey(id), 'draft');
-    } else {
-      await rememberStatus(tx, {id, status});
-    }
+    const next =
+      status === 'archived'
+        ? await readLocalValue(tx, `status_before_archive.${id}`, 'draft')
+        : 'archived';
     await saveRows(tx, 'sermons', [{id, status: next}]);
   });
 

@@ -5,6 +5,7 @@ import records from './001/records.js';
 import scripture from './001/scripture.js';
 import search from './001/search.js';
 import sync from './001/sync.js';
+import archive from './002/archive.js';
 import counting from './002/counting.js';
 import shortFieldIndex from './002/search.js';
 
@@ -19,5 +20,5 @@ export const MIGRATIONS = [
     ...files,
     ...imports,
   ],
-  [...shortFieldIndex, ...counting],
+  [...shortFieldIndex, ...counting, ...archive],
 ];
