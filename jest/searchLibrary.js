@@ -2,6 +2,7 @@ import {newId} from '../logic/contract/ids.js';
 import {parseReferences} from '../logic/scripture/index.js';
 import {addSermons} from '../data/database/addSermons.js';
 import {addRows} from '../data/database/edits.js';
+import {findSermons} from '../data/database/search/findSermons.js';
 
 /**
  * Adds sermons given as row fields plus `themes`, `passages` (typed text) and
@@ -31,3 +32,15 @@ export const addSearchable = (db, sermons) =>
     );
     return ids;
   });
+
+/** The rows of each page of a search. */
+export async function allPages(db, search) {
+  const pages = [];
+  let after = null;
+  do {
+    const page = await findSermons(db, {...search, after});
+    pages.push(page.rows);
+    after = page.next;
+  } while (after);
+  return pages;
+}

@@ -68,6 +68,10 @@ function unquotedTerms(text) {
   ];
 }
 
+const withoutRepeats = (terms) => [
+  ...new Map(terms.map((term) => [JSON.stringify(term), term])).values(),
+];
+
 /** Whether a term is a chapter or verses, and not a word or a bare book name. */
 export const isCitation = ({needle}) => needle === null;
 
@@ -92,7 +96,5 @@ export function parseQuery(query) {
   if (terms.length === 1 && !isLongEnough(terms[0].written)) {
     return [{...terms[0], phrases: []}];
   }
-  return [
-    ...new Map(terms.map((term) => [JSON.stringify(term), term])).values(),
-  ];
+  return terms.length > 1 ? withoutRepeats(terms) : terms;
 }

@@ -1,55 +1,38 @@
-import {RANK} from '../../../logic/search/shortFields.js';
+import {planSearch} from './planSearch.js';
 import {allOf, joinPieces, sql} from './sqlPieces.js';
-import {termConditions} from './termConditions.js';
 
-const NEWEST_FIRST = sql`listed_at DESC, number DESC`;
+const WHOLE_LIST = {tables: [], plans: [{rank: null, where: []}]};
+
+/** The condition that an entry with this `rank` comes after the entry `after`. */
+function isPast(after, rank) {
+  const isOlder = sql`(listed_at, number) < (${after.listed_at}, ${after.number})`;
+  return rank === after.rank
+    ? isOlder
+    : sql`(${rank} > ${after.rank} OR ${rank} = ${after.rank} AND ${isOlder})`;
+}
 
 /**
  * Up to `limit` entries `{rank, is_text_alone, listed_at, number, times_preached}`
- * that come after the entry `after`. The text index is not opened if short fields
- * fill the page.
+ * that come after the entry `after`. SQLite skips a plan whose LIMIT comes to 0, and
+ * stops once the page is full, so the text index may never be opened.
  */
 export function selectPage(db, {terms, conditions, after, limit}) {
-  const isOlder =
-    after && sql`(listed_at, number) < (${after.listed_at}, ${after.number})`;
-  const select = ({
-    rank = null,
-    isTextAlone = 0,
-    where,
-    order = NEWEST_FIRST,
-  }) =>
-    sql`SELECT * FROM (SELECT ${rank} AS rank, ${isTextAlone} AS is_text_alone,
-        listed_at, number, times_preached
-      FROM sermon_list WHERE ${allOf([...conditions, ...where])}
-      ORDER BY ${order} LIMIT ${limit})`;
-
-  const selects = [];
-  if (terms.length) {
-    const {byHeading, byFields, byText, byTextAlone} = termConditions(terms);
-    const isInText = after?.rank === RANK.text;
-    const isLater =
-      after &&
-      sql`(rank > ${after.rank} OR rank = ${after.rank} AND ${isOlder})`;
-    if (!isInText) {
-      selects.push(
-        select({
-          rank: sql`iif(${byHeading}, ${RANK.heading}, ${RANK.field})`,
-          where: [byFields, isLater],
-          order: sql`rank, ${NEWEST_FIRST}`,
-        }),
-      );
-    }
-    selects.push(
-      select({
-        rank: RANK.text,
-        isTextAlone: byTextAlone,
-        where: [isInText && isOlder, byText],
-      }),
+  const {tables, plans} = terms.length
+    ? planSearch(terms, {isFiltered: conditions.length > 0})
+    : WHOLE_LIST;
+  const isSpent = ({rank, isMixed}) => after && !isMixed && rank < after.rank;
+  const selects = plans
+    .filter((plan) => !isSpent(plan))
+    .map(
+      ({when = 1, rank, isTextAlone = 0, where, isMixed}) =>
+        sql`SELECT * FROM (SELECT ${rank} AS rank, ${isTextAlone} AS is_text_alone,
+          listed_at, number, times_preached FROM sermon_list
+        WHERE ${allOf([after && isPast(after, rank), ...conditions, ...where])}
+        ORDER BY ${isMixed ? sql`rank,` : sql``} listed_at DESC, number DESC
+        LIMIT ${limit} * (${when}))`,
     );
-  } else {
-    selects.push(select({where: [isOlder]}));
-  }
+  const shared = tables.length ? sql`WITH ${joinPieces(tables, ', ')}` : sql``;
   const {text, values} =
-    sql`${joinPieces(selects, ' UNION ALL ')} LIMIT ${limit}`;
+    sql`${shared} ${joinPieces(selects, ' UNION ALL ')} LIMIT ${limit}`;
   return db.all(text, values);
 }

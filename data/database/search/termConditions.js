@@ -31,13 +31,13 @@ const textQuery = ({phrases, isPrefix}) =>
 const trigramsOf = ({needle, references}) =>
   references.length ? [] : (needle.match(TRIGRAM) ?? []);
 
-/** Narrows the list by index to the sermons whose short fields could have every term. */
-function couldBeInFields(terms) {
+/** Selects the sermons whose short fields could have every term, unless no term is long enough to tell. */
+function candidatesFor(terms) {
   const trigrams = terms.flatMap(trigramsOf).slice(0, MOST_TRIGRAMS);
   const query = trigrams.map((trigram) => `"${trigram}"`).join(' ');
   return (
     query &&
-    sql`number IN (SELECT rowid FROM sermon_trigrams WHERE sermon_trigrams MATCH ${query})`
+    sql`SELECT rowid FROM sermon_trigrams WHERE sermon_trigrams MATCH ${query}`
   );
 }
 
@@ -53,30 +53,34 @@ const inFields = ({needle, references}) =>
     ...references.map((each) => citing(each)),
   ]);
 
-// The plus keeps SQLite walking the list in order, so that it can stop early.
-const inText = (term) =>
+const hitsFor = (term) =>
   term.phrases.length > 0 &&
-  sql`+number IN (SELECT ${SERMON_NUMBER} FROM sermon_text
-    WHERE sermon_text MATCH ${textQuery(term)})`;
+  sql`SELECT ${SERMON_NUMBER} FROM sermon_text WHERE sermon_text MATCH ${textQuery(term)}`;
 
 const lengthOf = ({written}) => written.length;
 
 /**
- * Conditions on `sermon_list`: every term is in the heading, every term is in
- * some short field, or the text is needed as well; and then, that no term is in a
- * short field.
+ * Conditions on `sermon_list`, with the selects of sermon numbers that narrow them:
+ * - `byHeading`: every term is in the title or main passage;
+ * - `byFields`: every term is in some short field, so the sermon is among `candidates`;
+ * - `byText`: every term is somewhere, if the sermon is among a lone term's `hits`;
+ * - `byTextAlone`: no term is in a short field, given that not all are.
  */
 export function termConditions(typedTerms) {
   // Long terms are the rarest, and spare most rows the other tests.
   const terms = [...typedTerms].sort((a, b) => lengthOf(b) - lengthOf(a));
-  const byFields = allOf(terms.map(inFields));
-  // A lone term that needs the text is in no short field.
-  const alsoInFields = (term) => terms.length > 1 && inFields(term);
-  const anywhere = (term) => anyOf([alsoInFields(term), inText(term)]);
+  const several = terms.length > 1 ? terms : [];
+  // The plus keeps SQLite walking the list in order, so that it can stop early.
+  const anywhere = (term) => {
+    const hits = hitsFor(term);
+    return anyOf([inFields(term), hits && sql`+number IN (${hits})`]);
+  };
   return {
     byHeading: allOf(terms.map(inHeading)),
-    byFields: allOf([couldBeInFields(terms), byFields]),
-    byText: sql`${allOf(terms.map(anywhere))} AND ${byFields} IS NOT TRUE`,
-    byTextAlone: sql`${anyOf(terms.map(alsoInFields))} IS NOT TRUE`,
+    byFields: allOf(terms.map(inFields)),
+    candidates: candidatesFor(terms),
+    byText: several.length > 0 && allOf(several.map(anywhere)),
+    hits: terms.length === 1 && hitsFor(terms[0]),
+    byTextAlone: sql`${anyOf(several.map(inFields))} IS NOT TRUE`,
   };
 }

@@ -13,9 +13,9 @@ const WINDOW_BEFORE = 60;
 const WINDOW_LENGTH = 240;
 
 // A LIMIT keeps SQLite from merging a subquery, and so reading a text repeatedly.
-const WANTED_TEXTS = `SELECT key + 0 AS text_id, value AS clue, ${textSql('key')} AS body
-  FROM json_each(?) CROSS JOIN sermons ON number = ${sermonOfTextSql('key')}
-  LIMIT -1`;
+const WANTED_TEXTS = `SELECT text_id, clue, ${textSql('text_id')} AS body
+  FROM (SELECT value ->> 0 AS text_id, value ->> 1 AS clue FROM json_each(?) LIMIT -1)
+  CROSS JOIN sermons ON number = ${sermonOfTextSql('text_id')} LIMIT -1`;
 
 // What SQLite can look for by itself. A long term loses its first letter, which may
 // be a capital. A short word gets a space in front, to skip "heart" for "art".
@@ -56,14 +56,16 @@ function withoutCutWords({body, place}) {
  */
 export async function readTextSnippets(db, sought, terms) {
   const found = new Map();
-  const stillWanted = () =>
-    Object.fromEntries(
-      [...sought]
-        .filter(([number]) => !found.has(number))
-        .flatMap(([number, term]) =>
-          textsOfSermon(number).map((textId) => [textId, clueFor(term)]),
-        ),
-    );
+  function stillWanted() {
+    const wanted = [];
+    for (const [number, term] of sought) {
+      if (!found.has(number)) {
+        const clue = clueFor(term);
+        wanted.push(...textsOfSermon(number).map((textId) => [textId, clue]));
+      }
+    }
+    return wanted;
+  }
   function cut(textId, text) {
     const number = sermonOfText(textId);
     const parts =

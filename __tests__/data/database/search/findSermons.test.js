@@ -1,8 +1,9 @@
 import {deleteRows, saveRows} from '../../../../data/database/edits.js';
+import {indexPending} from '../../../../data/database/search/catchUp.js';
 import {listFilterChoices} from '../../../../data/database/search/filterChoices.js';
 import {findSermons} from '../../../../data/database/search/findSermons.js';
 import {parseReferences} from '../../../../logic/scripture/index.js';
-import {addSearchable} from '../../../../jest/searchLibrary.js';
+import {addSearchable, allPages} from '../../../../jest/searchLibrary.js';
 import {openTestLibrary} from '../../../../jest/sqlite.js';
 
 let db;
@@ -230,6 +231,31 @@ describe('words', () => {
     ]);
   });
 
+  test.each([30, 330])(
+    'that order holds from page to page among %i matches',
+    async (count) => {
+      const kinds = [
+        {title: 'Hope'},
+        {title: 'Themed', themes: ['Hope']},
+        {title: 'Written', manuscript: 'hope'},
+      ];
+      const ids = await add(
+        ...Array.from({length: count}, (_, n) => ({
+          ...kinds[n % 3],
+          series: 'Lent',
+        })),
+      );
+      await indexPending(db);
+      const expected = kinds.flatMap((_, kind) =>
+        ids.filter((id, n) => n % 3 === kind).reverse(),
+      );
+      for (const filters of [{}, {series: 'Lent'}]) {
+        const pages = await allPages(db, {query: 'hope', filters});
+        expect(pages.flat().map(({id}) => id)).toEqual(expected);
+      }
+    },
+  );
+
   test('a query over the limit is refused with the limit', async () => {
     const {rows, problem} = await findSermons(db, {query: 'a'.repeat(501)});
     expect(rows).toEqual([]);
@@ -277,13 +303,9 @@ describe('verses', () => {
         manuscript: n % 4 ? 'See 1 John 5:4.' : 'See John 5:4.',
       })),
     );
-    const pages = [];
-    let after = null;
-    do {
-      const page = await findSermons(db, {query: 'John 5:4', after, limit: 3});
-      pages.push(page.rows.map(({title}) => Number(title.slice(5))));
-      after = page.next;
-    } while (after);
+    const pages = (await allPages(db, {query: 'John 5:4', limit: 3})).map(
+      (rows) => rows.map(({title}) => Number(title.slice(5))),
+    );
     expect(pages).toEqual([[36, 32, 28], [24, 20, 16], [12, 8, 4], [0]]);
   });
 

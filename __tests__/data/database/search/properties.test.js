@@ -5,7 +5,7 @@ import {
   parseReferences,
   referencesOverlap,
 } from '../../../../logic/scripture/index.js';
-import {addSearchable} from '../../../../jest/searchLibrary.js';
+import {addSearchable, allPages} from '../../../../jest/searchLibrary.js';
 import {openTestLibrary} from '../../../../jest/sqlite.js';
 
 const NOW = '2024-06-01T00:00:00.000Z';
@@ -177,17 +177,6 @@ async function fillAndEdit(db, plans) {
   );
 }
 
-async function allRows(db, search) {
-  const rows = [];
-  let after = null;
-  do {
-    const page = await findSermons(db, {...search, after});
-    rows.push(...page.rows);
-    after = page.next;
-  } while (after);
-  return rows;
-}
-
 const isExplained = ({match}) =>
   [match.title, match.passage, ...match.reasons.map(({parts}) => parts)].some(
     (parts) => parts?.some(({isMatch}) => isMatch),
@@ -209,7 +198,7 @@ test('every page of every search agrees with a naive model of the rules', async 
           const query = search.terms
             .map(({word, verse, phrase}) => word ?? verse ?? `"${phrase}"`)
             .join(' ');
-          const rows = await allRows(db, {...search, query});
+          const rows = (await allPages(db, {...search, query})).flat();
           expect(rows.map(({id}) => id)).toEqual(modelSearch(sermons, search));
           expect(rows.filter((row) => query && !isExplained(row))).toEqual([]);
           matches += rows.length;
