@@ -1,4 +1,5 @@
 import {LIMITS} from '../contract/limits.js';
+import {isoTime} from '../contract/times.js';
 import {townOf} from '../engagements/churches.js';
 import {addReferences, parseReferences} from '../scripture/index.js';
 import {formatCount, t} from '../wording/index.js';
@@ -73,12 +74,16 @@ export function recordsFor(entry, batch, {now, churches}) {
   const {church, location} = entry.church ? entry : batch;
   const start = date && church?.trim() && noonOn(date);
   return {
-    sermon: sermonFields({
-      ...entry.details,
-      title: entry.title,
-      manuscript: entry.text,
-      date,
-    }),
+    sermon: {
+      // A millisecond apart, undated sermons keep their files' order on every device.
+      created_at: isoTime(now + entry.number),
+      ...sermonFields({
+        ...entry.details,
+        title: entry.title,
+        manuscript: entry.text,
+        date,
+      }),
+    },
     engagement:
       start && Date.parse(start.starts_at) <= now
         ? {

@@ -212,6 +212,17 @@ test('a known church that is named without its town is the same church', async (
   ]);
 });
 
+test('undated sermons are created in the order of their files', async () => {
+  await stage(manyFiles(12));
+  await confirm();
+  const sorted = await db.all(
+    'SELECT title FROM sermons ORDER BY created_at, id',
+  );
+  expect(sorted.map(({title}) => title)).toEqual(
+    Array.from({length: 12}, (_, index) => `No. ${index}`),
+  );
+});
+
 describe('interruptions', () => {
   const COUNT = STEP.count * 2 + 5;
   function stopAt(count) {

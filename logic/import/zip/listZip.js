@@ -16,7 +16,7 @@ const SEE_EXTRA_64 = 0xffffffff;
 // Room for the folders and hidden twins that come with the most files allowed.
 const LARGEST_DIRECTORY = LIMITS.importFiles * 2000;
 
-export const damagedZip = () => importError('unreadable', 'damagedZip');
+const damagedZip = () => importError('unreadable', 'damagedZip');
 
 export const tooManyFiles = () =>
   importError('too_large', 'tooManyFiles', {
