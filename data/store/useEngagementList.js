@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {keepPreviousData} from '@tanstack/react-query';
 import {useCallback, useMemo} from 'react';
 import {groupByMonth} from '../../logic/engagements/groupByMonth.js';
 import {ENGAGEMENT_TABLES, listEngagements} from '../database/engagements.js';
@@ -12,6 +13,7 @@ export function useEngagementList(filter) {
     key: ['engagements', filter],
     tables: ENGAGEMENT_TABLES,
     read: (db, after) => listEngagements(db, {...filter, after}),
+    placeholderData: keepPreviousData,
   });
   return {
     query,
