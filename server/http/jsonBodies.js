@@ -32,4 +32,10 @@ export function acceptJsonBodies(app) {
 
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('application/json', {parseAs: 'buffer'}, readBody);
+  // An answered request lingers until a full garbage collection, and would keep
+  // megabytes of text from the cheap ones.
+  app.addHook('onResponse', (request, reply, done) => {
+    request.body = undefined;
+    done();
+  });
 }
