@@ -1,7 +1,7 @@
 import {forgetDeletedRows} from './database/sqlite.js';
 import {dropFiles, sweepBlobs} from './files/looseBlobs.js';
 import {dropUnusedFiles} from './files/unusedFiles.js';
-import {purgeExpiredRows} from './records/index.js';
+import {purgeExpiredRows} from './records/purge.js';
 
 const EVERY_MS = 60 * 60 * 1000;
 const EXPIRING_TABLES = ['access_tokens', 'sessions', 'reset_tokens', 'tries'];

@@ -2,7 +2,7 @@
 import {Readable} from 'node:stream';
 import {AppError} from '../../logic/contract/AppError.js';
 import {dropFiles, listAsLoose, sweepBlobs} from '../files/looseBlobs.js';
-import {beginNewEpoch} from '../records/index.js';
+import {beginNewEpoch} from '../records/epoch.js';
 import {copyRows} from './copyRows.js';
 
 const LONGEST_RESTORE_MS = 24 * 60 * 60 * 1000;

@@ -17,7 +17,7 @@ export const notFound = (message = 'There is nothing at this address.') =>
   new AppError('not_found', message, {status: 404});
 
 /** What the client is told. An unforeseen error's own message stays private. */
-export function describeError(error) {
+function describeError(error) {
   const {code, message, statusCode} = error;
   if (error instanceof AppError) {
     return {status: error.status ?? 400, code, message};

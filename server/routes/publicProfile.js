@@ -1,13 +1,11 @@
-import {SLUG} from '../../logic/contract/tables.js';
 import {findFile} from '../files/fileRows.js';
 import {sendFile} from '../files/sendFile.js';
 import {notFound} from '../http/errors.js';
 import {noticePage, sendPage} from '../pages/sendPage.js';
 import {profilePage} from '../pages/profilePage.js';
-import {readPublishedProfile} from '../records/index.js';
+import {readPublishedProfile} from '../records/publishedProfile.js';
 
 const NOT_AVAILABLE = 'This profile is not available';
-const SLUG_PATTERN = new RegExp(SLUG.pattern);
 
 const wantsJson = ({headers: {accept = ''}}) =>
   accept.includes('application/json') && !accept.includes('text/html');
@@ -29,9 +27,7 @@ const publicFields = ({display_name, bio, role, sermons}, photoUrl) => ({
 export default async function publicProfileRoutes(app) {
   async function findProfile(request) {
     const slug = request.params.slug.toLowerCase();
-    const profile =
-      SLUG_PATTERN.test(slug) &&
-      (await readPublishedProfile(app.db, slug, app.now()));
+    const profile = await readPublishedProfile(app.db, slug, app.now());
     const file =
       profile?.photo_key &&
       (await findFile(app.db, {

@@ -1,5 +1,5 @@
 import {
-  isUnsent,
+  findUnsent,
   listRejected,
   summariseOutbox,
 } from '../../../data/database/sync/outbox.js';
@@ -58,7 +58,9 @@ describe('rule 3: a crash at any statement', () => {
       await device.save('sermons', {id, notes: 'Saved'}).catch(() => {});
       return async () => {
         const isSaved = (await device.row('sermons', id)).notes === 'Saved';
-        expect(await isUnsent(device.db, 'sermons', id)).toBe(isSaved);
+        expect((await findUnsent(device.db, 'sermons', [id])).has(id)).toBe(
+          isSaved,
+        );
         return isSaved;
       };
     });

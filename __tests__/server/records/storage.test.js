@@ -1,8 +1,6 @@
 import {at, DAY, setUpSync, START} from '../../../jest/syncSuite.js';
-import {
-  purgeExpiredRows,
-  readPublishedProfile,
-} from '../../../server/records/index.js';
+import {purgeExpiredRows} from '../../../server/records/purge.js';
+import {readPublishedProfile} from '../../../server/records/publishedProfile.js';
 
 const row = (id, fields) => ({id, updated_at: at(0), ...fields});
 const later = (earlier, fields) => [

@@ -48,9 +48,6 @@ export async function findUnsent(db, table, ids) {
   return new Set(entries.map(({row_id}) => row_id));
 }
 
-export const isUnsent = async (db, table, id) =>
-  (await findUnsent(db, table, [id])).has(id);
-
 function sizeSql(table) {
   const names = Object.keys(TABLES[table]);
   const lengths = names.map(
