@@ -54,7 +54,7 @@ export default function useEngagementForm({key, params = {}}) {
     start: useLibraryQuery({
       key: ['engagementStart', key, params],
       tables: [],
-      read: (db) => readStart(db, params),
+      read: (db) => db.read((reader) => readStart(reader, params)),
     }),
   };
 }
