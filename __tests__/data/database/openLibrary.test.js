@@ -78,15 +78,19 @@ test('text over a limit is refused with the limit, counted in characters', async
   expect(await titles(db)).toHaveLength(1);
 });
 
-test('opens a version 1 library whole', async () => {
+test.each([1, 2])('opens a version %i library whole', async (version) => {
   writeFileSync(
     file,
-    gunzipSync(readFileSync('__tests__/fixtures/phone-database-1.sqlite.gz')),
+    gunzipSync(
+      readFileSync(`__tests__/fixtures/phone-database-${version}.sqlite.gz`),
+    ),
   );
   const db = await openTestLibrary({file});
   const {rows} = await findSermons(db, {query: 'lighthouse 2 Cor 12:9'});
   expect(rows).toMatchObject([
     {title: 'Grace Enough', themes: ['Grace'], timesPreached: 1},
   ]);
+  const byTitle = await findSermons(db, {query: 'nough'});
+  expect(byTitle.rows).toMatchObject([{title: 'Grace Enough'}]);
   await db.close();
 });

@@ -4,6 +4,8 @@ import {SEARCHED_TABLES} from './findSermons.js';
 // Small enough that a search or a save never waits long behind one.
 const STEP = {sermons: 200, bytes: 600_000};
 const REST_AFTER_WRITE_MS = 400;
+// Without a gap, each of a screen's statements would wait for a step of its own.
+const REST_BETWEEN_STEPS_MS = 50;
 
 /**
  * Indexes in the background whenever there is something to index and
@@ -27,7 +29,7 @@ export function keepIndexFresh(db, {isPaused, onError} = {}) {
     }
     try {
       if (hasWork(await catchUp(db, STEP), STEP)) {
-        schedule(0);
+        schedule(REST_BETWEEN_STEPS_MS);
       }
     } catch (error) {
       // The work stays queued, and the next write tries it again.
