@@ -64,8 +64,10 @@ export const listSeriesSermons = (db, series) =>
 
 /** The values in use for `series` or `default_location`, the latest first. */
 export async function listUsedValues(db, field) {
+  // Left to choose, SQLite reads every row, and a row lies among its manuscript's pages.
   const rows = await db.all(
-    `SELECT ${field} AS value FROM sermons WHERE deleted_at IS NULL AND ${field} <> ''
+    `SELECT ${field} AS value FROM sermons INDEXED BY sermons_in_brief
+     WHERE deleted_at IS NULL AND ${field} <> ''
      GROUP BY ${field} ORDER BY max(created_at) DESC`,
   );
   return rows.map(({value}) => value);
