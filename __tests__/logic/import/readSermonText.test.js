@@ -34,6 +34,8 @@ describe('titles', () => {
   test.each([
     'Church: The Body of Christ',
     'Scripture: The Word of Life',
+    'Faith | Church: One Body',
+    'Grace; Scripture: The Word',
     '#1 Priority',
     'Less <b>is</b> &amp; more',
     '5 * 2 * fish_and_bread',
@@ -200,7 +202,7 @@ describe('heading lines', () => {
   test.each([
     ['Preacher: A. Visitor | Series: Elijah', 'Preacher: A. Visitor'],
     ['Series: Elijah\tPreacher: A. Visitor', 'Preacher: A. Visitor'],
-    ['Hymn 12\tSeries: Elijah\tBy: Jo\nAmen', 'Hymn 12\nBy: Jo\nAmen'],
+    ['By: Al\tSeries: Elijah\tBy: Jo\nAmen', 'By: Al\nBy: Jo\nAmen'],
     ['Series:\nIntroduction', 'Series:\nIntroduction'],
   ])('of %j, the manuscript keeps %j', (lines, kept) => {
     expect(readSermonText(`Grace\n${lines}\n\n${PROSE}`).manuscript).toBe(

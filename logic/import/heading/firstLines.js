@@ -12,12 +12,23 @@ const NEXT_LABEL =
   /(?<=\S)(?:[ \t\u00A0]{2,80}|\t| ?[|•·;] )(?=[*_]{0,2}(\p{L}[\p{L} ]{0,30})[*_]{0,2}:)/gu;
 const LONGEST_SHARED_LINE = 400;
 
+// After a title or a sentence, only a date or a passage is surely a field.
+function gapsIn(line) {
+  const startsWithField = fieldNamed(line.split(':', 1)[0]);
+  return [...line.matchAll(NEXT_LABEL)].filter(({1: label, index}) =>
+    startsWithField
+      ? fieldNamed(label)
+      : ['date', 'text'].includes(fieldNamed(label)) &&
+        /\d/.test(line.slice(index)),
+  );
+}
+
 /** `[{raw, start, end, next}]` for each field on a line; `next` is where the text goes on. */
 function partsOf({0: line, index}) {
   const gaps =
     line.length > LONGEST_SHARED_LINE || !line.includes(':')
       ? []
-      : [...line.matchAll(NEXT_LABEL)].filter(([, label]) => fieldNamed(label));
+      : gapsIn(line);
   let from = 0;
   return [...gaps, {0: '\n', index: line.length}].map((gap) => {
     const start = index + from;
