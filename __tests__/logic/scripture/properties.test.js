@@ -118,7 +118,6 @@ test('any text gives matches in order, and no error', () =>
     expect([0, ...places, text.length]).toEqual(
       [0, ...places, text.length].sort((a, b) => a - b),
     );
-    const {citations} = splitQuery(text);
-    const queried = citations.flatMap(({references}) => references);
+    const queried = splitQuery(text).citations.flatMap((one) => one.references);
     expect(queried.every(referenceSpan)).toBe(true);
   }));
