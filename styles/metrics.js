@@ -9,6 +9,12 @@ export const metrics = {
 export const fontSizes = {title: 25, heading: 20, body: 18, small: 15};
 
 /** How far text may grow with the system's size, where more would crowd out the page. */
-export const textLimits = {header: 1.2, pinned: 1.4, title: 1.6};
+export const textLimits = {
+  // Headers, charts, and text that is already large.
+  tight: 1.2,
+  // What stays in place while the page scrolls.
+  pinned: 1.4,
+  title: 1.6,
+};
 
 export const cardShadow = '3px 3px 6px rgba(15, 122, 114, 0.2)';

@@ -12,10 +12,10 @@ const INKS = {
   plain: palette.deepPine,
 };
 
-// Paper's Button cuts its label to one line, which loses words at large text sizes.
 /**
  * `kind` is 'primary', 'secondary', 'danger' or 'plain'. `small` is for a button
- * inside a row or a notice, and `name` overrides the spoken label.
+ * inside a row or a notice, and `name` overrides the spoken label. Paper's Button
+ * is not used, because it cuts its label to one line at large text sizes.
  */
 export default function ActionButton(props) {
   const {

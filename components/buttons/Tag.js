@@ -53,6 +53,8 @@ export default function Tag(props) {
         <Touchable
           label={pressName}
           aria-pressed={selected}
+          // Phones do not know aria-pressed.
+          accessibilityState={{selected}}
           onPress={onPress}
           style={[styles.content, styles.roomy]}
         >

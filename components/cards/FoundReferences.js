@@ -2,17 +2,15 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {formatCount, t} from '../../logic/wording/index.js';
 import ActionButton from '../buttons/ActionButton.js';
+import Gradually from '../layout/Gradually.js';
 import BodyText from '../text/BodyText.js';
 import Icon from '../text/Icon.js';
 import Card from './Card.js';
 
-const SHOWN_AT_FIRST = 5;
-const SHOWN_PER_TAP = 40;
-
 /** The passages that a manuscript cites, each linked or one tap from it. */
 export default function FoundReferences(props) {
   const {found, onLink, testID} = props;
-  const [shown, setShown] = useState(SHOWN_AT_FIRST);
+
   const unlinked = found.filter(({isLinked}) => !isLinked);
   // Those unlinked on opening come first, and keep their places as they are linked.
   const [offered] = useState(() => new Set(unlinked.map(({key}) => key)));
@@ -34,34 +32,29 @@ export default function FoundReferences(props) {
             })
           : t('studyHelp.found.none')}
       </BodyText>
-      {ordered.slice(0, shown).map(({key, reference, isLinked}) => (
-        <View key={key} style={styles.row}>
-          <BodyText style={styles.label}>{reference.label}</BodyText>
-          {isLinked ? (
-            <>
-              <Icon name="check" size={20} />
-              <BodyText small tone="accent">
-                {t('studyHelp.found.linked')}
-              </BodyText>
-            </>
-          ) : (
-            <ActionButton
-              small
-              kind="secondary"
-              label={t('studyHelp.found.link')}
-              name={t('studyHelp.found.linkNamed', {label: reference.label})}
-              onPress={() => onLink(reference)}
-            />
-          )}
-        </View>
-      ))}
-      {shown < found.length && (
-        <ActionButton
-          kind="plain"
-          label={t('studyHelp.found.showMore')}
-          onPress={() => setShown(shown + SHOWN_PER_TAP)}
-        />
-      )}
+      <Gradually items={ordered} first={5} name={t('studyHelp.found.heading')}>
+        {({key, reference, isLinked}) => (
+          <View key={key} style={styles.row}>
+            <BodyText style={styles.label}>{reference.label}</BodyText>
+            {isLinked ? (
+              <>
+                <Icon name="check" size={20} />
+                <BodyText small tone="accent">
+                  {t('studyHelp.found.linked')}
+                </BodyText>
+              </>
+            ) : (
+              <ActionButton
+                small
+                kind="secondary"
+                label={t('studyHelp.found.link')}
+                name={t('studyHelp.found.linkNamed', {label: reference.label})}
+                onPress={() => onLink(reference)}
+              />
+            )}
+          </View>
+        )}
+      </Gradually>
     </Card>
   );
 }

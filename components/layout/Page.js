@@ -33,7 +33,11 @@ export default function Page(props) {
         {marginLeft: insets.left, marginRight: insets.right},
       ]}
     >
-      {title !== undefined && <PageHeader title={title} actions={actions} />}
+      {title === undefined ? (
+        <View style={{height: insets.top}} />
+      ) : (
+        <PageHeader title={title} actions={actions} />
+      )}
       <View style={styles.body}>
         {scroll ? (
           <FieldScroller contentContainerStyle={pageContent}>

@@ -16,7 +16,7 @@ export default function PageHeader(props) {
   const isPushed = navigation.getState().routes[0].key !== key;
   return (
     <View style={[styles.bar, {paddingTop: top}]}>
-      <TextLimit value={textLimits.header}>
+      <TextLimit value={textLimits.tight}>
         {isPushed && (
           <IconAction
             icon="arrow-left"

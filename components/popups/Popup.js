@@ -68,7 +68,7 @@ function OpenPopup(props) {
         >
           <View style={styles.titleBar}>
             <Heading
-              maxFontSizeMultiplier={textLimits.header}
+              maxFontSizeMultiplier={textLimits.tight}
               style={styles.title}
             >
               {title}

@@ -1,13 +1,9 @@
-import {StyleSheet, View} from 'react-native';
-import {ProgressBar} from 'react-native-paper';
 import ActionButton from '../../components/buttons/ActionButton.js';
 import Card from '../../components/cards/Card.js';
 import Page from '../../components/layout/Page.js';
+import Progress from '../../components/layout/Progress.js';
 import BodyText from '../../components/text/BodyText.js';
 import {formatCount, t} from '../../logic/wording/index.js';
-import {palette} from '../../styles/palette.js';
-
-const BAR_HEIGHT = 12;
 
 export default function ProgressStep(props) {
   const {progress, onStop} = props;
@@ -16,14 +12,7 @@ export default function ProgressStep(props) {
   return (
     <Page title={t('importing.title')} testID="import.progress">
       <Card title={title}>
-        <View style={styles.track}>
-          <ProgressBar
-            aria-label={title}
-            progress={done / total}
-            color={palette.pine}
-            style={styles.bar}
-          />
-        </View>
+        <Progress label={title} share={done / total} />
         <BodyText bold>
           {t('importing.progress.count', {
             done: formatCount(done),
@@ -44,12 +33,3 @@ export default function ProgressStep(props) {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  track: {height: BAR_HEIGHT},
-  bar: {
-    backgroundColor: palette.seafoam,
-    borderRadius: BAR_HEIGHT / 2,
-    height: BAR_HEIGHT,
-  },
-});

@@ -1,5 +1,5 @@
 import {useWatch} from 'react-hook-form';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {Keyboard, Pressable, StyleSheet, View} from 'react-native';
 import Touchable from '../../components/buttons/Touchable.js';
 import FieldFrame, {inputBox} from '../../components/inputs/FieldFrame.js';
 import BodyText from '../../components/text/BodyText.js';
@@ -18,6 +18,13 @@ export default function ManuscriptCard(props) {
   const action = t(
     text ? 'sermonEditor.manuscript.continue' : 'sermonEditor.manuscript.write',
   );
+
+  function open() {
+    // The form is only hidden, so its focused field would go on taking the keys.
+    Keyboard.dismiss();
+    manuscript.open();
+  }
+
   return (
     <FieldFrame label={t('common.fields.manuscript')} error={manuscript.error}>
       <View style={styles.card}>
@@ -25,7 +32,7 @@ export default function ManuscriptCard(props) {
           <Pressable
             accessible={false}
             tabIndex={-1}
-            onPress={manuscript.open}
+            onPress={open}
             style={styles.preview}
           >
             <BodyText numberOfLines={3}>
@@ -37,7 +44,7 @@ export default function ManuscriptCard(props) {
         <Touchable
           testID="sermonEditor.openManuscript"
           label={action}
-          onPress={manuscript.open}
+          onPress={open}
           style={styles.action}
         >
           <Icon name="fountain-pen-tip" size={22} />

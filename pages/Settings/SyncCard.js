@@ -1,8 +1,7 @@
-import {StyleSheet, View} from 'react-native';
-import {ProgressBar} from 'react-native-paper';
 import ActionButton from '../../components/buttons/ActionButton.js';
 import Card from '../../components/cards/Card.js';
 import {SYNC_ICONS} from '../../components/cards/SyncBanner.js';
+import Progress from '../../components/layout/Progress.js';
 import WrapRow from '../../components/layout/WrapRow.js';
 import BodyText from '../../components/text/BodyText.js';
 import Heading from '../../components/text/Heading.js';
@@ -19,12 +18,7 @@ export default function SyncCard(props) {
       </WrapRow>
       {Boolean(status.detail) && <BodyText>{status.detail}</BodyText>}
       {status.progress !== null && (
-        <View style={styles.progress}>
-          <ProgressBar
-            aria-label={status.title}
-            animatedValue={status.progress}
-          />
-        </View>
+        <Progress label={status.title} share={status.progress} />
       )}
       <BodyText small tone="quiet">
         {status.lastSynced}
@@ -45,5 +39,3 @@ export default function SyncCard(props) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({progress: {height: 4}});

@@ -18,7 +18,7 @@ const totalLabel = (bar) => () => (
     small
     bold
     numberOfLines={1}
-    maxFontSizeMultiplier={textLimits.header}
+    maxFontSizeMultiplier={textLimits.tight}
   >
     {formatCount(totalOf(bar))}
   </BodyText>
@@ -29,7 +29,7 @@ const yearLabel = (year, isChosen) => () => (
     small
     bold={isChosen}
     tone={isChosen ? 'accent' : 'quiet'}
-    maxFontSizeMultiplier={textLimits.header}
+    maxFontSizeMultiplier={textLimits.tight}
     style={styles.year}
   >
     {year}

@@ -1,5 +1,4 @@
 import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import BodyText from '../../components/text/BodyText.js';
 import Heading from '../../components/text/Heading.js';
 import Icon from '../../components/text/Icon.js';
@@ -9,13 +8,12 @@ import {metrics, textLimits} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
 
 export default function Masthead() {
-  const {top} = useSafeAreaInsets();
   return (
-    <View style={[styles.masthead, {marginTop: top}]}>
+    <View style={styles.masthead}>
       <View style={styles.mark}>
         <Icon name="book-open-page-variant" color={palette.mist} size={44} />
       </View>
-      <TextLimit value={textLimits.header}>
+      <TextLimit value={textLimits.tight}>
         <Heading large aria-level={1} style={styles.centred}>
           {t('common.appName')}
         </Heading>
