@@ -2,6 +2,8 @@ import {readdirSync, readFileSync, writeFileSync} from 'node:fs';
 import {homedir} from 'node:os';
 import {join} from 'node:path';
 import {
+  DATABASES,
+  emptyStorage,
   runCli,
   scratchFolder,
   serve,
@@ -70,10 +72,22 @@ test('the command fails with one line that names the setting', async () => {
     status: 1,
     stderr: `sermon-library: PORT ${port} is in use.\n`,
   });
-  expect(runCli(['backup', scratchFolder()]).stderr).toMatch(
-    /^sermon-library: DATA_DIR .* holds no library\.\n$/,
-  );
 });
+
+test.each(DATABASES)(
+  'a backup of %s with no library is refused, and makes none',
+  async (database) => {
+    const env = await emptyStorage({database, store: 'disk'});
+    const name = env.DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR';
+    const refused = {
+      status: 1,
+      stderr: `sermon-library: ${name} cannot be used: it holds no library.\n`,
+    };
+
+    expect(runCli(['backup', scratchFolder()], env)).toMatchObject(refused);
+    expect(runCli(['backup', scratchFolder()], env)).toMatchObject(refused);
+  },
+);
 
 test('storage that cannot be used is refused by name', async () => {
   const file = join(scratchFolder(), 'file');

@@ -1,8 +1,5 @@
-import {existsSync} from 'node:fs';
 import {resolve} from 'node:path';
 import {restoreBackup, writeBackup} from '../backup/backupFolder.js';
-import {sqliteFile} from '../database/openDatabase.js';
-import {badSetting} from '../settings.js';
 import {withStorage} from './withStorage.js';
 
 const datedName = () =>
@@ -12,12 +9,13 @@ const contents = ({accounts, files}) =>
   `accounts: ${accounts}, files: ${files}`;
 
 export async function backUp(settings, {folder = datedName()}) {
-  // A mistyped DATA_DIR must not give a backup that is complete and empty.
-  if (!settings.databaseUrl && !existsSync(sqliteFile(settings.dataDir))) {
-    throw badSetting('DATA_DIR', `${settings.dataDir} holds no library`);
-  }
   const path = resolve(folder);
-  const counts = await withStorage(settings, (live) => writeBackup(live, path));
+  // A mistyped setting must not give a backup that is complete and empty.
+  const counts = await withStorage(
+    settings,
+    (live) => writeBackup(live, path),
+    {mustExist: true},
+  );
   console.log(`Backed up to ${path} (${contents(counts)}).`);
   if (counts.gone > 0) {
     console.error(

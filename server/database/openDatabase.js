@@ -1,4 +1,4 @@
-import {mkdirSync} from 'node:fs';
+import {existsSync, mkdirSync} from 'node:fs';
 import {join} from 'node:path';
 import {badSetting} from '../settings.js';
 import {migrate} from './migrate.js';
@@ -6,20 +6,36 @@ import {openSqlite} from './sqlite.js';
 
 export const sqliteFile = (dataDir) => join(dataDir, 'library.sqlite');
 
-async function connect({databaseUrl, dataDir}) {
+const noLibrary = () => new Error('it holds no library');
+
+async function connect({databaseUrl, dataDir}, mustExist) {
   if (databaseUrl) {
     const {openPostgres} = await import('./postgres.js');
     return openPostgres(databaseUrl);
+  }
+  if (mustExist && !existsSync(sqliteFile(dataDir))) {
+    throw noLibrary();
   }
   mkdirSync(dataDir, {recursive: true, mode: 0o700});
   return openSqlite(sqliteFile(dataDir));
 }
 
-/** The database that the settings name, with its schema up to date. */
-export async function openDatabase(settings) {
+const hasTables = async (db) =>
+  (await db.introspection.getTables()).some(
+    ({name}) => name === 'record_totals',
+  );
+
+/**
+ * The database that the settings name, with its schema up to date. With
+ * `mustExist`, one that holds no library is refused and left as it is.
+ */
+export async function openDatabase(settings, {mustExist} = {}) {
   let db;
   try {
-    db = await connect(settings);
+    db = await connect(settings, mustExist);
+    if (mustExist && !(await hasTables(db))) {
+      throw noLibrary();
+    }
     await migrate(db);
     return db;
   } catch (error) {
