@@ -74,9 +74,11 @@ export async function listChurches(db) {
 export async function listOccasions(db) {
   const rows = await db.all(
     `SELECT occasion FROM (
-       SELECT occasion FROM sermons WHERE deleted_at IS NULL
-       UNION ALL SELECT occasion FROM engagements WHERE deleted_at IS NULL)
-     WHERE occasion <> '' GROUP BY occasion ORDER BY COUNT(*) DESC, occasion`,
+       SELECT occasion, COUNT(*) AS uses FROM sermons WHERE deleted_at IS NULL GROUP BY occasion
+       UNION ALL
+       SELECT occasion, COUNT(*) FROM engagements INDEXED BY engagements_by_occasion
+       WHERE deleted_at IS NULL GROUP BY occasion)
+     WHERE occasion <> '' GROUP BY occasion ORDER BY SUM(uses) DESC, occasion`,
   );
   return rows.map(({occasion}) => occasion);
 }

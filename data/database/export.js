@@ -1,12 +1,10 @@
 import {nowText} from './engagements.js';
 import {isLiveSermon} from './liveSermons.js';
+import {LONG_FIELDS} from './migrations/001/search.js';
 import {LISTED, selectRows} from './rows.js';
 
 const BYTES_A_PAGE = 1_000_000;
 const BYTES_BESIDE_TEXT = 2000;
-
-/** The sermon fields that can outgrow a spreadsheet's cell. */
-const LONG_FIELDS = ['outline', 'notes', 'manuscript'];
 
 // octet_length reads a row's header and none of its text.
 const bytesOf = (fields) =>

@@ -5,15 +5,15 @@
 export const LOCAL_YEAR = `CAST(CASE WHEN substr(starts_at, 6, 5) IN ('12-31', '01-01')
   THEN datetime(starts_at, utc_offset_minutes || ' minutes') ELSE starts_at END AS INTEGER)`;
 
-const LIVE = 'WHERE deleted_at IS NULL';
-
+// None is partial: SQLite would scan such an index for any query on live rows, and
+// then look each row up.
 export default [
   `CREATE INDEX engagements_by_year ON engagements
-    (${LOCAL_YEAR}, sermon_id, starts_at, utc_offset_minutes, deleted_at) ${LIVE}`,
+    (${LOCAL_YEAR}, sermon_id, starts_at, utc_offset_minutes, deleted_at)`,
   `CREATE INDEX engagements_to_add_up ON engagements
-    (${LOCAL_YEAR}, currency, paid, honorarium_minor, starts_at, utc_offset_minutes, deleted_at) ${LIVE}`,
-  `CREATE INDEX engagements_by_occasion ON engagements (occasion, deleted_at) ${LIVE}`,
-  `CREATE INDEX sermons_by_occasion ON sermons (occasion, deleted_at) ${LIVE}`,
+    (${LOCAL_YEAR}, currency, paid, honorarium_minor, starts_at, utc_offset_minutes, deleted_at)`,
+  `CREATE INDEX engagements_by_occasion ON engagements (occasion, deleted_at)`,
+  `CREATE INDEX sermons_by_occasion ON sermons (occasion, deleted_at)`,
   `CREATE INDEX sermons_by_creation ON sermons (created_at, id,
-    octet_length(outline), octet_length(notes), octet_length(manuscript), deleted_at) ${LIVE}`,
+    octet_length(outline), octet_length(notes), octet_length(manuscript), deleted_at)`,
 ];
