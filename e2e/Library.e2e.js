@@ -11,17 +11,15 @@ import {withBrowser} from './support/browser.js';
 
 const world = withBrowser();
 
-const rows = (page) => page.getByTestId('library.row');
-
-async function expectTitles(page, titles) {
-  await rows(page).nth(titles.length).waitFor({state: 'detached'});
-  await rows(page)
-    .filter({hasText: titles.at(-1)})
-    .waitFor();
-  expect(await page.getByTestId('library.row.title').allTextContents()).toEqual(
-    titles,
+// Each keystroke has its own results, so the titles are compared all at once.
+const expectTitles = (page, titles) =>
+  page.waitForFunction(
+    (wanted) =>
+      [...document.querySelectorAll('[data-testid="library.row.title"]')]
+        .map((title) => title.textContent)
+        .join('\n') === wanted,
+    titles.join('\n'),
   );
-}
 
 async function libraryOf(...sermons) {
   const page = await world.openDevice();

@@ -31,8 +31,9 @@ test('acceptance check 5: Honoraria by currency', async () => {
 
   await openTab(page, 'Statistics');
   const year = `${new Date().getFullYear()}`;
-  const honoraria = await page.getByTestId('statistics.honoraria').innerText();
-  expect(honoraria.split('\n')).toEqual([
+  const honoraria = page.getByTestId('statistics.honoraria');
+  await honoraria.getByText('GBP 50.00').waitFor();
+  expect((await honoraria.innerText()).split('\n')).toEqual([
     'Honoraria',
     year,
     'GBP 50.00',
