@@ -11,7 +11,8 @@ import {ahead, matchAt, skip, SPACE, WORD_END} from './patterns.js';
 import {isMeasure, mayCount, pausesAt, startsSentence} from './proseClues.js';
 import {readBookAt} from './readBook.js';
 
-// `citing` is the citation being read: {text, name, isTyped, style, isBracketed}.
+// `citing` is the citation being read: {text, name, isTyped, style, isBracketed,
+// hasVerseComma}.
 
 const VERSE_WORD = `(?:verses?|vers?|vss?|vv?)${WORD_END}\\.?`;
 const TO_VERSE =
@@ -37,6 +38,7 @@ const RUNS_ON =
   /(?!ff?\b|vv?\d)[a-z]|[%°]|:\d|,\d00\b|\/\d\d?\/|([-.])\d\d?\1\d\d/iy;
 const OUTLINE_NUMBER = /\d{1,2}[.)][^\S\n]{1,3}[^\s\d]/y;
 const WORD_AHEAD = /\.?\s?[A-Za-z]{2}/y;
+const COMMA = 44;
 const COLON = 58;
 const CLOSING_BRACKET = 41;
 
@@ -133,6 +135,7 @@ function readUnsignedVerse(citing, chapter) {
   let isLikely = isTyped;
   if (sign === ',' || sign === ';') {
     isLikely = exists && isVerseAfterListSign(citing, chapter, verse);
+    citing.hasVerseComma ||= isLikely && sign === ',';
   } else if (!isTyped) {
     isLikely =
       exists &&
@@ -191,6 +194,18 @@ function toPoint(text, number, chapter, verse, hasSign) {
 const marked = (point, start) =>
   point && {...point, start, isMarked: true, isBare: false};
 
+// A citation that has put a comma before verses goes on so: "Gen 1,1-2,4; 3,15".
+function readCommaVerse({text, name}, chapter, versesOf) {
+  const verse = readNumber(text, chapter.end + 1);
+  const isChapter =
+    chapter.value > versesOf &&
+    chapter.value <= name.book.verses.length &&
+    text[chapter.start - 1] !== ',';
+  return isChapter && verse?.value <= highestVerse(name.book, chapter.value)
+    ? verse
+    : null;
+}
+
 function readFromNumber(citing, number, versesOf) {
   const {text} = citing;
   const next = text.charCodeAt(number.end);
@@ -203,7 +218,12 @@ function readFromNumber(citing, number, versesOf) {
       false,
     );
   }
-  const tight = next === COLON && readNumber(text, number.end + 1);
+  const tight =
+    next === COLON
+      ? readNumber(text, number.end + 1)
+      : next === COMMA &&
+        citing.hasVerseComma &&
+        readCommaVerse(citing, number, versesOf);
   const signed =
     tight && tight.style === DIGITS ? tight : readSignedVerse(citing, number);
   if (signed) {
