@@ -68,7 +68,7 @@ test('a theme, the series and a reference each list the sermons that share it', 
   await openSermon(
     GRACE,
     {title: 'Same theme', themes: ['grace']},
-    {title: 'Same series', series: 'Weakness'},
+    {title: 'Same series', series: 'weakness'},
     {title: 'Same passage', references: parseReferences('2 Cor 12:7-10')},
   );
   for (const [link, title] of [

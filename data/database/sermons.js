@@ -1,6 +1,7 @@
 import {AppError} from '../../logic/contract/AppError.js';
 import {newId} from '../../logic/contract/ids.js';
 import {referencesProblem} from '../../logic/scripture/index.js';
+import {facetKey} from '../../logic/search/facets.js';
 import {
   planReferenceChanges,
   shownReferences,
@@ -13,7 +14,7 @@ import {
 import {dropDraft} from './drafts.js';
 import {addRows, deleteRows, saveRows} from './edits.js';
 import {readLocalValue} from './localValues.js';
-import {selectRows} from './rows.js';
+import {LISTED, selectRows} from './rows.js';
 import {changeThemes, listSermonThemes} from './themes.js';
 import {keepVersion} from './versions.js';
 
@@ -55,12 +56,22 @@ export const readSermon = (db, id) =>
 export const readSermonStamp = (db, id) =>
   db.get('SELECT updated_at, deleted_at FROM sermons WHERE id = ?', [id]);
 
-export const listSeriesSermons = (db, series) =>
-  db.all(
-    `SELECT id, title FROM sermons WHERE series = ? AND deleted_at IS NULL
-     ORDER BY created_at, number`,
-    [series],
+/** The sermons of a series in order, however its name was capitalised or accented. */
+export async function listSeriesSermons(db, series) {
+  const key = facetKey(series);
+  const names = await db.all(
+    `SELECT DISTINCT series FROM sermons INDEXED BY sermons_by_series
+     WHERE series IS NOT NULL AND deleted_at IS NULL`,
   );
+  const spellings = names
+    .map((row) => row.series)
+    .filter((name) => facetKey(name) === key);
+  return db.all(
+    `SELECT id, title FROM sermons INDEXED BY sermons_by_series
+     WHERE series IN ${LISTED} AND deleted_at IS NULL ORDER BY created_at, number`,
+    [JSON.stringify(spellings)],
+  );
+}
 
 /** The values in use for `series` or `default_location`, the latest first. */
 export async function listUsedValues(db, field) {
