@@ -1,5 +1,6 @@
 import {findInText} from '../../../logic/search/findWords.js';
 import {snippet} from '../../../logic/search/highlight.js';
+import {isCitation} from '../../../logic/search/parseQuery.js';
 import {hasUnspacedScript} from '../../../logic/search/searchForms.js';
 import {
   fieldOfText,
@@ -17,14 +18,16 @@ const WANTED_TEXTS = `SELECT text_id, clue, ${textSql('text_id')} AS body
   FROM (SELECT value ->> 0 AS text_id, value ->> 1 AS clue FROM json_each(?) LIMIT -1)
   CROSS JOIN sermons ON number = ${sermonOfTextSql('text_id')} LIMIT -1`;
 
-// What SQLite can look for by itself. A long term loses its first letter, which may
-// be a capital. A short word gets a space in front, to skip "heart" for "art".
-function clueFor({written}) {
+// What SQLite can look for by itself. A long term or a citation loses its first
+// letter, which may be a capital. A short word gets a space in front, to skip
+// "heart" for "art".
+function clueFor(term) {
+  const {written} = term;
   if (hasUnspacedScript(written)) {
     return written;
   }
-  if (written.length > 7) {
-    return written.replace(/^[a-z]/, '');
+  if (written.length > 7 || isCitation(term)) {
+    return written.replace(/^(?:\d )?[a-z](?=...)/, '');
   }
   return /^\S{5}/.test(written) ? written : ` ${written}`;
 }
