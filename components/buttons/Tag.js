@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {t} from '../../logic/wording/index.js';
 import {metrics} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
@@ -6,6 +6,9 @@ import BodyText from '../text/BodyText.js';
 import Icon from '../text/Icon.js';
 import IconAction from './IconAction.js';
 import Touchable from './Touchable.js';
+
+// Phones know only the second, which a browser does not allow on a button.
+const CHOSEN = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 
 /** A chip. With `onPress` or `onRemove` it is thumb-sized; without, a compact label. */
 export default function Tag(props) {
@@ -52,9 +55,7 @@ export default function Tag(props) {
       {onPress ? (
         <Touchable
           label={pressName}
-          aria-pressed={selected}
-          // Phones do not know aria-pressed.
-          accessibilityState={{selected}}
+          {...{[CHOSEN]: selected}}
           onPress={onPress}
           style={[styles.content, styles.roomy]}
         >

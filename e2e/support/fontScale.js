@@ -49,24 +49,29 @@ function growText(scale) {
  * context must block service workers, or they would serve the app unchanged.
  */
 export async function setFontScale(page, scale) {
-  let isPatched = false;
+  const scripts = await page.evaluate(() =>
+    [...document.querySelectorAll('script[src], [rel=modulepreload]')].map(
+      ({src, href}) => src ?? href,
+    ),
+  );
+  const codes = await Promise.all(
+    scripts.map(async (url) => (await fetch(url)).text()),
+  );
+  const index = codes.findIndex((code) => code.includes(FIXED_SCALE));
+  if (index < 0) {
+    throw new Error(`react-native-web no longer holds "${FIXED_SCALE}".`);
+  }
+  await page.route(scripts[index], (route) =>
+    route.fulfill({
+      contentType: 'text/javascript',
+      body: codes[index].replaceAll(FIXED_SCALE, `fontScale:${scale}`),
+    }),
+  );
   await page.addInitScript(growText, scale);
-  await page.route('**/assets/*.js', async (route) => {
-    const response = await route.fetch();
-    const code = await response.text();
-    isPatched ||= code.includes(FIXED_SCALE);
-    await route.fulfill({
-      response,
-      body: code.replaceAll(FIXED_SCALE, `fontScale:${scale}`),
-    });
-  });
   await page.reload();
-  // Proof that the app took both, so that a check cannot pass on small text.
+  // Proof that the text grew, so that a check cannot pass on small text.
   await page.waitForFunction(
     (size) => document.querySelector('input')?.style.fontSize === size,
     `${fontSizes.body * scale}px`,
   );
-  if (!isPatched) {
-    throw new Error('react-native-web no longer holds `fontScale:1`.');
-  }
 }
