@@ -8,6 +8,7 @@ import {
   signUp,
   withRealServer,
 } from '../../jest/app.js';
+import * as fieldFrame from '../../components/inputs/FieldFrame.js';
 import * as measure from '../../logic/manuscript/measure.js';
 import * as masthead from '../../pages/Welcome/Masthead.js';
 
@@ -40,6 +41,31 @@ test('Back leaves an editor that keeps throwing, and the last keystroke is in it
   await press(/^Continue your draft, Grace/);
   expect(await screen.findByText('Last words')).toBeOnTheScreen();
 });
+
+test.each([
+  ['Engagements', 'Add engagement', 'Church', 'Notes'],
+  ['Settings', /^Public profile/, 'Bio', 'Ministry role'],
+])(
+  'a form under %s that throws has its typing back when tried again, but not when opened anew',
+  async (tab, opener, first, second) => {
+    await signUp();
+    await openTab(tab);
+    await press(opener);
+    await fill(first, 'Bethel');
+    const fault = sabotage(fieldFrame, 'default');
+    await fill(second, 'Last words');
+    await screen.findByText(FAILED);
+    fault.mockRestore();
+    await press('Try again');
+    expect(await screen.findByLabelText(first)).toHaveDisplayValue('Bethel');
+    expect(screen.getByLabelText(second)).toHaveDisplayValue('Last words');
+
+    await press('Back');
+    await press('Discard changes');
+    await press(opener);
+    expect(await screen.findByLabelText(first)).toHaveDisplayValue('');
+  },
+);
 
 test('a tab that throws leaves the other tabs working, and can be tried again', async () => {
   await signUp();

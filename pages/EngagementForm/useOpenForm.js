@@ -11,6 +11,7 @@ import {
   useLibraryMutation,
   useLibraryQuery,
 } from '../../data/store/libraryQueries.js';
+import {useKeptTyping} from '../../data/store/useKeptTyping.js';
 import {useLeaveGuard} from '../../data/store/useLeaveGuard.js';
 import {
   changedFields,
@@ -35,9 +36,9 @@ async function store(db, {saved, values: opened, decimalSeparator}, values) {
 
 export default function useOpenForm(start) {
   const navigation = useNavigation();
-  const {control, handleSubmit, getValues, setValue, formState} = useForm({
-    defaultValues: start.values,
-  });
+  const form = useForm({defaultValues: start.values});
+  const {control, handleSubmit, getValues, setValue, formState} = form;
+  useKeptTyping(form);
   const [isAskingToDelete, setIsAskingToDelete] = useState(false);
 
   // Kept until it fails, so that a double tap saves once.

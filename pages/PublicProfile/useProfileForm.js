@@ -2,6 +2,7 @@ import {useForm} from 'react-hook-form';
 import {saveProfile} from '../../data/database/profile.js';
 import {useLibrary} from '../../data/store/LibraryContext.js';
 import {useLibraryMutation} from '../../data/store/libraryQueries.js';
+import {useKeptTyping} from '../../data/store/useKeptTyping.js';
 import {useLeaveGuard} from '../../data/store/useLeaveGuard.js';
 import {textRules} from '../../logic/contract/textRules.js';
 import {slugProblem, suggestSlug, tidySlug} from '../../logic/profileLink.js';
@@ -38,6 +39,7 @@ export default function useProfileForm(profile) {
   const {api, account} = useLibrary();
   const stored = formValues(profile, account);
   const form = useForm({values: stored, resetOptions: {keepDirtyValues: true}});
+  useKeptTyping(form);
 
   const saving = useLibraryMutation(
     async (db, fields) => {
