@@ -1,7 +1,5 @@
-import {createWriteStream} from 'node:fs';
 import {mkdir, open, rename, rm} from 'node:fs/promises';
 import {dirname, join} from 'node:path';
-import {pipeline} from 'node:stream/promises';
 
 /** Makes a file's bytes, or a folder's entries, outlast a power cut. */
 export async function flush(path, {isFolder} = {}) {
@@ -23,8 +21,14 @@ export function createDiskBlobs(root) {
       if (await mkdir(folder, {recursive: true, mode: 0o700})) {
         await flush(root, {isFolder: true});
       }
-      await pipeline(chunks, createWriteStream(partOf(id), {mode: 0o600}));
-      await flush(partOf(id));
+      // Opened first: a stream could still create the file after a refused upload's removal.
+      const part = await open(partOf(id), 'w', 0o600);
+      try {
+        await part.writeFile(chunks);
+        await part.sync();
+      } finally {
+        await part.close();
+      }
       await rename(partOf(id), pathOf(id));
       await flush(folder, {isFolder: true});
     },
