@@ -40,7 +40,6 @@ export default function MenuRow(props) {
           </BodyText>
         )}
       </View>
-
       <Icon name="chevron-right" color={palette.slate} />
     </Card>
   );

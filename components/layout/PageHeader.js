@@ -28,7 +28,6 @@ export default function PageHeader(props) {
           aria-level={1}
           large={!isPushed}
           numberOfLines={2}
-
           style={[styles.title, !isPushed && styles.firstTitle]}
         >
           {title}
@@ -44,7 +43,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     backgroundColor: palette.sage,
     flexDirection: 'row',
-
     paddingHorizontal: 6,
   },
   title: {flex: 1, marginHorizontal: 2, marginVertical: 16},

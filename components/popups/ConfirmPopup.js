@@ -10,7 +10,6 @@ export default function ConfirmPopup(props) {
     message,
     confirmLabel,
     cancelLabel = t('common.cancel'),
-
     busy,
     error,
     onConfirm,

@@ -32,7 +32,6 @@ export default function SermonPicker(props) {
         testID="engagementForm.picker"
         search={search}
         onOpen={({id}) => onChoose(id)}
-
         empty={
           <EmptyState
             title={t('engagements.form.noSermons')}

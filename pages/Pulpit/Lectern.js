@@ -60,7 +60,6 @@ export default function Lectern(props) {
       ]}
     >
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-
       {/* The pulpit has its own sizes, up to a few words a line. */}
       <TextLimit value={textLimits.tight}>
         <LecternBars lectern={lectern} colors={colors}>
@@ -101,7 +100,6 @@ export default function Lectern(props) {
           />
         </LecternBars>
       </TextLimit>
-
       {lectern.isAskingWhere && (
         <GoToPopup
           text={text}

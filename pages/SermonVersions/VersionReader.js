@@ -94,7 +94,6 @@ export default function VersionReader(props) {
       data={rows}
       renderItem={renderRow}
       ListHeaderComponent={header}
-
       contentContainerStyle={pageContent}
     />
   );

@@ -54,7 +54,6 @@ export default function SermonsByYear(props) {
         <View aria-hidden inert style={styles.chart}>
           <LazyYearChart
             bars={bars}
-
             chosenYear={chosenYear}
             colors={COLORS}
             width={width}

@@ -84,7 +84,6 @@ export default function useWelcome() {
       display_name: ruleFrom(displayNameProblem),
       server: ruleFrom(checkServer),
     },
-
     submit: handleSubmit(
       (values) => request.isPending || request.mutate(values),
       (errors) => setFocus(fields.find((name) => errors[name])),
@@ -94,7 +93,6 @@ export default function useWelcome() {
     notice:
       way === 'reset' && request.isSuccess ? t('welcome.resetSent') : notice,
     canChangeServer: CAN_CHANGE_SERVER,
-
     showServer: () => setIsServerShown(true),
   };
 }
