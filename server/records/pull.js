@@ -1,10 +1,12 @@
 import {isoTime, START_OF_TIME} from '../../logic/contract/times.js';
+import {readAsBytes} from '../database/readAsBytes.js';
 import {readEpoch} from './epoch.js';
 import {recordsOf} from './ledger.js';
 
 const MOST_ROWS = 2000;
 const SMALLEST_ROW_BYTES = 128;
 const MOST_PREVIEWED = 20;
+const COMMA = Buffer.from(',');
 const LIST_PARTS = ['sermon_themes', 'scripture_refs', 'engagements'];
 
 const sum = (records) => records.reduce((total, {bytes}) => total + bytes, 0);
@@ -16,13 +18,10 @@ function thatFit(records, maxBytes) {
   return end < 0 ? records : records.slice(0, Math.max(end, 1));
 }
 
-const readChanges = async (query) =>
-  (await query.select('change_json').execute()).map(
-    ({change_json}) => change_json,
-  );
+const readChanges = (db, query) => readAsBytes(db, query, 'change_json');
 
 /** The latest sermons with all that the Library shows of them. */
-async function readPreview(records, maxBytes) {
+async function readPreview(db, records, maxBytes) {
   const latest = await records
     .select(['row_id', 'bytes'])
     .where('table_name', '=', 'sermons')
@@ -39,10 +38,12 @@ async function readPreview(records, maxBytes) {
   const named = (table, rowIds) =>
     rowIds.length
       ? readChanges(
+          db,
           records.where('table_name', '=', table).where('row_id', 'in', rowIds),
         )
       : [];
   const parts = await readChanges(
+    db,
     records
       .where('sermon_id', 'in', ids)
       .where('table_name', 'in', LIST_PARTS)
@@ -78,14 +79,14 @@ async function readPage(db, ownerId, {since, skip, maxBytes, preview, count}) {
   const has_more = page.length < next.length;
 
   const previewed =
-    preview && has_more ? await readPreview(records, maxBytes) : [];
+    preview && has_more ? await readPreview(db, records, maxBytes) : [];
   if (previewed.length) {
     return {changes: previewed, last_pulled_at: START_OF_TIME, has_more};
   }
   // Stamps commit in order, so a row that changes between the two reads only moves later.
   const last = page.at(-1)?.stamp ?? since;
   const changes = page.length
-    ? await readChanges(unseen.where('stamp', '<=', last).orderBy('stamp'))
+    ? await readChanges(db, unseen.where('stamp', '<=', last).orderBy('stamp'))
     : [];
   const {total} =
     count && has_more
@@ -96,10 +97,14 @@ async function readPage(db, ownerId, {since, skip, maxBytes, preview, count}) {
   return {changes, last_pulled_at: isoTime(last), has_more, total};
 }
 
-/** The JSON of one page of a pull. `since` and the `skip` ranges are stamps. */
+/** The JSON of one page of a pull, as bytes. `since` and the `skip` ranges are stamps. */
 export async function pullChanges(db, ownerId, request, clock) {
   const epoch = await readEpoch(db);
   const {changes, ...page} = await readPage(db, ownerId, request);
   const rest = JSON.stringify({...page, epoch, server_time: isoTime(clock())});
-  return `{"changes":[${changes.join()}],${rest.slice(1)}`;
+  return Buffer.concat([
+    Buffer.from('{"changes":['),
+    ...changes.flatMap((change) => [COMMA, change]).slice(1),
+    Buffer.from(`],${rest.slice(1)}`),
+  ]);
 }

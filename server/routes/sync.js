@@ -66,9 +66,7 @@ export default async function syncRoutes(app) {
     {schema: pullSchema},
     async ({ownerId, query}, reply) => {
       const page = await pullChanges(db, ownerId, readPullQuery(query), now);
-      return reply
-        .type('application/json; charset=utf-8')
-        .send(Buffer.from(page));
+      return reply.type('application/json; charset=utf-8').send(page);
     },
   );
 
