@@ -18,8 +18,11 @@ const startNew = (origin, sermon) => ({
   stored: null,
 });
 
-async function resume(db, id, draft) {
-  const sermon = await readSermon(db, id);
+async function resume(db, id, known) {
+  const [sermon, draft] = await Promise.all([
+    readSermon(db, id),
+    known ?? readDraft(db, id),
+  ]);
   if (!sermon && !draft) {
     throw new AppError('sermon_missing', t('sermonEditor.missing'));
   }
@@ -56,7 +59,7 @@ export async function openDraft(db, request) {
     return startNew('prefilled', revisionOf(await readSermon(db, copyOf)));
   }
   if (sermonId) {
-    return resume(db, sermonId, await readDraft(db, sermonId));
+    return resume(db, sermonId);
   }
   const waiting = startsOver ? null : await readBlankDraft(db);
   return waiting ? resume(db, waiting.id, waiting) : startNew('blank');

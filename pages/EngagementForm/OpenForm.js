@@ -4,6 +4,7 @@ import SaveButton from '../../components/buttons/SaveButton.js';
 import Notice from '../../components/cards/Notice.js';
 import FormField from '../../components/inputs/FormField.js';
 import OccasionField from '../../components/inputs/OccasionField.js';
+import BelowTheFold from '../../components/layout/BelowTheFold.js';
 import Page from '../../components/layout/Page.js';
 import ConfirmPopup from '../../components/popups/ConfirmPopup.js';
 import DiscardPopup from '../../components/popups/DiscardPopup.js';
@@ -54,25 +55,27 @@ export default function OpenForm(props) {
           />
         )}
       />
-      <HonorariumFields
-        control={control}
-        decimalSeparator={start.decimalSeparator}
-      />
-      <FormField
-        testID="engagementForm.notes"
-        control={control}
-        name="notes"
-        label={t('common.fields.notes')}
-        rules={textRules('engagements', 'notes')}
-        multiline
-      />
-      {start.saved && (
-        <ActionButton
-          kind="danger"
-          label={t('engagements.form.delete')}
-          onPress={form.askToDelete}
+      <BelowTheFold>
+        <HonorariumFields
+          control={control}
+          decimalSeparator={start.decimalSeparator}
         />
-      )}
+        <FormField
+          testID="engagementForm.notes"
+          control={control}
+          name="notes"
+          label={t('common.fields.notes')}
+          rules={textRules('engagements', 'notes')}
+          multiline
+        />
+        {start.saved && (
+          <ActionButton
+            kind="danger"
+            label={t('engagements.form.delete')}
+            onPress={form.askToDelete}
+          />
+        )}
+      </BelowTheFold>
       <ConfirmPopup
         {...form.deleteQuestion}
         testID="engagementForm.deleteQuestion"
