@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-export const PAST_THE_PURGE_MS = 31 * DAY_MS;
+const PAST_THE_PURGE_MS = 31 * DAY_MS;
 
 const pick = fc.nat(11);
 const weighted = (...choices) =>
