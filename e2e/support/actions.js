@@ -23,9 +23,6 @@ export const shown = (page, text) =>
 
 export const see = (page, text) => shown(page, text).first().waitFor();
 
-export const seeNo = (page, text) =>
-  shown(page, text).first().waitFor({state: 'detached'});
-
 async function submitAccount(page, {email, password}, button) {
   await fill(page, 'E-mail', email);
   await fill(page, 'Password', password);
