@@ -58,7 +58,9 @@ test.each([
     fault.mockRestore();
     await press('Try again');
     expect(await screen.findByLabelText(first)).toHaveDisplayValue('Bethel');
-    expect(screen.getByLabelText(second)).toHaveDisplayValue('Last words');
+    expect(await screen.findByLabelText(second)).toHaveDisplayValue(
+      'Last words',
+    );
 
     await press('Back');
     await press('Discard changes');
