@@ -21,11 +21,11 @@ function clockOf(db) {
 
 /** What does not depend on the chosen year. */
 async function countByYear(db) {
-  const [sermons, engagements] = await Promise.all(
-    [countSermonsByYear, addUpEngagements].map((count) =>
-      count(db, clockOf(db)),
-    ),
-  );
+  const clock = clockOf(db);
+  const [sermons, engagements] = await Promise.all([
+    countSermonsByYear(db, clock),
+    addUpEngagements(db, clock),
+  ]);
   return {sermons, engagements};
 }
 

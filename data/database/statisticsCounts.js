@@ -3,7 +3,7 @@ import {
   MINOR_UNITS_SPLIT,
 } from '../../logic/statistics/figures.js';
 import {goneSermonsOf, idsExcept, LIVE_SERMON_IDS} from './liveSermons.js';
-import {LOCAL_YEAR} from './migrations/002/counting.js';
+import {LOCAL_YEAR, yearAt} from './migrations/002/counting.js';
 
 // Each count walks an index in its own order, with no sort and few look-ups.
 // `clock` is `{now, offset}`: an ISO time, and the device's UTC offset at New Year.
@@ -15,9 +15,7 @@ const pastEngagementsBy = (index) =>
    WHERE deleted_at IS NULL AND starts_at <= ? AND sermon_id IS NOT NULL`;
 
 // Each sermon that was never preached, with the year of its making. Binds offset, now.
-const UNPREACHED = `SELECT s.id,
-    CAST(CASE WHEN substr(created_at, 6, 5) IN ('12-31', '01-01')
-      THEN datetime(created_at, ? || ' minutes') ELSE created_at END AS INTEGER) AS year
+const UNPREACHED = `SELECT s.id, ${yearAt('created_at', '?')} AS year
   FROM (${idsExcept(LIVE_SERMON_IDS, `SELECT sermon_id ${pastEngagementsBy('sermon')}`)}) unpreached
   CROSS JOIN sermons s INDEXED BY sermons_in_brief ON s.id = unpreached.id`;
 

@@ -1,9 +1,13 @@
 // These cover Statistics and an export's plan, in the order in which each is read.
 // A query uses an indexed expression only if it repeats it, so they are exported.
 
-/** The year where an engagement took place. Only the days around New Year need the sum. */
-export const LOCAL_YEAR = `CAST(CASE WHEN substr(starts_at, 6, 5) IN ('12-31', '01-01')
-  THEN datetime(starts_at, utc_offset_minutes || ' minutes') ELSE starts_at END AS INTEGER)`;
+/** SQL for the year of `time` at a UTC `offset`. Only the days around New Year need the sum. */
+export const yearAt = (time, offset) =>
+  `CAST(CASE WHEN substr(${time}, 6, 5) IN ('12-31', '01-01')
+  THEN datetime(${time}, ${offset} || ' minutes') ELSE ${time} END AS INTEGER)`;
+
+/** The year where an engagement took place. */
+export const LOCAL_YEAR = yearAt('starts_at', 'utc_offset_minutes');
 
 // None is partial: SQLite would scan such an index for any query on live rows, and
 // then look each row up.
