@@ -27,7 +27,7 @@ async function readEntry(file, encoding) {
     const {code, message} =
       error instanceof AppError
         ? error
-        : {code: 'unreadable', message: t('importing.problems.unexpected')};
+        : {code: 'unreadable', message: t('importFiles.unexpected')};
     return {
       is_ticked: false,
       problem_code: code,

@@ -4,7 +4,7 @@ import {t} from '../wording/index.js';
 
 /** `code` is one of readSermonFile's five; `cause` picks the words for it. */
 export const importError = (code, cause, values) =>
-  new AppError(code, t(`importing.problems.${cause}`, values));
+  new AppError(code, t(`importFiles.${cause}`, values));
 
 export const tooManyBytes = (cause, limit) =>
   importError('too_large', cause, {limit: megabytes(limit)});

@@ -3,6 +3,7 @@ import common from './common.json' with {type: 'json'};
 import device from './device.json' with {type: 'json'};
 import engagements from './engagements.json' with {type: 'json'};
 import exporting from './exporting.json' with {type: 'json'};
+import importFiles from './importFiles.json' with {type: 'json'};
 import importing from './importing.json' with {type: 'json'};
 import library from './library.json' with {type: 'json'};
 import profile from './profile.json' with {type: 'json'};
@@ -23,6 +24,7 @@ export default {
   device,
   engagements,
   exporting,
+  importFiles,
   importing,
   library,
   profile,

@@ -1,11 +1,11 @@
 // mammoth's reader, without its front door: that one unzips with no limit on size,
 // needs a global TextDecoder, and goes on to make HTML, which is not wanted here.
 import docxReader from 'mammoth/lib/docx/docx-reader.js';
-import {LIMITS} from '../../contract/limits.js';
-import {decodeText} from '../decodeText.js';
-import {importError, tooManyBytes} from '../importError.js';
-import {listZip, totalOf} from '../zip/listZip.js';
-import {unpackEntry} from '../zip/unpackEntry.js';
+import {LIMITS} from '../../../contract/limits.js';
+import {decodeText} from '../../decodeText.js';
+import {importError, tooManyBytes} from '../../importError.js';
+import {listZip, totalOf} from '../../zip/listZip.js';
+import {unpackEntry} from '../../zip/unpackEntry.js';
 import {documentText} from './documentText.js';
 
 // Several times what the longest manuscript needs; more would exhaust a phone's memory.
