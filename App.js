@@ -6,6 +6,10 @@ import {PaperProvider} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider, useSelector} from 'react-redux';
 import PageGuard from './components/layout/PageGuard.js';
+import {
+  SnackbarContext,
+  useSnackbarState,
+} from './components/popups/Snackbar.js';
 import Icon from './components/text/Icon.js';
 import {reportError} from './data/device/crashReports.js';
 import {
@@ -13,6 +17,7 @@ import {
   RuntimeContext,
   useAccounts,
 } from './data/store/LibraryContext.js';
+import {ShowSnackbarContext} from './data/store/useSnackbar.js';
 import Navigation from './Navigation.js';
 import Launch from './pages/Launch/Launch.js';
 import Welcome from './pages/Welcome/Welcome.js';
@@ -20,6 +25,16 @@ import {palette} from './styles/palette.js';
 import {paperTheme} from './styles/theme.js';
 
 const paperSettings = {icon: Icon};
+
+// Inside the open library, so that no Undo outlives its account.
+function Snackbars(props) {
+  const [snackbar, showSnackbar] = useSnackbarState();
+  return (
+    <ShowSnackbarContext value={showSnackbar}>
+      <SnackbarContext value={snackbar}>{props.children}</SnackbarContext>
+    </ShowSnackbarContext>
+  );
+}
 
 function CurrentPhase() {
   const accounts = useAccounts();
@@ -31,7 +46,9 @@ function CurrentPhase() {
   if (phase === 'open') {
     return (
       <LibraryContext value={accounts.library()}>
-        <Navigation />
+        <Snackbars>
+          <Navigation />
+        </Snackbars>
       </LibraryContext>
     );
   }

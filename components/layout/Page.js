@@ -1,9 +1,11 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {NavigationContext, useIsFocused} from '@react-navigation/native';
 import {useContext} from 'react';
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {metrics} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
+import Snackbar from '../popups/Snackbar.js';
 import FieldScroller from './FieldScroller.js';
 import Footer from './Footer.js';
 import PageHeader from './PageHeader.js';
@@ -15,6 +17,8 @@ export const pageContent = {
   padding: metrics.space,
 };
 
+const SnackbarWhileInView = () => (useIsFocused() ? <Snackbar /> : null);
+
 /**
  * A screen's frame: header, body and an optional fixed `footer`, clear of the
  * keyboard and the system bars. `scroll={false}` is for a body with its own list.
@@ -23,6 +27,7 @@ export default function Page(props) {
   const {title, actions, footer, scroll = true, children, testID} = props;
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const isInNavigator = Boolean(useContext(NavigationContext));
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -46,6 +51,7 @@ export default function Page(props) {
         ) : (
           children
         )}
+        {isInNavigator && <SnackbarWhileInView />}
       </View>
       {footer && <Footer>{footer}</Footer>}
       {!hasTabBar && (
