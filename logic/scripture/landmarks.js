@@ -37,5 +37,12 @@ const MARKS = [
   'hundred',
 ];
 
-/** A word that can start the numbers of a reference. */
-export const LANDMARK_WORD = `(?:${grouped([...ROMAN_NUMERALS, ...NUMBER_WORDS, ...MARKS])})(?![A-Za-z])`;
+const WORD = `(?:${grouped([...ROMAN_NUMERALS, ...NUMBER_WORDS, ...MARKS])})(?![A-Za-z])`;
+// "Psalm" is a landmark for "the 23rd Psalm". In "Psalm 23:1" the number is enough.
+const PSALM_AS_NAME = '(?<=Psalm) \\d{1,3}:\\d';
+
+/** A digit, or the character before a word that can start the numbers of a reference. */
+export const LANDMARK = new RegExp(
+  `\\d|[ \\n.(\\u00a0]${WORD}(?!${PSALM_AS_NAME})`,
+  'g',
+);

@@ -17,7 +17,7 @@ import {
 import {readNthVerse, readRangeEnd} from './readRange.js';
 import {toPassage} from './reference.js';
 
-export const JOINING_WORD =
+const JOINING_WORD =
   '(?:and|or|also|then|with|see|cf\\.?|vs\\.?(?=\\s\\d{1,3}:)|versus)';
 // The groups are the punctuation, the joining words, and a lectionary's bracket.
 const LIST_SIGN = ahead(
@@ -132,7 +132,7 @@ function touches(last, passage) {
 }
 
 /** Appends `passage`, or extends the last one if they touch. Returns the last one. */
-export function addPassage(passages, passage) {
+function addPassage(passages, passage) {
   const last = passages.length > 0 && passages[passages.length - 1];
   if (!(last && last.exists && passage.exists && touches(last, passage))) {
     passages.push(passage);
