@@ -141,8 +141,50 @@ test('a restore signs out no device that the backup knew', async () => {
   expect((await refresh(server, token)).status).toBe(200);
   // Told that the account was deleted, the device would erase its library.
   expect(await refresh(server, newcomer.refresh_token)).toMatchObject(
-    refusal(401, 'unauthorized'),
+    refusal(401, 'account_unknown'),
   );
+});
+
+test.each(['none', '', '\0.x.0.y'])(
+  'the token %j names no account, and is simply refused',
+  async (token) => {
+    expect(await refresh(await serve(), token)).toMatchObject(
+      refusal(401, 'unauthorized'),
+    );
+  },
+);
+
+test("a sign-up cannot choose its id, a lost account's included", async () => {
+  const server = await serve();
+  const restore = await server.backUp();
+  const {user} = await server.guest.signUp();
+  await restore();
+  const {body} = await server.guest.call('POST', '/auth/signup', {
+    ...user,
+    password: PASSWORD,
+  });
+  expect(body.user.email).toBe(user.email);
+  expect(body.user.id).not.toBe(user.id);
+});
+
+test('changing the password needs the current one, and signs out only the other devices', async () => {
+  const server = await serve({env: {AUTH_RATE_LIMIT: '2'}});
+  const phone = await server.guest.signUp();
+  const {email} = phone.user;
+  const tablet = await server.guest.signIn(email);
+  const change = (current_password, password = 'a new pass phrase') =>
+    phone.call('POST', '/account/password', {current_password, password});
+
+  expect(await change('a guess')).toMatchObject(refusal(403, 'wrong_password'));
+  expect((await change(PASSWORD, 'short')).status).toBe(400);
+  expect(await pullStatus(tablet)).toBe(200);
+  expect((await change(PASSWORD)).status).toBe(200);
+
+  expect(await pullStatus(tablet)).toBe(401);
+  expect((await refresh(server, phone.refresh_token)).status).toBe(200);
+  await expect(server.guest.signIn(email)).rejects.toMatchObject({status: 401});
+  await change('a guess');
+  expect((await change('another guess')).status).toBe(429);
 });
 
 test('a device unused for a year must sign in again', async () => {

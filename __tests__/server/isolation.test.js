@@ -40,6 +40,7 @@ const bodyAimedAt = ({user}, changes) => ({
   owner_id: user.id,
   email: user.email,
   password: 'not her password',
+  current_password: 'nor is this',
   display_name: 'Intruder',
   token: user.id,
   refresh_token: `${user.id}.secret.0.signature`,
@@ -88,7 +89,7 @@ test.each([
   const before = await ruth.pull();
   const intruder = await arrive(server, ruth);
   const json = bodyAimedAt(ruth, changes);
-  const bodies = {POST: json, PUT: pngBytes(2000, 'intruder')};
+  const bodies = {POST: json, PATCH: json, PUT: pngBytes(2000, 'intruder')};
   const routes = await listRoutes(server.guest);
   // Deleting goes last, since it ends the other account's sign-in.
   const ordered = [...routes.slice(1), ...routes.slice(1), routes[0]];

@@ -33,6 +33,13 @@ async function askForLink(options) {
   };
 }
 
+test('a link that lost its token gets a page that says so', async () => {
+  const {guest} = await serve();
+  const {status, text: page} = await guest.call('GET', '/auth/new-password');
+  expect(status).toBe(400);
+  expect(page).toContain('<h1>This link is not complete</h1>');
+});
+
 test('the link sets a new password once, and signs devices out', async () => {
   const {ruth, guest, open, choose, signIn} = await askForLink();
   await ruth.push([change('sermons', {title: 'Grace Enough'})]);

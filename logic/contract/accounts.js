@@ -14,5 +14,7 @@ export const ACCOUNT_FIELDS = {
     minLength: LIMITS.passwordMin,
     maxLength: LIMITS.passwordMax,
   },
+  // A password that is too short is simply a wrong one.
+  current_password: {type: 'string', maxLength: LIMITS.passwordMax},
   display_name: {type: 'string', maxLength: LIMITS.shortText, pattern: '\\S'},
 };

@@ -1,5 +1,6 @@
 import {AppError} from '../../logic/contract/AppError.js';
 import {writeAsOwner} from '../database/writeAsOwner.js';
+import {storePassword} from './passwordChange.js';
 import {digest, newSecret} from './secrets.js';
 import {findUser} from './users.js';
 
@@ -47,13 +48,6 @@ export async function resetPassword({db, now, passwords}, {token, password}) {
   const passwordHash = await passwords.hash(password);
   await writeAsOwner(db, ownerId, async (trx) => {
     await checkResetToken(trx, token, now());
-    await trx
-      .updateTable('users')
-      .set({password_hash: passwordHash})
-      .where('id', '=', ownerId)
-      .execute();
-    for (const table of ['reset_tokens', 'sessions']) {
-      await trx.deleteFrom(table).where('owner_id', '=', ownerId).execute();
-    }
+    await storePassword(trx, ownerId, passwordHash);
   });
 }

@@ -10,6 +10,7 @@ import {findUser, wasDeleted} from './users.js';
 
 const ACCESS_TOKEN_MS = 60 * 60 * 1000;
 const IDLE_SESSION_MS = 365 * 24 * 60 * 60 * 1000;
+const ACCOUNT_ID = /^[\da-f-]{36}$/;
 
 export const signInNeeded = () =>
   new AppError('unauthorized', 'Sign in to continue.', {status: 401});
@@ -77,13 +78,31 @@ export const openSession = (db, user, now) =>
     return issueTokens(trx, {session, secret, generation: 0, now});
   });
 
+/**
+ * Why a token has no session, since a device erases, locks or keeps open its
+ * library by the answer. Only an account's own devices are ever told its id.
+ */
+async function explainRefusal(db, ownerId) {
+  if (await wasDeleted(db, ownerId)) {
+    return accountDeleted();
+  }
+  if (!ACCOUNT_ID.test(ownerId) || (await findUser(db, {id: ownerId}))) {
+    return signInNeeded();
+  }
+  return new AppError(
+    'account_unknown',
+    'The server no longer knows this account.',
+    {status: 401},
+  );
+}
+
 export async function renewSession(db, token, now) {
   const {ownerId, secret, generation, session} = await readRefreshToken(
     db,
     token,
   );
   if (!session) {
-    throw (await wasDeleted(db, ownerId)) ? accountDeleted() : signInNeeded();
+    throw await explainRefusal(db, ownerId);
   }
   return writeAsOwner(db, ownerId, async (trx) => {
     const {numUpdatedRows} = await trx
@@ -97,6 +116,9 @@ export async function renewSession(db, token, now) {
       throw signInNeeded();
     }
     return issueTokens(trx, {session, secret, generation: generation + 1, now});
+  }).catch(async (error) => {
+    // A restore at this very moment also takes the user away, and deletes nobody.
+    throw error.status === 401 ? await explainRefusal(db, ownerId) : error;
   });
 }
 
@@ -107,14 +129,12 @@ export async function closeSession(db, token) {
   }
 }
 
-/** The id of the account that a live access token belongs to, or undefined. */
-export async function findTokenOwner(db, token, now) {
-  const session = await db
+/** The `{owner_id, session_hash}` of a live access token, or undefined. */
+export const findTokenSession = (db, token, now) =>
+  db
     .selectFrom('access_tokens')
     .innerJoin('sessions', 'sessions.hash', 'session_hash')
-    .select('owner_id')
+    .select(['owner_id', 'session_hash'])
     .where('access_tokens.hash', '=', digest(token))
     .where('access_tokens.expires_at', '>', now)
     .executeTakeFirst();
-  return session?.owner_id;
-}

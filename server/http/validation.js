@@ -3,6 +3,7 @@ import {AppError} from '../../logic/contract/AppError.js';
 const FIELD_NAMES = {
   email: 'E-mail',
   password: 'Password',
+  current_password: 'Current password',
   display_name: 'Display name',
 };
 

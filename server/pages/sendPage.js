@@ -1,8 +1,9 @@
+import {hash} from 'node:crypto';
 import {palette} from '../../styles/palette.js';
 import {html, trusted} from './html.js';
 import {stylesheet} from './stylesheet.js';
 
-// Stricter than the app's policy: these pages run no script at all.
+// Stricter than the app's policy: a page runs no script but its own `script`.
 const POLICY =
   "default-src 'none'; style-src 'unsafe-inline'; img-src 'self' data:; form-action 'self'; frame-ancestors 'self'; base-uri 'none'";
 const STYLE = trusted(`<style>${stylesheet}</style>`);
@@ -13,7 +14,10 @@ export const noticePage = (title, text) => ({
   content: html`<p class="card">${text}</p>`,
 });
 
-export function sendPage(reply, {title, heading, content}) {
+export function sendPage(reply, {title, heading, content, script}) {
+  const policy = script
+    ? `${POLICY}; script-src 'sha256-${hash('sha256', script, 'base64')}'`
+    : POLICY;
   const page = html`<!doctype html>
     <html lang="en">
       <head>
@@ -29,10 +33,11 @@ export function sendPage(reply, {title, heading, content}) {
         <header>${heading ?? html`<h1>${title}</h1>`}</header>
         <main>${content}</main>
         <footer>Sermon Library</footer>
+        ${script && trusted(`<script>${script}</script>`)}
       </body>
     </html>`;
   return reply
     .type('text/html; charset=utf-8')
-    .header('content-security-policy', POLICY)
+    .header('content-security-policy', policy)
     .send(page.text);
 }

@@ -22,6 +22,8 @@ section, ul, .card { display: grid; gap: .625rem }
 label { font-weight: 600 }
 input, button { width: 100%; min-height: 3rem; padding: 0 .75rem; border-radius: 10px; font: inherit }
 input { border: 1px solid ${pine}; background: ${mist}; color: inherit }
+.tick { display: flex; align-items: center; gap: .625rem; font-weight: 400 }
+.tick input { flex: none; width: 1.5rem; accent-color: ${pine} }
 button { border: 0; background: ${pine}; color: ${mist}; font-weight: 600; cursor: pointer }
 button:active { background: ${deepPine} }
 :focus-visible { outline: 3px solid ${deepPine}; outline-offset: 2px }

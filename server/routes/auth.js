@@ -7,8 +7,6 @@ import {objectWith, withoutNul} from '../http/validation.js';
 
 const text = {type: 'string'};
 const email = withoutNul(ACCOUNT_FIELDS.email);
-// A password that is too short is simply a wrong one.
-const {minLength, ...anyPassword} = ACCOUNT_FIELDS.password;
 const withRefreshToken = objectWith({refresh_token: text});
 
 // Only the fields named here are sent, which keeps the password hash private.
@@ -62,7 +60,7 @@ export default async function authRoutes(app) {
       config: {isPublic: true, rateLimit: {}},
       schema: {
         summary: 'Sign in',
-        body: objectWith({email, password: anyPassword}),
+        body: objectWith({email, password: ACCOUNT_FIELDS.current_password}),
         response: signedIn,
       },
     },

@@ -25,6 +25,13 @@ function showProblem(error, request, reply) {
     const form = {token: request.body.token, problem: error.message};
     return sendPage(reply.code(400), newPasswordPage(form));
   }
+  if (error.validation) {
+    const page = noticePage(
+      'This link is not complete',
+      'Open the whole link from the e-mail, or ask for a new one in the app.',
+    );
+    return sendPage(reply.code(400), page);
+  }
   return sendError(error, request, reply);
 }
 
