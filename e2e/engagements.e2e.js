@@ -43,8 +43,7 @@ test('23:00 on 31 December in Chicago stays there when edited in London', async 
   await fill(chicago, 'Date', '2024-12-31');
   await fill(chicago, 'Time', '23:00');
   await fill(chicago, 'Church', 'Grace Chapel');
-  await field(chicago, 'Occasion').selectOption({label: 'Another occasion…'});
-  await fill(chicago, 'Name of the occasion', 'Watch night');
+  await fill(chicago, 'Occasion', 'Watch night');
   await press(chicago, 'Save');
   await syncNow(chicago);
 

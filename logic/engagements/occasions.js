@@ -1,11 +1,8 @@
 import {foldText} from '../search/foldText.js';
 import {t} from '../wording/index.js';
 
-/**
- * The usual services and the church year, then the user's own from A to Z, each
- * once. The `chosen` one is always there, spelt as it is stored.
- */
-export function occasionChoices(ownOccasions, chosen) {
+/** The usual services and the church year, then the user's own from A to Z, each once. */
+export function occasionChoices(ownOccasions) {
   const choices = new Map();
   const own = [...ownOccasions].sort((one, other) =>
     foldText(one) < foldText(other) ? -1 : 1,
@@ -14,9 +11,6 @@ export function occasionChoices(ownOccasions, chosen) {
     if (!choices.has(foldText(name))) {
       choices.set(foldText(name), name);
     }
-  }
-  if (chosen) {
-    choices.set(foldText(chosen), chosen);
   }
   return [...choices.values()];
 }

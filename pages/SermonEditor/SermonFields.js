@@ -5,13 +5,13 @@ import FormField from '../../components/inputs/FormField.js';
 import OccasionField from '../../components/inputs/OccasionField.js';
 import PickerField from '../../components/inputs/PickerField.js';
 import ReferenceField from '../../components/inputs/ReferenceField.js';
+import TypeAheadField from '../../components/inputs/TypeAheadField.js';
 import {useReturnKeys} from '../../components/inputs/useReturnKeys.js';
 import BelowTheFold from '../../components/layout/BelowTheFold.js';
 import {textRules} from '../../logic/contract/textRules.js';
 import {LIST_RULES} from '../../logic/sermons/settleValues.js';
 import {t} from '../../logic/wording/index.js';
 import ManuscriptCard from './ManuscriptCard.js';
-import SuggestingField from './SuggestingField.js';
 import ThemeField from './ThemeField.js';
 
 const STATUSES = ['draft', 'ready', 'archived'];
@@ -50,7 +50,7 @@ function SermonFields(props) {
   );
   const suggesting = (name, known) =>
     controlled(name, textRules('sermons', name), (field) => (
-      <SuggestingField
+      <TypeAheadField
         {...field}
         label={t(`common.fields.${name}`)}
         known={known}

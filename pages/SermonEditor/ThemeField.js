@@ -1,16 +1,14 @@
 import {memo} from 'react';
 import Tag from '../../components/buttons/Tag.js';
 import FieldFrame from '../../components/inputs/FieldFrame.js';
-import TextField from '../../components/inputs/TextField.js';
+import TypeAheadField from '../../components/inputs/TypeAheadField.js';
 import WrapRow from '../../components/layout/WrapRow.js';
-import {suggest} from '../../logic/sermons/suggest.js';
 import {
   settleThemes,
   THEME_SEPARATOR,
   withThemes,
 } from '../../logic/sermons/themeList.js';
 import {t} from '../../logic/wording/index.js';
-import Suggestions from './Suggestions.js';
 
 /** Themes as chips. A comma or Return ends one; `value` is `{names, text}`. */
 function ThemeField(props) {
@@ -39,19 +37,20 @@ function ThemeField(props) {
           ))}
         </WrapRow>
       )}
-      <TextField
+      <TypeAheadField
+        autoCapitalize="sentences"
         hideLabel
         label={t('sermonEditor.themes.label')}
         placeholder={t('sermonEditor.themes.placeholder')}
         value={text}
-        onChangeText={type}
+        onChange={type}
         onSubmitEditing={() => onChange({names: settleThemes(value), text: ''})}
         submitBehavior="submit"
         error={error}
         testID={testID}
-      />
-      <Suggestions
-        names={suggest(known, text, {without: names, most: 6})}
+        known={known}
+        without={names}
+        most={6}
         onChoose={(name) =>
           onChange({names: withThemes(names, [name]), text: ''})
         }

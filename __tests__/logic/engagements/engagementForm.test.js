@@ -142,10 +142,10 @@ describe('known churches', () => {
 });
 
 test('occasions are the usual ones, then the user’s own, each once', () => {
-  const choices = occasionChoices(['Retreat', 'easter', 'Camp'], 'advent');
+  const choices = occasionChoices(['Retreat', 'easter', 'Camp', 'advent']);
   expect(choices.slice(-2)).toEqual(['Camp', 'Retreat']);
   expect(choices.filter((name) => /^(easter|advent)$/i.test(name))).toEqual([
-    'advent',
+    'Advent',
     'Easter',
   ]);
   expect(choices).toEqual(
