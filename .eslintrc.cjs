@@ -70,6 +70,18 @@ module.exports = {
             'logic',
           ]),
           mayImport('./pages/*/[a-z]*.js', ['pages', 'data', 'logic']),
+          {
+            target: './{data/database,server}/migrations/**',
+            from: './**',
+            except: ['**/migrations/**', '**/node_modules/**'],
+            message: 'A migration is frozen, so it uses no live code.',
+          },
+          {
+            target: './{bench,data,server}/**/!(migrations|00?)/*.js',
+            from: './{data/database,server}/migrations/00*{,/**}',
+            message:
+              'A migration is frozen, so live code takes nothing from it.',
+          },
           mayImport('./server', ['server', 'logic', 'styles']),
         ],
       },

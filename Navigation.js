@@ -6,8 +6,7 @@ import {Platform, StyleSheet, View} from 'react-native';
 import PageGuard from './components/layout/PageGuard.js';
 import TabBar from './components/layout/TabBar.js';
 import {reportError} from './data/device/crashReports.js';
-import {catchUpShownQueries} from './data/store/queryClient.js';
-import {usePreloadedTabs} from './data/store/usePreloadedTabs.js';
+import {rereadStaleQueries} from './data/store/queryClient.js';
 import {t} from './logic/wording/index.js';
 import ChurchHistory from './pages/ChurchHistory/ChurchHistory.js';
 import DeleteAccount from './pages/DeleteAccount/DeleteAccount.js';
@@ -97,22 +96,17 @@ function TabStack(props) {
 }
 
 function Tabs() {
-  const preloaded = usePreloadedTabs(TABS.length);
   return (
     <BottomTabs.Navigator
       tabBar={renderTabBar}
       screenOptions={{headerShown: false}}
     >
-      {TABS.map(({name, icon}, index) => (
+      {TABS.map(({name, icon}) => (
         <BottomTabs.Screen
           key={name}
           name={`${name}Tab`}
           component={TabStack}
-          options={{
-            title: t(`common.tabs.${name}`),
-            icon,
-            lazy: index >= preloaded,
-          }}
+          options={{title: t(`common.tabs.${name}`), icon}}
         />
       ))}
     </BottomTabs.Navigator>
@@ -125,7 +119,7 @@ export default function Navigation() {
     <NavigationContainer
       theme={navigationTheme}
       documentTitle={documentTitle}
-      onStateChange={() => catchUpShownQueries(queryClient)}
+      onStateChange={() => rereadStaleQueries(queryClient)}
     >
       <Stack.Navigator {...stackProps}>
         {screensOf({Tabs, ...PAGES_OVER_TABS})}

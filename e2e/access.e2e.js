@@ -43,9 +43,9 @@ test.each(Object.entries(TOURS))(
 );
 
 test('those tours stopped at every page and popup', () => {
-  const pages = readdirSync('pages').map(
-    (name) => name[0].toLowerCase() + name.slice(1),
-  );
+  const pages = readdirSync('pages')
+    .filter((name) => name !== 'shared')
+    .map((name) => name[0].toLowerCase() + name.slice(1));
   const popups = popupTitles();
   expect(popups).toContain('Study help');
   expect([...pages, ...popups].filter((name) => !seen.has(name))).toEqual([]);

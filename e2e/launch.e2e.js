@@ -39,9 +39,7 @@ async function launchWithOneSermon() {
   await signUp(page);
   await createSermon(page, 'Grace Enough', '2 Cor 12:9');
   await page.reload();
-  // The last tab to be preloaded.
-  await page.getByTestId('settings').waitFor({state: 'attached'});
-  await page.getByTestId('statistics.byYear').waitFor({state: 'attached'});
+  await page.getByText('Grace Enough').waitFor();
   return page;
 }
 
@@ -80,9 +78,12 @@ test('charts, QR codes and Word reading load when first used, not at launch', as
   expect(await loadedLibraries(page)).toEqual(['charts', 'qrCodes', 'word']);
 });
 
-test('a preloaded tab cannot take the focus, and catches up when it is shown', async () => {
+test('a hidden tab cannot take the focus, and catches up when it is shown', async () => {
   const page = await launchWithOneSermon();
   const hidden = page.getByTestId('scripture.book.2CO');
+  await openTab(page, 'Scripture');
+  await hidden.waitFor();
+  await openTab(page, 'Library');
   await hidden.evaluate((tile) => tile.focus());
   expect(await hidden.evaluate((tile) => tile.matches(':focus'))).toBe(false);
 

@@ -3,6 +3,7 @@ import {addSermons} from '../data/database/addSermons.js';
 import {deleteRows, saveRows} from '../data/database/edits.js';
 import {openLibrary} from '../data/database/openLibrary.js';
 import {selectRows} from '../data/database/rows.js';
+import {sql} from '../data/database/sql.js';
 import {summariseOutbox} from '../data/database/sync/outbox.js';
 import {createSync} from '../data/sync/createSync.js';
 import {TABLES} from '../logic/contract/tables.js';
@@ -73,9 +74,9 @@ export async function openDevice({
       (await device.db.write((tx) => addSermons(tx, [sermon])))[0],
     save: (table, row) => device.db.write((tx) => saveRows(tx, table, [row])),
     remove: (table, id) => device.db.write((tx) => deleteRows(tx, table, [id])),
-    rows: (table) => selectRows(device.db, table, 'ORDER BY id'),
+    rows: (table) => selectRows(device.db, table, sql`ORDER BY id`),
     row: async (table, id) =>
-      (await selectRows(device.db, table, 'WHERE id = ?', [id]))[0],
+      (await selectRows(device.db, table, sql`WHERE id = ${id}`))[0],
     async everything() {
       const tables = {};
       for (const table of Object.keys(TABLES)) {

@@ -2,7 +2,7 @@ import {createApi} from '../api/createApi.js';
 import {createUploader} from '../attachments/createUploader.js';
 import {countWaitingUploads} from '../database/attachments.js';
 import {openLibrary} from '../database/openLibrary.js';
-import {watchPassingDates} from '../database/passingDates.js';
+import {watchPassingDates} from '../database/preached.js';
 import {keepIndexFresh} from '../database/search/keepIndexFresh.js';
 import {storageError} from '../database/storageError.js';
 import {summariseOutbox} from '../database/sync/outbox.js';
@@ -10,13 +10,11 @@ import {reportError} from '../device/crashReports.js';
 import {readDeviceName} from '../device/deviceName.js';
 import {openConnection} from '../device/sqlite.js';
 import {transport} from '../device/transport.js';
-import {createRefresher, isScreenReading} from '../store/queryClient.js';
+import {isScreenReading, rereadAfterChanges} from '../store/queryClient.js';
 import {syncChanged} from '../store/syncSlice.js';
 import {createSync} from '../sync/createSync.js';
 import {scheduleSync} from './scheduleSync.js';
 import {refreshToken} from './tokens.js';
-
-const COUNTED_TABLES = ['outbox', 'local_files'];
 
 export const connectTo = (accountId) =>
   openConnection(`library-${accountId}.sqlite`).catch((error) => {
@@ -53,7 +51,6 @@ export async function startLibrary({
       countWaitingUploads(db),
     ]);
     tellStatus({...outbox, waitingUploads});
-    return outbox;
   }
   await recount();
 
@@ -81,17 +78,14 @@ export async function startLibrary({
       uploader.setOnline(isOnline);
     },
   });
-  const refresh = createRefresher(queryClient);
-  db.onChange((tables) => {
-    refresh(tables);
-    if (COUNTED_TABLES.some((table) => tables.has(table))) {
-      recount().then(
-        ({count, rejected}) => !isClosed && count > rejected && schedule.soon(),
-        (error) => !isClosed && reportError(error, 'sync status'),
-      );
+  rereadAfterChanges(db, queryClient);
+  db.onChange(({hasEdits}) => {
+    if (hasEdits && !isClosed) {
+      schedule.soon();
     }
+    recount().catch((error) => !isClosed && reportError(error, 'sync status'));
   });
-  const stopDates = watchPassingDates(db, () => refresh(['engagements']));
+  const stopDates = watchPassingDates(db);
   const stopIndexing = keepIndexFresh(db, {
     isPaused: () =>
       store.getState().sync.phase === 'syncing' || isScreenReading(queryClient),

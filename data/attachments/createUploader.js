@@ -7,8 +7,6 @@ import {removeUnusedCopies} from './localCopies.js';
 import {uploadFile} from './transfers.js';
 
 const RETRY_DELAYS_MS = [1000, 4000, 16_000];
-const OWNING_TABLES = ['attachments', 'public_profiles'];
-const QUEUE_TABLES = [...OWNING_TABLES, 'local_files'];
 
 const isSignedOut = ({code, status}) => status === 401 || code === 'signed_out';
 
@@ -25,7 +23,6 @@ export function createUploader({db, api, onError = () => {}}) {
   const retries = new Map();
   let isOnline = true;
   let isRefused = false;
-  let hasRowChanges = true;
   let stopWatching = null;
   let lastRound = Promise.resolve();
   let isRoundWaiting = false;
@@ -75,8 +72,7 @@ export function createUploader({db, api, onError = () => {}}) {
 
   async function runRound() {
     isRoundWaiting = false;
-    if (stopWatching && hasRowChanges) {
-      hasRowChanges = false;
+    if (stopWatching) {
       await removeUnusedCopies(db);
     }
     while (canSend()) {
@@ -106,17 +102,10 @@ export function createUploader({db, api, onError = () => {}}) {
     return lastRound;
   }
 
-  function noticeCommit(tables) {
-    hasRowChanges ||= OWNING_TABLES.some((table) => tables.has(table));
-    if (QUEUE_TABLES.some((table) => tables.has(table))) {
-      wake();
-    }
-  }
-
   return {
     /** Call at launch, when failed uploads get another chance. */
     start() {
-      stopWatching ??= db.onChange(noticeCommit);
+      stopWatching ??= db.onChange(wake);
       isRefused = false;
       return requeueFiles(db, ['failed']).then(wake, report);
     },

@@ -3,11 +3,7 @@ import {useState} from 'react';
 import {AppError} from '../../logic/contract/AppError.js';
 import {LIMITS} from '../../logic/contract/limits.js';
 import {t} from '../../logic/wording/index.js';
-import {
-  ATTACHMENT_TABLES,
-  listAttachments,
-  removeAttachment,
-} from '../database/attachments.js';
+import {listAttachments, removeAttachment} from '../database/attachments.js';
 import {setUploadState} from '../database/localFiles.js';
 import {pickDocuments} from '../device/documentPicker.js';
 import {pickImage} from '../device/imagePicker.js';
@@ -31,7 +27,6 @@ export function useAttachments(sermonId) {
   const [openingId, setOpeningId] = useState(null);
   const {data: rows = [], error} = useLibraryQuery({
     key: ['attachments', sermonId],
-    tables: ATTACHMENT_TABLES,
     read: (reader) => listAttachments(reader, sermonId),
   });
   // Flyers are fetched for their thumbnails; a document waits until it is opened.

@@ -19,7 +19,6 @@ export function useProfilePhoto(photoKey) {
   );
   const {data: copy} = useLibraryQuery({
     key: ['localFile', photoKey],
-    tables: ['local_files'],
     read: (reader) => readLocalFile(reader, photoKey ?? ''),
   });
 

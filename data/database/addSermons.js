@@ -1,6 +1,6 @@
 import {newId, themeId, themeLinkId} from '../../logic/contract/ids.js';
 import {addRows, saveRows} from './edits.js';
-import {LISTED} from './rows.js';
+import {listed, sql} from './sql.js';
 
 /**
  * Makes random ids that begin alike. They sit together in each index, so that a
@@ -20,8 +20,7 @@ export async function ensureThemes(tx, names) {
     return ids;
   }
   const live = await tx.all(
-    `SELECT id FROM themes WHERE deleted_at IS NULL AND id IN ${LISTED}`,
-    [JSON.stringify([...ids.values()])],
+    sql`SELECT id FROM themes WHERE deleted_at IS NULL AND id IN ${listed([...ids.values()])}`,
   );
   const known = new Set(live.map(({id}) => id));
   const missing = [];

@@ -4,17 +4,15 @@ import {LIMITS} from '../../logic/contract/limits.js';
 import {t} from '../../logic/wording/index.js';
 import {addRows, deleteRows} from './edits.js';
 import {IS_WAITING, endHold} from './localFiles.js';
-
-export const ATTACHMENT_TABLES = ['attachments', 'local_files'];
+import {sql} from './sql.js';
 
 /** Oldest first. `upload_state` is 'elsewhere' when this device has no copy. */
 export const listAttachments = (db, sermonId) =>
   db.all(
-    `SELECT a.id, a.kind, a.file_name, a.mime, a.size_bytes, a.storage_key, f.problem,
+    sql`SELECT a.id, a.kind, a.file_name, a.mime, a.size_bytes, a.storage_key, f.problem,
        coalesce(f.upload_state, 'elsewhere') AS upload_state
      FROM attachments a LEFT JOIN local_files f USING (storage_key)
-     WHERE a.sermon_id = ? AND a.deleted_at IS NULL ORDER BY a.created_at, a.rowid`,
-    [sermonId],
+     WHERE a.sermon_id = ${sermonId} AND a.deleted_at IS NULL ORDER BY a.created_at, a.rowid`,
   );
 
 /** The limit applies here only: two devices may together pass it, and sync drops nothing. */
@@ -40,7 +38,7 @@ export const removeAttachment = (db, id) =>
 /** Drops what was attached to a new sermon that was never saved. */
 export const discardAttachments = (db, sermonId) =>
   db.write(async (tx) => {
-    if (!(await tx.get('SELECT 1 FROM sermons WHERE id = ?', [sermonId]))) {
+    if (!(await tx.get(sql`SELECT 1 FROM sermons WHERE id = ${sermonId}`))) {
       const attachments = await listAttachments(tx, sermonId);
       await deleteRows(
         tx,

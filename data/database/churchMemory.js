@@ -1,15 +1,10 @@
 import {referencesOverlap} from '../../logic/scripture/index.js';
 import {mainPassage} from '../../logic/sermons/mainPassage.js';
-import {
-  AT_CHURCH,
-  nowText,
-  selectEngagements,
-  spellingsOf,
-} from './engagements.js';
-import {LISTED, selectRows} from './rows.js';
+import {atChurch, selectEngagements} from './engagements.js';
+import {hasBegun} from './preached.js';
+import {selectRows} from './rows.js';
 import {touchingWanted} from './scriptureIndex.js';
-
-export const MEMORY_TABLES = ['engagements', 'sermons', 'scripture_refs'];
+import {listed, sql} from './sql.js';
 
 /** A Map from each sermon's id to its main passage, or to null. */
 async function readMainPassages(db, sermonIds) {
@@ -17,25 +12,26 @@ async function readMainPassages(db, sermonIds) {
   const rows = await selectRows(
     db,
     'scripture_refs',
-    `WHERE deleted_at IS NULL AND sermon_id IN ${LISTED} ORDER BY position, id`,
-    [JSON.stringify([...references.keys()])],
+    sql`WHERE deleted_at IS NULL AND sermon_id IN ${listed([...references.keys()])} ORDER BY position, id`,
   );
   rows.forEach((row) => references.get(row.sermon_id).push(row));
   return new Map([...references].map(([id, own]) => [id, mainPassage(own)]));
 }
 
 // Only sermons that reach the same chapters can overlap, so only theirs are read.
-const NEAR_PASSAGE = `s.id IN (
-  WITH wanted (book, first_chapter, last_chapter) AS (VALUES (?, ?, ?))
-  ${touchingWanted('r.sermon_id')})`;
-
-async function findRepeats(db, {where, values, sermonId}) {
-  const passage = (await readMainPassages(db, [sermonId])).get(sermonId);
+function nearPassage(passage) {
   const {book_code = null, chapter = null, chapter_end} = passage ?? {};
+  return sql`s.id IN (WITH wanted (book, first_chapter, last_chapter) AS
+    (VALUES (${book_code}, ${chapter}, ${chapter_end ?? chapter}))
+    ${touchingWanted('r.sermon_id')})`;
+}
+
+async function findRepeats(db, where, sermonId) {
+  const passage = (await readMainPassages(db, [sermonId])).get(sermonId);
   const candidates = await selectEngagements(
     db,
-    `${where} AND (s.id = ? OR ${NEAR_PASSAGE}) ORDER BY e.starts_at DESC`,
-    [...values, sermonId, book_code, chapter, chapter_end ?? chapter],
+    sql`${where} AND (s.id = ${sermonId} OR ${nearPassage(passage)})
+      ORDER BY e.starts_at DESC`,
   );
   const passages = await readMainPassages(
     db,
@@ -58,18 +54,16 @@ async function findRepeats(db, {where, values, sermonId}) {
  */
 export const recallChurch = (db, {places, sermonId, exceptId = ''}) =>
   db.read(async (reader) => {
-    const where = `${AT_CHURCH} AND e.id <> ?`;
-    const values = [await spellingsOf(reader, ...places), exceptId];
+    const where = sql`${await atChurch(reader, ...places)} AND e.id <> ${exceptId}`;
     const [last = null] = await selectEngagements(
       reader,
-      `${where} AND e.starts_at <= ?
+      sql`${where} AND ${hasBegun(db)}
        ORDER BY s.id IS NULL, e.starts_at DESC LIMIT 1`,
-      [...values, nowText(db)],
     );
     return {
       last,
       ...(sermonId
-        ? await findRepeats(reader, {where, values, sermonId})
+        ? await findRepeats(reader, where, sermonId)
         : {sameSermon: [], samePassage: []}),
     };
   });
@@ -77,7 +71,6 @@ export const recallChurch = (db, {places, sermonId, exceptId = ''}) =>
 /** What the engagement form shows of a sermon and copies from it; null once deleted. */
 export const readSermonBrief = (db, sermonId) =>
   db.get(
-    `SELECT id, title, occasion, default_location FROM sermons
-     WHERE id = ? AND deleted_at IS NULL`,
-    [sermonId],
+    sql`SELECT id, title, occasion, default_location FROM sermons
+     WHERE id = ${sermonId} AND deleted_at IS NULL`,
   );

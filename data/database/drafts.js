@@ -1,4 +1,4 @@
-import {LISTED} from './rows.js';
+import {listed, sql} from './sql.js';
 
 // A draft is {id, origin, title, typed, base}. `typed` holds the fields that the
 // user changed, and `base` what each of them was when the user started.
@@ -6,8 +6,8 @@ import {LISTED} from './rows.js';
 const SIDES = ['typed', 'base'];
 
 export async function dropDraft(tx, id) {
-  await tx.run('DELETE FROM drafts WHERE id = ?', [id]);
-  await tx.run('DELETE FROM draft_values WHERE draft_id = ?', [id]);
+  await tx.run(sql`DELETE FROM drafts WHERE id = ${id}`);
+  await tx.run(sql`DELETE FROM draft_values WHERE draft_id = ${id}`);
 }
 
 export const discardDraft = (db, id) => db.write((tx) => dropDraft(tx, id));
@@ -18,16 +18,14 @@ export const writeDraft = (db, draft, stored = null) =>
     const {id, origin, title} = draft;
     const fields = Object.keys(draft.typed);
     await tx.run(
-      'INSERT OR REPLACE INTO drafts (id, origin, title, written_at) VALUES (?, ?, ?, ?)',
-      [id, origin, title, new Date(tx.now()).toISOString()],
+      sql`INSERT OR REPLACE INTO drafts (id, origin, title, written_at) VALUES (${id}, ${origin}, ${title}, ${new Date(tx.now()).toISOString()})`,
     );
     await tx.run(
-      `DELETE FROM draft_values WHERE draft_id = ? AND field NOT IN ${LISTED}`,
-      [id, JSON.stringify(fields)],
+      sql`DELETE FROM draft_values WHERE draft_id = ${id} AND field NOT IN ${listed(fields)}`,
     );
     await tx.runForRows(
       (tuples) =>
-        `INSERT OR REPLACE INTO draft_values (draft_id, side, field, value) VALUES ${tuples}`,
+        sql`INSERT OR REPLACE INTO draft_values (draft_id, side, field, value) VALUES ${tuples}`,
       SIDES.flatMap((side) =>
         fields
           .filter((field) => draft[side][field] !== stored?.[side][field])
@@ -41,17 +39,13 @@ export const writeDraft = (db, draft, stored = null) =>
     );
   });
 
-async function readDraftWhere(db, rest, values) {
-  const draft = await db.get(
-    `SELECT id, origin, title FROM drafts ${rest}`,
-    values,
-  );
+async function readDraftWhere(db, rest) {
+  const draft = await db.get(sql`SELECT id, origin, title FROM drafts ${rest}`);
   if (!draft) {
     return null;
   }
   const rows = await db.all(
-    'SELECT side, field, value FROM draft_values WHERE draft_id = ?',
-    [draft.id],
+    sql`SELECT side, field, value FROM draft_values WHERE draft_id = ${draft.id}`,
   );
   const sides = {typed: {}, base: {}};
   for (const {side, field, value} of rows) {
@@ -60,11 +54,14 @@ async function readDraftWhere(db, rest, values) {
   return {...draft, ...sides};
 }
 
-export const readDraft = (db, id) => readDraftWhere(db, 'WHERE id = ?', [id]);
+export const readDraft = (db, id) => readDraftWhere(db, sql`WHERE id = ${id}`);
 
 /** The newest draft that began as an empty form. */
 export const readBlankDraft = (db) =>
-  readDraftWhere(db, "WHERE origin = 'blank' ORDER BY written_at DESC LIMIT 1");
+  readDraftWhere(
+    db,
+    sql`WHERE origin = 'blank' ORDER BY written_at DESC LIMIT 1`,
+  );
 
 /** Every draft's `{id, origin, title, written_at}`, newest first. */
 export const listDrafts = (db) =>

@@ -2,7 +2,8 @@ import {AppError} from '../../logic/contract/AppError.js';
 import {TABLES} from '../../logic/contract/tables.js';
 import {textProblem} from '../../logic/contract/textRules.js';
 import {isoTime, timeAfter} from '../../logic/contract/times.js';
-import {LISTED, toSqlValue} from './rows.js';
+import {toSqlValue} from './rows.js';
+import {assignments, listed, raw, sql} from './sql.js';
 import {serverNow} from './sync/syncState.js';
 
 // Every local edit goes through this file, which marks the row unsent in the
@@ -18,13 +19,15 @@ function refuseBadText(table, row, names) {
 }
 
 // A row that is unsent already keeps the base that its first edit started from.
-const markUnsent = (tx, entries) =>
-  tx.runForRows(
+function markUnsent(tx, entries) {
+  tx.hasEdits = true;
+  return tx.runForRows(
     (tuples) =>
-      `INSERT INTO outbox (table_name, row_id, base_updated_at) VALUES ${tuples}
+      sql`INSERT INTO outbox (table_name, row_id, base_updated_at) VALUES ${tuples}
        ON CONFLICT DO UPDATE SET rejection = NULL`,
     entries,
   );
+}
 
 /** Adds rows that are known to be new. Missing fields take their defaults. */
 export async function addRows(tx, table, rows) {
@@ -40,7 +43,7 @@ export async function addRows(tx, table, rows) {
       : toSqlValue(row[name] ?? fields[name].default);
   rows.forEach((row) => refuseBadText(table, row, names));
   await tx.runForRows(
-    (tuples) => `INSERT INTO ${table} (${names}) VALUES ${tuples}`,
+    (tuples) => sql`INSERT INTO ${raw(table)} (${raw(names)}) VALUES ${tuples}`,
     rows.map((row) => names.map((name) => valueOf(row, name))),
   );
   await markUnsent(
@@ -55,8 +58,7 @@ export async function saveRows(tx, table, changes) {
     return;
   }
   const stored = await tx.all(
-    `SELECT id, updated_at FROM ${table} WHERE id IN ${LISTED}`,
-    [JSON.stringify(changes.map(({id}) => id))],
+    sql`SELECT id, updated_at FROM ${raw(table)} WHERE id IN ${listed(changes.map(({id}) => id))}`,
   );
   const lastUpdate = new Map(stored.map((row) => [row.id, row.updated_at]));
   const now = await serverNow(tx);
@@ -70,8 +72,7 @@ export async function saveRows(tx, table, changes) {
     );
     refuseBadText(table, row, names);
     await tx.run(
-      `UPDATE ${table} SET ${names.map((name) => `${name} = ?`)} WHERE id = ?`,
-      [...names.map((name) => toSqlValue(row[name])), row.id],
+      sql`UPDATE ${raw(table)} SET ${assignments(names, (name) => toSqlValue(row[name]))} WHERE id = ${row.id}`,
     );
   }
   await markUnsent(
@@ -91,9 +92,9 @@ export async function deleteRows(tx, table, ids) {
     return;
   }
   const deleted_at = isoTime(await serverNow(tx));
-  const stored = await tx.all(`SELECT id FROM ${table} WHERE id IN ${LISTED}`, [
-    JSON.stringify(ids),
-  ]);
+  const stored = await tx.all(
+    sql`SELECT id FROM ${raw(table)} WHERE id IN ${listed(ids)}`,
+  );
   await saveRows(
     tx,
     table,

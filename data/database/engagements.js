@@ -1,46 +1,37 @@
 import {newId} from '../../logic/contract/ids.js';
-import {isoTime} from '../../logic/contract/times.js';
 import {churchKey} from '../../logic/engagements/churchKey.js';
 import {localDateAndTime} from '../../logic/engagements/localTime.js';
 import {addRows, deleteRows, saveRows} from './edits.js';
+import {hasBegun, isUpcoming} from './preached.js';
 import {fromSqlRow, selectRows} from './rows.js';
-
-/** The tables behind a listed engagement. */
-export const ENGAGEMENT_TABLES = ['engagements', 'sermons'];
+import {allOf, listed, sql} from './sql.js';
 
 const PAGE_SIZE = 30;
 const MOST_BOOKINGS = 3;
 
-export const nowText = (db) => isoTime(db.now());
-
 /** Live engagements as a list shows them. `rest` continues the WHERE. */
-export async function selectEngagements(db, rest, values) {
+export async function selectEngagements(db, rest) {
   const rows = await db.all(
-    `SELECT e.id, e.starts_at, e.utc_offset_minutes, e.church, e.location,
+    sql`SELECT e.id, e.starts_at, e.utc_offset_minutes, e.church, e.location,
        e.occasion, e.honorarium_minor, e.currency, e.paid, s.id AS sermon_id,
-       s.title AS sermon_title
+       s.title AS sermon_title, ${hasBegun(db)} AS is_past
      FROM engagements e
      LEFT JOIN sermons s INDEXED BY sermons_in_brief
        ON s.id = e.sermon_id AND s.deleted_at IS NULL
      WHERE e.deleted_at IS NULL AND ${rest}`,
-    values,
   );
-  const now = nowText(db);
   return rows.map((row) => ({
     ...fromSqlRow('engagements', row),
-    is_past: row.starts_at <= now,
+    is_past: Boolean(row.is_past),
   }));
 }
 
 /** A sermon's engagements, latest first. */
 export const listSermonEngagements = (db, sermonId) =>
-  selectEngagements(db, 'e.sermon_id = ? ORDER BY e.starts_at DESC', [
-    sermonId,
-  ]);
-
-/** Use with `spellingsOf`'s value to keep the engagements `e` at one church. */
-export const AT_CHURCH = `(e.church, e.location) IN
-  (SELECT value ->> 0, value ->> 1 FROM json_each(?))`;
+  selectEngagements(
+    db,
+    sql`e.sermon_id = ${sermonId} ORDER BY e.starts_at DESC`,
+  );
 
 const listSpellings = (db) =>
   db.all(
@@ -48,14 +39,14 @@ const listSpellings = (db) =>
      GROUP BY church, location ORDER BY MAX(starts_at) DESC`,
   );
 
-/** Every way that these churches were typed, as the value for `AT_CHURCH`. */
-export async function spellingsOf(db, ...places) {
+/** The condition that engagement `e` is at one of these churches, however it was typed. */
+export async function atChurch(db, ...places) {
   const keys = new Set(places.map(churchKey));
-  return JSON.stringify(
-    (await listSpellings(db))
-      .filter((spelling) => keys.has(churchKey(spelling)))
-      .map(({church, location}) => [church, location]),
-  );
+  const spellings = (await listSpellings(db))
+    .filter((spelling) => keys.has(churchKey(spelling)))
+    .map(({church, location}) => [church, location]);
+  return sql`(e.church, e.location) IN
+    (SELECT value ->> 0, value ->> 1 FROM ${listed(spellings)})`;
 }
 
 /** Each church once, as it was last typed, the latest first. */
@@ -83,35 +74,32 @@ export async function listOccasions(db) {
   return rows.map(({occasion}) => occasion);
 }
 
-const UNPAID = 'NOT e.paid AND e.honorarium_minor > 0';
+const UNPAID = sql`NOT e.paid AND e.honorarium_minor > 0`;
 
 /** The unpaid honoraria of past engagements: `[{currency, total}]`, each total in digits. */
 export const sumOwed = (db) =>
   db.all(
-    `SELECT currency, CAST(SUM(honorarium_minor) AS TEXT) AS total
+    sql`SELECT currency, CAST(SUM(honorarium_minor) AS TEXT) AS total
      FROM engagements e NOT INDEXED
-     WHERE deleted_at IS NULL AND ${UNPAID} AND starts_at <= ?
+     WHERE deleted_at IS NULL AND ${UNPAID} AND ${hasBegun(db)}
      GROUP BY currency ORDER BY currency`,
-    [nowText(db)],
   );
 
-function selectPeriod(db, {isPast, spellings, isOwed, after, limit}) {
-  const [side, onward, order] = isPast
-    ? ['<=', '<', 'DESC']
-    : ['>', '>', 'ASC'];
-  const conditions = [
+function selectPeriod(db, {isPast, atPlace, isOwed, after, limit}) {
+  const [inPeriod, onward, order] = isPast
+    ? [hasBegun(db), sql`<`, sql`DESC`]
+    : [isUpcoming(db), sql`>`, sql`ASC`];
+  const where = allOf([
     after
-      ? [`(e.starts_at, e.id) ${onward} (?, ?)`, after.starts_at, after.id]
-      : [`e.starts_at ${side} ?`, nowText(db)],
+      ? sql`(e.starts_at, e.id) ${onward} (${after.starts_at}, ${after.id})`
+      : inPeriod,
     // The plus keeps SQLite on the date index, so that a page needs no sort.
-    ...(spellings ? [[`+(${AT_CHURCH})`, spellings]] : []),
-    ...(isOwed ? [[UNPAID]] : []),
-  ];
+    atPlace && sql`+(${atPlace})`,
+    isOwed && UNPAID,
+  ]);
   return selectEngagements(
     db,
-    `${conditions.map(([sql]) => sql).join(' AND ')}
-     ORDER BY e.starts_at ${order}, e.id ${order} LIMIT ?`,
-    [...conditions.flatMap(([, ...values]) => values), limit],
+    sql`${where} ORDER BY e.starts_at ${order}, e.id ${order} LIMIT ${limit}`,
   );
 }
 
@@ -125,11 +113,11 @@ export const listEngagements = (
   {place, isOwed, after, limit = PAGE_SIZE} = {},
 ) =>
   db.read(async (reader) => {
-    const spellings = place && (await spellingsOf(reader, place));
+    const atPlace = place && (await atChurch(reader, place));
     const select = (isPast, from, count) =>
       selectPeriod(reader, {
         isPast,
-        spellings,
+        atPlace,
         isOwed,
         after: from,
         limit: count,
@@ -155,9 +143,8 @@ export async function readLastCurrency(db) {
 /** The currency of the latest honorarium at a church, if any. */
 export async function readChurchCurrency(db, place) {
   const row = await db.get(
-    `SELECT currency, MAX(starts_at) FROM engagements e
-     WHERE deleted_at IS NULL AND currency IS NOT NULL AND ${AT_CHURCH}`,
-    [await spellingsOf(db, place)],
+    sql`SELECT currency, MAX(starts_at) FROM engagements e
+     WHERE deleted_at IS NULL AND currency IS NOT NULL AND ${await atChurch(db, place)}`,
   );
   return row.currency;
 }
@@ -167,26 +154,15 @@ export function listSameDay(db, engagement) {
   const {date} = localDateAndTime(engagement);
   return selectEngagements(
     db,
-    `e.starts_at BETWEEN date(?, '-1 day') AND date(?, '+2 days')
-     AND date(e.starts_at, e.utc_offset_minutes || ' minutes') = ?
-     AND (s.id IS NULL OR s.id = ?) ORDER BY e.starts_at LIMIT ?`,
-    [date, date, date, engagement.sermon_id, MOST_BOOKINGS],
+    sql`e.starts_at BETWEEN date(${date}, '-1 day') AND date(${date}, '+2 days')
+     AND date(e.starts_at, e.utc_offset_minutes || ' minutes') = ${date}
+     AND (s.id IS NULL OR s.id = ${engagement.sermon_id}) ORDER BY e.starts_at LIMIT ${MOST_BOOKINGS}`,
   );
 }
 
 export async function readEngagement(db, id) {
-  const rest = 'WHERE id = ? AND deleted_at IS NULL';
-  return (await selectRows(db, 'engagements', rest, [id]))[0] ?? null;
-}
-
-/** When the next engagement starts, and so when "preached" may next change. */
-export async function nextEngagementStart(db) {
-  const {start} = await db.get(
-    `SELECT MIN(starts_at) AS start FROM engagements
-     WHERE deleted_at IS NULL AND starts_at > ?`,
-    [nowText(db)],
-  );
-  return start;
+  const rest = sql`WHERE id = ${id} AND deleted_at IS NULL`;
+  return (await selectRows(db, 'engagements', rest))[0] ?? null;
 }
 
 export async function addEngagement(db, fields) {

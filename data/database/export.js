@@ -1,7 +1,8 @@
-import {nowText} from './engagements.js';
 import {isLiveSermon} from './liveSermons.js';
-import {LONG_FIELDS} from './migrations/001/search.js';
-import {LISTED, selectRows} from './rows.js';
+import {LONG_FIELDS} from '../../logic/contract/tables.js';
+import {hasBegun} from './preached.js';
+import {selectRows} from './rows.js';
+import {listed, raw, sql} from './sql.js';
 
 const BYTES_A_PAGE = 1_000_000;
 const BYTES_BESIDE_TEXT = 2000;
@@ -11,12 +12,12 @@ const bytesOf = (fields) =>
   fields.map((field) => `octet_length(${field})`).join(' + ');
 
 /** Each page's row numbers as a JSON list: a few bytes a row, and none of its text. */
-async function planPages(db, {table, order, where = 'TRUE', sized}) {
+async function planPages(db, {table, order, where = sql`TRUE`, sized}) {
   const pages = await db.all(
-    `SELECT json_group_array(place) AS places FROM (
-       SELECT rowid AS place, SUM(${bytesOf(sized)} + ${BYTES_BESIDE_TEXT})
-         OVER (ORDER BY ${order} ROWS UNBOUNDED PRECEDING) / ${BYTES_A_PAGE} AS page
-       FROM ${table} WHERE deleted_at IS NULL AND ${where})
+    sql`SELECT json_group_array(place) AS places FROM (
+       SELECT rowid AS place, SUM(${raw(bytesOf(sized))} + ${BYTES_BESIDE_TEXT})
+         OVER (ORDER BY ${raw(order)} ROWS UNBOUNDED PRECEDING) / ${raw(BYTES_A_PAGE)} AS page
+       FROM ${raw(table)} WHERE deleted_at IS NULL AND ${where})
      GROUP BY page ORDER BY page`,
   );
   return pages.map(({places}) => places);
@@ -39,25 +40,22 @@ function bySermon(rows) {
 }
 
 async function withSermonParts(db, sermons) {
-  const ids = JSON.stringify(sermons.map(({id}) => id));
-  const ofThese = `deleted_at IS NULL AND sermon_id IN ${LISTED}`;
+  const ofThese = sql`deleted_at IS NULL AND sermon_id IN ${listed(sermons.map(({id}) => id))}`;
   const childrenIn = (table, order) =>
-    selectRows(db, table, `WHERE ${ofThese} ORDER BY ${order}, id`, [ids]);
+    selectRows(db, table, sql`WHERE ${ofThese} ORDER BY ${raw(order)}, id`);
   const parts = await Promise.all([
     childrenIn('scripture_refs', 'position'),
     childrenIn('attachments', 'created_at'),
     db.all(
-      `SELECT sermon_id, name FROM sermon_themes link
+      sql`SELECT sermon_id, name FROM sermon_themes link
        JOIN themes t ON t.id = theme_id AND t.deleted_at IS NULL
        WHERE link.${ofThese} ORDER BY name COLLATE NOCASE`,
-      [ids],
     ),
     // The offset comes from the row that has the max.
     db.all(
-      `SELECT sermon_id, count(*) AS times, max(starts_at) AS starts_at, utc_offset_minutes
+      sql`SELECT sermon_id, count(*) AS times, max(starts_at) AS starts_at, utc_offset_minutes
        FROM engagements INDEXED BY engagements_by_sermon
-       WHERE ${ofThese} AND starts_at <= ? GROUP BY sermon_id`,
-      [ids, nowText(db)],
+       WHERE ${ofThese} AND ${hasBegun(db)} GROUP BY sermon_id`,
     ),
   ]);
   const [references, attachments, themes, preached] = parts.map(bySermon);
@@ -76,9 +74,8 @@ async function withSermonParts(db, sermons) {
 /** A link to a deleted sermon is left out with the sermon. */
 async function withLiveSermon(db, engagements) {
   const sermons = await db.all(
-    `SELECT id, title FROM sermons INDEXED BY sermons_in_brief
-     WHERE deleted_at IS NULL AND id IN ${LISTED}`,
-    [JSON.stringify(engagements.map(({sermon_id}) => sermon_id))],
+    sql`SELECT id, title FROM sermons INDEXED BY sermons_in_brief
+     WHERE deleted_at IS NULL AND id IN ${listed(engagements.map(({sermon_id}) => sermon_id))}`,
   );
   const titles = new Map(sermons.map(({id, title}) => [id, title]));
   return engagements.map((engagement) =>
@@ -119,10 +116,13 @@ const SOURCES = {
 export async function eachExportPage(db, kind, onPage) {
   const source = SOURCES[kind];
   const {table, order, complete} = source;
-  const rest = `NOT INDEXED WHERE deleted_at IS NULL AND rowid IN ${LISTED}`;
   for (const places of await planPages(db, source)) {
     const rows = await db.read(async (reader) => {
-      const page = await selectRows(reader, table, rest, [places]);
+      const page = await selectRows(
+        reader,
+        table,
+        sql`NOT INDEXED WHERE deleted_at IS NULL AND rowid IN ${listed(JSON.parse(places))}`,
+      );
       // SQLite would copy every manuscript to sort them.
       page.sort(inOrderOf(order));
       return complete ? complete(reader, page) : page;
@@ -134,7 +134,7 @@ export async function eachExportPage(db, kind, onPage) {
 }
 
 export async function readExportedProfile(db) {
-  const rest = 'WHERE deleted_at IS NULL ORDER BY updated_at DESC';
+  const rest = sql`WHERE deleted_at IS NULL ORDER BY updated_at DESC`;
   return (await selectRows(db, 'public_profiles', rest))[0] ?? null;
 }
 

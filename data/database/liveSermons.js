@@ -1,20 +1,21 @@
+import {raw, sql} from './sql.js';
+
 // Deleting a sermon leaves its references, themes and engagements as they are, and a
 // pull can bring them before it. So whatever counts them checks the sermon.
 
 /** A condition that the sermon with this id has arrived and is not deleted. */
 export const isLiveSermon = (id) =>
-  `EXISTS (SELECT 1 FROM sermons INDEXED BY sermons_in_brief
-    WHERE id = ${id} AND deleted_at IS NULL)`;
+  sql`EXISTS (SELECT 1 FROM sermons INDEXED BY sermons_in_brief
+    WHERE id = ${raw(id)} AND deleted_at IS NULL)`;
 
-export const LIVE_SERMON_IDS =
-  'SELECT id FROM sermons INDEXED BY sermons_in_brief WHERE deleted_at IS NULL';
+export const LIVE_SERMON_IDS = sql`SELECT id FROM sermons INDEXED BY sermons_in_brief WHERE deleted_at IS NULL`;
 
 /**
  * Selects the ids in `some` that are not in `others`. When both are read in the order
  * of an index, SQLite merges them in one pass; the LIMIT stops it dropping that order.
  */
 export const idsExcept = (some, others) =>
-  `${some} EXCEPT ${others} ORDER BY 1 LIMIT -1`;
+  sql`${some} EXCEPT ${others} ORDER BY 1 LIMIT -1`;
 
 /**
  * Selects the few sermons that `table` links to but that are not live. For a whole
@@ -22,6 +23,6 @@ export const idsExcept = (some, others) =>
  */
 export const goneSermonsOf = (table) =>
   idsExcept(
-    `SELECT sermon_id FROM ${table} INDEXED BY ${table}_by_sermon WHERE sermon_id IS NOT NULL`,
+    sql`SELECT sermon_id FROM ${raw(table)} INDEXED BY ${raw(table)}_by_sermon WHERE sermon_id IS NOT NULL`,
     LIVE_SERMON_IDS,
   );

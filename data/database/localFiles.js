@@ -1,3 +1,5 @@
+import {listed, raw, sql} from './sql.js';
+
 // How long a file may wait for the row that will name it, as a photo does until Save.
 const HOLD_MS = 24 * 3_600_000;
 
@@ -11,9 +13,8 @@ export const IS_WAITING = `upload_state <> 'uploaded' AND ${IS_USED}`;
 const insert = (db, {storage_key, mime, size_bytes}, state, heldUntil) =>
   db.write((tx) =>
     tx.run(
-      `INSERT INTO local_files (storage_key, mime, size_bytes, upload_state, held_until)
-       VALUES (?, ?, ?, ?, ?) ON CONFLICT DO UPDATE SET upload_state = excluded.upload_state`,
-      [storage_key, mime, size_bytes, state, heldUntil],
+      sql`INSERT INTO local_files (storage_key, mime, size_bytes, upload_state, held_until)
+       VALUES (${storage_key}, ${mime}, ${size_bytes}, ${state}, ${heldUntil}) ON CONFLICT DO UPDATE SET upload_state = excluded.upload_state`,
     ),
   );
 
@@ -25,23 +26,21 @@ export const recordDownloadedFile = (db, file) =>
 
 /** From now on the file is kept only while a row names it. */
 export const endHold = (tx, key) =>
-  tx.run('UPDATE local_files SET held_until = 0 WHERE storage_key = ?', [key]);
+  tx.run(sql`UPDATE local_files SET held_until = 0 WHERE storage_key = ${key}`);
 
 export const forgetFile = (db, key) =>
   db.write((tx) =>
-    tx.run('DELETE FROM local_files WHERE storage_key = ?', [key]),
+    tx.run(sql`DELETE FROM local_files WHERE storage_key = ${key}`),
   );
 
 export const readLocalFile = (db, key) =>
   db.get(
-    'SELECT upload_state, problem FROM local_files WHERE storage_key = ?',
-    [key],
+    sql`SELECT upload_state, problem FROM local_files WHERE storage_key = ${key}`,
   );
 
 export async function listUnusedKeys(db) {
   const rows = await db.all(
-    `SELECT storage_key FROM local_files WHERE held_until <= ? AND NOT ${IS_USED}`,
-    [db.now()],
+    sql`SELECT storage_key FROM local_files WHERE held_until <= ${db.now()} AND NOT ${raw(IS_USED)}`,
   );
   return rows.map((row) => row.storage_key);
 }
@@ -56,19 +55,17 @@ export const listPendingUploads = (db) =>
 export const setUploadState = (db, key, state, problem = null) =>
   db.write((tx) =>
     tx.run(
-      'UPDATE local_files SET upload_state = ?, problem = ? WHERE storage_key = ?',
-      [state, problem, key],
+      sql`UPDATE local_files SET upload_state = ${state}, problem = ${problem} WHERE storage_key = ${key}`,
     ),
   );
 
 /** Makes the files in any of these upload states pending again. */
 export async function requeueFiles(db, states) {
-  const where = `WHERE upload_state IN (${states.map(() => '?')})`;
-  if (await db.get(`SELECT 1 FROM local_files ${where} LIMIT 1`, states)) {
+  const where = sql`WHERE upload_state IN ${listed(states)}`;
+  if (await db.get(sql`SELECT 1 FROM local_files ${where} LIMIT 1`)) {
     await db.write((tx) =>
       tx.run(
-        `UPDATE local_files SET upload_state = 'pending', problem = NULL ${where}`,
-        states,
+        sql`UPDATE local_files SET upload_state = 'pending', problem = NULL ${where}`,
       ),
     );
   }

@@ -1,9 +1,9 @@
 import {saveRows} from './edits.js';
 import {readLocalValue, writeLocalValue} from './localValues.js';
 import {selectRows} from './rows.js';
+import {sql} from './sql.js';
 import {listRejected} from './sync/outbox.js';
 
-export const PROFILE_TABLES = ['public_profiles', 'sermons', 'outbox'];
 const WITHDRAWN_VERSION = 'profile_withdrawn_after';
 
 const readProfileRow = async (db) =>
@@ -11,8 +11,7 @@ const readProfileRow = async (db) =>
     await selectRows(
       db,
       'public_profiles',
-      'WHERE id = ? AND deleted_at IS NULL',
-      [db.ownerId],
+      sql`WHERE id = ${db.ownerId} AND deleted_at IS NULL`,
     )
   )[0] ?? null;
 

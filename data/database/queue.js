@@ -1,9 +1,8 @@
 import {AppError} from '../../logic/contract/AppError.js';
 import {t} from '../../logic/wording/index.js';
+import {tuplesOf} from './sql.js';
 import {storageError} from './storageError.js';
 
-const WRITTEN_TABLE =
-  /\b(?:INSERT(?: OR \w+)? INTO|UPDATE(?! SET)(?: OR \w+)?|DELETE FROM)\s+(\w+)/i;
 const MOST_VALUES_PER_STATEMENT = 8000;
 
 /**
@@ -39,73 +38,62 @@ export function queueConnection(connection, context) {
     return result;
   }
 
-  async function all(sql, values) {
+  /** `statement` is a piece made by `sql`, or plain text if it binds nothing. */
+  async function all(statement) {
+    const {text = statement, values} = statement;
     try {
       return (
-        await connection.execute(sql, values?.length ? values : undefined)
+        await connection.execute(text, values?.length ? values : undefined)
       ).rows;
     } catch (error) {
       throw storageError(error);
     }
   }
-  const get = async (sql, values) => (await all(sql, values))[0] ?? null;
+  const get = async (statement) => (await all(statement))[0] ?? null;
   const reader = {...context, all, get};
 
-  function startTransaction(changedTables) {
-    async function run(sql, values) {
-      const table = WRITTEN_TABLE.exec(sql)?.[1];
-      if (table) {
-        changedTables.add(table);
-      }
-      return all(sql, values);
+  /** Runs `statementFor(tuples)` for many rows of values in few statements. */
+  async function runForRows(statementFor, rows) {
+    const step = Math.floor(MOST_VALUES_PER_STATEMENT / (rows[0]?.length ?? 1));
+    for (let start = 0; start < rows.length; start += step) {
+      await all(statementFor(tuplesOf(rows.slice(start, start + step))));
     }
-    /** Runs `sqlFor("(?, ?), (?, ?)")` for many rows of values in few statements. */
-    async function runForRows(sqlFor, rows) {
-      const width = rows[0]?.length ?? 1;
-      const tuple = `(${Array(width).fill('?')})`;
-      const step = Math.floor(MOST_VALUES_PER_STATEMENT / width);
-      for (let start = 0; start < rows.length; start += step) {
-        const batch = rows.slice(start, start + step);
-        await run(
-          sqlFor(Array(batch.length).fill(tuple).join()),
-          [].concat(...batch),
-        );
-      }
-    }
-    return {...reader, run, runForRows};
   }
 
+  const announce = (change) =>
+    listeners.forEach((listener) => listener(change));
+
   async function transact(work) {
-    const changedTables = new Set();
+    const tx = {...reader, run: all, runForRows, hasEdits: false};
     let result;
     await all('BEGIN IMMEDIATE');
     try {
-      result = await work(startTransaction(changedTables));
+      result = await work(tx);
       await all('COMMIT');
     } catch (error) {
       // After a full disk SQLite has rolled back already, and refuses to again.
       await all('ROLLBACK').catch(() => {});
       throw error;
     }
-    if (changedTables.size) {
-      listeners.forEach((listener) => listener(changedTables));
-    }
+    announce({hasEdits: tx.hasEdits});
     return result;
   }
 
   return {
     ...context,
-    all: (sql, values) => share(() => all(sql, values)),
-    get: (sql, values) => share(() => get(sql, values)),
+    all: (statement) => share(() => all(statement)),
+    get: (statement) => share(() => get(statement)),
     /** Several reads with no write between them. Use only the reader it hands over. */
     read: (work) => share(() => work(reader)),
     /** One transaction. Use only the `tx` it hands over: `db` would wait for ever. */
     write: (work) => runAlone(() => transact(work)),
-    /** Calls `listener` with the set of table names after each commit. */
+    /** Calls `listener({hasEdits})` after each commit. `hasEdits` says that it left something new to send. */
     onChange(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+    /** Tells the listeners of a change that no write made. */
+    announceChange: () => announce({hasEdits: false}),
     close: () =>
       runAlone(() => {
         isClosed = true;

@@ -1,14 +1,14 @@
 import {saveRows} from './edits.js';
+import {sql} from './sql.js';
 
 const PAGE_SIZE = 50;
 
 /** Deleted sermons that have not been purged yet, latest first, a page at a time. */
 export async function listRecentlyDeleted(db, after) {
   const rows = await db.all(
-    `SELECT id, title, deleted_at FROM sermons
-     WHERE deleted_at IS NOT NULL AND (deleted_at, id) < (?, ?)
-     ORDER BY deleted_at DESC, id DESC LIMIT ?`,
-    [after?.deleted_at ?? 'z', after?.id ?? '', PAGE_SIZE],
+    sql`SELECT id, title, deleted_at FROM sermons
+     WHERE deleted_at IS NOT NULL AND (deleted_at, id) < (${after?.deleted_at ?? 'z'}, ${after?.id ?? ''})
+     ORDER BY deleted_at DESC, id DESC LIMIT ${PAGE_SIZE}`,
   );
   return {rows, next: rows[PAGE_SIZE - 1] ?? null};
 }

@@ -1,5 +1,5 @@
 import {TABLES} from '../../logic/contract/tables.js';
-import {LISTED} from './rows.js';
+import {listed, raw, sql} from './sql.js';
 import {listRejected} from './sync/outbox.js';
 
 function subjectsSql(table) {
@@ -24,9 +24,9 @@ export async function listRefusedChanges(db) {
         .filter((entry) => entry.table === table)
         .map((entry) => [entry.id, entry]),
     );
-    const rows = await db.all(`${subjectsSql(table)} WHERE id IN ${LISTED}`, [
-      JSON.stringify([...byId.keys()]),
-    ]);
+    const rows = await db.all(
+      sql`${raw(subjectsSql(table))} WHERE id IN ${listed([...byId.keys()])}`,
+    );
     rows.forEach((row) => changes.push({...byId.get(row.id), ...row}));
   }
   return changes;

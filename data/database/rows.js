@@ -1,7 +1,5 @@
 import {TABLES} from '../../logic/contract/tables.js';
-
-/** Use as `id IN ${LISTED}` with a JSON array as the value, however long the list. */
-export const LISTED = '(SELECT value FROM json_each(?))';
+import {raw, sql} from './sql.js';
 
 export function toSqlValue(value) {
   // Some SQLite drivers would cut the text short at a NUL.
@@ -22,10 +20,9 @@ export function fromSqlRow(table, row) {
 }
 
 /** Whole rows of a synced table. `rest` is the SQL after FROM, such as a WHERE. */
-export async function selectRows(db, table, rest, values) {
+export async function selectRows(db, table, rest = sql``) {
   const rows = await db.all(
-    `SELECT ${Object.keys(TABLES[table])} FROM ${table} ${rest}`,
-    values,
+    sql`SELECT ${raw(Object.keys(TABLES[table]))} FROM ${raw(table)} ${rest}`,
   );
   return rows.map((row) => fromSqlRow(table, row));
 }

@@ -14,26 +14,19 @@ import {
 import {dropDraft} from './drafts.js';
 import {addRows, deleteRows, saveRows} from './edits.js';
 import {readLocalValue} from './localValues.js';
-import {LISTED, selectRows} from './rows.js';
+import {selectRows} from './rows.js';
+import {listed, sql} from './sql.js';
 import {changeThemes, listSermonThemes} from './themes.js';
 import {keepVersion} from './versions.js';
 
-export const SERMON_TABLES = [
-  'sermons',
-  'themes',
-  'sermon_themes',
-  'scripture_refs',
-];
-
 const readRow = async (db, id) =>
-  (await selectRows(db, 'sermons', 'WHERE id = ?', [id]))[0] ?? null;
+  (await selectRows(db, 'sermons', sql`WHERE id = ${id}`))[0] ?? null;
 
 const listReferenceRows = (db, sermonId) =>
   selectRows(
     db,
     'scripture_refs',
-    'WHERE sermon_id = ? AND deleted_at IS NULL ORDER BY position, id',
-    [sermonId],
+    sql`WHERE sermon_id = ${sermonId} AND deleted_at IS NULL ORDER BY position, id`,
   );
 
 /** A sermon's row with `themes` (names) and `references`, even if it is deleted; or null. */
@@ -54,7 +47,7 @@ export const readSermon = (db, id) =>
   });
 
 export const readSermonStamp = (db, id) =>
-  db.get('SELECT updated_at, deleted_at FROM sermons WHERE id = ?', [id]);
+  db.get(sql`SELECT updated_at, deleted_at FROM sermons WHERE id = ${id}`);
 
 /** The sermons of a series in order, however its name was capitalised or accented. */
 export async function listSeriesSermons(db, series) {
@@ -67,9 +60,8 @@ export async function listSeriesSermons(db, series) {
     .map((row) => row.series)
     .filter((name) => facetKey(name) === key);
   return db.all(
-    `SELECT id, title FROM sermons INDEXED BY sermons_by_series
-     WHERE series IN ${LISTED} AND deleted_at IS NULL ORDER BY created_at, number`,
-    [JSON.stringify(spellings)],
+    sql`SELECT id, title FROM sermons INDEXED BY sermons_by_series
+     WHERE series IN ${listed(spellings)} AND deleted_at IS NULL ORDER BY created_at, number`,
   );
 }
 

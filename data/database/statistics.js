@@ -1,30 +1,16 @@
 import memoize from 'lodash.memoize';
 import {addUpHonoraria} from '../../logic/statistics/figures.js';
-import {nowText} from './engagements.js';
 import {
   addUpEngagements,
   countSermonsByYear,
   rankSermons,
 } from './statisticsCounts.js';
 
-export const STATISTICS_TABLES = [
-  'sermons',
-  'engagements',
-  'themes',
-  'sermon_themes',
-];
-
-function clockOf(db) {
-  const newYear = new Date(new Date(db.now()).getFullYear(), 0, 1);
-  return {now: nowText(db), offset: -newYear.getTimezoneOffset()};
-}
-
 /** What does not depend on the chosen year. */
 async function countByYear(db) {
-  const clock = clockOf(db);
   const [sermons, engagements] = await Promise.all([
-    countSermonsByYear(db, clock),
-    addUpEngagements(db, clock),
+    countSermonsByYear(db),
+    addUpEngagements(db),
   ]);
   return {sermons, engagements};
 }
@@ -32,7 +18,7 @@ async function countByYear(db) {
 const sumOf = (rows, name) => rows.reduce((sum, row) => sum + row[name], 0);
 
 async function workOut(db, byYear, year) {
-  const ranked = await rankSermons(db, clockOf(db), year);
+  const ranked = await rankSermons(db, year);
   const engagements = byYear.engagements.filter(
     (row) => year === null || row.year === year,
   );
@@ -51,26 +37,16 @@ async function workOut(db, byYear, year) {
   };
 }
 
-/** A library's cached figures, dropped by any commit that could change them. */
+/** A library's cached figures, dropped at any change. */
 const cacheOf = memoize((db) => {
   const byYear = memoize(countByYear, () => 'all');
   const figures = memoize(
     async (reader, year) => workOut(reader, await byYear(reader), year),
     (_reader, year) => year,
   );
-  const cache = {
-    figures,
-    clear() {
-      byYear.cache.clear();
-      figures.cache.clear();
-    },
-  };
-  db.onChange((tables) => {
-    if (STATISTICS_TABLES.some((table) => tables.has(table))) {
-      cache.clear();
-    }
-  });
-  return cache;
+  const clear = () => [byYear, figures].forEach(({cache}) => cache.clear());
+  db.onChange(clear);
+  return {figures, clear};
 });
 // Weak, so that signing out lets go of the library and its figures.
 cacheOf.cache = new WeakMap();
@@ -78,23 +54,11 @@ cacheOf.cache = new WeakMap();
 /** The figures for one year, or for all of them when `year` is null. */
 export const readStatistics = (db, year = null) =>
   db.read(async (reader) => {
-    const cache = cacheOf(db);
-    // Time changes the figures only when an engagement's start goes by.
-    const {offset, now} = clockOf(db);
-    const {start} = await reader.get(
-      `SELECT MAX(starts_at) AS start FROM engagements
-       WHERE deleted_at IS NULL AND starts_at <= ?`,
-      [now],
-    );
-    const clock = `${offset} ${start}`;
-    if (clock !== cache.clock) {
-      cache.clear();
-      cache.clock = clock;
-    }
+    const {figures, clear} = cacheOf(db);
     try {
-      return await cache.figures(reader, year);
+      return await figures(reader, year);
     } catch (error) {
-      cache.clear();
+      clear();
       throw error;
     }
   });

@@ -3,82 +3,88 @@ import {
   MINOR_UNITS_SPLIT,
 } from '../../logic/statistics/figures.js';
 import {goneSermonsOf, idsExcept, LIVE_SERMON_IDS} from './liveSermons.js';
-import {LOCAL_YEAR, yearAt} from './migrations/002/counting.js';
+import {hasBegun, isUpcoming} from './preached.js';
+import {raw, sql} from './sql.js';
 
 // Each count walks an index in its own order, with no sort and few look-ups.
-// `clock` is `{now, offset}`: an ISO time, and the device's UTC offset at New Year.
 
 const MOST_RANKED = 10;
 
-const pastEngagementsBy = (index) =>
-  `FROM engagements INDEXED BY engagements_by_${index}
-   WHERE deleted_at IS NULL AND starts_at <= ? AND sermon_id IS NOT NULL`;
+// The indexes by year hold this expression, and serve only a query that repeats it.
+const yearAt = (time, offset) =>
+  sql`CAST(CASE WHEN substr(${time}, 6, 5) IN ('12-31', '01-01')
+  THEN datetime(${time}, ${offset} || ' minutes') ELSE ${time} END AS INTEGER)`;
+const LOCAL_YEAR = yearAt(sql`starts_at`, sql`utc_offset_minutes`);
 
-// Each sermon that was never preached, with the year of its making. Binds offset, now.
-const UNPREACHED = `SELECT s.id, ${yearAt('created_at', '?')} AS year
-  FROM (${idsExcept(LIVE_SERMON_IDS, `SELECT sermon_id ${pastEngagementsBy('sermon')}`)}) unpreached
+const offsetAtNewYear = (db) =>
+  -new Date(new Date(db.now()).getFullYear(), 0, 1).getTimezoneOffset();
+
+const preachingsBy = (db, index) =>
+  sql`FROM engagements INDEXED BY engagements_by_${raw(index)}
+   WHERE deleted_at IS NULL AND ${hasBegun(db)} AND sermon_id IS NOT NULL`;
+
+/** Each sermon that was never preached, with the year of its making. */
+const unpreached = (db) =>
+  sql`SELECT s.id, ${yearAt(sql`created_at`, offsetAtNewYear(db))} AS year
+  FROM (${idsExcept(LIVE_SERMON_IDS, sql`SELECT sermon_id ${preachingsBy(db, 'sermon')}`)}) unpreached
   CROSS JOIN sermons s INDEXED BY sermons_in_brief ON s.id = unpreached.id`;
 
 /** `[{year, preached, unpreached}]`, the latest first. */
-export const countSermonsByYear = (db, {now, offset}) =>
+export const countSermonsByYear = (db) =>
   db.all(
-    `SELECT year, sum(preached) AS preached, sum(unpreached) AS unpreached FROM (
+    sql`SELECT year, sum(preached) AS preached, sum(unpreached) AS unpreached FROM (
        SELECT ${LOCAL_YEAR} AS year, count(DISTINCT sermon_id) AS preached, 0 AS unpreached
-       ${pastEngagementsBy('year')} AND sermon_id NOT IN (${goneSermonsOf('engagements')})
+       ${preachingsBy(db, 'year')} AND sermon_id NOT IN (${goneSermonsOf('engagements')})
        GROUP BY year
-       UNION ALL SELECT year, 0, count(*) FROM (${UNPREACHED}) GROUP BY year)
+       UNION ALL SELECT year, 0, count(*) FROM (${unpreached(db)}) GROUP BY year)
      GROUP BY year ORDER BY year DESC`,
-    [now, offset, now],
   );
 
 /**
  * Engagements by year, currency and paid flag, the latest first. Money is
  * summed in two parts, so that no total can overflow or lose a digit.
  */
-export const addUpEngagements = (db, {now}) =>
+export const addUpEngagements = (db) =>
   db.all(
-    `SELECT * FROM (
+    sql`SELECT * FROM (
        SELECT ${LOCAL_YEAR} AS year, currency, paid, count(*) AS total,
-         sum(starts_at > ?) AS upcoming,
-         sum(honorarium_minor / ${MINOR_UNITS_SPLIT}) AS high,
-         sum(honorarium_minor % ${MINOR_UNITS_SPLIT}) AS low
+         sum(${isUpcoming(db)}) AS upcoming,
+         sum(honorarium_minor / ${raw(MINOR_UNITS_SPLIT)}) AS high,
+         sum(honorarium_minor % ${raw(MINOR_UNITS_SPLIT)}) AS low
        FROM engagements INDEXED BY engagements_to_add_up WHERE deleted_at IS NULL
        GROUP BY year, currency, paid)
      ORDER BY year DESC, currency`,
-    [now],
   );
 
 // What each ranking reads: `preachings (sermon_id, times)`, the `sermons` and
 // `engagements` to count by occasion, and the theme `links`.
-const allYears = ({now}) => ({
-  tables: `preachings AS (SELECT sermon_id, count(*) AS times
-    ${pastEngagementsBy('sermon')} GROUP BY sermon_id)`,
-  values: [now],
-  sermons: 'sermons INDEXED BY sermons_by_occasion',
-  engagements: 'engagements INDEXED BY engagements_by_occasion WHERE TRUE',
-  links: `sermon_themes link INDEXED BY sermon_themes_by_theme
+const allYears = (db) => ({
+  tables: sql`preachings AS (SELECT sermon_id, count(*) AS times
+    ${preachingsBy(db, 'sermon')} GROUP BY sermon_id)`,
+  sermons: sql`sermons INDEXED BY sermons_by_occasion`,
+  engagements: sql`engagements INDEXED BY engagements_by_occasion WHERE TRUE`,
+  links: sql`sermon_themes link INDEXED BY sermon_themes_by_theme
     WHERE sermon_id NOT IN (${goneSermonsOf('sermon_themes')})`,
 });
 
-const oneYear = ({now, offset}, year) => ({
-  tables: `preachings AS MATERIALIZED (SELECT sermon_id, count(*) AS times
-      ${pastEngagementsBy('year')} AND ${LOCAL_YEAR} = ? GROUP BY sermon_id),
+const oneYear = (db, year) => ({
+  tables: sql`preachings AS MATERIALIZED (SELECT sermon_id, count(*) AS times
+      ${preachingsBy(db, 'year')} AND ${LOCAL_YEAR} = ${year} GROUP BY sermon_id),
     counted AS MATERIALIZED (SELECT id, occasion, deleted_at
       FROM (SELECT sermon_id FROM preachings
-        UNION ALL SELECT id FROM (${UNPREACHED}) WHERE year = ?)
+        UNION ALL SELECT id FROM (${unpreached(db)}) WHERE year = ${year})
       CROSS JOIN sermons INDEXED BY sermons_in_brief ON id = sermon_id AND deleted_at IS NULL)`,
-  values: [now, year, offset, now, year, year],
-  sermons: 'counted',
-  engagements: `engagements INDEXED BY engagements_by_year WHERE ${LOCAL_YEAR} = ?`,
-  links: 'counted CROSS JOIN sermon_themes link WHERE sermon_id = counted.id',
+  sermons: sql`counted`,
+  engagements: sql`engagements INDEXED BY engagements_by_year WHERE ${LOCAL_YEAR} = ${year}`,
+  links: sql`counted CROSS JOIN sermon_themes link WHERE sermon_id = counted.id`,
 });
 
 /** The top `themes`, the `mostPreached` sermons and the `occasions`, in one year or all. */
-export async function rankSermons(db, clock, year) {
-  const {tables, values, sermons, engagements, links} =
-    year === null ? allYears(clock) : oneYear(clock, year);
+export async function rankSermons(db, year) {
+  const {tables, sermons, engagements, links} =
+    year === null ? allYears(db) : oneYear(db, year);
   const rows = await db.all(
-    `WITH ${tables}
+    sql`WITH ${tables}
      SELECT * FROM (
        SELECT 'theme' AS kind, id, name, total FROM
          (SELECT theme_id, count(*) AS total FROM ${links} AND link.deleted_at IS NULL
@@ -93,7 +99,6 @@ export async function rankSermons(db, clock, year) {
        WHERE deleted_at IS NULL GROUP BY occasion
      UNION ALL SELECT 'engagements', NULL, occasion, count(*) FROM ${engagements}
        AND deleted_at IS NULL GROUP BY occasion`,
-    values,
   );
   const ofKind = (wanted) =>
     rows

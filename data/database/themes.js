@@ -1,15 +1,15 @@
 import {themeKey, themeLinkId} from '../../logic/contract/ids.js';
 import {ensureThemes} from './addSermons.js';
 import {deleteRows, saveRows} from './edits.js';
+import {sql} from './sql.js';
 
 /** A sermon's themes as `{link_id, name}`, in alphabetical order. */
 export const listSermonThemes = (db, sermonId) =>
   db.all(
-    `SELECT link.id AS link_id, theme.name FROM sermon_themes link
+    sql`SELECT link.id AS link_id, theme.name FROM sermon_themes link
      JOIN themes theme ON theme.id = link.theme_id AND theme.deleted_at IS NULL
-     WHERE link.sermon_id = ? AND link.deleted_at IS NULL
+     WHERE link.sermon_id = ${sermonId} AND link.deleted_at IS NULL
      ORDER BY theme.name COLLATE NOCASE`,
-    [sermonId],
   );
 
 /** The names of the themes in use, the most used first. */

@@ -2,8 +2,9 @@ import {newId} from '../../logic/contract/ids.js';
 import {textOf} from '../../logic/contract/tables.js';
 import {addRows, saveRows} from './edits.js';
 import {selectRows} from './rows.js';
+import {sql} from './sql.js';
 
-const OF_SERMON = 'WHERE sermon_id = ? AND deleted_at IS NULL';
+const ofSermon = (id) => sql`WHERE sermon_id = ${id} AND deleted_at IS NULL`;
 
 const asVersion = (sermon) => ({
   ...textOf(sermon),
@@ -20,26 +21,28 @@ export const keepVersion = (tx, sermon, deviceName = '') =>
 
 export const countVersions = (db, sermonId) =>
   db.get(
-    `SELECT count(*) AS total, count(*) FILTER (WHERE NOT is_reviewed) AS unreviewed
-     FROM sermon_versions ${OF_SERMON}`,
-    [sermonId],
+    sql`SELECT count(*) AS total, count(*) FILTER (WHERE NOT is_reviewed) AS unreviewed
+     FROM sermon_versions ${ofSermon(sermonId)}`,
   );
 
 export const listVersions = (db, sermonId) =>
   db.all(
-    `SELECT id, title, written_at, device_name, is_reviewed FROM sermon_versions
-     ${OF_SERMON} ORDER BY written_at DESC`,
-    [sermonId],
+    sql`SELECT id, title, written_at, device_name, is_reviewed FROM sermon_versions
+     ${ofSermon(sermonId)} ORDER BY written_at DESC`,
   );
 
 /** A version beside its sermon as it stands, or null if either is gone. */
 export async function readVersion(db, versionId) {
-  const [version] = await selectRows(db, 'sermon_versions', 'WHERE id = ?', [
-    versionId,
-  ]);
-  const [sermon] = await selectRows(db, 'sermons', 'WHERE id = ?', [
-    version?.sermon_id ?? '',
-  ]);
+  const [version] = await selectRows(
+    db,
+    'sermon_versions',
+    sql`WHERE id = ${versionId}`,
+  );
+  const [sermon] = await selectRows(
+    db,
+    'sermons',
+    sql`WHERE id = ${version?.sermon_id ?? ''}`,
+  );
   return sermon ? {version, sermon} : null;
 }
 

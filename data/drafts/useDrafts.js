@@ -8,6 +8,5 @@ const NONE = [];
 export const useDrafts = () =>
   useLibraryQuery({
     key: ['drafts'],
-    tables: ['drafts'],
     read: (db) => rescueDrafts(db).then(() => listDrafts(db)),
   }).data ?? NONE;

@@ -1,7 +1,7 @@
 import {localDateAndTime, startAt} from '../../logic/engagements/localTime.js';
 import {CSV_COLUMNS} from '../../logic/export/csvColumns.js';
 import {JSON_LISTS, jsonHeader} from '../../logic/export/jsonFormat.js';
-import {nowText} from '../database/engagements.js';
+import {nowText} from '../database/preached.js';
 import {
   eachExportPage,
   measureLongColumns,

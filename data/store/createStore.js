@@ -21,12 +21,7 @@ export function createStore() {
         'deviceId',
         'accountToErase',
       ]),
-      sync: persisted(syncSlice, [
-        'pending',
-        'count',
-        'lastPulledAt',
-        'lastSyncedAt',
-      ]),
+      sync: syncSlice.reducer,
     },
     middleware: () => [],
   });

@@ -12,17 +12,17 @@ export function useRestWhileHidden() {
   return (query) => !query.isFetched() || navigation.isFocused();
 }
 
-function useQueryOptions({key, tables, enabled = true, ...options}) {
+function useQueryOptions({key, once, enabled = true, ...options}) {
   const isAwake = useRestWhileHidden();
   return {
     ...options,
     queryKey: key,
-    meta: {tables},
+    meta: {readsLibrary: !once},
     enabled: enabled && isAwake,
   };
 }
 
-/** Runs `read(db)`, and again after any commit that writes one of `tables`. */
+/** Runs `read(db)`, and again after any change to the library, unless it is read only `once`. */
 export function useLibraryQuery({read, ...options}) {
   const {db} = useLibrary();
   return useQuery({...useQueryOptions(options), queryFn: () => read(db)});

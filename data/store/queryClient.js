@@ -1,6 +1,8 @@
 import {QueryClient} from '@tanstack/react-query';
 
-const REST_BETWEEN_REFRESHES_MS = 100;
+const LEAST_REST_MS = 100;
+const MOST_REST_MS = 2000;
+const ofLibrary = ({meta}) => Boolean(meta?.readsLibrary);
 
 // Queries read the local database, so they run offline and stay fresh until a write.
 export const createQueryClient = () =>
@@ -16,54 +18,53 @@ export const createQueryClient = () =>
     },
   });
 
-/** Call after each navigation: a screen that has come into sight rereads what it missed. */
-export const catchUpShownQueries = (queryClient) =>
+/** Call after each navigation: a screen that has come into sight reads what it missed. */
+export const rereadStaleQueries = (queryClient) =>
   queryClient.refetchQueries(
     {predicate: ({state}) => state.isInvalidated || state.status === 'error'},
     {cancelRefetch: false},
   );
 
 export const isScreenReading = (queryClient) =>
-  queryClient.isFetching({predicate: ({meta}) => Boolean(meta?.tables)}) > 0;
+  queryClient.isFetching({predicate: ofLibrary}) > 0;
 
 const rest = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
 /**
- * Makes `refresh(tables)`, which rereads the queries over those tables. Rereads
- * never overlap, so that a burst of commits cannot starve a screen.
+ * The one rule that keeps screens fresh: after any change to the library, every query
+ * on it is stale, and those in sight read again.
  */
-export function createRefresher(queryClient) {
-  let changed = new Set();
-  let isRefreshing = false;
+export function rereadAfterChanges(db, queryClient) {
+  let hasChanged = false;
+  let isRereading = false;
 
-  async function drain() {
-    isRefreshing = true;
+  async function reread() {
+    isRereading = true;
     // A form closes on saving, and its own queries must not hold up the screen behind it.
     await rest(0);
-    while (changed.size) {
-      const tables = changed;
-      changed = new Set();
-      const predicate = ({meta}) =>
-        meta?.tables?.some((table) => tables.has(table));
-      // A read under way may have begun before the commit.
+    while (hasChanged) {
+      hasChanged = false;
+      const start = Date.now();
+      // A read under way may have begun before the change.
       await Promise.allSettled(
         queryClient
           .getQueryCache()
-          .findAll({predicate, fetchStatus: 'fetching'})
+          .findAll({predicate: ofLibrary, fetchStatus: 'fetching'})
           .map((query) => query.promise),
       );
-      await queryClient.invalidateQueries({predicate});
-      if (changed.size) {
-        await rest(REST_BETWEEN_REFRESHES_MS);
+      await queryClient.invalidateQueries({predicate: ofLibrary});
+      if (hasChanged) {
+        // A burst of commits, such as a first sync, keeps half of the database's time.
+        await rest(Math.min(Date.now() - start + LEAST_REST_MS, MOST_REST_MS));
       }
     }
-    isRefreshing = false;
+    isRereading = false;
   }
 
-  return function refresh(tables) {
-    tables.forEach((table) => changed.add(table));
-    if (!isRefreshing) {
-      drain();
+  return db.onChange(() => {
+    hasChanged = true;
+    if (!isRereading) {
+      reread();
     }
-  };
+  });
 }

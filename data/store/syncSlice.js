@@ -7,11 +7,9 @@ const initialState = {
   total: 0,
   problem: null,
   isOnline: true,
-  pending: {},
   count: 0,
   rejected: 0,
   waitingUploads: 0,
-  lastPulledAt: null,
   lastSyncedAt: null,
 };
 

@@ -2,7 +2,7 @@ import {keepPreviousData} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {referenceKey} from '../../logic/scripture/index.js';
 import {citedIn, markLinked} from '../../logic/study/manuscriptReferences.js';
-import {findRelatedSermons, STUDIED_TABLES} from '../database/studyHelp.js';
+import {findRelatedSermons} from '../database/studyHelp.js';
 import {useLibraryPages} from '../store/libraryQueries.js';
 
 const FIRST_PAGE = 4;
@@ -22,7 +22,6 @@ export function useStudyHelp({
       sermonId,
       enabled && [references.map(referenceKey), themes],
     ],
-    tables: STUDIED_TABLES,
     enabled,
     // Linking a reference changes the key, and the sheet must not jump under the thumb.
     placeholderData: keepPreviousData,

@@ -1,5 +1,6 @@
 import {ensureThemes} from '../../data/database/addSermons.js';
 import {saveRows} from '../../data/database/edits.js';
+import {sql} from '../../data/database/sql.js';
 import {themeLinkId} from '../../logic/contract/ids.js';
 
 export const SLUG = 'simulated';
@@ -96,8 +97,7 @@ export const ACTS = {
       ).values();
       const id = themeLinkId(sermon.id, theme_id);
       const linked = await tx.get(
-        'SELECT 1 FROM sermon_themes WHERE id = ? AND deleted_at IS NULL',
-        [id],
+        sql`SELECT 1 FROM sermon_themes WHERE id = ${id} AND deleted_at IS NULL`,
       );
       await saveRows(tx, 'sermon_themes', [
         {

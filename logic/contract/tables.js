@@ -34,6 +34,9 @@ export const SERMON_TEXT_FIELDS = {
   manuscript: text(LIMITS.manuscript),
 };
 
+/** The sermon's fields that can grow long. Search numbers texts by their place here. */
+export const LONG_FIELDS = ['manuscript', 'outline', 'notes'];
+
 const synced = (fields) => ({
   id,
   updated_at: time,

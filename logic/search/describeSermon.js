@@ -1,6 +1,6 @@
 import {countCharacters} from '../contract/limits.js';
 import {referenceSpan} from '../scripture/index.js';
-import {shownStatus} from '../sermons/status.js';
+import {hasBegunBy, shownStatus} from '../sermons/status.js';
 import {churchFacet, facet} from './facets.js';
 import {fieldForm} from './searchForms.js';
 import {RANK, referencesIn, shortFields} from './shortFields.js';
@@ -12,7 +12,7 @@ const joinDistinct = (texts, separator) => [...new Set(texts)].join(separator);
 /** What the index keeps about a sermon's short fields. `now` is an ISO time. */
 export function describeSermon(sermon, now) {
   const fields = shortFields(sermon);
-  const past = sermon.engagements.filter(({starts_at}) => starts_at <= now);
+  const past = sermon.engagements.filter((each) => hasBegunBy(now, each));
   const wordsOf = (wanted) =>
     joinDistinct(
       fields

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEngagementList} from '../../data/store/useEngagementList.js';
+import {useEngagementList} from '../shared/useEngagementList.js';
 import {placeName} from '../../logic/engagements/churches.js';
 import {t} from '../../logic/wording/index.js';
 

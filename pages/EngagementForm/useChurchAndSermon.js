@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import {
-  MEMORY_TABLES,
   readSermonBrief,
   recallChurch,
 } from '../../data/database/churchMemory.js';
@@ -28,12 +27,10 @@ export default function useChurchAndSermon(form) {
 
   const {data: churches = []} = useLibraryQuery({
     key: ['churches'],
-    tables: ['engagements'],
     read: listChurches,
   });
   const sermon = useLibraryQuery({
     key: ['sermonBrief', sermonId],
-    tables: ['sermons'],
     read: (db) => readSermonBrief(db, sermonId),
     enabled: Boolean(sermonId),
   });
@@ -41,7 +38,6 @@ export default function useChurchAndSermon(form) {
   useChurchDefaults(form, {churches, church, places});
   const memory = useLibraryQuery({
     key: ['churchMemory', places, sermonId, engagementId],
-    tables: MEMORY_TABLES,
     read: (db) => recallChurch(db, {places, sermonId, exceptId: engagementId}),
     enabled: places.length > 0,
   });

@@ -28,7 +28,6 @@ export default function useChurchDefaults(
   const place = isChanged && places.length === 1 ? places[0] : null;
   const {data: currency} = useLibraryQuery({
     key: ['churchCurrency', place],
-    tables: ['engagements'],
     read: (db) => readChurchCurrency(db, place),
     enabled: Boolean(place),
   });

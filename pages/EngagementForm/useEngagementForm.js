@@ -53,7 +53,7 @@ export default function useEngagementForm({key, params = {}}) {
     title: t(`engagements.form.${params.engagementId ? 'edit' : 'new'}Title`),
     start: useLibraryQuery({
       key: ['engagementStart', key, params],
-      tables: [],
+      once: true,
       read: (db) => db.read((reader) => readStart(reader, params)),
     }),
   };

@@ -11,8 +11,8 @@ import {
   useLibraryMutation,
   useLibraryQuery,
 } from '../../data/store/libraryQueries.js';
-import {useKeptTyping} from '../../data/store/useKeptTyping.js';
-import {useLeaveGuard} from '../../data/store/useLeaveGuard.js';
+import {useKeptTyping} from '../shared/useKeptTyping.js';
+import {useLeaveGuard} from '../shared/useLeaveGuard.js';
 import {
   changedFields,
   toEngagement,
@@ -60,7 +60,6 @@ export default function useOpenForm(start) {
 
   const occasions = useLibraryQuery({
     key: ['occasions'],
-    tables: ['sermons', 'engagements'],
     read: listOccasions,
   });
   const hasErrors = Object.keys(formState.errors).length > 0;

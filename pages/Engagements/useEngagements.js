@@ -4,7 +4,7 @@ import {useCallback, useState} from 'react';
 import {sumOwed} from '../../data/database/engagements.js';
 import {useLibrary} from '../../data/store/LibraryContext.js';
 import {useLibraryQuery} from '../../data/store/libraryQueries.js';
-import {useEngagementList} from '../../data/store/useEngagementList.js';
+import {useEngagementList} from '../shared/useEngagementList.js';
 
 export default function useEngagements() {
   const navigation = useNavigation();
@@ -14,7 +14,6 @@ export default function useEngagements() {
   const list = useEngagementList({isOwed});
   const {data: totals = []} = useLibraryQuery({
     key: ['owed'],
-    tables: ['engagements'],
     read: sumOwed,
   });
   // Once the last one is paid, the whole list comes back.

@@ -17,7 +17,6 @@ export default function useExport() {
   const [sermonsWritten, setSermonsWritten] = useState(0);
   const counts = useLibraryQuery({
     key: ['exportCounts'],
-    tables: ['sermons', 'engagements'],
     read: countExported,
   });
 

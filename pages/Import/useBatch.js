@@ -1,5 +1,5 @@
 import {useEffect, useRef, useState} from 'react';
-import {BATCH_TABLES, readBatch} from '../../data/database/imports/entries.js';
+import {readBatch} from '../../data/database/imports/entries.js';
 import {importBatch} from '../../data/import/importBatch.js';
 import {stageFiles} from '../../data/import/stageFiles.js';
 import {useLibrary} from '../../data/store/LibraryContext.js';
@@ -15,7 +15,6 @@ export default function useBatch() {
   const running = useRef(null);
   const query = useLibraryQuery({
     key: ['importBatch'],
-    tables: BATCH_TABLES,
     read: readBatch,
     enabled: !progress,
   });

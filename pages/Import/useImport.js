@@ -3,7 +3,7 @@ import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 import {pickDocuments} from '../../data/device/documentPicker.js';
 import {readPickedBytes, releasePicked} from '../../data/device/files.js';
-import {useLeaveGuard} from '../../data/store/useLeaveGuard.js';
+import {useLeaveGuard} from '../shared/useLeaveGuard.js';
 import {isZip} from '../../logic/import/fileKinds.js';
 import {withFileName} from '../../logic/import/importError.js';
 import {listFiles} from '../../logic/import/listFiles.js';

@@ -2,7 +2,6 @@ import {useMutation} from '@tanstack/react-query';
 import {useCallback, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {
-  BATCH_TABLES,
   changeEntry,
   discardBatch,
   listEntries,
@@ -21,7 +20,6 @@ import {correctedEntry} from '../../logic/import/batchEntries.js';
 export default function useReview({waiting, progress, result, add}) {
   const [samples, setSamples] = useState(null);
   const options = {
-    tables: BATCH_TABLES,
     enabled: Boolean(waiting) && !progress,
   };
   const entries = useLibraryPages({

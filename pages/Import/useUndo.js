@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {
-  HISTORY_TABLES,
   listImports,
   previewUndo,
   undoImport,
@@ -15,7 +14,6 @@ export default function useUndo({enabled, onUndone}) {
   const [question, setQuestion] = useState(null);
   const imports = useLibraryQuery({
     key: ['imports'],
-    tables: HISTORY_TABLES,
     read: listImports,
     enabled: enabled && !question,
   });

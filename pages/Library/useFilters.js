@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {listFilterChoices} from '../../data/database/search/filterChoices.js';
-import {SEARCHED_TABLES} from '../../data/database/search/findSermons.js';
 import {useLibraryQuery} from '../../data/store/libraryQueries.js';
 
 /** The Library's filters and their sheet. A filter that is not set has no key. */
@@ -9,7 +8,6 @@ export function useFilters() {
   const [isOpen, setOpen] = useState(false);
   const choices = useLibraryQuery({
     key: ['filterChoices'],
-    tables: SEARCHED_TABLES,
     read: listFilterChoices,
     enabled: isOpen,
   });

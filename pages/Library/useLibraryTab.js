@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {useDrafts} from '../../data/drafts/useDrafts.js';
 import {useLibrary} from '../../data/store/LibraryContext.js';
-import {useOpenSermon} from '../../data/store/useOpenSermon.js';
+import {useOpenSermon} from '../shared/useOpenSermon.js';
 import {useSermonSearch} from '../../data/store/useSermonSearch.js';
 import {useSyncStatus} from '../../data/store/useSyncStatus.js';
 import {useFilters} from './useFilters.js';

@@ -2,8 +2,8 @@ import {useForm} from 'react-hook-form';
 import {saveProfile} from '../../data/database/profile.js';
 import {useLibrary} from '../../data/store/LibraryContext.js';
 import {useLibraryMutation} from '../../data/store/libraryQueries.js';
-import {useKeptTyping} from '../../data/store/useKeptTyping.js';
-import {useLeaveGuard} from '../../data/store/useLeaveGuard.js';
+import {useKeptTyping} from '../shared/useKeptTyping.js';
+import {useLeaveGuard} from '../shared/useLeaveGuard.js';
 import {textRules} from '../../logic/contract/textRules.js';
 import {slugProblem, suggestSlug, tidySlug} from '../../logic/profileLink.js';
 

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useProfilePhoto} from '../../data/attachments/useProfilePhoto.js';
-import {PROFILE_TABLES, readProfile} from '../../data/database/profile.js';
+import {readProfile} from '../../data/database/profile.js';
 import {updateSermon} from '../../data/database/sermons.js';
 import {copyText} from '../../data/device/clipboard.js';
 import {useLibrary} from '../../data/store/LibraryContext.js';
@@ -37,7 +37,6 @@ export default function usePublicProfile() {
   const {api} = useLibrary();
   const stored = useLibraryQuery({
     key: ['profile'],
-    tables: PROFILE_TABLES,
     read: readProfile,
   });
   const profile = stored.data?.profile;

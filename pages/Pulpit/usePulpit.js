@@ -12,7 +12,7 @@ export function usePulpit(sermonId) {
   return useLibraryQuery({
     key: ['pulpit', sermonId],
     // Read once: a pull must not change the page under the preacher's eyes.
-    tables: [],
+    once: true,
     read: (db) => readPulpit(db, sermonId),
   });
 }

@@ -12,7 +12,6 @@ import {LIMITS} from '../../logic/contract/limits.js';
 export default function useRecentlyDeleted() {
   const sermons = useLibraryPages({
     key: ['recentlyDeleted'],
-    tables: ['sermons'],
     read: listRecentlyDeleted,
   });
   const restoring = useLibraryMutation(restoreSermon);

@@ -7,7 +7,6 @@ export default function useRefusedChanges() {
   return {
     changes: useLibraryQuery({
       key: ['refusedChanges'],
-      tables: ['outbox'],
       read: listRefusedChanges,
     }),
     open({table, id, sermon_id}) {

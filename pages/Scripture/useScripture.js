@@ -1,9 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
-import {
-  countSermonsByBook,
-  INDEXED_TABLES,
-} from '../../data/database/scriptureIndex.js';
+import {countSermonsByBook} from '../../data/database/scriptureIndex.js';
 import {useLibraryQuery} from '../../data/store/libraryQueries.js';
 import {BOOKS, bookByCode, hasOneChapter} from '../../logic/scripture/canon.js';
 
@@ -14,7 +11,6 @@ export function useScripture() {
   const [wantsOnlyCited, setOnlyCited] = useState(false);
   const query = useLibraryQuery({
     key: ['scripture'],
-    tables: INDEXED_TABLES,
     read: countSermonsByBook,
   });
   const isCited = ({code}) => Boolean(query.data?.[code]);

@@ -1,9 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
-import {
-  countSermonsByChapter,
-  INDEXED_TABLES,
-} from '../../data/database/scriptureIndex.js';
+import {countSermonsByChapter} from '../../data/database/scriptureIndex.js';
 import {useLibraryQuery} from '../../data/store/libraryQueries.js';
 import {bookByCode} from '../../logic/scripture/index.js';
 
@@ -12,7 +9,6 @@ export function useScriptureBook({bookCode}) {
   const book = bookByCode(bookCode);
   const query = useLibraryQuery({
     key: ['scripture', bookCode],
-    tables: INDEXED_TABLES,
     read: (db) => countSermonsByChapter(db, bookCode),
   });
   return {

@@ -1,8 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {
-  INDEXED_TABLES,
-  listChapterCitations,
-} from '../../data/database/scriptureIndex.js';
+import {listChapterCitations} from '../../data/database/scriptureIndex.js';
 import {useLibraryQuery} from '../../data/store/libraryQueries.js';
 import {groupCitations} from '../../logic/scripture/groupCitations.js';
 import {withLabel} from '../../logic/scripture/reference.js';
@@ -12,7 +9,6 @@ export function useScriptureChapter({bookCode, chapter}) {
   const whole = withLabel({book_code: bookCode, chapter});
   const query = useLibraryQuery({
     key: ['scripture', bookCode, chapter],
-    tables: INDEXED_TABLES,
     read: async (db) =>
       groupCitations(await listChapterCitations(db, bookCode, chapter)),
   });

@@ -1,15 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {useAttachments} from '../../data/attachments/useAttachments.js';
-import {
-  ENGAGEMENT_TABLES,
-  listSermonEngagements,
-} from '../../data/database/engagements.js';
+import {listSermonEngagements} from '../../data/database/engagements.js';
 import {
   deleteSermon,
   listSeriesSermons,
   readSermon,
-  SERMON_TABLES,
   toggleArchived,
   updateSermon,
 } from '../../data/database/sermons.js';
@@ -72,7 +68,6 @@ export function useSermonDetail(sermonId) {
   const open = linksFrom(navigation, sermonId);
   const query = useLibraryQuery({
     key: ['sermonDetail', sermonId],
-    tables: [...SERMON_TABLES, ...ENGAGEMENT_TABLES, 'sermon_versions'],
     read: (db) => readDetail(db, sermonId),
   });
   const sermon = query.data?.sermon;

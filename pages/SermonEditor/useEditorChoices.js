@@ -22,6 +22,7 @@ async function readChoices(db) {
 export const useEditorChoices = () =>
   useLibraryQuery({
     key: ['editorChoices'],
-    tables: ['sermons', 'themes', 'sermon_themes', 'engagements'],
+    // Each pause in typing commits a draft.
+    once: true,
     read: (db) => db.read(readChoices),
   }).data ?? NONE;

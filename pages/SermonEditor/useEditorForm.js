@@ -18,7 +18,6 @@ import {useEditorStudy} from './useEditorStudy.js';
 function useChangeElsewhere({id, origin, updatedAt, isStale}) {
   const {data: stamp} = useLibraryQuery({
     key: ['sermonStamp', id],
-    tables: ['sermons'],
     enabled: origin === 'saved',
     read: (db) => readSermonStamp(db, id),
   });

@@ -9,7 +9,7 @@ export function useSermonEditor(params) {
   return {
     opening: useLibraryQuery({
       key: ['editorOpening', visit.id],
-      tables: [],
+      once: true,
       read: (db) => openDraft(db, visit.request ?? {}),
     }),
     startAnother: () => setVisit({id: newId(), request: {startsOver: true}}),

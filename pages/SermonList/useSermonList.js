@@ -1,4 +1,4 @@
-import {useOpenSermon} from '../../data/store/useOpenSermon.js';
+import {useOpenSermon} from '../shared/useOpenSermon.js';
 import {useSermonSearch} from '../../data/store/useSermonSearch.js';
 
 export const useSermonList = (filters) => ({

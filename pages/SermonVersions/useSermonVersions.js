@@ -30,12 +30,10 @@ export default function useSermonVersions(sermonId) {
   const [openId, setOpenId] = useState(null);
   const versions = useLibraryQuery({
     key: ['versions', sermonId],
-    tables: ['sermon_versions'],
     read: (db) => listVersions(db, sermonId),
   });
   const comparison = useLibraryQuery({
     key: ['version', openId],
-    tables: ['sermons'],
     read: (db) => readComparison(db, openId),
     enabled: Boolean(openId),
   });

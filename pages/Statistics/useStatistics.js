@@ -1,19 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import {keepPreviousData} from '@tanstack/react-query';
 import {useCallback, useMemo, useState} from 'react';
-import {
-  readStatistics,
-  STATISTICS_TABLES,
-} from '../../data/database/statistics.js';
+import {readStatistics} from '../../data/database/statistics.js';
 import {useLibraryQuery} from '../../data/store/libraryQueries.js';
-import {useOpenSermon} from '../../data/store/useOpenSermon.js';
+import {useOpenSermon} from '../shared/useOpenSermon.js';
 
 export default function useStatistics() {
   const navigation = useNavigation();
   const [year, setYear] = useState(null);
   const statistics = useLibraryQuery({
     key: ['statistics', year],
-    tables: STATISTICS_TABLES,
     read: (db) => readStatistics(db, year),
     placeholderData: keepPreviousData,
   });

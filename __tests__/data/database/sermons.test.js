@@ -9,6 +9,7 @@ import {
   toggleArchived,
   updateSermon,
 } from '../../../data/database/sermons.js';
+import {sql} from '../../../data/database/sql.js';
 import {listThemeNames} from '../../../data/database/themes.js';
 import {openTestLibrary} from '../../../jest/sqlite.js';
 import {
@@ -31,7 +32,7 @@ const labels = async () =>
   (await read()).references.map(({label, is_primary}) =>
     is_primary ? `*${label}` : label,
   );
-const versions = () => selectRows(db, 'sermon_versions', '');
+const versions = () => selectRows(db, 'sermon_versions', sql``);
 const changeElsewhere = async (changes) =>
   amendSermon(db, await read(), changes);
 /** Saves from an Editor that was opened before anything else changed. */

@@ -1,5 +1,7 @@
 import {deleteRows, saveRows} from '../../../data/database/edits.js';
 import {deleteEngagement} from '../../../data/database/engagements.js';
+import {sql} from '../../../data/database/sql.js';
+import {watchPassingDates} from '../../../data/database/preached.js';
 import {readStatistics} from '../../../data/database/statistics.js';
 import {putEngagement, putSermon} from '../../../jest/ministry.js';
 import {openTestLibrary} from '../../../jest/sqlite.js';
@@ -116,7 +118,7 @@ test('a deleted sermon, or one that has not arrived, counts nowhere', async () =
   await putEngagement(db, '2025-03-16');
   await db.write(async (tx) => {
     await deleteRows(tx, 'sermons', [ids[1]]);
-    await tx.run('DELETE FROM sermons WHERE id = ?', [ids[2]]);
+    await tx.run(sql`DELETE FROM sermons WHERE id = ${ids[2]}`);
   });
   for (const year of [null, 2025]) {
     expect(await readStatistics(db, year)).toMatchObject({
@@ -138,18 +140,24 @@ describe('cached figures', () => {
     figures = await readStatistics(db);
   });
 
-  test('are reused while nothing that they count has changed', async () => {
+  test('are reused while nothing has changed', async () => {
     now = '2026-06-21T09:59Z';
-    await db.write((tx) => tx.run('DELETE FROM outbox'));
     await readStatistics(db, 2026);
     expect(await readStatistics(db)).toBe(figures);
   });
 
   test('follow a date passing, and a clock that is set back', async () => {
-    now = '2026-06-21T10:00Z';
-    expect((await readStatistics(db)).mostPreached).toHaveLength(1);
-    now = '2026-06-20T10:00Z';
-    expect((await readStatistics(db)).mostPreached).toHaveLength(0);
+    jest.useFakeTimers();
+    const stop = watchPassingDates(db);
+    async function mostPreachedAt(time) {
+      now = time;
+      await jest.advanceTimersByTimeAsync(5000);
+      return (await readStatistics(db)).mostPreached;
+    }
+    expect(await mostPreachedAt('2026-06-21T10:00Z')).toHaveLength(1);
+    expect(await mostPreachedAt('2026-06-20T10:00Z')).toHaveLength(0);
+    stop();
+    jest.useRealTimers();
   });
 
   test('follow an edit, even when asked for as it commits', async () => {

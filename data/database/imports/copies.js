@@ -1,5 +1,5 @@
 import {fingerprint} from '../../../logic/import/fingerprint.js';
-import {LISTED} from '../rows.js';
+import {listed, raw, sql} from '../sql.js';
 
 const SERMONS_AT_A_TIME = 25;
 const IN_LIBRARY = `(SELECT f.fingerprint FROM sermon_fingerprints f
@@ -8,10 +8,9 @@ const IN_LIBRARY = `(SELECT f.fingerprint FROM sermon_fingerprints f
 /** Records `[sermonId, fingerprint]` pairs against those sermons as they now are. */
 export const keepFingerprints = (tx, pairs) =>
   tx.run(
-    `INSERT OR REPLACE INTO sermon_fingerprints
+    sql`INSERT OR REPLACE INTO sermon_fingerprints
      SELECT s.id, value ->> 1, s.updated_at
-     FROM json_each(?) JOIN sermons s ON s.id = value ->> 0`,
-    [JSON.stringify(pairs)],
+     FROM json_each(${JSON.stringify(pairs)}) JOIN sermons s ON s.id = value ->> 0`,
   );
 
 /** Fingerprints the sermons that were written, edited or pulled since the last import. */
@@ -30,8 +29,7 @@ async function fingerprintLibrary(db) {
     const ids = stale.slice(at, at + SERMONS_AT_A_TIME).map(({id}) => id);
     await db.write(async (tx) => {
       const sermons = await tx.all(
-        `SELECT id, title, manuscript FROM sermons WHERE id IN ${LISTED}`,
-        [JSON.stringify(ids)],
+        sql`SELECT id, title, manuscript FROM sermons WHERE id IN ${listed(ids)}`,
       );
       await keepFingerprints(
         tx,
@@ -43,9 +41,9 @@ async function fingerprintLibrary(db) {
 
 export async function isInLibrary(db, sermon) {
   await fingerprintLibrary(db);
-  const row = await db.get(`SELECT ? IN ${IN_LIBRARY} AS found`, [
-    fingerprint(sermon),
-  ]);
+  const row = await db.get(
+    sql`SELECT ${fingerprint(sermon)} IN ${raw(IN_LIBRARY)} AS found`,
+  );
   return Boolean(row.found);
 }
 

@@ -1,7 +1,6 @@
 import {readLocalValue, writeLocalValue} from '../localValues.js';
-import {LISTED, toSqlValue} from '../rows.js';
-
-export const BATCH_TABLES = ['import_entries'];
+import {toSqlValue} from '../rows.js';
+import {assignments, listed, raw, sql} from '../sql.js';
 
 const BATCH = 'import_batch';
 const PAGE_SIZE = 100;
@@ -40,22 +39,22 @@ export const stageEntries = (db, entries) =>
   db.write(async (tx) => {
     await tx.runForRows(
       (tuples) =>
-        `INSERT OR REPLACE INTO import_entries (${COLUMNS}) VALUES ${tuples}`,
+        sql`INSERT OR REPLACE INTO import_entries (${raw(COLUMNS)}) VALUES ${tuples}`,
       entries.map((entry) =>
         COLUMNS.map((name) => toColumn(name, entry[name])),
       ),
     );
     await tx.runForRows(
-      (tuples) => `INSERT OR REPLACE INTO import_texts VALUES ${tuples}`,
+      (tuples) => sql`INSERT OR REPLACE INTO import_texts VALUES ${tuples}`,
       entries.map(({number, text = ''}) => [number, text]),
     );
   });
 
 export async function removeEntries(tx, numbers) {
   for (const table of ['import_entries', 'import_texts']) {
-    await tx.run(`DELETE FROM ${table} WHERE number IN ${LISTED}`, [
-      JSON.stringify(numbers),
-    ]);
+    await tx.run(
+      sql`DELETE FROM ${raw(table)} WHERE number IN ${listed(numbers)}`,
+    );
   }
 }
 
@@ -63,9 +62,8 @@ export async function removeEntries(tx, numbers) {
 export async function listEntries(db, after) {
   const offset = after ?? 0;
   const rows = await db.all(
-    `SELECT ${SHOWN} FROM import_entries
-     ORDER BY problem_code IS NULL, copy_of IS NOT NULL, number LIMIT ? OFFSET ?`,
-    [PAGE_SIZE, offset],
+    sql`SELECT ${raw(SHOWN)} FROM import_entries
+     ORDER BY problem_code IS NULL, copy_of IS NOT NULL, number LIMIT ${PAGE_SIZE} OFFSET ${offset}`,
   );
   return {
     rows: rows.map(fromRow),
@@ -99,16 +97,15 @@ const WANTED = {
  */
 export async function nextEntries(db, kind, {after = -1, most}) {
   const rows = await db.all(
-    `SELECT e.*, x.text FROM import_entries e JOIN import_texts x USING (number)
+    sql`SELECT e.*, x.text FROM import_entries e JOIN import_texts x USING (number)
      WHERE number IN (
        SELECT number FROM (
          SELECT number, SUM(size) OVER (ORDER BY number) - size AS earlier FROM (
            SELECT number, octet_length(text) AS size
            FROM import_entries JOIN import_texts USING (number)
-           WHERE number > ? AND ${WANTED[kind]} ORDER BY number LIMIT ?))
-       WHERE earlier < ?)
+           WHERE number > ${after} AND ${raw(WANTED[kind])} ORDER BY number LIMIT ${most.count}))
+       WHERE earlier < ${most.length})
      ORDER BY number`,
-    [after, most.count, most.length],
   );
   return rows.map(fromRow);
 }
@@ -118,13 +115,14 @@ export const changeEntry = (db, number, changesFor) =>
   db.write(async (tx) => {
     const changes = changesFor(
       fromRow(
-        await tx.get('SELECT * FROM import_entries WHERE number = ?', [number]),
+        await tx.get(
+          sql`SELECT * FROM import_entries WHERE number = ${number}`,
+        ),
       ),
     );
     const names = COLUMNS.filter((name) => name in changes);
     await tx.run(
-      `UPDATE import_entries SET ${names.map((name) => `${name} = ?`)} WHERE number = ?`,
-      [...names.map((name) => toColumn(name, changes[name])), number],
+      sql`UPDATE import_entries SET ${assignments(names, (name) => toColumn(name, changes[name]))} WHERE number = ${number}`,
     );
   });
 
@@ -132,8 +130,7 @@ export const changeEntry = (db, number, changesFor) =>
 export const tickAll = (db, isTicked) =>
   db.write((tx) =>
     tx.run(
-      `UPDATE import_entries
-       SET is_ticked = ? AND problem_code IS NULL AND copy_of IS NULL`,
-      [toSqlValue(isTicked)],
+      sql`UPDATE import_entries
+       SET is_ticked = ${toSqlValue(isTicked)} AND problem_code IS NULL AND copy_of IS NULL`,
     ),
   );

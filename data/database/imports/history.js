@@ -1,7 +1,5 @@
 import {deleteRows} from '../edits.js';
-import {LISTED} from '../rows.js';
-
-export const HISTORY_TABLES = ['imported_sermons', 'sermons'];
+import {listed, raw, sql} from '../sql.js';
 
 const SERMONS_AT_A_TIME = 100;
 const MOST_LISTED = 5;
@@ -21,40 +19,35 @@ const STILL_HERE = `imported_sermons i
 /** Notes which import added these sermons, and how it left them. */
 export const recordImported = (tx, importId, sermonIds) =>
   tx.run(
-    `INSERT INTO imported_sermons
-     SELECT s.id, ?, ?, ${STATE} FROM sermons s WHERE s.id IN ${LISTED}`,
-    [importId, new Date(tx.now()).toISOString(), JSON.stringify(sermonIds)],
+    sql`INSERT INTO imported_sermons
+     SELECT s.id, ${importId}, ${new Date(tx.now()).toISOString()}, ${raw(STATE)} FROM sermons s WHERE s.id IN ${listed(sermonIds)}`,
   );
 
 /** The latest imports that can be undone: `[{id, imported_at, count}]`. */
 export const listImports = (db) =>
   db.all(
-    `SELECT import_id AS id, MIN(imported_at) AS imported_at, COUNT(*) AS count
-     FROM ${STILL_HERE} GROUP BY import_id ORDER BY 2 DESC LIMIT ?`,
-    [MOST_LISTED],
+    sql`SELECT import_id AS id, MIN(imported_at) AS imported_at, COUNT(*) AS count
+     FROM ${raw(STILL_HERE)} GROUP BY import_id ORDER BY 2 DESC LIMIT ${MOST_LISTED}`,
   );
 
 /** What undoing would do: `{removed, kept}`, where `kept` were changed since. */
 export const previewUndo = (db, importId) =>
   db.get(
-    `SELECT COUNT(*) FILTER (WHERE is_unchanged) AS removed,
+    sql`SELECT COUNT(*) FILTER (WHERE is_unchanged) AS removed,
        COUNT(*) FILTER (WHERE NOT is_unchanged) AS kept
-     FROM (SELECT i.state = ${STATE} AS is_unchanged FROM ${STILL_HERE} WHERE import_id = ?)`,
-    [importId],
+     FROM (SELECT i.state = ${raw(STATE)} AS is_unchanged FROM ${raw(STILL_HERE)} WHERE import_id = ${importId})`,
   );
 
 async function removeSome(tx, importId) {
   const idsOf = (rows) => rows.map(({id}) => id);
   const sermonIds = idsOf(
     await tx.all(
-      `SELECT s.id FROM ${STILL_HERE} WHERE import_id = ? AND i.state = ${STATE} LIMIT ?`,
-      [importId, SERMONS_AT_A_TIME],
+      sql`SELECT s.id FROM ${raw(STILL_HERE)} WHERE import_id = ${importId} AND i.state = ${raw(STATE)} LIMIT ${SERMONS_AT_A_TIME}`,
     ),
   );
   // An unchanged sermon has no engagement but the one that the import recorded.
   const engagements = await tx.all(
-    `SELECT id FROM engagements WHERE sermon_id IN ${LISTED}`,
-    [JSON.stringify(sermonIds)],
+    sql`SELECT id FROM engagements WHERE sermon_id IN ${listed(sermonIds)}`,
   );
   await deleteRows(tx, 'engagements', idsOf(engagements));
   await deleteRows(tx, 'sermons', sermonIds);
@@ -74,7 +67,7 @@ export async function undoImport(db, importId) {
   } while (count === SERMONS_AT_A_TIME);
   const {kept} = await previewUndo(db, importId);
   await db.write((tx) =>
-    tx.run('DELETE FROM imported_sermons WHERE import_id = ?', [importId]),
+    tx.run(sql`DELETE FROM imported_sermons WHERE import_id = ${importId}`),
   );
   return {removed, kept};
 }

@@ -1,17 +1,15 @@
-import {nowText} from '../engagements.js';
-import {indexShortFields, orderSermons, TURNED_SERMONS} from './indexList.js';
+import {sql} from '../sql.js';
+import {indexShortFields, orderSermons, turnedSermons} from './indexList.js';
 import {indexTexts} from './indexText.js';
 
 const LARGE_STEP = {sermons: 1000, bytes: 8_000_000};
 
 /** What the index has yet to do. */
 export function readBacklog(db) {
-  const now = nowText(db);
   return db.get(
-    `SELECT EXISTS (SELECT 1 FROM stale_sermons) OR EXISTS (${TURNED_SERMONS}) AS hasOrder,
+    sql`SELECT EXISTS (SELECT 1 FROM stale_sermons) OR EXISTS (${turnedSermons(db)}) AS hasOrder,
        EXISTS (SELECT 1 FROM sermon_list WHERE stale_since IS NOT NULL) AS hasFields,
        EXISTS (SELECT 1 FROM stale_texts) AS hasText`,
-    [now, now],
   );
 }
 
@@ -29,14 +27,13 @@ export async function catchUp(db, step) {
     return backlog;
   }
   return db.write(async (tx) => {
-    const now = nowText(tx);
     // Read again: another write may have come in between.
     const {hasOrder, hasFields, hasText} = await readBacklog(tx);
     if (hasOrder) {
-      await orderSermons(tx, now);
+      await orderSermons(tx);
     }
     if (step.sermons && (hasOrder || hasFields)) {
-      await indexShortFields(tx, now, step.sermons);
+      await indexShortFields(tx, step.sermons);
     }
     if (step.bytes && hasText) {
       await indexTexts(tx, step.bytes);

@@ -2,7 +2,7 @@ import {isDate, startFromClock} from '../../../logic/engagements/localTime.js';
 import {referenceSpan} from '../../../logic/scripture/index.js';
 import {churchFacet, facet} from '../../../logic/search/facets.js';
 import {wholeBook} from '../../../logic/search/wholeBook.js';
-import {allOf, sql} from './sqlPieces.js';
+import {allOf, sql} from '../sql.js';
 import {citing} from './termConditions.js';
 
 const FACETS = ['theme', 'occasion', 'location', 'series', 'status'];

@@ -5,19 +5,11 @@ import {
 } from '../../../logic/contract/limits.js';
 import {parseQuery} from '../../../logic/search/parseQuery.js';
 import {formatCount, t} from '../../../logic/wording/index.js';
+import {sql} from '../sql.js';
 import {catchUp, hasWork, readBacklog} from './catchUp.js';
 import {filterConditions} from './filterConditions.js';
 import {readRows} from './readRows.js';
 import {selectPage} from './selectPage.js';
-import {sql} from './sqlPieces.js';
-
-export const SEARCHED_TABLES = [
-  'sermons',
-  'themes',
-  'sermon_themes',
-  'scripture_refs',
-  'engagements',
-];
 
 const PAGE_SIZE = 20;
 // Each keystroke asks for a first page, so it holds little more than a screenful.

@@ -1,12 +1,14 @@
 import {needsFolding, textForm} from '../../../logic/search/searchForms.js';
-import {LISTED} from '../rows.js';
+import {listed, raw, sql} from '../sql.js';
 import {sermonOfText, sermonOfTextSql, textSql} from './longTexts.js';
 
 const MOST_TEXTS = 1000;
 
 // The LIMIT keeps SQLite from merging this subquery, and so reading a text twice.
-const LISTED_TEXTS = `SELECT value AS text_id, ${textSql('value')} AS body
-  FROM json_each(?) CROSS JOIN sermons ON number = ${sermonOfTextSql('value')} LIMIT -1`;
+const listedTexts = (
+  ids,
+) => sql`SELECT value AS text_id, ${raw(textSql('value'))} AS body
+  FROM json_each(${JSON.stringify(ids)}) CROSS JOIN sermons ON number = ${raw(sermonOfTextSql('value'))} LIMIT -1`;
 
 /** The last edited texts, to about `mostBytes` but never part of a sermon's. */
 async function takeStaleTexts(tx, mostBytes) {
@@ -35,11 +37,9 @@ export async function indexTexts(tx, mostBytes) {
   if (!ids.length) {
     return;
   }
-  const listed = JSON.stringify(ids);
-  await tx.run(`DELETE FROM sermon_text WHERE rowid IN ${LISTED}`, [listed]);
+  await tx.run(sql`DELETE FROM sermon_text WHERE rowid IN ${listed(ids)}`);
   const beyondAscii = await tx.all(
-    `SELECT text_id, body FROM (${LISTED_TEXTS}) WHERE length(body) < octet_length(body)`,
-    [listed],
+    sql`SELECT text_id, body FROM (${listedTexts(ids)}) WHERE length(body) < octet_length(body)`,
   );
   const folded = new Map(
     beyondAscii
@@ -47,13 +47,12 @@ export async function indexTexts(tx, mostBytes) {
       .map(({text_id, body}) => [text_id, textForm(body)]),
   );
   await tx.run(
-    `INSERT INTO sermon_text (rowid, body)
-     SELECT text_id, body FROM (${LISTED_TEXTS}) WHERE octet_length(body) > 0`,
-    [JSON.stringify(ids.filter((id) => !folded.has(id)))],
+    sql`INSERT INTO sermon_text (rowid, body)
+     SELECT text_id, body FROM (${listedTexts(ids.filter((id) => !folded.has(id)))}) WHERE octet_length(body) > 0`,
   );
   await tx.runForRows(
-    (tuples) => `INSERT INTO sermon_text (rowid, body) VALUES ${tuples}`,
+    (tuples) => sql`INSERT INTO sermon_text (rowid, body) VALUES ${tuples}`,
     [...folded],
   );
-  await tx.run(`DELETE FROM stale_texts WHERE text_id IN ${LISTED}`, [listed]);
+  await tx.run(sql`DELETE FROM stale_texts WHERE text_id IN ${listed(ids)}`);
 }

@@ -1,5 +1,4 @@
 import {catchUp, hasWork} from './catchUp.js';
-import {SEARCHED_TABLES} from './findSermons.js';
 
 // Small enough that a search or a save never waits long behind one.
 const STEP = {sermons: 200, bytes: 600_000};
@@ -29,6 +28,9 @@ export function keepIndexFresh(db, {isPaused, onError} = {}) {
     }
     try {
       if (hasWork(await catchUp(db, STEP), STEP)) {
+        // This step's own commit has set the longer rest.
+        clearTimeout(timer);
+        timer = null;
         schedule(REST_BETWEEN_STEPS_MS);
       }
     } catch (error) {
@@ -39,11 +41,7 @@ export function keepIndexFresh(db, {isPaused, onError} = {}) {
     }
   }
 
-  const stopListening = db.onChange((tables) => {
-    if (SEARCHED_TABLES.some((table) => tables.has(table))) {
-      schedule(REST_AFTER_WRITE_MS);
-    }
-  });
+  const stopListening = db.onChange(() => schedule(REST_AFTER_WRITE_MS));
   schedule(REST_AFTER_WRITE_MS);
 
   return () => {

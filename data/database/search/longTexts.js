@@ -1,4 +1,4 @@
-import {LONG_FIELDS} from '../migrations/001/search.js';
+import {LONG_FIELDS} from '../../../logic/contract/tables.js';
 
 const COUNT = LONG_FIELDS.length;
 

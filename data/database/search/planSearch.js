@@ -1,5 +1,5 @@
 import {RANK} from '../../../logic/search/shortFields.js';
-import {sql} from './sqlPieces.js';
+import {sql} from '../sql.js';
 import {termConditions} from './termConditions.js';
 
 // A few matches are quickest looked up and sorted. With many, a walk down the list in

@@ -1,4 +1,4 @@
-import {LISTED} from '../rows.js';
+import {listed, raw, sql} from '../sql.js';
 
 const LIVE_REFERENCES =
   'FROM scripture_refs WHERE sermon_id = s.id AND deleted_at IS NULL';
@@ -13,7 +13,7 @@ const byPosition = (one, other) =>
  */
 export async function readBriefs(db, numbers, {onlyMainPassage} = {}) {
   const rows = await db.all(
-    `SELECT number, id, status, created_at, title, summary, series, occasion, default_location,
+    sql`SELECT number, id, status, created_at, title, summary, series, occasion, default_location,
       (SELECT json_group_array(DISTINCT name) FROM sermon_themes link
         JOIN themes theme ON theme.id = link.theme_id AND theme.deleted_at IS NULL
         WHERE link.sermon_id = s.id AND link.deleted_at IS NULL) AS themes,
@@ -21,13 +21,12 @@ export async function readBriefs(db, numbers, {onlyMainPassage} = {}) {
           'book_code', book_code, 'chapter', chapter, 'verse_start', verse_start,
           'verse_end', verse_end, 'chapter_end', chapter_end, 'label', label,
           'is_primary', is_primary, 'position', position))
-        ${LIVE_REFERENCES} ${onlyMainPassage ? COULD_BE_MAIN : ''}) AS "references",
+        ${raw(LIVE_REFERENCES)} ${raw(onlyMainPassage ? COULD_BE_MAIN : '')}) AS "references",
       (SELECT json_group_array(json_object('starts_at', starts_at,
           'utc_offset_minutes', utc_offset_minutes, 'church', church,
           'location', location, 'occasion', occasion))
         FROM engagements WHERE sermon_id = s.id AND deleted_at IS NULL) AS engagements
-     FROM sermons s WHERE number IN ${LISTED}`,
-    [JSON.stringify(numbers)],
+     FROM sermons s WHERE number IN ${listed(numbers)}`,
   );
   for (const row of rows) {
     row.themes = JSON.parse(row.themes).sort();

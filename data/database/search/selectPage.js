@@ -1,5 +1,5 @@
+import {allOf, joinPieces, sql} from '../sql.js';
 import {planSearch} from './planSearch.js';
-import {allOf, joinPieces, sql} from './sqlPieces.js';
 
 const WHOLE_LIST = {tables: [], plans: [{rank: null, where: []}]};
 
@@ -32,7 +32,7 @@ export function selectPage(db, {terms, conditions, after, limit}) {
         LIMIT ${limit} * (${when}))`,
     );
   const shared = tables.length ? sql`WITH ${joinPieces(tables, ', ')}` : sql``;
-  const {text, values} =
-    sql`${shared} ${joinPieces(selects, ' UNION ALL ')} LIMIT ${limit}`;
-  return db.all(text, values);
+  return db.all(
+    sql`${shared} ${joinPieces(selects, ' UNION ALL ')} LIMIT ${limit}`,
+  );
 }

@@ -2,10 +2,10 @@ import {referenceSpan} from '../../../logic/scripture/index.js';
 import {textForm} from '../../../logic/search/searchForms.js';
 import {RANK} from '../../../logic/search/shortFields.js';
 import {wholeBook} from '../../../logic/search/wholeBook.js';
+import {allOf, anyOf, raw, sql} from '../sql.js';
 import {sermonOfTextSql} from './longTexts.js';
-import {allOf, anyOf, sql} from './sqlPieces.js';
 
-const SERMON_NUMBER = {text: sermonOfTextSql('rowid'), values: []};
+const SERMON_NUMBER = raw(sermonOfTextSql('rowid'));
 const TRIGRAM = /.{3}/gu;
 const MOST_TRIGRAMS = 12;
 

@@ -2,6 +2,7 @@ import {findInText} from '../../../logic/search/findWords.js';
 import {snippet} from '../../../logic/search/highlight.js';
 import {isCitation} from '../../../logic/search/parseQuery.js';
 import {hasUnspacedScript} from '../../../logic/search/searchForms.js';
+import {raw, sql} from '../sql.js';
 import {
   fieldOfText,
   sermonOfText,
@@ -14,9 +15,11 @@ const WINDOW_BEFORE = 60;
 const WINDOW_LENGTH = 240;
 
 // A LIMIT keeps SQLite from merging a subquery, and so reading a text repeatedly.
-const WANTED_TEXTS = `SELECT text_id, clue, ${textSql('text_id')} AS body
-  FROM (SELECT value ->> 0 AS text_id, value ->> 1 AS clue FROM json_each(?) LIMIT -1)
-  CROSS JOIN sermons ON number = ${sermonOfTextSql('text_id')} LIMIT -1`;
+const wantedTexts = (
+  wanted,
+) => sql`SELECT text_id, clue, ${raw(textSql('text_id'))} AS body
+  FROM (SELECT value ->> 0 AS text_id, value ->> 1 AS clue FROM json_each(${JSON.stringify(wanted)}) LIMIT -1)
+  CROSS JOIN sermons ON number = ${raw(sermonOfTextSql('text_id'))} LIMIT -1`;
 
 // What SQLite can look for by itself. A long term or a citation loses its first
 // letter, which may be a capital. A short word gets a space in front, to skip
@@ -34,17 +37,16 @@ function clueFor(term) {
 
 const readWindows = (db, wanted) =>
   db.all(
-    `SELECT text_id, substr(body, max(1, place - ${WINDOW_BEFORE}), ${WINDOW_LENGTH}) AS body, place
+    sql`SELECT text_id, substr(body, max(1, place - ${WINDOW_BEFORE}), ${WINDOW_LENGTH}) AS body, place
      FROM (SELECT text_id, body, coalesce(nullif(instr(body, clue), 0), instr(lower(body), clue)) AS place
-       FROM (${WANTED_TEXTS}) LIMIT -1)
+       FROM (${wantedTexts(wanted)}) LIMIT -1)
      WHERE place > 0`,
-    [JSON.stringify(wanted)],
   );
 
 const readWholeTexts = (db, wanted) =>
-  db.all(`SELECT text_id, body FROM (${WANTED_TEXTS}) WHERE body <> ''`, [
-    JSON.stringify(wanted),
-  ]);
+  db.all(
+    sql`SELECT text_id, body FROM (${wantedTexts(wanted)}) WHERE body <> ''`,
+  );
 
 // A window starts and ends in mid-word, where a match would be a false one.
 function withoutCutWords({body, place}) {

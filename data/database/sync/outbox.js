@@ -1,5 +1,6 @@
 import {TABLES} from '../../../logic/contract/tables.js';
-import {LISTED, selectRows} from '../rows.js';
+import {selectRows} from '../rows.js';
+import {listed, raw, sql} from '../sql.js';
 import {readSyncState} from './syncState.js';
 
 const MOST_ROWS_PER_PUSH = 2000;
@@ -16,15 +17,11 @@ export const countUnsent = (db) =>
 export const summariseOutbox = (db) =>
   db.read(async (reader) => {
     const tables = await countUnsent(reader);
-    const {cursor, lastSyncedAt} = await readSyncState(reader);
+    const {lastSyncedAt} = await readSyncState(reader);
     const total = (name) => tables.reduce((sum, table) => sum + table[name], 0);
     return {
-      pending: Object.fromEntries(
-        tables.map(({table_name, count}) => [table_name, count]),
-      ),
       count: total('count'),
       rejected: total('rejected'),
-      lastPulledAt: cursor,
       lastSyncedAt,
     };
   });
@@ -42,8 +39,7 @@ export async function listRejected(db) {
 
 export async function findUnsent(db, table, ids) {
   const entries = await db.all(
-    `SELECT row_id FROM outbox WHERE table_name = ? AND row_id IN ${LISTED}`,
-    [table, JSON.stringify(ids)],
+    sql`SELECT row_id FROM outbox WHERE table_name = ${table} AND row_id IN ${listed(ids)}`,
   );
   return new Set(entries.map(({row_id}) => row_id));
 }
@@ -57,15 +53,14 @@ function sizeSql(table) {
 }
 
 async function withRows(db, table, entries) {
-  const ids = JSON.stringify(entries.map(({row_id}) => row_id));
+  const ids = entries.map(({row_id}) => row_id);
   const markers = entries.some(({is_purged}) => is_purged)
     ? await db.all(
-        `SELECT id, updated_at, deleted_at FROM purged_rows
-         WHERE table_name = ? AND id IN ${LISTED}`,
-        [table, ids],
+        sql`SELECT id, updated_at, deleted_at FROM purged_rows
+         WHERE table_name = ${table} AND id IN ${listed(ids)}`,
       )
     : [];
-  const rows = await selectRows(db, table, `WHERE id IN ${LISTED}`, [ids]);
+  const rows = await selectRows(db, table, sql`WHERE id IN ${listed(ids)}`);
   const byId = new Map([...markers, ...rows].map((row) => [row.id, row]));
   return entries.map(({row_id, base_updated_at, base_epoch}) => ({
     table,
@@ -85,11 +80,10 @@ export async function readUnsent(db, {tables, after, maxBytes}) {
   for (const table of tables) {
     const room = MOST_ROWS_PER_PUSH - changes.length;
     const entries = await db.all(
-      `SELECT row_id, base_updated_at, base_epoch, stored.id IS NULL AS is_purged,
-         ${sizeSql(table)} AS bytes
-       FROM outbox LEFT JOIN ${table} AS stored ON stored.id = row_id
-       WHERE table_name = ? AND row_id > ? ORDER BY row_id LIMIT ?`,
-      [table, table === tables[0] ? after : '', room + 1],
+      sql`SELECT row_id, base_updated_at, base_epoch, stored.id IS NULL AS is_purged,
+         ${raw(sizeSql(table))} AS bytes
+       FROM outbox LEFT JOIN ${raw(table)} AS stored ON stored.id = row_id
+       WHERE table_name = ${table} AND row_id > ${table === tables[0] ? after : ''} ORDER BY row_id LIMIT ${room + 1}`,
     );
     const taken = [];
     for (const entry of entries.slice(0, room)) {

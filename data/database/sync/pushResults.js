@@ -1,12 +1,9 @@
-import {LISTED} from '../rows.js';
+import {listed, raw, sql} from '../sql.js';
 import {forEachTable, storeChanges} from './serverRows.js';
-
-const OF_ROW = 'WHERE table_name = ? AND row_id = ?';
 
 async function findEditedSince(tx, table, results) {
   const rows = await tx.all(
-    `SELECT id, updated_at FROM ${table} WHERE id IN ${LISTED}`,
-    [JSON.stringify(results.map(({id}) => id))],
+    sql`SELECT id, updated_at FROM ${raw(table)} WHERE id IN ${listed(results.map(({id}) => id))}`,
   );
   const updates = new Map(rows.map(({id, updated_at}) => [id, updated_at]));
   return ({id, sentAt}) => updates.has(id) && updates.get(id) !== sentAt;
@@ -17,33 +14,29 @@ async function settleTable(tx, table, results) {
   const settled = [];
   for (const result of results) {
     const {id, outcome, row, sentAt, updated_at = sentAt} = result;
+    const ofRow = sql`WHERE table_name = ${table} AND row_id = ${id}`;
     if (wasEdited(result)) {
       // The newer edit stays unsent. It now starts from what was sent, if the server holds that.
       if (outcome === 'applied' && !row) {
         await tx.run(
-          `UPDATE outbox SET base_updated_at = ?, base_epoch = NULL ${OF_ROW}`,
-          [updated_at, table, id],
+          sql`UPDATE outbox SET base_updated_at = ${updated_at}, base_epoch = NULL ${ofRow}`,
         );
       }
     } else if (outcome === 'rejected') {
-      await tx.run(`UPDATE outbox SET rejection = ? ${OF_ROW}`, [
-        JSON.stringify(result.error),
-        table,
-        id,
-      ]);
+      await tx.run(
+        sql`UPDATE outbox SET rejection = ${JSON.stringify(result.error)} ${ofRow}`,
+      );
     } else {
       settled.push(result);
       if (updated_at !== sentAt) {
-        await tx.run(`UPDATE ${table} SET updated_at = ? WHERE id = ?`, [
-          updated_at,
-          id,
-        ]);
+        await tx.run(
+          sql`UPDATE ${raw(table)} SET updated_at = ${updated_at} WHERE id = ${id}`,
+        );
       }
     }
   }
   await tx.run(
-    `DELETE FROM outbox WHERE table_name = ? AND row_id IN ${LISTED}`,
-    [table, JSON.stringify(settled.map(({id}) => id))],
+    sql`DELETE FROM outbox WHERE table_name = ${table} AND row_id IN ${listed(settled.map(({id}) => id))}`,
   );
 }
 

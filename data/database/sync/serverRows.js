@@ -1,5 +1,6 @@
 import {SERMON_PARTS, TABLES} from '../../../logic/contract/tables.js';
-import {LISTED, toSqlValue} from '../rows.js';
+import {toSqlValue} from '../rows.js';
+import {listed, raw, sql} from '../sql.js';
 import {findUnsent} from './outbox.js';
 
 /** Calls `work(table, items)` for each known table among `items`, sermons first. */
@@ -12,7 +13,7 @@ export async function forEachTable(items, work) {
   }
 }
 
-const idsOf = (changes) => JSON.stringify(changes.map(({row}) => row.id));
+const idsOf = (changes) => changes.map(({row}) => row.id);
 
 function storeRows(tx, table, changes) {
   const fields = TABLES[table];
@@ -22,8 +23,8 @@ function storeRows(tx, table, changes) {
     .map((name) => `${name} = excluded.${name}`);
   return tx.runForRows(
     (tuples) =>
-      `INSERT INTO ${table} (${names}) VALUES ${tuples}
-       ON CONFLICT (id) DO UPDATE SET ${updates}`,
+      sql`INSERT INTO ${raw(table)} (${raw(names)}) VALUES ${tuples}
+       ON CONFLICT (id) DO UPDATE SET ${raw(updates)}`,
     changes.map(({row}) =>
       names.map((name) => toSqlValue(row[name] ?? fields[name].default)),
     ),
@@ -31,9 +32,11 @@ function storeRows(tx, table, changes) {
 }
 
 async function removeRows(tx, table, markers) {
-  await tx.run(`DELETE FROM ${table} WHERE id IN ${LISTED}`, [idsOf(markers)]);
+  await tx.run(
+    sql`DELETE FROM ${raw(table)} WHERE id IN ${listed(idsOf(markers))}`,
+  );
   await tx.runForRows(
-    (tuples) => `INSERT OR REPLACE INTO purged_rows VALUES ${tuples}`,
+    (tuples) => sql`INSERT OR REPLACE INTO purged_rows VALUES ${tuples}`,
     markers
       .filter(({purged}) => purged === 'deleted')
       .map(({row}) => [table, row.id, row.updated_at, row.deleted_at]),
@@ -46,11 +49,10 @@ async function removeRows(tx, table, markers) {
  */
 async function resendParts(tx, table, markers) {
   const entries = await tx.run(
-    `INSERT INTO outbox (table_name, row_id, base_updated_at)
-     SELECT ?, part.id, part.updated_at FROM ${table} AS part
-     WHERE part.id IN ${LISTED} AND part.sermon_id IN (SELECT id FROM sermons)
+    sql`INSERT INTO outbox (table_name, row_id, base_updated_at)
+     SELECT ${table}, part.id, part.updated_at FROM ${raw(table)} AS part
+     WHERE part.id IN ${listed(idsOf(markers))} AND part.sermon_id IN (SELECT id FROM sermons)
      ON CONFLICT DO NOTHING RETURNING row_id`,
-    [table, idsOf(markers)],
   );
   return entries.length > 0;
 }

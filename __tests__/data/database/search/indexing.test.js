@@ -6,6 +6,7 @@ import {
 import {findSermons} from '../../../../data/database/search/findSermons.js';
 import {keepIndexFresh} from '../../../../data/database/search/keepIndexFresh.js';
 import {openLibrary} from '../../../../data/database/openLibrary.js';
+import {sql} from '../../../../data/database/sql.js';
 import {foldText} from '../../../../logic/search/foldText.js';
 import {needsFolding} from '../../../../logic/search/searchForms.js';
 import {addSearchable} from '../../../../jest/searchLibrary.js';
@@ -22,11 +23,11 @@ beforeEach(async () => {
   isDiskFull = false;
   const connection = {
     close,
-    async execute(sql, values) {
-      if (isDiskFull && sql === 'COMMIT') {
+    async execute(text, values) {
+      if (isDiskFull && text === 'COMMIT') {
         throw new Error('database or disk is full');
       }
-      const answer = await execute(sql, values);
+      const answer = await execute(text, values);
       answers.push(answer);
       return answer;
     },
@@ -161,7 +162,7 @@ test('SQLite folds every character that is left to it just as foldText does', as
       'CREATE VIRTUAL TABLE tokens USING fts5vocab(sermon_text, instance)',
     );
     await tx.runForRows(
-      (tuples) => `INSERT INTO sermon_text (rowid, body) VALUES ${tuples}`,
+      (tuples) => sql`INSERT INTO sermon_text (rowid, body) VALUES ${tuples}`,
       [plain, plain.map(foldText)].map((characters, rowid) => [
         rowid,
         characters.map((character) => `a${character}b`).join(' '),

@@ -5,8 +5,18 @@ const SERMON_TEXT = `title TEXT NOT NULL, summary TEXT NOT NULL, series TEXT,
   occasion TEXT, default_location TEXT, outline TEXT NOT NULL,
   notes TEXT NOT NULL, manuscript TEXT NOT NULL`;
 
-// No foreign keys: a pull may bring a row before the sermon that it belongs to.
+const PARSED = 'deleted_at IS NULL AND book_code IS NOT NULL';
+
+/** SQL for the year of `time` at a UTC `offset`. Only the days around New Year need the sum. */
+const yearAt = (time, offset) =>
+  `CAST(CASE WHEN substr(${time}, 6, 5) IN ('12-31', '01-01')
+  THEN datetime(${time}, ${offset} || ' minutes') ELSE ${time} END AS INTEGER)`;
+
+/** The year where an engagement took place. */
+const LOCAL_YEAR = yearAt('starts_at', 'utc_offset_minutes');
+
 export default [
+  // No foreign keys: a pull may bring a row before the sermon that it belongs to.
   `CREATE TABLE sermons (number INTEGER PRIMARY KEY, ${SYNCED},
     status TEXT NOT NULL, is_public INTEGER NOT NULL, created_at TEXT NOT NULL,
     ${SERMON_TEXT})`,
@@ -48,4 +58,23 @@ export default [
     written_at TEXT NOT NULL, device_name TEXT NOT NULL, is_reviewed INTEGER NOT NULL,
     ${SERMON_TEXT})`,
   'CREATE INDEX sermon_versions_by_sermon ON sermon_versions (sermon_id)',
+
+  // These cover the Scripture tab and Study Help, so that neither reads the table itself.
+  `CREATE INDEX scripture_refs_by_book ON scripture_refs
+    (book_code, sermon_id, chapter, chapter_end, deleted_at) WHERE ${PARSED}`,
+  `CREATE INDEX scripture_refs_by_passage ON scripture_refs
+    (book_code, chapter_end, chapter, verse_start, verse_end, sermon_id, deleted_at)
+    WHERE ${PARSED}`,
+
+  // These cover Statistics and an export's plan, in the order in which each is read.
+  // None is partial: SQLite would scan such an index for any query on live rows, and
+  // then look each row up.
+  `CREATE INDEX engagements_by_year ON engagements
+    (${LOCAL_YEAR}, sermon_id, starts_at, utc_offset_minutes, deleted_at)`,
+  `CREATE INDEX engagements_to_add_up ON engagements
+    (${LOCAL_YEAR}, currency, paid, honorarium_minor, starts_at, utc_offset_minutes, deleted_at)`,
+  `CREATE INDEX engagements_by_occasion ON engagements (occasion, deleted_at)`,
+  `CREATE INDEX sermons_by_occasion ON sermons (occasion, deleted_at)`,
+  `CREATE INDEX sermons_by_creation ON sermons (created_at, id,
+    octet_length(outline), octet_length(notes), octet_length(manuscript), deleted_at)`,
 ];

@@ -1,6 +1,6 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
-import {watchLeaving} from '../device/draftRescue.js';
+import {watchLeaving} from '../../data/device/draftRescue.js';
 
 /** Holds back Back, of any kind, while a form has unsaved text. Gives DiscardPopup its props. */
 export function useLeaveGuard(hasUnsavedText) {
