@@ -6,6 +6,7 @@ import fs from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {fileURLToPath} from 'node:url';
+import {findProjectFaults} from './projectFaults.js';
 
 const PLATFORMS = ['android', 'ios'];
 const HERMESC = {
@@ -69,13 +70,21 @@ function compile({folder}) {
   return sizeOf(output);
 }
 
-// A package whose JavaScript is bundled without its native half crashes at launch.
-function autolink({platform, folder}) {
-  const config = JSON.parse(node(CLI, 'config'));
-  assert(config.project[platform], `The ${platform} project was not found.`);
-  const linked = Object.keys(config.dependencies).filter(
-    (name) => config.dependencies[name].platforms[platform],
+// Firebase counts even when it is not linked, since a release may link it.
+function projectFiles({platform, linked}) {
+  const firebase = Object.keys(readJson('package.json').devDependencies).filter(
+    (name) => FIREBASE.test(name),
   );
+  const libraries = [...new Set([...linked, ...firebase])].map((name) =>
+    join('node_modules', name),
+  );
+  const faults = findProjectFaults(platform, {folder: platform, libraries});
+  assert(!faults.length, faults.join('\n'));
+  return 'no faults';
+}
+
+// A package whose JavaScript is bundled without its native half crashes at launch.
+function autolink({folder, config, linked}) {
   const bundled = readJson(join(folder, 'index.bundle.map')).sources.map(
     (source) =>
       /node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(
@@ -118,6 +127,7 @@ function codegen({platform, folder}) {
 }
 
 const STEPS = {
+  'project files': projectFiles,
   'Metro bundle': bundle,
   'Hermes bytecode': compile,
   autolinking: autolink,
@@ -129,11 +139,16 @@ function check(platform) {
     PLATFORMS.includes(platform),
     `"${platform}" is not ${PLATFORMS.join(' or ')}.`,
   );
+  const config = JSON.parse(node(CLI, 'config'));
+  assert(config.project[platform], `The ${platform} project was not found.`);
+  const linked = Object.keys(config.dependencies).filter(
+    (name) => config.dependencies[name].platforms[platform],
+  );
   const folder = fs.mkdtempSync(join(tmpdir(), `sermon-${platform}-`));
   try {
     for (const [name, step] of Object.entries(STEPS)) {
       process.stdout.write(`${platform}, ${name}: `);
-      console.log(step({platform, folder}));
+      console.log(step({platform, folder, config, linked}));
     }
   } finally {
     fs.rmSync(folder, {recursive: true, force: true});

@@ -2,6 +2,8 @@ const PRAGMAS = [
   'journal_mode = WAL',
   // With NORMAL, a flat battery could undo a save that the user has seen succeed.
   'synchronous = FULL',
+  // On Apple devices a plain flush stops at the drive's cache.
+  'fullfsync = ON',
   'journal_size_limit = 8388608',
   'cache_size = -32768',
   // Neither Android nor a browser gives SQLite a folder for temporary files.

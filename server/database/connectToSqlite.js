@@ -7,6 +7,8 @@ export function connectToSqlite(file) {
   database.pragma('journal_mode = WAL');
   // An acknowledged write must outlast a power cut.
   database.pragma('synchronous = FULL');
+  // On a Mac a plain flush stops at the drive's cache.
+  database.pragma('fullfsync = ON');
   // Deleted text is overwritten, so that it does not linger in free pages.
   database.pragma('secure_delete = ON');
   // Or each push would copy pages of sermons to a file in the temporary folder.

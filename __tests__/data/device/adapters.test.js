@@ -31,9 +31,11 @@ test('a database logs ahead, flushes every commit, and outlives its connection',
   await first.close();
   const second = await openConnection('library.db');
   const {rows} = await second.execute(
-    'SELECT * FROM notes, pragma_journal_mode, pragma_synchronous',
+    'SELECT * FROM notes, pragma_journal_mode, pragma_synchronous, pragma_fullfsync',
   );
-  expect(rows).toEqual([{text: 'kept', journal_mode: 'wal', synchronous: 2}]);
+  expect(rows).toEqual([
+    {text: 'kept', journal_mode: 'wal', synchronous: 2, fullfsync: 1},
+  ]);
 });
 
 test('a secret stays on its phone until it is cleared', async () => {

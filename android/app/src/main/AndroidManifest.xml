@@ -27,6 +27,11 @@
             <category android:name="android.intent.category.LAUNCHER" />
         </intent-filter>
       </activity>
+      <!-- It claims the document viewer's authority, and serves only uploads from a web page. -->
+      <provider
+        android:name="com.reactnativecommunity.webview.RNCWebViewFileProvider"
+        android:authorities="${applicationId}.fileprovider"
+        tools:node="remove" />
       <!-- Has Google Play services install the photo picker on Android 12 and older. -->
       <service
         android:name="com.google.android.gms.metadata.ModuleDependencies"
