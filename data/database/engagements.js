@@ -16,7 +16,7 @@ export async function selectEngagements(db, rest) {
        e.occasion, e.honorarium_minor, e.currency, e.paid, s.id AS sermon_id,
        s.title AS sermon_title, ${hasBegun(db)} AS is_past
      FROM engagements e
-     LEFT JOIN sermons s INDEXED BY sermons_in_brief
+     LEFT JOIN sermons s
        ON s.id = e.sermon_id AND s.deleted_at IS NULL
      WHERE e.deleted_at IS NULL AND ${rest}`,
   );
@@ -67,7 +67,7 @@ export async function listOccasions(db) {
     `SELECT occasion FROM (
        SELECT occasion, COUNT(*) AS uses FROM sermons WHERE deleted_at IS NULL GROUP BY occasion
        UNION ALL
-       SELECT occasion, COUNT(*) FROM engagements INDEXED BY engagements_by_occasion
+       SELECT occasion, COUNT(*) FROM engagements
        WHERE deleted_at IS NULL GROUP BY occasion)
      WHERE occasion <> '' GROUP BY occasion ORDER BY SUM(uses) DESC, occasion`,
   );

@@ -54,7 +54,7 @@ async function withSermonParts(db, sermons) {
     // The offset comes from the row that has the max.
     db.all(
       sql`SELECT sermon_id, count(*) AS times, max(starts_at) AS starts_at, utc_offset_minutes
-       FROM engagements INDEXED BY engagements_by_sermon
+       FROM engagements
        WHERE ${ofThese} AND ${hasBegun(db)} GROUP BY sermon_id`,
     ),
   ]);
@@ -74,7 +74,7 @@ async function withSermonParts(db, sermons) {
 /** A link to a deleted sermon is left out with the sermon. */
 async function withLiveSermon(db, engagements) {
   const sermons = await db.all(
-    sql`SELECT id, title FROM sermons INDEXED BY sermons_in_brief
+    sql`SELECT id, title FROM sermons
      WHERE deleted_at IS NULL AND id IN ${listed(engagements.map(({sermon_id}) => sermon_id))}`,
   );
   const titles = new Map(sermons.map(({id, title}) => [id, title]));
@@ -152,7 +152,7 @@ export const measureLongColumns = (db) =>
   db.read(async (reader) => ({
     sermons: {
       ...(await reader.get(
-        `SELECT ${longest(LONG_FIELDS)} FROM sermons INDEXED BY sermons_by_creation
+        `SELECT ${longest(LONG_FIELDS)} FROM sermons
          WHERE deleted_at IS NULL`,
       )),
       ...(await reader.get(

@@ -5,10 +5,10 @@ import {raw, sql} from './sql.js';
 
 /** A condition that the sermon with this id has arrived and is not deleted. */
 export const isLiveSermon = (id) =>
-  sql`EXISTS (SELECT 1 FROM sermons INDEXED BY sermons_in_brief
+  sql`EXISTS (SELECT 1 FROM sermons
     WHERE id = ${raw(id)} AND deleted_at IS NULL)`;
 
-export const LIVE_SERMON_IDS = sql`SELECT id FROM sermons INDEXED BY sermons_in_brief WHERE deleted_at IS NULL`;
+export const LIVE_SERMON_IDS = sql`SELECT id FROM sermons WHERE deleted_at IS NULL`;
 
 /**
  * Selects the ids in `some` that are not in `others`. When both are read in the order
@@ -23,6 +23,6 @@ export const idsExcept = (some, others) =>
  */
 export const goneSermonsOf = (table) =>
   idsExcept(
-    sql`SELECT sermon_id FROM ${raw(table)} INDEXED BY ${raw(table)}_by_sermon WHERE sermon_id IS NOT NULL`,
+    sql`SELECT sermon_id FROM ${raw(table)} WHERE sermon_id IS NOT NULL`,
     LIVE_SERMON_IDS,
   );

@@ -45,7 +45,7 @@ export const readProfile = (db) =>
       )?.message,
       visibility: await readVisibility(reader, profile),
       published: await reader.all(
-        'SELECT id, title FROM sermons INDEXED BY sermons_in_brief WHERE is_public AND deleted_at IS NULL ORDER BY title',
+        'SELECT id, title FROM sermons WHERE is_public AND deleted_at IS NULL ORDER BY title',
       ),
     };
   });

@@ -18,7 +18,6 @@ export const touchingWanted = (columns) =>
       (
         touches,
       ) => sql`SELECT ${raw(columns)} FROM wanted CROSS JOIN scripture_refs r
-        INDEXED BY scripture_refs_by_passage
         WHERE r.book_code = book AND r.deleted_at IS NULL AND ${touches}`,
     ),
     ' UNION ALL ',
@@ -46,8 +45,8 @@ export async function countSermonsByChapter(db, bookCode) {
   const rows = await db.all(
     sql`WITH RECURSIVE
        cited AS MATERIALIZED (SELECT number, chapter, chapter_end
-         FROM scripture_refs r INDEXED BY scripture_refs_by_book
-         CROSS JOIN sermons s INDEXED BY sermons_in_brief ON s.id = sermon_id
+         FROM scripture_refs r
+         CROSS JOIN sermons s ON s.id = sermon_id
          WHERE book_code = ${bookCode} AND r.deleted_at IS NULL AND s.deleted_at IS NULL),
        later (number, chapter, chapter_end) AS (
          SELECT number, chapter + 1, chapter_end FROM cited WHERE chapter < chapter_end UNION ALL

@@ -53,14 +53,14 @@ export const readSermonStamp = (db, id) =>
 export async function listSeriesSermons(db, series) {
   const key = facetKey(series);
   const names = await db.all(
-    `SELECT DISTINCT series FROM sermons INDEXED BY sermons_by_series
+    `SELECT DISTINCT series FROM sermons
      WHERE series IS NOT NULL AND deleted_at IS NULL`,
   );
   const spellings = names
     .map((row) => row.series)
     .filter((name) => facetKey(name) === key);
   return db.all(
-    sql`SELECT id, title FROM sermons INDEXED BY sermons_by_series
+    sql`SELECT id, title FROM sermons
      WHERE series IN ${listed(spellings)} AND deleted_at IS NULL ORDER BY created_at, number`,
   );
 }

@@ -45,7 +45,7 @@ export async function findRelatedSermons(
           group_concat(passage) AS passages,
           json_group_array(theme) FILTER (WHERE theme IS NOT NULL) AS theme_names
         FROM shared GROUP BY sermon_id)
-       CROSS JOIN sermons s INDEXED BY sermons_in_brief
+       CROSS JOIN sermons s
      WHERE s.id = sermon_id AND s.deleted_at IS NULL AND s.id IS NOT ${sermonId ?? null}
      ORDER BY passage_count DESC, theme_count DESC, s.created_at DESC, s.id
      LIMIT ${limit + 1} OFFSET ${offset}`,
