@@ -108,7 +108,14 @@ export async function fillLibrary(owner, marker) {
     sermon,
     theme,
     change('sermon_themes', {sermon_id, theme_id: theme.row.id}),
-    change('scripture_refs', {sermon_id, label: 'John 3:16', is_primary: true}),
+    change('scripture_refs', {
+      sermon_id,
+      label: 'John 3:16',
+      book_code: 'JHN',
+      chapter: 3,
+      verse_start: 16,
+      is_primary: true,
+    }),
     change('attachments', {
       sermon_id,
       kind: 'flyer',

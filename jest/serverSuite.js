@@ -23,7 +23,7 @@ import {createPostgresDatabase, POSTGRES_URL} from './testStorage.js';
 const {TEST_S3_URL, TEST_S3_KEY, TEST_S3_SECRET} = process.env;
 
 export const DATABASES = POSTGRES_URL ? ['sqlite', 'postgres'] : ['sqlite'];
-export const STORES = TEST_S3_URL ? ['disk', 's3'] : ['disk'];
+export const STORES = TEST_S3_URL ? ['disk', 's3', 'versioned s3'] : ['disk'];
 export const [MINUTE, HOUR, DAY] = [1, 60, 1440].map((count) => count * 60_000);
 
 const closers = [];
@@ -67,22 +67,31 @@ export async function emptyStorage({
     closeAfterTest(drop);
     env.DATABASE_URL = url;
   }
-  if (store === 's3') {
+  if (store !== 'disk') {
     env.S3_URL = `${TEST_S3_URL}/${randomUUID()}`;
     env.S3_ACCESS_KEY_ID = TEST_S3_KEY;
     env.S3_SECRET_ACCESS_KEY = TEST_S3_SECRET;
     await s3(env.S3_URL, {method: 'PUT'});
     closeAfterTest(() => s3(env.S3_URL, {method: 'DELETE'}));
   }
+  if (store === 'versioned s3') {
+    const body =
+      '<VersioningConfiguration><Status>Enabled</Status></VersioningConfiguration>';
+    const {status} = await s3(`${env.S3_URL}?versioning`, {
+      method: 'PUT',
+      body,
+    });
+    expect(status).toBe(200);
+  }
   return env;
 }
 
-/** Counts blobs by asking the store itself, not the database. */
+/** Counts blobs by asking the store itself. An old version or a delete marker counts too. */
 export async function countBlobs({S3_URL, DATA_DIR}) {
   if (!S3_URL) {
     return readFolder(join(DATA_DIR, 'files')).length;
   }
-  const listing = await (await s3(`${S3_URL}?list-type=2`)).text();
+  const listing = await (await s3(`${S3_URL}?versions`)).text();
   return listing.split('<Key>').length - 1;
 }
 

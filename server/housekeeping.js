@@ -1,3 +1,4 @@
+import {eraseClosedAccounts} from './accounts/eraseAccounts.js';
 import {forgetDeletedRows} from './database/sqlite.js';
 import {dropFiles, sweepBlobs} from './files/looseBlobs.js';
 import {dropUnusedFiles} from './files/unusedFiles.js';
@@ -17,6 +18,7 @@ export async function tidyUp({db, blobs}, now) {
   for (const table of EXPIRING_TABLES) {
     await db.deleteFrom(table).where('expires_at', '<=', now).execute();
   }
+  await eraseClosedAccounts(db);
   await purgeExpiredRows(db, now, removeFiles);
   await dropUnusedFiles(db, now);
   await sweepBlobs({db, blobs}, now);

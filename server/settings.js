@@ -65,6 +65,10 @@ export const SETTINGS = {
     ...address('https', 'http'),
     help: 'address that users reach, for reset links',
   },
+  PRIVACY_URL: {
+    ...address('https', 'http'),
+    help: 'your own privacy policy, in place of the built-in one',
+  },
   TRUST_PROXY: {...proxies, help: 'proxies whose X-Forwarded-For is believed'},
   DATABASE_URL: {
     ...address('postgres', 'postgresql'),
@@ -85,6 +89,11 @@ export const SETTINGS = {
   MAIL_FROM: {
     ...matching(/^[^\r\n]+@[^\r\n]+$/, 'an e-mail address'),
     help: 'sender of reset mail',
+  },
+  SIGN_UP: {
+    ...matching(/^(open|closed)$/, 'open or closed'),
+    fallback: 'open',
+    help: 'closed refuses new accounts',
   },
   AUTH_RATE_LIMIT: {
     ...whole(0, 1_000_000),
@@ -144,11 +153,13 @@ export function readSettings(env) {
     host: read('HOST'),
     dataDir: read('DATA_DIR'),
     publicUrl: read('PUBLIC_URL'),
+    privacyUrl: read('PRIVACY_URL'),
     trustProxy: read('TRUST_PROXY') ?? false,
     databaseUrl: read('DATABASE_URL'),
     s3: s3.url && s3,
     smtpUrl: read('SMTP_URL'),
     mailFrom: read('MAIL_FROM'),
+    isSignUpOpen: read('SIGN_UP') === 'open',
     authRateLimit: read('AUTH_RATE_LIMIT'),
     quotaBytes: read('QUOTA_MB') * MEGABYTE,
     logLevel: read('LOG_LEVEL'),

@@ -1,5 +1,5 @@
 import {PassThrough} from 'node:stream';
-import {fillLibrary, pngBytes} from '../../jest/httpClient.js';
+import {change, fillLibrary, pngBytes} from '../../jest/httpClient.js';
 import {
   countBlobs,
   dumpRows,
@@ -10,6 +10,7 @@ import {
   STORES,
   until,
 } from '../../jest/serverSuite.js';
+import {closeAccount} from '../../server/accounts/eraseAccounts.js';
 
 test.each(STORES)(
   'nothing of the account is left in the database or on %s',
@@ -88,4 +89,25 @@ test('files that the store fails to remove go at the next tidy-up', async () => 
   expect(blobs.map.size).toBe(2);
   await tidyUp();
   expect(blobs.map.size).toBe(0);
+});
+
+test('a large account that a crash left half erased is already gone, and the tidy-up finishes it', async () => {
+  const {guest, db, tidyUp} = await serve();
+  const ruth = await guest.signUp();
+  await fillLibrary(ruth, 'ruth');
+  const sermons = (count, manuscript) =>
+    Array.from({length: count}, () =>
+      change('sermons', {title: 'Grace', manuscript, is_public: true}),
+    );
+  await ruth.push([...sermons(600, ''), ...sermons(6, 'x'.repeat(500_000))]);
+  await closeAccount(db, ruth.user.id);
+
+  expect((await guest.call('GET', '/p/ruth')).status).toBe(404);
+  expect((await ruth.call('GET', '/sync/pull')).status).toBe(401);
+  await expect(guest.signIn(ruth.user.email)).rejects.toMatchObject({
+    status: 401,
+  });
+  await guest.signUp(ruth.user.email);
+  await tidyUp();
+  expect(await dumpRows(db)).not.toContain(ruth.user.id);
 });

@@ -12,6 +12,7 @@ const PUBLIC_ROUTES = [
   'GET /openapi.json',
   'GET /p/{slug}',
   'GET /p/{slug}/photo',
+  'GET /privacy',
   'POST /auth/new-password',
   'POST /auth/refresh',
   'POST /auth/reset',

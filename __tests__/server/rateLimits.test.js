@@ -1,5 +1,11 @@
 import {PASSWORD} from '../../jest/httpClient.js';
-import {emptyStorage, MINUTE, refusal, serve} from '../../jest/serverSuite.js';
+import {
+  emptyStorage,
+  HOUR,
+  MINUTE,
+  refusal,
+  serve,
+} from '../../jest/serverSuite.js';
 
 const RUTH = 'ruth@example.org';
 const times = (count, work) =>
@@ -46,12 +52,12 @@ test('by default ten wrong passwords stop sign-in for 15 minutes', async () => {
 test('by default a church behind one address is not locked out', async () => {
   const {guest, signIn} = await serveLimited({AUTH_RATE_LIMIT: ''});
   await guest.signUp(RUTH);
-  const answers = await times(40, async () => {
+  const answers = await times(39, async () => {
     const {email} = (await guest.signUp()).user;
     await signIn('a slip', {email});
     return [await signIn(PASSWORD, {email}), await signIn(PASSWORD)];
   });
-  expect(answers.flat().map(({status}) => status)).toEqual(Array(80).fill(200));
+  expect(answers.flat().map(({status}) => status)).toEqual(Array(78).fill(200));
 });
 
 test.each([
@@ -124,4 +130,47 @@ test('reset requests are limited for each e-mail and each address', async () => 
   expect(answers.filter(({status}) => status !== 200)).toMatchObject([
     refusal(429, 'rate_limited'),
   ]);
+});
+
+const signUpFrom = (guest, from, email) =>
+  guest.call(
+    'POST',
+    '/auth/signup',
+    {email, password: PASSWORD, display_name: 'Student'},
+    {'x-forwarded-for': from},
+  );
+
+test('by default one address makes 40 accounts a day, and a failed try costs none', async () => {
+  const {guest, wait} = await serveLimited({AUTH_RATE_LIMIT: ''});
+  const signUp = (name, from = '192.0.2.1') =>
+    signUpFrom(guest, from, `${name}@example.org`);
+  await signUp('teacher');
+  expect((await signUp('teacher')).status).toBe(409);
+  const answers = await times(45, signUp);
+
+  expect(answers.filter(({status}) => status === 200)).toHaveLength(39);
+  expect((await signUp('elsewhere', '192.0.2.2')).status).toBe(200);
+  wait(23 * HOUR);
+  expect(await signUp('late')).toMatchObject(
+    refusal(
+      429,
+      'rate_limited',
+      expect.stringContaining('try again in 1 hour.'),
+    ),
+  );
+  wait(HOUR);
+  expect((await signUp('late')).status).toBe(200);
+});
+
+test('SIGN_UP=closed refuses new accounts, and lets the old ones in', async () => {
+  const storage = await emptyStorage({store: 'disk'});
+  await (await serve({storage})).guest.signUp(RUTH);
+  const {guest, signIn} = await serveLimited({SIGN_UP: 'closed'}, {storage});
+
+  for (const email of [RUTH, 'new@example.org']) {
+    expect(await signUpFrom(guest, '192.0.2.1', email)).toMatchObject(
+      refusal(403, 'sign_up_closed'),
+    );
+  }
+  expect((await signIn(PASSWORD)).status).toBe(200);
 });

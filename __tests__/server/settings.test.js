@@ -40,6 +40,8 @@ test.each([
   ['SMTP_URL', 'user:secret@localhost'],
   ['MAIL_FROM', 'office'],
   ['AUTH_RATE_LIMIT', '-1'],
+  ['SIGN_UP', 'off'],
+  ['PRIVACY_URL', 'privacy.html'],
   ['QUOTA_MB', '1.5'],
   ['LOG_LEVEL', 'loud'],
 ])('%s=%s is refused by name, without its value', (name, value) => {

@@ -6,6 +6,9 @@ import {addTry, readTries, WINDOW_MS} from './tries.js';
 // wrong passwords are held to a low count.
 const WRONG_IN_ALL = 10;
 const REQUESTS_FROM_ADDRESS = 100;
+// By default 40 a day: a class of 30, its teachers and a few second tries.
+const ACCOUNTS_FROM_ADDRESS = 4;
+const HOUR_MS = 60 * 60 * 1000;
 
 function tooManyTries(waitMs) {
   const minutes = Math.ceil(waitMs / 60_000);
@@ -71,6 +74,36 @@ export async function limitGuesses({db, now, settings}, {target, ip}, isRight) {
   // Guesses sent all at once pass the first check together.
   await (wasRight ? refuseIfOver(readTries, 1) : refuseIfOver(addTry, 0));
   return wasRight;
+}
+
+/** Gives the result of `create(trx)`, unless sign-up is closed or `ip` has made its share of accounts. */
+export async function limitSignUps({db, now, settings}, ip, create) {
+  if (!settings.isSignUpOpen) {
+    throw new AppError(
+      'sign_up_closed',
+      'This server is not taking new accounts. Ask whoever runs it.',
+      {status: 403},
+    );
+  }
+  const most = settings.authRateLimit * ACCOUNTS_FROM_ADDRESS;
+  if (!most) {
+    return create(db);
+  }
+  // A sign-up that fails takes its count back with it.
+  return db.transaction().execute(async (trx) => {
+    const subject = {signUp: rateLimit.normalizeIP(ip)};
+    const {count, expires_at} = await addTry(trx, subject, now(), 24 * HOUR_MS);
+    if (count > most) {
+      const waitMs = expires_at - now();
+      const hours = Math.ceil(waitMs / HOUR_MS);
+      throw new AppError(
+        'rate_limited',
+        `Too many accounts were made from this network today. Use another, or try again in ${hours} hour${hours === 1 ? '' : 's'}.`,
+        {status: 429, retryAfterSeconds: Math.ceil(waitMs / 1000)},
+      );
+    }
+    return create(trx);
+  });
 }
 
 /** Counts a reset request for an e-mail address, whether it has an account or not. */

@@ -7,8 +7,8 @@ export const WINDOW_MS = 15 * 60 * 1000;
 const hashOf = (subject) => digest(JSON.stringify(subject));
 
 /** Counts one more try at `subject`, and gives `{count, expires_at}`. */
-export function addTry(db, subject, now) {
-  const fresh = {count: 1, expires_at: now + WINDOW_MS};
+export function addTry(db, subject, now, windowMs = WINDOW_MS) {
+  const fresh = {count: 1, expires_at: now + windowMs};
   const unlessExpired = (column, value) =>
     sql`case when tries.expires_at > ${now} then ${value} else ${sql.ref(`excluded.${column}`)} end`;
   return db

@@ -37,18 +37,6 @@ export async function createUser(
   return user;
 }
 
-/**
- * Every row of the owner goes with the user. A hash of the id stays, because a
- * device must tell a deleted account from one that a restored backup lacks.
- */
-export async function eraseUser(trx, ownerId) {
-  await trx.deleteFrom('users').where('id', '=', ownerId).execute();
-  await trx
-    .insertInto('deleted_accounts')
-    .values({hash: digest(ownerId)})
-    .execute();
-}
-
 export const wasDeleted = async (db, ownerId) =>
   Boolean(
     await db

@@ -16,6 +16,7 @@ export const writeAsOwner = (db, ownerId, work) =>
       .updateTable('users')
       .set((eb) => ({created_at: eb.ref('created_at')}))
       .where('id', '=', ownerId)
+      .where('is_closed', 'is', null)
       .executeTakeFirst();
     if (!numUpdatedRows) {
       throw accountDeleted();

@@ -12,17 +12,21 @@ const storeFailed = (cause) =>
     status: 503,
   });
 
-/** The stream of an object that was asked for, or else null. */
-async function readAnswer(response, method) {
-  const isSuccess = response.statusCode < 300;
-  if (isSuccess && method === 'GET') {
+/** Gives a response that succeeded or found no object. Only a GET's body is left to read. */
+async function readAnswer(response, {method, permission}) {
+  const {statusCode} = response;
+  if (statusCode < 300 && method === 'GET') {
     return response;
   }
+  // The answer to a HEAD has no body, and so no code.
   const [, code] = (await text(response)).match(/<Code>(\w+)<\/Code>/) ?? [];
-  if (!isSuccess && code !== 'NoSuchKey') {
-    throw storeFailed(`answered ${code ?? response.statusCode}`);
+  const isMissing =
+    method === 'HEAD' ? statusCode === 404 : /^NoSuch(Key|Version)$/.test(code);
+  if (statusCode >= 300 && !isMissing) {
+    const error = storeFailed(`answered ${code ?? statusCode}`);
+    throw Object.assign(error, code === 'AccessDenied' && {permission});
   }
-  return null;
+  return response;
 }
 
 /** `url` is the bucket's address, with or without a folder inside it. */
@@ -30,12 +34,12 @@ export function createS3Blobs({url, ...credentials}) {
   // Not fetch: it hides the error of a body that fails.
   const transport = url.startsWith('https:') ? https : http;
 
-  async function send(method, id, {chunks = [], size = 0} = {}) {
+  async function send(method, path, {permission, chunks = [], size = 0} = {}) {
     const signed = await new AwsV4Signer({
       ...credentials,
       service: 's3',
       method,
-      url: `${url}/${id}`,
+      url: `${url}/${path}`,
     }).sign();
     const request = transport.request(signed.url.href, {
       method,
@@ -45,7 +49,7 @@ export function createS3Blobs({url, ...credentials}) {
     request.on('timeout', () => request.destroy());
     const answered = new Promise((resolve, reject) => {
       request.on('response', resolve).on('error', reject);
-    }).then((response) => readAnswer(response, method));
+    }).then((response) => readAnswer(response, {method, permission}));
     let refusal;
     async function* body() {
       try {
@@ -66,9 +70,33 @@ export function createS3Blobs({url, ...credentials}) {
     }
   }
 
+  // On a versioned bucket a plain DELETE only hides the object, so each version goes by
+  // its id. HEAD names the newest, which needs no listing: some stores have none.
+  async function remove(id, removed) {
+    const {statusCode, headers} = await send('HEAD', id);
+    const version = headers['x-amz-version-id'];
+    if (!version) {
+      return (
+        statusCode === 404 ||
+        send('DELETE', id, {permission: 's3:DeleteObject'})
+      );
+    }
+    if (version === removed) {
+      throw storeFailed('keeps a file that was deleted');
+    }
+    await send('DELETE', `${id}?versionId=${encodeURIComponent(version)}`, {
+      permission: 's3:DeleteObjectVersion',
+    });
+    return remove(id, version);
+  }
+
   return {
-    put: (id, chunks, size) => send('PUT', id, {chunks, size}),
-    get: (id) => send('GET', id),
-    remove: (id) => send('DELETE', id),
+    put: (id, chunks, size) =>
+      send('PUT', id, {permission: 's3:PutObject', chunks, size}),
+    async get(id) {
+      const response = await send('GET', id, {permission: 's3:GetObject'});
+      return response.statusCode < 300 ? response : null;
+    },
+    remove: (id) => remove(id),
   };
 }

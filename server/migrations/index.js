@@ -1,8 +1,10 @@
 import * as accounts from './001-accounts.js';
 import * as records from './002-records.js';
+import * as published from './003-published.js';
 
 /** Applied in the order of their names, which the database records. */
 export const MIGRATIONS = {
   '001-accounts': accounts,
   '002-records': records,
+  '003-published': published,
 };

@@ -21,7 +21,11 @@ const sermonCard = ({title, summary, passage, last_preached}) =>
     )}
   </li>`;
 
-export function profilePage({display_name, role, bio, photo_url, sermons}) {
+const link = (url, text) => url && html`<a href="${url}">${text}</a>`;
+
+export function profilePage(profile) {
+  const {display_name, role, bio, photo_url, sermons, previous_url, next_url} =
+    profile;
   const title = display_name.trim() || 'Ministry profile';
   return {
     title,
@@ -45,6 +49,10 @@ export function profilePage({display_name, role, bio, photo_url, sermons}) {
             ${sermons.map(sermonCard)}
           </ul>
         </section>`,
+      (previous_url || next_url) &&
+        html`<nav aria-label="More sermons">
+          ${link(previous_url, 'Newer sermons')}${link(next_url, 'Older sermons')}
+        </nav>`,
     ],
   };
 }

@@ -1,9 +1,10 @@
 import {LIMITS} from '../../logic/contract/limits.js';
 import {PUBLIC_FLAG} from '../../logic/contract/tables.js';
+import {inBatches} from '../database/inSteps.js';
+import {updatePublished} from './publishedSermons.js';
 import {rowJson} from './rowJson.js';
 
 const DAYS_KEPT_MS = LIMITS.daysBeforePurge * 24 * 60 * 60 * 1000;
-const ROWS_PER_STATEMENT = 1000;
 const KEY = ['owner_id', 'row_id', 'table_name'];
 const CONTENT = [
   'stamp',
@@ -21,12 +22,6 @@ export const recordsOf = (db, ownerId) =>
   db.selectFrom('records').where('owner_id', '=', ownerId);
 
 export const keyOf = (table, id) => `${table}/${id}`;
-
-export function* inBatches(list, size = ROWS_PER_STATEMENT) {
-  for (let start = 0; start < list.length; start += size) {
-    yield list.slice(start, start + size);
-  }
-}
 
 /** `{row, lineage, purged}` with the JSON that a pull sends for it. The ledger adds the stamp. */
 export function entryOf(table, {row, lineage, purged}, longTexts) {
@@ -55,6 +50,7 @@ export async function openLedger(trx, ownerId, now) {
     .executeTakeFirst()) ?? {last_stamp: 0, bytes: 0};
   const entries = new Map();
   const changed = new Map();
+  const writes = new Map();
   const reprieved = new Set();
   const purgeAt = now + DAYS_KEPT_MS;
 
@@ -97,6 +93,8 @@ export async function openLedger(trx, ownerId, now) {
     put(entry) {
       const key = keyOf(entry.table, entry.row.id);
       totals.bytes += entry.bytes - (entries.get(key)?.bytes ?? 0);
+      const {before} = writes.get(key) ?? {before: entries.get(key)?.row};
+      writes.set(key, {table: entry.table, before, after: entry.row});
       entries.set(key, entry);
       changed.delete(key);
       changed.set(key, entry);
@@ -140,6 +138,7 @@ export async function openLedger(trx, ownerId, now) {
           )
           .execute();
       }
+      await updatePublished(trx, ownerId, writes.values());
       if (records.length) {
         totals.last_stamp = records.at(-1).stamp;
         await trx

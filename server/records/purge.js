@@ -1,6 +1,7 @@
 import {SERMON_PARTS} from '../../logic/contract/tables.js';
+import {inBatches} from '../database/inSteps.js';
 import {writeAsOwner} from '../database/writeAsOwner.js';
-import {entryOf, inBatches, openLedger, recordsOf} from './ledger.js';
+import {entryOf, openLedger, recordsOf} from './ledger.js';
 
 // Each step holds this many sermons and their parts in memory, and the owner's lock.
 const ROWS_PER_STEP = 20;

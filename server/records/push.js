@@ -2,11 +2,12 @@ import {AppError} from '../../logic/contract/AppError.js';
 import {SERMON_PARTS, TABLES} from '../../logic/contract/tables.js';
 import {isoTime} from '../../logic/contract/times.js';
 import {t} from '../../logic/wording/index.js';
+import {inBatches} from '../database/inSteps.js';
 import {writeAsOwner} from '../database/writeAsOwner.js';
 import {applyChange} from './applyChange.js';
 import {readEpoch} from './epoch.js';
 import {shelterVersion} from './lateVersion.js';
-import {inBatches, keyOf, openLedger, recordsOf} from './ledger.js';
+import {keyOf, openLedger, recordsOf} from './ledger.js';
 import {invalidRow, isId, isTable} from './readRow.js';
 
 // Bounds the memory and the answer of a push whose small rows meet large stored ones.

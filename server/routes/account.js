@@ -1,9 +1,8 @@
 import {ACCOUNT_FIELDS} from '../../logic/contract/accounts.js';
+import {closeAccount, eraseAccount} from '../accounts/eraseAccounts.js';
 import {changePassword} from '../accounts/passwordChange.js';
-import {eraseUser} from '../accounts/users.js';
 import {forgetDeletedRows} from '../database/sqlite.js';
-import {writeAsOwner} from '../database/writeAsOwner.js';
-import {dropFiles, sweepBlobs} from '../files/looseBlobs.js';
+import {sweepBlobs} from '../files/looseBlobs.js';
 import {objectWith, withoutNul} from '../http/validation.js';
 
 export default async function accountRoutes(app) {
@@ -49,12 +48,10 @@ export default async function accountRoutes(app) {
     '/account',
     {schema: {summary: 'Delete the account with all its rows and files'}},
     async ({ownerId, log}) => {
-      await writeAsOwner(app.db, ownerId, async (trx) => {
-        await dropFiles(trx, (eb) => eb('owner_id', '=', ownerId));
-        await eraseUser(trx, ownerId);
-      });
+      await closeAccount(app.db, ownerId);
       // The account is gone either way, and housekeeping finishes what fails here.
-      await sweepBlobs(app, app.now())
+      await eraseAccount(app.db, ownerId)
+        .then(() => sweepBlobs(app, app.now()))
         .then(() => forgetDeletedRows(app.db))
         .catch((err) => log.error({err}, 'erasing is not finished'));
       return {};

@@ -1,6 +1,6 @@
 import {ACCOUNT_FIELDS} from '../../logic/contract/accounts.js';
 import {AppError} from '../../logic/contract/AppError.js';
-import {limitGuesses} from '../accounts/rateLimits.js';
+import {limitGuesses, limitSignUps} from '../accounts/rateLimits.js';
 import {closeSession, openSession, renewSession} from '../accounts/sessions.js';
 import {createUser, findUser, foldEmail} from '../accounts/users.js';
 import {objectWith, withoutNul} from '../http/validation.js';
@@ -43,13 +43,16 @@ export default async function authRoutes(app) {
         response: signedIn,
       },
     },
-    async ({body}) => {
-      const user = await createUser(db, {
-        email: body.email,
-        displayName: body.display_name,
-        passwordHash: await passwords.hash(body.password),
-        now: now(),
-      });
+    async ({body, ip}) => {
+      const passwordHash = await passwords.hash(body.password);
+      const user = await limitSignUps(app, ip, (trx) =>
+        createUser(trx, {
+          email: body.email,
+          displayName: body.display_name,
+          passwordHash,
+          now: now(),
+        }),
+      );
       return openSession(db, user, now());
     },
   );

@@ -1,3 +1,5 @@
+import {privacyPage} from '../pages/privacyPage.js';
+import {sendPage} from '../pages/sendPage.js';
 import {version} from '../version.js';
 
 export default async function serviceRoutes(app) {
@@ -10,6 +12,17 @@ export default async function serviceRoutes(app) {
     async () => {
       await app.db.selectFrom('users').select('id').limit(1).execute();
       return {status: 'ok', version};
+    },
+  );
+
+  app.get(
+    '/privacy',
+    {config: {isPublic: true}, schema: {summary: 'Show the privacy policy'}},
+    async (request, reply) => {
+      const {privacyUrl} = app.settings;
+      return privacyUrl
+        ? reply.redirect(privacyUrl)
+        : sendPage(reply, privacyPage);
     },
   );
 

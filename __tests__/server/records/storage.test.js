@@ -1,6 +1,5 @@
 import {at, DAY, setUpSync, START} from '../../../jest/syncSuite.js';
 import {purgeExpiredRows} from '../../../server/records/purge.js';
-import {readPublishedProfile} from '../../../server/records/publishedProfile.js';
 
 const row = (id, fields) => ({id, updated_at: at(0), ...fields});
 const later = (earlier, fields) => [
@@ -193,7 +192,7 @@ describe('the public profile', () => {
   });
 
   test('shows only what is published, with the newest primary passage and the last past date', async () => {
-    const {server, wire} = await setUpSync();
+    const {visit, wire} = await setUpSync();
     const of = (id, fields) => row(id, {sermon_id: 'shown', ...fields});
     const booked = (id, starts_at, fields) => [
       'engagements',
@@ -217,27 +216,41 @@ describe('the public profile', () => {
       ],
       [
         'scripture_refs',
-        of('r1', {label: 'Psalm 23', is_primary: true, updated_at: at(-2)}),
+        of('r1', {
+          label: 'Psalm 23',
+          book_code: 'PSA',
+          is_primary: true,
+          updated_at: at(-2),
+        }),
       ],
       [
         'scripture_refs',
-        of('r2', {label: 'John 10', is_primary: true, updated_at: at(-1)}),
+        of('r2', {
+          label: 'John 10',
+          book_code: 'JHN',
+          is_primary: true,
+          updated_at: at(-1),
+        }),
       ],
       [
         'scripture_refs',
-        of('r3', {label: 'Private', is_primary: true, deleted_at: at(0)}),
+        of('r3', {
+          label: 'Private',
+          book_code: 'ROM',
+          is_primary: true,
+          deleted_at: at(0),
+        }),
       ],
       booked('e1', '2030-01-01T05:00:00.000Z', {utc_offset_minutes: -360}),
       booked('e2', at(-DAY), {deleted_at: at(0)}),
       booked('e3', at(DAY)),
     ];
     await wire.push(rows.map(([table, one]) => ({table, row: one})));
-    expect(await readPublishedProfile(server.db, 'anna', START)).toEqual({
-      owner_id: wire.id,
+    expect(await visit('anna')).toEqual({
       display_name: 'Anna',
       bio: '',
       role: null,
-      photo_key: null,
+      photo_url: null,
       sermons: [
         {
           title: 'Shown',
