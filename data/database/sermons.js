@@ -1,7 +1,7 @@
 import {AppError} from '../../logic/contract/AppError.js';
 import {newId} from '../../logic/contract/ids.js';
 import {referencesProblem} from '../../logic/scripture/index.js';
-import {facetKey} from '../../logic/search/facets.js';
+import {facetKey} from '../../logic/search/foldText.js';
 import {
   planReferenceChanges,
   shownReferences,

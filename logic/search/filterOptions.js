@@ -4,7 +4,7 @@ import {churchKey} from '../engagements/churchKey.js';
 import {formatDate} from '../engagements/localTime.js';
 import {bookByCode, BOOKS} from '../scripture/index.js';
 import {t} from '../wording/index.js';
-import {facetKey} from './facets.js';
+import {facetKey} from './foldText.js';
 
 const named = (name) => ({
   name,

@@ -38,3 +38,6 @@ export function foldText(text) {
     .toLowerCase()
     .replace(RESPELLED, (letter) => SPELLINGS[letter]);
 }
+
+/** Equal for one theme, series, occasion or location however it is typed. */
+export const facetKey = (name) => foldText(name).replace(/\s+/g, ' ').trim();

@@ -1,27 +1,82 @@
 import {foldText, foldsInPlace} from './foldText.js';
+import {
+  hasUnspacedScript,
+  LETTER_NUMBER,
+  SEPARATOR,
+  splitWords,
+  UNTYPED,
+} from './searchForms.js';
+
+// These patterns show where a sermon matched. SQLite alone decides whether it did.
 
 const CHARACTERS_BEFORE = 36;
 const CHARACTERS_AFTER = 80;
+// The letters of scripts with spaces. A class this plain is quick to compile.
+const SPACED =
+  '[a-z0-9ß-öø-\\u05bd\\u05d0-\\u060b\\u0620-\\u0963\\u0966-\\u0dff\\u10a0-\\u1360\\u1e00-\\u1fff]';
+const NOT_WORD = '[^\\p{L}\\p{N}\\p{M}]';
+const BREAK_IN_WORD = '(?:[*_]{1,3}|-\\s+)?';
+const NOTHING = '[]';
+
+const escaped = (character) => character.replace(/[$()*+.?[\\\]^{|}]/, '\\$&');
+
+function needleSource(needle) {
+  const gap = `(?:${SEPARATOR.source}|${UNTYPED.source})+`;
+  return needle
+    .split(' ')
+    .map((word) => [...word].map(escaped).join(`${UNTYPED.source}*`))
+    .join(gap);
+}
+
+/** Finds terms in a folded short field. */
+export const fieldPattern = (terms) =>
+  new RegExp(
+    terms.flatMap(({needles}) => needles.map(needleSource)).join('|') ||
+      NOTHING,
+    'g',
+  );
+
+function phraseSource({text, isPrefix}, isGospelOfJohn) {
+  const words = splitWords(text).map((word) => [...word]);
+  const [first, ...rest] = words[0];
+  const last = words[words.length - 1].slice(-1)[0];
+  // Looking behind only once the first letter is found is many times quicker.
+  const opening = [
+    first,
+    hasUnspacedScript(first) ? '' : `(?<!${SPACED}.)`,
+    isGospelOfJohn ? `(?<!${LETTER_NUMBER}.)` : '',
+  ].join('');
+  const body = [[opening, ...rest], ...words.slice(1)]
+    .map((letters) => letters.join(BREAK_IN_WORD))
+    .join(`${NOT_WORD}+`);
+  if (hasUnspacedScript(last)) {
+    return body;
+  }
+  return body + (isPrefix ? `${SPACED}*` : `(?!${SPACED})`);
+}
+
+/** Finds terms in folded long text, where a match is made of whole words. */
+export const textPattern = (terms) =>
+  new RegExp(
+    terms
+      .flatMap(({needles, references, phrases}) =>
+        phrases.map((phrase) =>
+          phraseSource(
+            phrase,
+            !needles.length && references[0].book_code === 'JHN',
+          ),
+        ),
+      )
+      .join('|') || NOTHING,
+    'gu',
+  );
 
 const splitsPair = (text, index) => /[\udc00-\udfff]/.test(text[index] ?? '');
 const wholeCharacter = (text, index) => index - Number(splitsPair(text, index));
 
 /** Where in `text` the character at `target` in its folded form came from. */
-function unfoldIndex(text, folded, target) {
-  if (target >= folded.length) {
-    return text.length;
-  }
-  if (foldText(text.slice(0, target)).length === target) {
-    // A mark that folding dropped belongs to the letter before it.
-    let index = target;
-    while (index < text.length && !foldText(text[index])) {
-      index += 1;
-    }
-    return index;
-  }
-  let low = 0;
-  let high = text.length;
-  let foldedLow = 0;
+function unfoldIndex(text, target) {
+  let [low, high, foldedLow] = [0, text.length + 1, 0];
   while (high - low > 1) {
     const half = Math.floor((low + high) / 2);
     const middle = half + Number(splitsPair(text, half));
@@ -38,64 +93,60 @@ function unfoldIndex(text, folded, target) {
   return low;
 }
 
-/** A text as it is `shown` and as it is `folded`, and the way from an index in one to the other. */
-function bothForms(text) {
-  if (foldsInPlace(text)) {
-    return {shown: text, folded: foldText(text), unfold: (index) => index};
-  }
-  const shown = text.normalize('NFC');
-  const folded = foldText(shown);
-  return {shown, folded, unfold: (index) => unfoldIndex(shown, folded, index)};
-}
-
-/**
- * `text` as `[{text, isMatch}]`. `find(folded, term, from)` says where a term is.
- */
-export function highlight(text, terms, find) {
-  const {shown, folded, unfold} = bothForms(text);
-  const ranges = [];
-  for (const term of terms) {
-    let range = find(folded, term, 0);
-    while (range) {
-      ranges.push(range);
-      range = find(folded, term, range.end);
+/** The `{start, end}` in `text` of each match of a pattern, up to `most`. */
+export function findMatches(text, pattern, most = Infinity) {
+  const unfold = foldsInPlace(text)
+    ? (index) => index
+    : (index) => unfoldIndex(text, index);
+  const found = [];
+  for (const {index, 0: match} of foldText(text).matchAll(pattern)) {
+    const range = {start: unfold(index), end: unfold(index + match.length)};
+    if (found.push(range) === most) {
+      break;
     }
   }
+  return found;
+}
+
+/** The stretch of `text` from `from` to `to` as `[{text, isMatch, match}]`, where `match` is an index in `matches`. */
+export function splitAtMatches(text, matches, from = 0, to = text.length) {
   const parts = [];
-  let done = 0;
-  function addUpTo(end, isMatch) {
+  let done = from;
+  function addUpTo(index, match) {
+    const end = Math.min(index, to);
     if (end > done) {
-      parts.push({text: shown.slice(done, end), isMatch});
+      parts.push({text: text.slice(done, end), isMatch: match >= 0, match});
       done = end;
     }
   }
-  for (const {start, end} of ranges.sort((a, b) => a.start - b.start)) {
-    addUpTo(unfold(start), false);
-    addUpTo(unfold(end), true);
-  }
-  addUpTo(shown.length, false);
+  matches.forEach(({start, end}, index) => {
+    addUpTo(start, -1);
+    addUpTo(end, index);
+  });
+  addUpTo(to, -1);
   return parts;
 }
 
-function cutAround(text, start, end) {
+export const highlight = (text, pattern) =>
+  splitAtMatches(text, findMatches(text, pattern));
+
+/** A line or two of `text` around the first match of `sought`, with `shown` highlighted; or null. */
+export function snippet(text, sought, shown) {
+  const [match] = findMatches(text, sought, 1);
+  if (!match) {
+    return null;
+  }
+  const {start, end} = match;
   const from = wholeCharacter(text, Math.max(0, start - CHARACTERS_BEFORE));
   const to = wholeCharacter(text, end + CHARACTERS_AFTER);
   const before = text.slice(from, start);
   const after = text.slice(end, to);
-  return (
+  const cut =
     (from > 0 ? `…${before.replace(/^\S*\s+/, '')}` : before) +
     text.slice(start, end) +
-    (to < text.length ? `${after.replace(/\s+\S*$/, '')}…` : after)
-  );
-}
-
-/** A line or two of `text` around the first match of `term`, highlighted; or null. */
-export function snippet(text, term, {terms, find}) {
-  const {shown, folded, unfold} = bothForms(text);
-  const range = find(folded, term, 0);
-  if (!range) {
-    return null;
-  }
-  const cut = cutAround(shown, unfold(range.start), unfold(range.end));
-  return highlight(cut.replace(/\s{2,}|[^\S ]/g, ' ').trim(), terms, find);
+    (to < text.length ? `${after.replace(/\s+\S*$/, '')}…` : after);
+  return highlight(cut.trim(), shown).map((part) => ({
+    ...part,
+    text: part.text.replace(/\s+/g, ' '),
+  }));
 }

@@ -7,18 +7,16 @@ import {foldText} from './foldText.js';
 export const SEPARATOR =
   /[\0-\x20!"(),\-./:;?[\]{}\x7f-\xa1«·»¿\u05be\u2000-\u206f\u3000-\u3003\u3008-\u3011]/;
 const SEPARATORS = new RegExp(`${SEPARATOR.source}+`, 'g');
+/** Few people type the apostrophe in "St Mary's", and none the marks of emphasis. */
+export const UNTYPED = /['`*_]/g;
 
-/**
- * For short fields, which are matched anywhere: folded, with one space between
- * words and no apostrophes, since few people type the one in "St Mary's".
- */
+/** For short fields, which are matched anywhere: folded, with one space between words. */
 export const fieldForm = (text) =>
-  foldText(text).replace(/'/g, '').replace(SEPARATORS, ' ').trim();
+  foldText(text).replace(UNTYPED, '').replace(SEPARATORS, ' ').trim();
 
 // What SQLite's tokenizer folds just as foldText does: ASCII, nearly all of
 // Latin-1's letters, dashes, quotation marks, bullets and the ellipsis.
 const PLAIN = '\\x01-\\x7f\\xa0-\\xa7«»·¿À-ÅÇ-×Ù-Þà-åç-÷ù-ÿ\\u2010-\\u2027';
-const NOT_PLAIN = new RegExp(`[^${PLAIN}]`);
 const RUN_TO_FOLD = new RegExp(`[^${PLAIN}][^A-Za-z]*`, 'g');
 
 // Scripts in which a word can start at any character: Thai, Lao, Burmese,
@@ -28,19 +26,29 @@ const UNSPACED =
 const HAS_UNSPACED = new RegExp(UNSPACED, 'u');
 const EACH_UNSPACED = new RegExp(UNSPACED, 'gu');
 const UNSPACED_GAP = new RegExp(`(${UNSPACED}) (?=${UNSPACED})`, 'gu');
-// A letter that folding never leaves. It keeps 은혜 from matching "좋은 혜택".
+// A letter that folding never leaves, so that no phrase is matched across it. It
+// keeps 은혜 from matching "좋은 혜택", and "John 3" from matching "1 John 3".
 const GAP_TOKEN = 'ʼ';
 
-const WORD_CHARACTER = /[\p{L}\p{N}\p{M}]/u;
+/** What turns "John" into one of his letters. The 1 of "8:1 John 3" does not. */
+export const LETTER_NUMBER =
+  '(?:^|[^\\w:.-]|\\D[:.-])(?:[123](?:st|nd|rd)?|i{1,3}|first|second|third)[ \\xa0]';
+const LETTER_OF_JOHN = new RegExp(
+  `j(?<=${LETTER_NUMBER}j)(?:ohannes|ohn|oh|o[aã]o|o|hn|n|uan|ean)\\b(?=\\.?\\s*(?:\\d|[ivx]+\\b))`,
+  'gi',
+);
+
+const LETTER = '[A-Za-zÀ-\\u1fff]';
+const BREAK_IN_WORD = new RegExp(
+  `[*_-](?<=${LETTER}.)(?:(?<=-) *\\r?\\n[ \\t]*|(?<!-)[*_]{0,2})(?=${LETTER})`,
+  'g',
+);
+
 const BETWEEN_WORDS = /[^\p{L}\p{N}\p{M}]+/gu;
 
 export const hasUnspacedScript = (text) => HAS_UNSPACED.test(text);
-export const hasWordCharacter = (text) => WORD_CHARACTER.test(text);
 export const splitWords = (folded) =>
   folded.split(BETWEEN_WORDS).filter(Boolean);
-
-/** Whether `textForm` would change what the tokenizer makes of this text. */
-export const needsFolding = (text) => NOT_PLAIN.test(text);
 
 function foldRun(run) {
   const words = foldText(run).replace(BETWEEN_WORDS, ' ');
@@ -51,5 +59,28 @@ function foldRun(run) {
     : words;
 }
 
-/** For the full-text index. Only the stretches that need it are folded. */
-export const textForm = (text) => text.replace(RUN_TO_FOLD, foldRun);
+// Only the stretches that SQLite would fold differently are folded here.
+const textForm = (text) => text.replace(RUN_TO_FOLD, foldRun);
+const markLetters = (text) => text.replace(LETTER_OF_JOHN, `$& ${GAP_TOKEN} `);
+
+/**
+ * What the index reads of a long text. A hyphen at a line's end may break one word
+ * or join two, so text with that, or with emphasis inside a word, is read both ways.
+ */
+export function indexedText(text) {
+  const mended = text.replace(BREAK_IN_WORD, '');
+  return (mended === text ? [text] : [text, mended])
+    .map((reading) => markLetters(textForm(reading)))
+    .join(` ${GAP_TOKEN} `);
+}
+
+/** The FTS5 query for any of a term's phrases. All is quoted, so nothing typed is an operator. */
+export function textQuery(phrases) {
+  const quoted = phrases.flatMap(({text, isPrefix}) => {
+    const form = textForm(text).replace(/"/g, ' ');
+    return [form, markLetters(form)].map(
+      (each) => `"${each}"${isPrefix ? '*' : ''}`,
+    );
+  });
+  return [...new Set(quoted)].join(' OR ');
+}

@@ -1,4 +1,4 @@
-import {facetKey} from '../../../logic/search/facets.js';
+import {facetKey} from '../../../logic/search/foldText.js';
 import {listChurches, listOccasions} from '../engagements.js';
 
 const NAMES_IN_USE = `
@@ -6,10 +6,8 @@ const NAMES_IN_USE = `
     (SELECT 1 FROM sermon_themes link JOIN sermons s ON s.id = link.sermon_id
      WHERE link.theme_id = theme.id AND link.deleted_at IS NULL AND s.deleted_at IS NULL)
   UNION SELECT 'series', series FROM sermons WHERE series IS NOT NULL AND deleted_at IS NULL
-  UNION SELECT 'location', default_location FROM sermons INDEXED BY sermons_in_brief
-    WHERE deleted_at IS NULL
-  UNION SELECT 'location', location FROM engagements INDEXED BY engagements_by_church
-    WHERE deleted_at IS NULL`;
+  UNION SELECT 'location', default_location FROM sermons WHERE deleted_at IS NULL
+  UNION SELECT 'location', location FROM engagements WHERE deleted_at IS NULL`;
 
 function sortedOnce(names) {
   const byKey = new Map(names.map((name) => [facetKey(name ?? ''), name]));

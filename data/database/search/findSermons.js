@@ -3,57 +3,29 @@ import {
   isLongerThan,
   LIMITS,
 } from '../../../logic/contract/limits.js';
-import {parseQuery} from '../../../logic/search/parseQuery.js';
+import {isWithin} from '../../../logic/editDistance.js';
+import {foldText} from '../../../logic/search/foldText.js';
+import {parseSearch} from '../../../logic/search/parseSearch.js';
 import {formatCount, t} from '../../../logic/wording/index.js';
 import {sql} from '../sql.js';
-import {catchUp, hasWork, readBacklog} from './catchUp.js';
-import {filterConditions} from './filterConditions.js';
+import {catchUp, indexPending} from './catchUp.js';
+import {rankSermons} from './rankSermons.js';
 import {readRows} from './readRows.js';
-import {selectPage} from './selectPage.js';
+
+// A search is `{query, filters, sort}`, as docs/search.md describes.
 
 const PAGE_SIZE = 20;
-// Each keystroke asks for a first page, so it holds little more than a screenful.
+// Each keystroke draws a first page, so it holds little more than a screenful.
 const FIRST_MATCHES = 8;
+const SORTS_BY_FIELDS = ['title', 'bible'];
+const CORRECTABLE_WORD = /[\p{L}\p{M}]{4,}/gu;
+const MOST_CORRECTABLE_WORDS = 8;
 
 // Enough that whatever was just saved is found, however long the backlog.
-const stepFor = (terms, isSearch) => ({
-  sermons: isSearch ? 200 : 0,
+const stepFor = ({terms, isSearch, sort}) => ({
+  sermons: isSearch || SORTS_BY_FIELDS.includes(sort) ? 200 : 0,
   bytes: terms.some(({phrases}) => phrases.length) ? 250_000 : 0,
 });
-
-async function catchUpIfPossible(db, step) {
-  try {
-    return await catchUp(db, step);
-  } catch (error) {
-    // A full disk must not hide the sermons that are there.
-    if (error.code === 'storage_full') {
-      return readBacklog(db);
-    }
-    throw error;
-  }
-}
-
-// One round nearly always fills the page, but readRows can turn an entry down.
-async function readPage(db, {after, size, ...search}) {
-  const rows = [];
-  let next = after;
-  do {
-    const entries = await selectPage(db, {
-      ...search,
-      after: next,
-      limit: size + 1,
-    });
-    const found = await readRows(db, entries.slice(0, size), search.terms);
-    const taken = found.slice(0, size - rows.length);
-    rows.push(...taken.map(({row}) => row));
-    if (taken.length < found.length) {
-      next = taken[taken.length - 1].entry;
-    } else {
-      next = entries.length > size ? entries[size - 1] : null;
-    }
-  } while (next && rows.length < size);
-  return {rows, next};
-}
 
 const tooLong = (query) =>
   t('common.tooLong', {
@@ -63,30 +35,82 @@ const tooLong = (query) =>
   });
 
 /**
- * One page of the Library or of a search. Pass a page's `next` as `after` for
- * the page that follows. `isIndexing` says that some sermons could not be
- * searched yet, and `isSearch` that a query or filter narrowed the list.
+ * One page of the Library or of a search. Pass a page's `next` as `after` for the page
+ * that follows. `isSearch` says that a query or filter narrowed the list to `count`
+ * sermons, and `isIndexing` that some could not be searched yet.
  */
-export async function findSermons(
-  db,
-  {query = '', filters = {}, after = null, limit} = {},
-) {
-  if (isLongerThan(query, LIMITS.queryLength)) {
-    return {rows: [], next: null, isSearch: true, problem: tooLong(query)};
+export async function findSermons(db, {after, limit, ...asked} = {}) {
+  if (isLongerThan(asked.query ?? '', LIMITS.queryLength)) {
+    return {
+      rows: [],
+      next: null,
+      isSearch: true,
+      problem: tooLong(asked.query),
+    };
   }
-  const terms = parseQuery(query);
-  const conditions = filterConditions(filters);
-  const isSearch = terms.length + conditions.length > 0;
-  const size = limit ?? (terms.length && !after ? FIRST_MATCHES : PAGE_SIZE);
-  const step = stepFor(terms, isSearch);
-  const backlog = await catchUpIfPossible(db, step);
-  const page = await db.read((reader) =>
-    readPage(reader, {
-      terms,
-      conditions: isSearch ? conditions : [sql`NOT is_archived`],
-      after,
-      size,
-    }),
-  );
-  return {...page, isIndexing: hasWork(backlog, step), isSearch};
+  const search = parseSearch(asked);
+  const {terms, isSearch} = search;
+  const start = after ?? 0;
+  const end =
+    start + (limit ?? (asked.query && !start ? FIRST_MATCHES : PAGE_SIZE));
+  // Storage that cannot be written must not hide the sermons that are there.
+  // keepIndexFresh meets the same error, and reports it.
+  const isIndexing = await catchUp(db, stepFor(search)).catch(() => true);
+  return db.read(async (reader) => {
+    const numbers = await rankSermons(reader, search, isSearch ? -1 : end + 1);
+    return {
+      rows: await readRows(reader, numbers.slice(start, end), terms),
+      next: numbers.length > end ? end : null,
+      count: isSearch ? numbers.length : null,
+      isSearch,
+      isIndexing,
+    };
+  });
 }
+
+/** The ids of every sermon that a search finds, in its order, once all are indexed. */
+export async function listMatchingIds(db, asked) {
+  const search = parseSearch(asked);
+  await indexPending(db, stepFor(search));
+  return db.read(async (reader) => {
+    const numbers = JSON.stringify(await rankSermons(reader, search));
+    const rows = await reader.all(
+      sql`SELECT s.id FROM json_each(${numbers}) CROSS JOIN sermons s ON number = value`,
+    );
+    return rows.map(({id}) => id);
+  });
+}
+
+/** Of the library's words that start like `word`, the commonest of the closest. */
+async function nearestWord(db, word) {
+  const alike = sql`term >= ${word[0]} AND term < ${`${word[0]}\uffff`}
+    AND abs(length(term) - ${word.length}) <= 2`;
+  const known = await db.all(
+    sql`SELECT term, doc FROM words_in_text WHERE ${alike}
+     UNION ALL SELECT term, doc FROM words_in_fields WHERE ${alike} ORDER BY doc DESC`,
+  );
+  const within = (edits) =>
+    known.find(({term}) => isWithin(edits, word, term))?.term;
+  return within(1) ?? (word.length > 5 ? within(2) : undefined);
+}
+
+/** For a search that found nothing: its query respelled so that it finds something, or null. */
+export const suggestQuery = (db, {query, filters}) =>
+  db.read(async (reader) => {
+    const hasHits = async (asked) =>
+      (await rankSermons(reader, parseSearch(asked), 1)).length > 0;
+    const words = query.match(CORRECTABLE_WORD) ?? [];
+    const nearest = new Map();
+    for (const word of words.slice(0, MOST_CORRECTABLE_WORDS)) {
+      if (!(await hasHits({query: word}))) {
+        nearest.set(word, await nearestWord(reader, foldText(word)));
+      }
+    }
+    const respelled = query.replace(
+      CORRECTABLE_WORD,
+      (word) => nearest.get(word) ?? word,
+    );
+    return respelled !== query && (await hasHits({query: respelled, filters}))
+      ? respelled
+      : null;
+  });

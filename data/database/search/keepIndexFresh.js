@@ -1,7 +1,5 @@
-import {catchUp, hasWork} from './catchUp.js';
+import {catchUp} from './catchUp.js';
 
-// Small enough that a search or a save never waits long behind one.
-const STEP = {sermons: 200, bytes: 600_000};
 const REST_AFTER_WRITE_MS = 400;
 // Without a gap, each of a screen's statements would wait for a step of its own.
 const REST_BETWEEN_STEPS_MS = 50;
@@ -15,22 +13,16 @@ export function keepIndexFresh(db, {isPaused, onError} = {}) {
   let isStopped = false;
 
   function schedule(delay) {
-    if (timer === null && !isStopped) {
-      timer = setTimeout(work, delay);
-    }
+    clearTimeout(timer);
+    timer = isStopped ? null : setTimeout(work, delay);
   }
 
   async function work() {
     timer = null;
-    if (isPaused?.()) {
-      schedule(REST_AFTER_WRITE_MS);
-      return;
-    }
     try {
-      if (hasWork(await catchUp(db, STEP), STEP)) {
-        // This step's own commit has set the longer rest.
-        clearTimeout(timer);
-        timer = null;
+      if (isPaused?.()) {
+        schedule(REST_AFTER_WRITE_MS);
+      } else if (await catchUp(db)) {
         schedule(REST_BETWEEN_STEPS_MS);
       }
     } catch (error) {
@@ -41,7 +33,9 @@ export function keepIndexFresh(db, {isPaused, onError} = {}) {
     }
   }
 
-  const stopListening = db.onChange(() => schedule(REST_AFTER_WRITE_MS));
+  const stopListening = db.onChange(
+    () => timer ?? schedule(REST_AFTER_WRITE_MS),
+  );
   schedule(REST_AFTER_WRITE_MS);
 
   return () => {

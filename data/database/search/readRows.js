@@ -1,70 +1,79 @@
-import {explainMatch} from '../../../logic/search/explainMatch.js';
-import {isCitation} from '../../../logic/search/parseQuery.js';
-import {RANK, shortFields} from '../../../logic/search/shortFields.js';
+import {explainMatch, explainText} from '../../../logic/search/explainMatch.js';
 import {mainPassage} from '../../../logic/sermons/mainPassage.js';
-import {shownStatus} from '../../../logic/sermons/status.js';
-import {readBriefs} from './readBriefs.js';
-import {readTextSnippets} from './textSnippets.js';
+import {hasBegunBy, shownStatus} from '../../../logic/sermons/status.js';
+import {nowText} from '../preached.js';
+import {listed, sql} from '../sql.js';
 
-// A sermon can have thousands of references, which few matches need.
-const needsOtherReferences = ({rank, is_text_alone}) =>
-  rank > RANK.heading && !is_text_alone;
+const byPosition = (one, other) =>
+  one.position - other.position || (one.id < other.id ? -1 : 1);
 
-const toRow = (sermon, {listed_at, times_preached}) => ({
-  id: sermon.id,
-  title: sermon.title,
-  status: shownStatus(sermon.status, times_preached),
-  passage: mainPassage(sermon.references)?.label ?? null,
-  themes: sermon.themes,
-  series: sermon.series,
-  occasion: sermon.occasion,
-  created_at: sermon.created_at,
-  timesPreached: times_preached,
-  lastPreached:
-    (times_preached > 0 &&
-      sermon.engagements.find(({starts_at}) => starts_at === listed_at)) ||
-    null,
-  match: null,
-});
-
-/**
- * `{entry, row}` for the entries of selectPage, each row saying why it matched.
- * The text index cannot tell "John 3" from the end of "1 John 3", so an entry is
- * left out when its text turns out not to have the citation.
- */
-export async function readRows(db, entries, terms) {
-  const briefs = await readBriefs(
-    db,
-    entries.map(({number}) => number),
-    {onlyMainPassage: !entries.some(needsOtherReferences)},
+/** Sermons without their long text, each with its `themes`, `references` and `engagements`. */
+export async function readBriefs(db, numbers) {
+  const rows = await db.all(
+    sql`SELECT number, s.id, status, created_at, title, summary, series, occasion, default_location,
+      (SELECT json_group_array(DISTINCT name) FROM sermon_themes link
+        JOIN themes theme ON theme.id = link.theme_id AND theme.deleted_at IS NULL
+        WHERE link.sermon_id = s.id AND link.deleted_at IS NULL) AS themes,
+      (SELECT json_group_array(json_object('id', id, 'updated_at', updated_at,
+          'book_code', book_code, 'chapter', chapter, 'verse_start', verse_start,
+          'verse_end', verse_end, 'chapter_end', chapter_end, 'label', label,
+          'is_primary', is_primary, 'position', position))
+        FROM scripture_refs WHERE sermon_id = s.id AND deleted_at IS NULL) AS "references",
+      (SELECT json_group_array(json_object('starts_at', starts_at,
+          'utc_offset_minutes', utc_offset_minutes, 'church', church,
+          'location', location, 'occasion', occasion) ORDER BY starts_at)
+        FROM engagements WHERE sermon_id = s.id AND deleted_at IS NULL) AS engagements
+     FROM json_each(${JSON.stringify(numbers)}) CROSS JOIN sermons s ON number = value`,
   );
-  const found = new Map();
-  const soughtInText = new Map();
-  for (const entry of entries.filter(({number}) => briefs.has(number))) {
-    const sermon = briefs.get(entry.number);
-    const row = toRow(sermon, entry);
-    if (terms.length) {
-      const {match, textTerms} = explainMatch(
-        entry.is_text_alone ? [] : shortFields(sermon),
-        terms,
-      );
-      row.match = match;
-      if (textTerms.length) {
-        soughtInText.set(
-          entry.number,
-          textTerms.find(isCitation) ?? textTerms[0],
-        );
-      }
+  return rows.map((row) => ({
+    ...row,
+    themes: JSON.parse(row.themes).sort(),
+    references: JSON.parse(row.references).sort(byPosition),
+    engagements: JSON.parse(row.engagements),
+  }));
+}
+
+// In rising order, or FTS5 would write a new segment for each.
+export const readTexts = (db, numbers) =>
+  db.all(
+    sql`SELECT number, manuscript, outline, notes FROM sermons
+     WHERE number IN ${listed(numbers)} ORDER BY number`,
+  );
+
+function toRow(sermon, terms, now) {
+  const past = sermon.engagements.filter((each) => hasBegunBy(now, each));
+  return {
+    id: sermon.id,
+    title: sermon.title,
+    status: shownStatus(sermon.status, past.length),
+    passage: mainPassage(sermon.references)?.label ?? null,
+    themes: sermon.themes,
+    series: sermon.series,
+    occasion: sermon.occasion,
+    created_at: sermon.created_at,
+    timesPreached: past.length,
+    lastPreached: past[past.length - 1] ?? null,
+    nextBooking: sermon.engagements[past.length] ?? null,
+    match: terms.length ? explainMatch(sermon, terms, past.length > 0) : null,
+  };
+}
+
+/** The rows that a list shows for these sermons, each saying why it matched. */
+export async function readRows(db, numbers, terms) {
+  const now = nowText(db);
+  const rows = new Map(
+    (await readBriefs(db, numbers)).map((sermon) => [
+      sermon.number,
+      toRow(sermon, terms, now),
+    ]),
+  );
+  const inText = numbers.filter((each) => rows.get(each).match?.inText.length);
+  for (const texts of inText.length ? await readTexts(db, inText) : []) {
+    const {match} = rows.get(texts.number);
+    const reason = explainText(texts, match.inText[0], terms);
+    if (reason) {
+      match.reasons.push(reason);
     }
-    found.set(entry.number, {entry, row});
   }
-  const snippets = await readTextSnippets(db, soughtInText, terms);
-  for (const [number, term] of soughtInText) {
-    if (snippets.has(number)) {
-      found.get(number).row.match.reasons.push(snippets.get(number));
-    } else if (isCitation(term)) {
-      found.delete(number);
-    }
-  }
-  return [...found.values()];
+  return [...rows.values()];
 }

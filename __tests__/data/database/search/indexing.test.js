@@ -1,14 +1,14 @@
 import {deleteRows, saveRows} from '../../../../data/database/edits.js';
 import {
+  catchUp,
   indexPending,
-  readBacklog,
 } from '../../../../data/database/search/catchUp.js';
 import {findSermons} from '../../../../data/database/search/findSermons.js';
 import {keepIndexFresh} from '../../../../data/database/search/keepIndexFresh.js';
 import {openLibrary} from '../../../../data/database/openLibrary.js';
 import {sql} from '../../../../data/database/sql.js';
 import {foldText} from '../../../../logic/search/foldText.js';
-import {needsFolding} from '../../../../logic/search/searchForms.js';
+import {indexedText} from '../../../../logic/search/searchForms.js';
 import {addSearchable} from '../../../../jest/searchLibrary.js';
 import {openNodeConnection} from '../../../../jest/sqlite.js';
 
@@ -49,7 +49,7 @@ const addMany = (count) =>
     })),
   );
 const staleTexts = async () =>
-  (await db.all('SELECT text_id FROM stale_texts')).length;
+  (await db.all('SELECT number FROM stale_texts')).length;
 
 test('during a backlog everything is listed, a new save is found, and search says that it is behind', async () => {
   await addMany(80);
@@ -78,11 +78,7 @@ test('the background catches up after a write, but not while paused or once stop
 
   isPaused = false;
   await jest.advanceTimersByTimeAsync(2000);
-  expect(await readBacklog(db)).toEqual({
-    hasOrder: 0,
-    hasFields: 0,
-    hasText: 0,
-  });
+  expect([await staleTexts(), await catchUp(db)]).toEqual([0, false]);
   expect(jest.getTimerCount()).toBe(0);
 
   stop();
@@ -91,7 +87,7 @@ test('the background catches up after a write, but not while paused or once stop
   expect(await staleTexts()).toBe(1);
 });
 
-test('only text that changed is indexed again', async () => {
+test('text is indexed again only when it has changed', async () => {
   const [id] = await addMany(1);
   await indexPending(db);
   const save = (fields) =>
@@ -99,24 +95,27 @@ test('only text that changed is indexed again', async () => {
   await save({title: 'Renamed', manuscript: `${LONG} lighthouse`});
   expect(await staleTexts()).toBe(0);
   await save({notes: 'Shorter next time'});
-  expect(await db.all('SELECT size FROM stale_texts')).toEqual([{size: 17}]);
+  expect(await staleTexts()).toBe(1);
 });
 
-test('neither indexing plain text nor drawing rows reads a manuscript out of SQLite', async () => {
+test('a row reads its manuscript only for a snippet', async () => {
   await addMany(5);
   await indexPending(db);
+  answers = [];
   await findSermons(db);
-  expect((await findSermons(db, {query: 'lighthouse'})).rows).toHaveLength(5);
+  expect((await findSermons(db, {query: 'sermon'})).rows).toHaveLength(5);
   expect(JSON.stringify(answers).length).toBeLessThan(LONG.length);
 });
 
-test("a deleted sermon's short fields leave the index", async () => {
+test('a deleted sermon leaves the index', async () => {
   const [id] = await addMany(1);
   const indexed = async () => {
     await indexPending(db);
-    return db.all("SELECT rowid FROM sermon_trigrams('ser')");
+    return db.all(
+      "SELECT rowid FROM sermon_fields('sermon') UNION ALL SELECT rowid FROM sermon_text('tide')",
+    );
   };
-  expect(await indexed()).toHaveLength(1);
+  expect(await indexed()).toHaveLength(2);
   await db.write((tx) => deleteRows(tx, 'sermons', [id]));
   expect(await indexed()).toEqual([]);
 });
@@ -143,11 +142,16 @@ test('a theme or reference that arrives after its sermon, or before it, is found
   expect(await count('hope')).toBe(1);
 });
 
-test('a full disk does not stop the search of what is indexed', async () => {
-  await addMany(1);
+test('on a full disk what is indexed is searched, and the last save is listed and found by its title', async () => {
+  const [, gone] = await addMany(2);
   await indexPending(db);
-  await addMany(1);
+  await addSearchable(db, [{title: 'Last in', manuscript: 'lighthouse'}]);
+  await db.write((tx) => deleteRows(tx, 'sermons', [gone]));
   isDiskFull = true;
+  const titles = async (query) =>
+    (await findSermons(db, {query})).rows.map(({title}) => title);
+  expect(await titles('')).toEqual(['Last in', 'Sermon 0']);
+  expect(await titles('last')).toEqual(['Last in']);
   const {rows, isIndexing} = await findSermons(db, {query: 'lighthouse'});
   expect([rows.length, isIndexing]).toEqual([1, true]);
 });
@@ -155,14 +159,14 @@ test('a full disk does not stop the search of what is indexed', async () => {
 test('SQLite folds every character that is left to it just as foldText does', async () => {
   const plain = Array.from({length: 0x2100}, (_, code) =>
     String.fromCharCode(code),
-  ).filter((character) => !needsFolding(character));
+  ).filter((character) => indexedText(character) === character);
   expect(plain).toEqual(expect.arrayContaining([...'é’—…']));
   const tokens = await db.write(async (tx) => {
     await tx.run(
       'CREATE VIRTUAL TABLE tokens USING fts5vocab(sermon_text, instance)',
     );
     await tx.runForRows(
-      (tuples) => sql`INSERT INTO sermon_text (rowid, body) VALUES ${tuples}`,
+      (tuples) => sql`INSERT INTO sermon_text (rowid, notes) VALUES ${tuples}`,
       [plain, plain.map(foldText)].map((characters, rowid) => [
         rowid,
         characters.map((character) => `a${character}b`).join(' '),
