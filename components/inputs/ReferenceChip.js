@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {parseReferences} from '../../logic/scripture/index.js';
+import {isOutsideCanon, parseReferences} from '../../logic/scripture/index.js';
 import {t} from '../../logic/wording/index.js';
 import {metrics} from '../../styles/metrics.js';
 import Tag from '../buttons/Tag.js';
@@ -9,25 +9,33 @@ import BodyText from '../text/BodyText.js';
 export default function ReferenceChip(props) {
   const {reference, isPrimary, onStar, onCorrect, onRemove, testID} = props;
   const {book_code, label} = reference;
+  const starring = {
+    label,
+    pressName: t(
+      isPrimary ? 'scripture.field.unstar' : 'scripture.field.star',
+      {label},
+    ),
+    icon: isPrimary ? 'star' : 'star-outline',
+    selected: isPrimary,
+    onPress: onStar,
+    onRemove,
+  };
   if (book_code) {
+    return <Tag {...starring} testID={testID} />;
+  }
+  if (isOutsideCanon(reference)) {
     return (
-      <Tag
-        label={label}
-        pressName={t(
-          isPrimary ? 'scripture.field.unstar' : 'scripture.field.star',
-          {label},
-        )}
-        icon={isPrimary ? 'star' : 'star-outline'}
-        selected={isPrimary}
-        onPress={onStar}
-        onRemove={onRemove}
-        testID={testID}
-      />
+      <View testID={testID} style={styles.explained}>
+        <Tag {...starring} />
+        <BodyText small tone="quiet" style={styles.reason}>
+          {t('scripture.problem.outside')}
+        </BodyText>
+      </View>
     );
   }
-  const problem = parseReferences(label)[0]?.problem;
+  const problem = parseReferences(label).find((one) => one.problem)?.problem;
   return (
-    <View testID={testID} style={styles.unparsed}>
+    <View testID={testID} style={styles.explained}>
       <Tag
         label={label}
         pressName={t('scripture.field.correct', {label})}
@@ -39,18 +47,16 @@ export default function ReferenceChip(props) {
         <BodyText small bold tone="error">
           {t('scripture.field.unparsed')}
         </BodyText>
-        {problem && (
-          <BodyText small tone="error">
-            {problem}
-          </BodyText>
-        )}
+        <BodyText small tone="error">
+          {problem ?? t('scripture.field.tapToRead')}
+        </BodyText>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  unparsed: {
+  explained: {
     alignItems: 'center',
     columnGap: metrics.space,
     flexDirection: 'row',

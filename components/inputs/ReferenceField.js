@@ -1,18 +1,23 @@
 import {memo, useImperativeHandle, useMemo, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {
+  distinctLabels,
   referencesProblem,
   settleReferences,
 } from '../../logic/scripture/index.js';
-import {primaryReference} from '../../logic/sermons/mainPassage.js';
-import {formatCount, t} from '../../logic/wording/index.js';
-import ActionButton from '../buttons/ActionButton.js';
+import {
+  foldedMentions,
+  mainPassage,
+  primaryReference,
+} from '../../logic/sermons/mainPassage.js';
+import {t} from '../../logic/wording/index.js';
+import MoreReferences from '../buttons/MoreReferences.js';
 import WrapRow from '../layout/WrapRow.js';
 import FieldFrame from './FieldFrame.js';
 import ReferenceChip from './ReferenceChip.js';
 import TextField from './TextField.js';
 
-const SHOWN_AT_FIRST = 12;
+const MOST_NEW_SHOWN = 12;
 const SHOWN_PER_TAP = 50;
 const SHORTEST_PASTE = 12;
 const LONGEST_SINGLE_LINE = 30;
@@ -23,63 +28,71 @@ const endsEntry = (text, before) =>
   text.includes('\n') ||
   (text.length - before.length >= SHORTEST_PASTE && hasChapter(text));
 
-/** Of a long list: the latest `count`, the primary, and some of the unparsed. */
-function chooseShown(references, primary, count) {
-  const earlier = references.slice(0, -count);
-  const unparsed = new Set(
-    earlier.filter(({book_code}) => !book_code).slice(-count),
-  );
-  return [
-    ...earlier.filter((one) => one === primary || unparsed.has(one)),
-    ...references.slice(-count),
-  ];
+/**
+ * The chips in view: the main passage, the latest of those added since `opened`, some
+ * of the label-only ones, and the first `unfolded` of the rest.
+ */
+function chooseShown(chips, opened, unfolded) {
+  const latest = (some) => some.slice(-MOST_NEW_SHOWN);
+  const mentions = new Set(foldedMentions(chips));
+  const kept = new Set([
+    mainPassage(chips),
+    ...latest(chips.filter((one) => !mentions.has(one))),
+    ...latest(chips.filter(({book_code}) => !book_code)),
+    ...latest(chips.filter(({label}) => !opened.has(label))),
+  ]);
+  const hidden = new Set(chips.filter((one) => !kept.has(one)).slice(unfolded));
+  return chips.filter((one) => !hidden.has(one));
 }
 
 /**
- * Scripture references as chips. `value` is `{references, text}`. The text shows
- * as chips while it is typed, and moves into `references` on Return, on a paste
- * and on leaving the field.
+ * Scripture references as chips. `value` is `{references, text, place}`. The text
+ * shows as chips while it is typed, and moves into `references` on Return, on a paste
+ * and on leaving the field: at the end, or at the `place` of a chip that it corrects.
  */
 function ReferenceField(props) {
   const {value, onChange, error, inputRef, testID = 'references'} = props;
-  const {references, text} = value;
+  const {references, text, place} = value;
   const input = useRef(null);
   useImperativeHandle(inputRef, () => input.current, []);
-  const [count, setCount] = useState(SHOWN_AT_FIRST);
+  const [opened] = useState(() => new Set(references.map(({label}) => label)));
+  const [unfolded, setUnfolded] = useState(0);
   const settled = useMemo(
-    () => settleReferences({references, text}),
-    [references, text],
+    () => settleReferences({references, text, place}),
+    [references, text, place],
   );
   const problem = useMemo(() => referencesProblem(settled), [settled]);
   // Half a book's name is no mistake yet, and text over a limit stays as text.
-  const chips = problem
-    ? references
-    : settled.filter(
-        (one, index) =>
-          index < references.length || one.book_code || hasChapter(one.label),
-      );
+  const chips = distinctLabels(
+    problem
+      ? references
+      : settled.filter(
+          (one) =>
+            one.book_code || hasChapter(one.label) || references.includes(one),
+        ),
+  );
   const primary = primaryReference(chips);
-  const shown = chooseShown(chips, primary, count);
+  const shown = chooseShown(chips, opened, unfolded);
 
   function settle(typed) {
-    const all = settleReferences({references, text: typed});
+    const all = settleReferences({...value, text: typed});
     onChange(
       referencesProblem(all)
-        ? {references, text: typed}
+        ? {...value, text: typed}
         : {references: all, text: ''},
     );
   }
 
   function finishTyping() {
-    if (text) {
+    if (text || place !== undefined) {
       settle(text);
     }
   }
 
   // A chip of the text being typed can change only once that text is settled.
   const base = problem ? value : {references: settled, text: ''};
-  const without = (reference) =>
-    base.references.filter((one) => one !== reference);
+  const without = ({label}) =>
+    base.references.filter((one) => one.label !== label);
   const star = (reference) =>
     onChange({
       ...base,
@@ -90,9 +103,12 @@ function ReferenceField(props) {
     });
 
   function correct(reference) {
+    const others = without(reference);
+    const at = base.references.indexOf(reference);
     onChange({
-      references: without(reference),
+      references: others,
       text: [base.text, reference.label].filter(Boolean).join('; '),
+      place: at < others.length ? at : undefined,
     });
     input.current?.focus();
   }
@@ -111,7 +127,7 @@ function ReferenceField(props) {
         onChangeText={(typed) =>
           endsEntry(typed, text)
             ? settle(typed)
-            : onChange({references, text: typed})
+            : onChange({...value, text: typed})
         }
         onSubmitEditing={finishTyping}
         onBlur={finishTyping}
@@ -125,19 +141,10 @@ function ReferenceField(props) {
         style={styles.input}
         testID={`${testID}.text`}
       />
-      {shown.length < chips.length && (
-        <ActionButton
-          kind="plain"
-          label={t('scripture.field.showEarlier', {
-            count: formatCount(chips.length - shown.length),
-          })}
-          onPress={() => setCount(count + SHOWN_PER_TAP)}
-        />
-      )}
       <WrapRow>
         {shown.map((reference) => (
           <ReferenceChip
-            key={chips.indexOf(reference)}
+            key={reference.label}
             reference={reference}
             isPrimary={reference === primary}
             onStar={() => star(reference)}
@@ -146,6 +153,12 @@ function ReferenceField(props) {
             testID={`${testID}.chip`}
           />
         ))}
+        {shown.length < chips.length && (
+          <MoreReferences
+            count={chips.length - shown.length}
+            onPress={() => setUnfolded(unfolded + SHOWN_PER_TAP)}
+          />
+        )}
       </WrapRow>
     </FieldFrame>
   );

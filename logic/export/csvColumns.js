@@ -1,5 +1,6 @@
 import {formatUtcOffset, localDateAndTime} from '../engagements/localTime.js';
 import {majorUnits} from '../engagements/money.js';
+import {distinctLabels} from '../scripture/index.js';
 import {mainPassage} from '../sermons/mainPassage.js';
 import {shownStatus} from '../sermons/status.js';
 import {storagePath} from './jsonFormat.js';
@@ -15,7 +16,8 @@ export const CSV_COLUMNS = {
   sermons: {
     title: field('title'),
     main_passage: ({references}) => mainPassage(references)?.label,
-    scripture: ({references}) => listed(references.map(field('label'))),
+    scripture: ({references}) =>
+      listed(distinctLabels(references).map(field('label'))),
     themes: ({themes}) => listed(themes),
     ...fields('series', 'occasion'),
     location: field('default_location'),

@@ -1,71 +1,6 @@
 import {BOOKS, bookByCode} from './canon.js';
-import {wordSet} from './patterns.js';
-
-// Numbered books are listed once, under the first of their kind.
-const ABBREVIATIONS = {
-  GEN: 'gen ge gn',
-  EXO: 'exod exo ex exd',
-  LEV: 'lev levit le lv',
-  NUM: 'num numb nu nm nb',
-  DEU: 'deut deu dt de duet',
-  JOS: 'josh jos jsh',
-  JDG: 'judg jdg jdgs jg jgs jud',
-  RUT: 'rut ru rth rt',
-  '1SA': 'sam sa sm saml',
-  '1KI': 'kgs ki kg kin kngs king',
-  '1CH': 'chron chr chro ch',
-  EZR: 'ezr',
-  NEH: 'neh ne',
-  EST: 'esth est es',
-  JOB: 'jb',
-  PSA: 'ps psa pss psm psal pslm pslms salm salms',
-  PRO: 'prov pro prv pr pv',
-  ECC: 'eccl eccles ecc ecl ec qoh',
-  SNG: 'song songs sng sos ss sg so son sol cant',
-  ISA: 'isa isai is',
-  JER: 'jer je jr',
-  LAM: 'lam la lm',
-  EZK: 'ezek eze ezk ez',
-  DAN: 'dan da dn',
-  HOS: 'hos ho hs',
-  JOL: 'jol joe jl',
-  AMO: 'amo am',
-  OBA: 'obad oba obd ob',
-  JON: 'jon jnh',
-  MIC: 'mic mi mc',
-  NAM: 'nah nam na',
-  HAB: 'hab hb',
-  ZEP: 'zeph zep zp',
-  HAG: 'hag hagg hg',
-  ZEC: 'zech zec zach zc',
-  MAL: 'mal ml',
-  MAT: 'matt mat matth mt',
-  MRK: 'mrk mk mar mr',
-  LUK: 'luk lk lu',
-  JHN: 'jhn joh jn jno jo',
-  ACT: 'act ac',
-  ROM: 'rom ro rm',
-  '1CO': 'cor co corinth',
-  GAL: 'gal ga',
-  EPH: 'eph ephes ep',
-  PHP: 'phil php phi philip phill phl pp',
-  COL: 'col coloss',
-  '1TH': 'thess thes ths th',
-  '1TI': 'tim ti tm',
-  TIT: 'tit',
-  PHM: 'philem phlm phm plm phile pm',
-  HEB: 'heb he',
-  JAS: 'jas jam jms jm ja',
-  '1PE': 'pet pe pt ptr',
-  JUD: 'jde jd',
-  REV: 'rev re rv apoc',
-};
-const OTHER_NAMES = {
-  PSA: 'psalm',
-  ECC: 'qoheleth',
-  SNG: 'canticles',
-  REV: 'revelations apocalypse',
-};
+import {anyWordFor, ENGLISH, LANGUAGES, wordsFor} from './languages/index.js';
+import {OUTSIDE_BOOKS} from './outsideCanon.js';
 
 /** A full name: "Romans". */
 export const NAME = 'name';
@@ -76,70 +11,127 @@ export const DOUBTFUL = 'doubtful';
 /** Nearly a full name: "Galations". */
 export const MISSPELLING = 'misspelling';
 
-const DOUBTFUL_WORDS = wordSet(`is am so he re la ho na de le jr joe mar mr ml
-  pm pp rv nb act pro est song songs son sol sos jam duet cant nam philip`);
-// In lower case, these are seldom books.
-const EVERYDAY_WORDS = wordSet(`job mark acts numbers judges revelation
-  revelations apocalypse ex gal mat lam mic col rev num numb tit hag rut nah`);
-const PEOPLE = wordSet(`joshua ruth ezra nehemiah esther job isaiah jeremiah
-  ezekiel daniel hosea joel amos obadiah jonah micah nahum zechariah malachi
-  matthew mark luke john titus philemon james jude dan phil matt josh jon jo zach`);
-
-const keyOf = (book) => book.name.toLowerCase().replace(/^\d |\s/g, '');
+const ALL_BOOKS = [...BOOKS, ...OUTSIDE_BOOKS];
 const SHORTEST_STEM = 3;
+const ACCENTED = /[^a-z]/;
+const NAME_END = new RegExp(`${anyWordFor('nameEnds')}$`);
 
-/**
- * What a word can name. `book` is the one it names alone, and `numbered` holds
- * those that it names after 1, 2 or 3. "John" has both.
- */
-function familyOf(book) {
-  const family = BOOKS.filter(({name}) =>
-    name.endsWith(book.name.replace(/^\d /, '')),
-  );
-  const isNumbered = ({name}) => /^\d/.test(name);
+const withoutAccents = (word) =>
+  word.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+const withoutNumber = ({name}) => name.replace(/^\d /, '');
+const isNumbered = ({name}) => /^\d/.test(name);
+
+/** The `book` that a word names alone, and those that it names after a number. "John" has both. */
+function familyOf(code) {
+  if (code === 'MOSES') {
+    return {book: null, numbered: BOOKS.slice(0, 5)};
+  }
+  const stem = withoutNumber(ALL_BOOKS.find((book) => book.code === code));
+  const family = ALL_BOOKS.filter((book) => withoutNumber(book) === stem);
   return {
-    book: family.find((other) => !isNumbered(other)) ?? null,
+    book: family.find((book) => !isNumbered(book)) ?? null,
     numbered: family.filter(isNumbered),
   };
 }
 
-const listed = (table) =>
-  Object.entries(table).flatMap(([code, words]) =>
-    words.split(' ').map((word) => [word, bookByCode(code)]),
+const splitEntry = (entry) =>
+  entry.split('|').map((words) => words.match(/\S+/g) ?? []);
+
+function listMeanings(language) {
+  const [doubtful, everyday, people] = ['doubtful', 'everyday', 'people'].map(
+    (kind) => new Set(wordsFor(kind, [ENGLISH, language])),
   );
+  return Object.entries(language.books).flatMap(([code, entry]) => {
+    const [names, abbreviations = []] = splitEntry(entry);
+    const family = familyOf(code);
+    const toMeaning = (word, kind) => [
+      word,
+      {
+        ...family,
+        kind: doubtful.has(word) ? DOUBTFUL : kind,
+        isEveryday: everyday.has(word),
+        isPerson: people.has(word),
+        isEnglish: language === ENGLISH,
+        dotsOrdinals: Boolean(language.dotsOrdinals),
+        otherwise: null,
+      },
+    ];
+    return [
+      ...names.map((word) => toMeaning(word, NAME)),
+      ...abbreviations.map((word) => toMeaning(word, ABBREVIATION)),
+    ];
+  });
+}
+
+// A later language only fills gaps: "Re" is Revelation, but "1 Re" is 1 Kings.
+function combine(first, later) {
+  const isRival = first.book && later.book && first.book !== later.book;
+  return {
+    ...first,
+    book: first.book ?? later.book,
+    numbered: first.numbered.length ? first.numbered : later.numbered,
+    isPerson: first.isPerson || (!first.isEnglish && later.isPerson),
+    dotsOrdinals: first.dotsOrdinals || later.dotsOrdinals,
+    otherwise: first.otherwise ?? (isRival ? later.book : null),
+  };
+}
 
 function buildMeanings() {
-  const names = [
-    ...BOOKS.map((book) => [keyOf(book), book]),
-    ...listed(OTHER_NAMES),
-  ];
   const meanings = new Map();
-  const families = new Map(BOOKS.map((book) => [book, familyOf(book)]));
-  const add = (word, book, kind) =>
-    meanings.set(word, {
-      ...families.get(book),
-      kind,
-      isEveryday: EVERYDAY_WORDS.has(word),
-      isPerson: PEOPLE.has(word),
-    });
-  for (const [name, book] of names) {
-    for (let size = SHORTEST_STEM; size < name.length; size += 1) {
-      add(name.slice(0, size), book, DOUBTFUL);
+  const add = (word, meaning) =>
+    meanings.set(
+      word,
+      meanings.has(word) ? combine(meanings.get(word), meaning) : meaning,
+    );
+  for (const [word, meaning] of LANGUAGES.flatMap(listMeanings)) {
+    add(word, meaning);
+    if (ACCENTED.test(word)) {
+      add(withoutAccents(word), meaning);
     }
   }
-  for (const [word, book] of listed(ABBREVIATIONS)) {
-    add(word, book, DOUBTFUL_WORDS.has(word) ? DOUBTFUL : ABBREVIATION);
-  }
-  for (const [name, book] of names) {
-    add(name, book, NAME);
+  for (const [name, meaning] of fullNames(meanings)) {
+    for (
+      let size = meaning.isEnglish ? SHORTEST_STEM : SHORTEST_STEM + 1;
+      size < name.length;
+      size += 1
+    ) {
+      if (!meanings.has(name.slice(0, size))) {
+        add(name.slice(0, size), {
+          ...meaning,
+          kind: DOUBTFUL,
+          isPerson: false,
+          isEveryday: false,
+        });
+      }
+    }
   }
   return meanings;
 }
 
-let meanings;
+let built;
+const allMeanings = () => (built ??= buildMeanings());
 
-/** Every known spelling, in lower case, with what it means. Built on first use. */
-export const bookMeanings = () => (meanings ??= buildMeanings());
+/** `[name, meaning]` for the names of the 66 books, the English ones first. */
+export const fullNames = (meanings = allMeanings()) =>
+  [...meanings].filter(
+    ([, {kind, book, numbered}]) =>
+      kind === NAME && !(numbered[0] ?? book).isOutside,
+  );
+
+/**
+ * What a lower-case word can name, or undefined. Accents matter only where they
+ * tell two books apart, as in "Jó" and "Jo".
+ */
+export function meaningOf(word) {
+  const meanings = allMeanings();
+  return (
+    meanings.get(word) ??
+    (ACCENTED.test(word) || NAME_END.test(word)
+      ? (meanings.get(word.normalize()) ??
+        meanings.get(withoutAccents(word).replace(NAME_END, '')))
+      : undefined)
+  );
+}
 
 const NUMBER_SPELLINGS = {
   1: ['1 ', '1', 'i '],
@@ -147,17 +139,17 @@ const NUMBER_SPELLINGS = {
   3: ['3 ', '3', 'iii '],
 };
 
-/** The ways in which a book is usually written before a chapter, in lower case. */
+/** The ways in which a book is usually written in English before a chapter, in lower case. */
 export function usualSpellings(code) {
-  const {name, singular} = bookByCode(code);
-  const [, number, stem] = /^(?:(\d) )?(.*)/.exec(name.toLowerCase());
-  const first = BOOKS.find((book) => keyOf(book) === keyOf({name}));
-  const abbreviations = ABBREVIATIONS[first.code]
-    .split(' ')
-    .filter((word) => !DOUBTFUL_WORDS.has(word));
+  const book = bookByCode(code);
+  const [, number, stem] = /^(?:(\d) )?(.*)/.exec(book.name.toLowerCase());
+  const first = BOOKS.find((one) => withoutNumber(one) === withoutNumber(book));
+  const abbreviations = splitEntry(ENGLISH.books[first.code])[1].filter(
+    (word) => meaningOf(word).kind !== DOUBTFUL,
+  );
   return number
     ? NUMBER_SPELLINGS[number].flatMap((prefix) =>
         [stem, ...abbreviations].map((word) => prefix + word),
       )
-    : [...new Set([stem, singular.toLowerCase(), ...abbreviations])];
+    : [...new Set([stem, book.singular.toLowerCase(), ...abbreviations])];
 }

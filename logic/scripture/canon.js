@@ -69,14 +69,64 @@ const CANON = [
   ['REV', 'Revelation', '20 29 22 11 14 17 17 13 21 11 19 17 18 20 8 21 18 24 21 15 27 21'],
 ];
 
-/** The 66 books in canon order. `number` counts from 1; `singular` goes before one chapter. */
-export const BOOKS = CANON.map(([code, name, verses], index) => ({
-  code,
-  name,
-  singular: code === 'PSA' ? 'Psalm' : name,
-  number: index + 1,
-  verses: verses.split(' ').map(Number),
-}));
+// Chapters that run longer in the Hebrew numbering, which lectionaries use, or in
+// common modern versions. Joel has a fourth chapter there.
+const LONGER_CHAPTERS = {
+  GEN: '32:33',
+  EXO: '7:29 21:37',
+  LEV: '5:26',
+  NUM: '17:28 25:19 30:17',
+  DEU: '13:19 23:26 28:69',
+  '1SA': '21:16 24:23',
+  '2SA': '19:44',
+  '1KI': '5:32 22:54',
+  '2KI': '12:22',
+  '1CH': '5:41 12:41',
+  '2CH': '1:18 13:23',
+  NEH: '3:38 10:40',
+  JOB: '40:32',
+  PSA: '3:9 4:9 5:13 6:11 7:18 8:10 9:21 12:9 18:51 19:15 20:10 21:14 22:32 30:13 31:25 34:23 36:13 38:23 39:14 40:18 41:14 42:12 44:27 45:18 46:12 47:10 48:15 49:21 51:21 52:11 53:7 54:9 55:24 56:14 57:12 58:12 59:18 60:14 61:9 62:13 63:12 64:11 65:14 67:8 68:36 69:37 70:6 75:11 76:13 77:21 80:20 81:17 83:19 84:13 85:14 88:19 89:53 92:16 102:29 108:14 140:14 142:8',
+  ECC: '4:17',
+  SNG: '7:14',
+  ISA: '8:23',
+  JER: '8:23',
+  EZK: '21:37',
+  DAN: '3:33 6:29',
+  HOS: '2:25 12:15 14:10',
+  JOL: '4:21',
+  JON: '2:11',
+  MIC: '4:14',
+  NAM: '2:14',
+  ZEC: '2:17',
+  MAL: '3:24',
+  '3JN': '1:15',
+  REV: '12:18',
+};
+
+function highestVerses(code, verses) {
+  const highest = [...verses];
+  for (const place of LONGER_CHAPTERS[code]?.split(' ') ?? []) {
+    const [chapter, verse] = place.split(':').map(Number);
+    highest[chapter - 1] = verse;
+  }
+  return highest;
+}
+
+/**
+ * The 66 books in canon order. `number` counts from 1, and `singular` goes before one
+ * chapter. `highest` is like `verses`, with the last verse in any numbering.
+ */
+export const BOOKS = CANON.map(([code, name, counts], index) => {
+  const verses = counts.split(' ').map(Number);
+  return {
+    code,
+    name,
+    singular: code === 'PSA' ? 'Psalm' : name,
+    number: index + 1,
+    verses,
+    highest: highestVerses(code, verses),
+  };
+});
 
 const booksByCode = new Map(BOOKS.map((book) => [book.code, book]));
 
@@ -84,9 +134,4 @@ export const bookByCode = (code) => booksByCode.get(code);
 
 export const hasOneChapter = (book) => book.verses.length === 1;
 
-/** Counts 3 John 15 and Revelation 12:18, which common modern versions add. */
-export function highestVerse(book, chapter) {
-  const hasExtra =
-    book.code === '3JN' || (book.code === 'REV' && chapter === 12);
-  return book.verses[chapter - 1] + (hasExtra ? 1 : 0);
-}
+export const highestVerse = (book, chapter) => book.highest[chapter - 1];

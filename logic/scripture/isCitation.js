@@ -1,7 +1,9 @@
 import {DOUBTFUL, MISSPELLING, NAME} from './bookNames.js';
-import {ROMAN, SPOKEN} from './numbers.js';
+import {anyWordFor} from './languages/index.js';
+import {DIGITS, ROMAN, SPOKEN} from './numbers.js';
 import {anyOf, behind, isCapital, skip} from './patterns.js';
 import {
+  foreignness,
   isAppointment,
   isMeasure,
   isTimeOfDay,
@@ -16,9 +18,7 @@ import {
 const wordBehind = (words) => behind(`${anyOf(words)} (?<=\\s)`);
 
 // A passage comes after these words, a person after the next, and a common noun after the last.
-const CUE = wordBehind(`in into from of at see read reads reading cf\\.? compare
-  through on text:? study studying preach(?:ed|ing)? open quot(?:es?|ed|ing)
-  (?:turn|open|me|bibles?)\\sto`);
+const CUE = wordBehind(anyWordFor('cues'));
 const PERSONAL = wordBehind(`g[ai]ves? given giving t(?:old|ells?) ask(?:s|ed)?
   sen[dt]s? (?:tele)?phoned? call(?:ed)? rang texted emailed paid pays? owe[ds]?
   len[dt] bought brought handed offered mee?t beat pastor uncle aunt brother
@@ -33,17 +33,23 @@ const follows = (pattern, text, name) => skip(pattern, text, name.start) > 0;
 const isCapitalised = (text, name) =>
   isCapital(text.charCodeAt(name.wordStart));
 
+// A misspelling that is sure enough without a verse: "Isiah 62", "1 Corintians 12".
+const isSlip = (text, name) =>
+  isCapitalised(text, name) &&
+  (name.meaning.isSlip || name.start < name.wordStart);
+
 function believesVerse(text, name, point) {
   const {kind, isEveryday, isPerson} = name.meaning;
   if (!point.isClosed && point.chapter <= 12 && isTimeOfDay(text, point.end)) {
     return false;
   }
   if (!point.hasSign) {
-    return (
-      kind !== DOUBTFUL &&
-      kind !== MISSPELLING &&
-      !follows(PERSONAL, text, name)
-    );
+    return kind === DOUBTFUL
+      ? isCapitalised(text, name) &&
+          text[point.number.end] === ',' &&
+          (text[name.start - 1] === '(' || foreignness(text, name.start) > 0)
+      : (kind !== MISSPELLING || isSlip(text, name)) &&
+          !follows(PERSONAL, text, name);
   }
   if (kind === DOUBTFUL && !isCapitalised(text, name)) {
     return false;
@@ -149,7 +155,19 @@ function believesChapter(text, name, point) {
     return false;
   }
   if (kind === DOUBTFUL) {
-    return text.startsWith('Is. ', name.start);
+    return (
+      text.startsWith('Is. ', name.start) ||
+      (text[name.start - 1] === '(' &&
+        point.isClosed &&
+        isCapitalised(text, name) &&
+        foreignness(text, name.start) > 0)
+    );
+  }
+  if (
+    kind === MISSPELLING &&
+    !(isSlip(text, name) && point.number.style === DIGITS)
+  ) {
+    return false;
   }
   switch (point.number.style) {
     case ROMAN:
@@ -163,13 +181,54 @@ function believesChapter(text, name, point) {
   }
 }
 
+// Among English words, "Jean 3" and "At 10:30" are no passages, though "Lucas 15:3" is.
+function fitsLanguage(text, name, point) {
+  const {isEnglish, kind} = name.meaning;
+  if (isEnglish) {
+    return true;
+  }
+  if (point.number.style !== DIGITS && point.isBare) {
+    return false;
+  }
+  const lean = foreignness(text, name.start);
+  const isSetOff = text[name.start - 1] === '(' || name.start < name.wordStart;
+  if (lean > 0 || kind === MISSPELLING) {
+    return lean > 0 || (lean === 0 && !point.isBare);
+  }
+  if (
+    kind === DOUBTFUL ||
+    point.isBare ||
+    (kind !== NAME && !point.hasSign && lean < 0)
+  ) {
+    return lean === 0 && (isSetOff || kind === NAME);
+  }
+  return (
+    lean === 0 || isSetOff || !(looksLikeClock(point) && name.meaning.isPerson)
+  );
+}
+
+// "Sirach 2" is one, but "Wisdom", "Sir" and "Judith" need a capital and a verse.
+function isSureOutside(text, name, point) {
+  const {kind, isEveryday, isPerson} = name.meaning;
+  return (
+    isCapitalised(text, name) &&
+    (!point.isBare || (kind === NAME && !isEveryday && !isPerson))
+  );
+}
+
 /** Whether, in running prose, the book `name` and the first `point` after it cite scripture. */
 export function isCitation(text, name, point) {
+  if (
+    !fitsLanguage(text, name, point) ||
+    (name.book.isOutside && !isSureOutside(text, name, point))
+  ) {
+    return false;
+  }
   if (point.isMarked || (point.isBare && text[name.start - 1] === '[')) {
-    return (
-      name.meaning.kind !== DOUBTFUL ||
-      (isCapitalised(text, name) && text[name.end] !== ' ')
-    );
+    return name.meaning.kind === MISSPELLING
+      ? isSlip(text, name) || point.hasSign
+      : name.meaning.kind !== DOUBTFUL ||
+          (isCapitalised(text, name) && text[name.end] !== ' ');
   }
   return point.isBare
     ? believesChapter(text, name, point)

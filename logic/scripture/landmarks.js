@@ -1,5 +1,6 @@
 // Numbers are far rarer than words, so a scan of prose stops only where a chapter
 // could be given, and looks back from there for a book.
+import {wordsFor} from './languages/index.js';
 import {NUMBER_WORDS} from './numbers.js';
 
 // The scan must tell a capitalised name from a word, so it cannot ignore case as a whole.
@@ -30,7 +31,8 @@ const ROMAN_NUMERALS = [
   ...['x', 'l', 'c'].map((sign) => `${sign}[ivxlc]{0,7}`),
 ];
 const MARKS = [
-  'ch(?:ap(?:ter)?s?|pt|s)?',
+  ...wordsFor('chapter'),
+  ...wordsFor('chapters'),
   'psalm',
   'vers?(?:es?)?',
   'v[sv]s?',

@@ -1,5 +1,5 @@
 import {isWithin} from '../editDistance.js';
-import {bookMeanings, MISSPELLING, NAME} from './bookNames.js';
+import {fullNames, MISSPELLING} from './bookNames.js';
 import {remembering} from './remembering.js';
 
 const SHORTEST = 4;
@@ -34,12 +34,20 @@ function resembles(word, name) {
 let names;
 
 const nearestName = remembering((word) => {
-  names ??= [...bookMeanings()].filter(([, {kind}]) => kind === NAME);
+  names ??= fullNames();
   const near = names.filter(
-    ([name]) => name[0] === word[0] && resembles(word, name),
+    ([name, {isEnglish}]) =>
+      name[0] === word[0] &&
+      (isEnglish
+        ? resembles(word, name)
+        : name.length > 6 && isWithin(1, word, name)),
   );
-  const nearest = near.find(([name]) => isWithin(1, word, name)) ?? near[0];
-  return nearest ? {...nearest[1], kind: MISSPELLING} : null;
+  const close = near.find(([name]) => isWithin(1, word, name));
+  // "Isiah" is a slip, but "Daniela" and "Matthews" are other people.
+  const isSlip = Boolean(close) && !word.startsWith(close[0]);
+  return near.length
+    ? {...(close ?? near[0])[1], kind: MISSPELLING, isSlip}
+    : null;
 });
 
 /** The meaning of the full name that the lower-case `word` misspells, or null. */

@@ -1,4 +1,4 @@
-import {ahead, anyOf, isDigit, matchAt, WORD_END} from './patterns.js';
+import {ahead, anyOf, isDigit, matchAt, skip, WORD_END} from './patterns.js';
 
 export const DIGITS = 'digits';
 export const ROMAN = 'roman';
@@ -82,3 +82,16 @@ export function readNumber(text, start) {
       }
     : null;
 }
+
+const PART = /[a-e]{1,3}(?![a-z])/y;
+const RUNS_ON =
+  /(?!ff?\b|ss?\b|vv?\d)[a-z]|[%°ªº]|:\d|,\d00\b|\/\d\d?\/|-\d\d?-\d\d/iy;
+const DOTTED_DATE = /\.\d\d?\.\d\d/y;
+
+/** Where the "b" of "31b" ends, or `end` if the verse has none. */
+export const partEnd = (text, end) => skip(PART, text, end) || end;
+
+/** "7th", "62%", "3,000", "4/23/2023", "1.5.2023": the digits before `end` are no chapter or verse. */
+export const runsOn = (text, end, stopsListVerses) =>
+  skip(RUNS_ON, text, end) > 0 ||
+  (!stopsListVerses && skip(DOTTED_DATE, text, end) > 0);

@@ -9,6 +9,7 @@ import {
   toReference,
   unparsedReference,
 } from './reference.js';
+import {asReading} from './readings.js';
 import {remembering} from './remembering.js';
 import {scanTyped} from './scanTyped.js';
 import {isFiller, unparsedEntries} from './unparsed.js';
@@ -83,7 +84,7 @@ const toEntry = (read) => {
     : unparsedReference(passageLabel(read), passageProblem(read));
 };
 
-const readEntries = remembering((typed) => {
+function readEntries(typed, toPassages) {
   const text = typed
     .replace(WIKI_LINK, '$1')
     .replace(PAIR_OF_BOOKS, '$1 1 $2; 2 $2');
@@ -110,18 +111,25 @@ const readEntries = remembering((typed) => {
       last.book.number <= passages[0].book.number;
     const added = isRange
       ? bridge(read.pop(), passages[0]).concat(passages.slice(1))
-      : unparsedEntries(between, false).concat(passages);
+      : unparsedEntries(between, false).concat(toPassages(passages));
     added.forEach((one) => read.push(one));
     done = item.end;
   });
   return read
     .concat(unparsedEntries(done ? text.slice(done) : typed, !done))
     .map(toEntry);
-});
+}
+
+function rememberedReader(toPassages) {
+  const read = remembering((typed) => readEntries(typed, toPassages));
+  return (text) => read(text).map((entry) => ({...entry}));
+}
 
 /**
  * The references in a typed field. What cannot be parsed comes back as an entry
  * with a null `book_code`, a `label` and the `problem`.
  */
-export const parseReferences = (text) =>
-  readEntries(text).map((entry) => ({...entry}));
+export const parseReferences = rememberedReader((passages) => passages);
+
+/** The same, but the parts of a split reading all bear its whole label. */
+export const parseReadings = rememberedReader(asReading);

@@ -1,4 +1,5 @@
 // What the words around a number say about it.
+import {anyWordFor, ENGLISH, OTHER_LANGUAGES} from './languages/index.js';
 import {NUMBER_WORDS} from './numbers.js';
 import {
   ahead,
@@ -12,11 +13,7 @@ import {
 
 export const MONTH = anyOf(`jan(?:uary)? feb(?:ruary)? march april june july
   aug(?:ust)? sept?(?:ember)? oct(?:ober)? nov(?:ember)? dec(?:ember)?`);
-const UNIT = anyOf(`times years? yrs? months? weeks? days? nights hours? hrs?
-  minutes? mins? seconds decades centuries summers winters sundays dollars?
-  cents? bucks pounds? euros? quid percent per\\scent hundred thousand million
-  billion dozen miles? feet foot ft inches yards met(?:er|re)s km kg lbs?
-  degrees ${MONTH}`);
+const UNIT = `(?:${anyWordFor('units')}|${MONTH})`;
 const ADJECTIVE = `(?:${anyOf(`more other whole full long short good great big
   little small hard simple quick new different separate straight extra`)}\\s)?`;
 const ALTERNATIVE = `(?:\\s(?:or|to)\\s(?:\\d{1,3}|${NUMBER_WORDS.join('|')})|-\\d{1,3}|\\sand\\sa\\shalf)?`;
@@ -32,6 +29,7 @@ const WHEN_AHEAD = ahead(
 );
 const NEXT_WORD = ahead(`(?=\\s) ${ADJECTIVE}([a-z]{1,20})`, '');
 const PAUSE_AHEAD = /[^\S\n]{0,3}(?:[^\w\s]|[\n_]|$)/y;
+const OUTLINE_NUMBER = /\d{1,2}[.)][^\S\n]{1,3}[^\s\d]/y;
 const CAPITAL_AHEAD = /[^\S\n]{1,3}["“‘']?[A-Z]/y;
 
 // A capital in mid-sentence, unless it says when or what is read: "Last Sunday Mark 2".
@@ -59,6 +57,24 @@ const NOT_PLURAL = wordSet(`is was has does as this his its yes always perhaps
   affirms confirms quotes mentions names traces sums gets keeps lets runs sings
   marks draws carries covers focuses defines illustrates rocks hits agrees`);
 
+// Words that follow a passage, and never a number that counts.
+const AFTER_PASSAGE =
+  wordSet(`and or we he she it they you the where when which that
+  to in for but then there with`);
+
+const [ENGLISH_WORD, OTHER_WORD] = [[ENGLISH], OTHER_LANGUAGES].map(
+  (languages) =>
+    new RegExp(`\\s${anyWordFor('smallWords', languages)}(?=\\s)`, 'gi'),
+);
+const NEARBY = 80;
+
+/** Above 0 if the words around `at` are in another language, and below 0 if in English. */
+export function foreignness(text, at) {
+  const near = text.slice(Math.max(0, at - NEARBY), at + NEARBY);
+  const count = (pattern) => near.match(pattern)?.length ?? 0;
+  return count(OTHER_WORD) - count(ENGLISH_WORD);
+}
+
 export const isTimeOfDay = (text, end) =>
   skip(TIME_OF_DAY_AHEAD, text, end) > 0;
 
@@ -79,6 +95,16 @@ export function mayCount(text, end) {
 
 /** Whether punctuation, or the end of the line, comes next. */
 export const pausesAt = (text, end) => skip(PAUSE_AHEAD, text, end) > 0;
+
+/** Whether the number that ends at `end` closes a phrase: "16," or "16 says", but not "16 came". */
+export function endsPhrase(text, end) {
+  const word = matchAt(NEXT_WORD, text, end)?.[1];
+  return pausesAt(text, end) || AFTER_PASSAGE.has(word) || NOT_PLURAL.has(word);
+}
+
+/** Whether the number at `at` starts a list item, on a later line than `from`. */
+export const isOutlineNumber = (text, from, at) =>
+  skip(OUTLINE_NUMBER, text, at) > 0 && text.slice(from, at).includes('\n');
 
 export const startsSentence = (text, end) => skip(CAPITAL_AHEAD, text, end) > 0;
 

@@ -1,4 +1,5 @@
-import {bookMeanings, DOUBTFUL} from './bookNames.js';
+import {DOUBTFUL, meaningOf, NAME} from './bookNames.js';
+import {anyWordFor, LANGUAGES} from './languages/index.js';
 import {correctSpelling} from './misspellings.js';
 import {
   ahead,
@@ -13,24 +14,20 @@ import {
 } from './patterns.js';
 import {MONTH} from './proseClues.js';
 
-const NUMBER_WORDS = {
-  i: 1,
-  ii: 2,
-  iii: 3,
-  first: 1,
-  second: 2,
-  third: 3,
-  one: 1,
-  two: 2,
-  three: 3,
-};
-export const BOOK_NUMBER = `(?:[1-4](?:st|nd|rd|d)?|${Object.keys(NUMBER_WORDS).join('|')})`;
-const SAINT = '(?:\\b(?:st|s|saint)\\b\\.? )';
-const TITLE = `(?:(?:general )?(?:book|epistle|letter|gospel|prophecy)(?: general)? (?:of ${SAINT}?paul )?(?:of|to|according to) (?:the (?:prophet |apostle )?)?)`;
+const NUMBER_WORDS = Object.fromEntries(
+  LANGUAGES.flatMap(({ordinals}) =>
+    ordinals.flatMap((words, index) =>
+      words.split(' ').map((word) => [word, index + 1]),
+    ),
+  ),
+);
+export const BOOK_NUMBER = `(?:[1-5](?:\\.?[ªº]|${anyWordFor('ordinalEnds')})?|${Object.keys(NUMBER_WORDS).join('|')})`;
+const SAINT = `(?:\\b${anyWordFor('saint')}\\b\\.? (?=${LETTER}))`;
+const TITLE = `(?:${LANGUAGES.map(({title}) => title).join('|')})`;
 
 const NUMBER_BEHIND = behind(`(${BOOK_NUMBER})(\\.?[-_]? )${TITLE}?${SAINT}?`);
 const LEAD_IN = ahead(
-  `(?:(?:the|his|${SAINT}?paul['’]s)\\s )?(${BOOK_NUMBER}(?:\\.?[-_]?\\s |[-_.]|(?<=\\d)))?${TITLE}?(?:prophet )?${SAINT}?`,
+  `(?:(?:the|his|${SAINT}?paul['’]s)\\s )?(${BOOK_NUMBER}(?:\\.?[-_]?\\s |[-_.]|(?<=\\d))(?=${LETTER}))?${TITLE}?(?:prophet )?${SAINT}?`,
 );
 // These numbers count something else: "Part 1 John 3:16", "4/2 John 3:16".
 const COUNTER =
@@ -38,39 +35,19 @@ const COUNTER =
   page chapter verses? vv?\\.? advent lent easter epiphany pentecost proper ${MONTH}`);
 const COUNTER_BEHIND = behind(`${COUNTER}[^\\S\\n]|#|\\d{1,4}[/:.-]`);
 
-// Names of several words: the one-word name, the pattern, and its first and last words.
-const LONG_NAMES = [
-  [
-    'canticles',
-    '(?:songs?|canticles?)[-_]? of[-_]? (?:songs?|sol(?:[oa]m[oae]n)?|canticles)',
-    'song songs canticle canticles',
-    'song songs canticles sol solomon soloman songofsongs songofsolomon',
-  ],
-  ['canticles', "sol(?:omon['’]s|\\.) song", 'sol solomon', 'song'],
-  ['acts', 'acts of the apostles', 'acts', 'apostles'],
-  [
-    'revelation',
-    `(?:revelation|apocalypse) (?:of|to) (?:${SAINT}?john|jesus christ)`,
-    'revelation apocalypse',
-    'john christ',
-  ],
-  ['lamentations', 'lamentations of jeremiah', 'lamentations', 'jeremiah'],
-  [
-    null,
-    "(matthew|mark|luke|john)['’]s gospel",
-    'matthew mark luke john',
-    'gospel',
-  ],
-].map(([name, source, firstWords, lastWords]) => ({
-  name,
-  firstWords: wordSet(firstWords),
-  lastWords: wordSet(lastWords),
-  forwards: ahead(source + WORD_END),
-  backwards: behind(source),
-}));
+const LONG_NAMES = LANGUAGES.flatMap(({longNames}) => longNames).map(
+  ([name, source, firstWords, lastWords]) => ({
+    name,
+    firstWords: wordSet(firstWords),
+    lastWords: wordSet(lastWords),
+    forwards: ahead(source + WORD_END),
+    backwards: behind(source),
+  }),
+);
 const LAST_WORDS = new Set(LONG_NAMES.flatMap(({lastWords}) => [...lastWords]));
 const GLUED_NUMBER = /^(i{1,3}|first|second|third)(.{2,})/;
-const WORD = new RegExp(`${LETTER}{2,20}(?!${LETTER})`, 'y');
+const WORD = new RegExp(`${LETTER}{1,22}(?!${LETTER})`, 'y');
+const WORD_AHEAD = /\.?[ªº]?\s?(?:[A-Za-z]{2}|[A-Z])/y;
 
 // A name in the text is {meaning, book, start, wordStart, end}. `book` is null
 // when its number is missing or wrong, as in "Corinthians" or "3 Peter".
@@ -79,14 +56,19 @@ const numberValue = (word) =>
   word < 'A' ? parseInt(word, 10) : NUMBER_WORDS[word.toLowerCase()];
 
 // Only John can stand alone, so only there can the number belong to a list or a date.
-const countsSomethingElse = (text, start, gap, floor) =>
-  /^\.\s/.test(gap) || Boolean(lookBack(COUNTER_BEHIND, text, start, floor));
+const countsSomethingElse = (text, {meaning}, start, gap, floor) =>
+  (!meaning.dotsOrdinals && /^\.\s/.test(gap)) ||
+  Boolean(lookBack(COUNTER_BEHIND, text, start, floor));
 
 function withNumber(text, name, floor) {
   const match = lookBack(NUMBER_BEHIND, text, name.start, floor);
-  if (match) {
+  // Only the books of Moses go up to 5.
+  if (match && !(name.book && match[2][0] === '5')) {
     const start = name.start - match[1].length;
-    if (!name.book || !countsSomethingElse(text, start, match[3], floor)) {
+    if (
+      !name.book ||
+      !countsSomethingElse(text, name, start, match[3], floor)
+    ) {
       name.start = start;
       name.book = name.meaning.numbered[numberValue(match[2]) - 1] ?? null;
     }
@@ -97,16 +79,16 @@ function withNumber(text, name, floor) {
 // "IISam", "FirstJohn"
 function fromGluedWord(word, start, end) {
   const glued = GLUED_NUMBER.exec(word);
-  const meaning = glued && bookMeanings().get(glued[2]);
+  const meaning = glued && meaningOf(glued[2]);
   const book = meaning?.numbered[numberValue(glued[1]) - 1];
-  return book && meaning.kind !== DOUBTFUL
+  return book && meaning.isEnglish && meaning.kind !== DOUBTFUL
     ? {meaning, book, start, wordStart: start, end}
     : null;
 }
 
 function fromWord(text, word, start, floor, allowsMisspelling) {
   const end = start + word.length;
-  let meaning = bookMeanings().get(word);
+  let meaning = meaningOf(word);
   if (!meaning) {
     const glued = fromGluedWord(word, start, end);
     meaning = !glued && allowsMisspelling && correctSpelling(word);
@@ -115,15 +97,20 @@ function fromWord(text, word, start, floor, allowsMisspelling) {
     }
   } else if (word === 'jud' && text.startsWith('JUD', start)) {
     // "Jud" is Judges, but in capitals it is Jude's USFM code.
-    meaning = bookMeanings().get('jude');
+    meaning = meaningOf('jude');
   }
   const name = {meaning, book: meaning.book, start, wordStart: start, end};
-  return meaning.numbered.length ? withNumber(text, name, floor) : name;
+  if (meaning.numbered.length) {
+    withNumber(text, name, floor);
+  }
+  // One letter is a name only after its number: "1 R 19,4".
+  return word.length > 1 || name.book ? name : null;
 }
 
 function fromLongName(word, start, end) {
   const meaning = {
-    ...bookMeanings().get(word.toLowerCase()),
+    ...meaningOf(word.toLowerCase()),
+    kind: NAME,
     isEveryday: false,
     isPerson: false,
   };
@@ -174,4 +161,13 @@ export function readBookAt(text, at, allowsMisspelling) {
   const name = readBookEndingWith(text, word, start, at, allowsMisspelling);
   // The number of "the third Psalm" or "1. Luke" is no part of the name.
   return number && name?.start === start ? null : name;
+}
+
+/** The numbered book, such as "1 John", that starts with `number`, if any. */
+export function bookStartedBy(text, number) {
+  if (number.value > 5 || !skip(WORD_AHEAD, text, number.end)) {
+    return null;
+  }
+  const name = readBookAt(text, number.start, false);
+  return name?.book && name.start === number.start ? name : null;
 }

@@ -1,10 +1,18 @@
 import {hasOneChapter} from './canon.js';
 import {isCitation} from './isCitation.js';
-import {CARDINAL, DIGITS, ORDINAL, ROMAN, valueOfWords} from './numbers.js';
+import {
+  CARDINAL,
+  DIGITS,
+  ORDINAL,
+  readNumber,
+  ROMAN,
+  valueOfWords,
+} from './numbers.js';
 import {behind, lookBack} from './patterns.js';
-import {isMeasure} from './proseClues.js';
+import {isMeasure, isOutlineNumber} from './proseClues.js';
+import {bookStartedBy} from './readBook.js';
 import {readPassages} from './readPassages.js';
-import {bookStartedBy, isOutlineNumber, readPoint} from './readPoint.js';
+import {readPoint} from './readPoint.js';
 import {afterName} from './readRange.js';
 import {toPassage} from './reference.js';
 
@@ -21,6 +29,8 @@ export const startCiting = (text, name, isTyped) => ({
   style: DIGITS,
   isWorded: false,
   isBracketed: false,
+  hasVerseComma: false,
+  listsChapters: false,
 });
 
 // "verse 16 of John 3"
@@ -65,11 +75,7 @@ const isTypedCitation = (text, name, {isBare, start, end, number}) =>
   !(isBare && isMeasure(text, end)) &&
   !(number.style === ROMAN && start === name.end);
 
-/**
- * The passages cited by the book `name` and the numbers after it, or null.
- * Unless `isTyped`, the words around them must also read as a citation.
- */
-export function readCitation(text, name, floor, isTyped) {
+function readAsBook(text, name, floor, isTyped) {
   const citing = startCiting(text, name, isTyped);
   const isShort = hasOneChapter(name.book);
   const first = readPoint(
@@ -85,4 +91,27 @@ export function readCitation(text, name, floor, isTyped) {
   return isCited
     ? asCitation(text, readPassages(citing, first), name.start, floor)
     : null;
+}
+
+/**
+ * The passages cited by the book `name` and the numbers after it, or null.
+ * Unless `isTyped`, the words around them must also read as a citation.
+ */
+export function readCitation(text, name, floor, isTyped) {
+  const {otherwise, book} = name.meaning;
+  // Habakkuk has no chapter 11, so "Hb 11,1" is another language's Hebrews.
+  const chapter =
+    otherwise &&
+    name.book === book &&
+    readNumber(text, afterName(text, name))?.value;
+  const isOther =
+    chapter > book?.highest.length &&
+    chapter <= otherwise?.highest.length &&
+    !hasOneChapter(book);
+  return readAsBook(
+    text,
+    isOther ? {...name, book: otherwise} : name,
+    floor,
+    isTyped,
+  );
 }

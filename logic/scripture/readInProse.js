@@ -1,14 +1,14 @@
-import {LETTER, matchAt, skip} from './patterns.js';
+import {isCapital, LETTER, matchAt, skip} from './patterns.js';
 import {readBookEndingWith} from './readBook.js';
 import {readCitation} from './readCitation.js';
 import {readNthBehind, readNumberFirst} from './readNumberFirst.js';
 
 const WORD_BEHIND = new RegExp(
-  `(?<=(${LETTER}{2,21})([^A-Za-z\\d]{0,20}))`,
+  `(?<=(${LETTER}{1,23})([^A-Za-z\\d\\u00c0-\\u024f\\u0300-\\u036f]{0,20}))`,
   'y',
 );
 const CHAPTER_AND_VERSE = /\d{1,3}:\d/y;
-const CHAPTER_WORD = /chap|psalm/iy;
+const CHAPTER_WORD = /ch?ap|kap|psalm/iy;
 
 function readNameFirst(text, at, floor) {
   const match = matchAt(WORD_BEHIND, text, at);
@@ -16,7 +16,8 @@ function readNameFirst(text, at, floor) {
     return null;
   }
   const start = at - match[2].length - match[1].length;
-  const allowsMisspelling = skip(CHAPTER_AND_VERSE, text, at) > 0;
+  const allowsMisspelling =
+    isCapital(text.charCodeAt(start)) || skip(CHAPTER_AND_VERSE, text, at) > 0;
   const name =
     start >= floor &&
     readBookEndingWith(text, match[1], start, floor, allowsMisspelling);

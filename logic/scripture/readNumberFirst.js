@@ -1,5 +1,6 @@
 import {DOUBTFUL} from './bookNames.js';
 import {bookByCode} from './canon.js';
+import {anyWordFor} from './languages/index.js';
 import {ORDINAL, SPOKEN, valueOfWords} from './numbers.js';
 import {ahead, behind, isCapital, lookBack, matchAt, skip} from './patterns.js';
 import {readBookAt} from './readBook.js';
@@ -8,9 +9,11 @@ import {readPassages} from './readPassages.js';
 import {readPoint, readWordedVerse} from './readPoint.js';
 
 const ORDINAL_BEHIND = behind(`(?:the\\s )?(${ORDINAL})\\s `);
-const OF = ahead(',?\\s (?:of|in)\\s ');
-const UP_TO_OF = /[^]{1,60}?\s(?:of|in)\s/iy;
-const CHAPTER = /chapters?\b/iy;
+const OF = ahead(`,?\\s ${anyWordFor('of')}\\s `);
+const UP_TO_OF = ahead(`[^]{1,60}?\\s${anyWordFor('of')}\\s`);
+const CHAPTER = ahead(
+  `(?:${anyWordFor('chapters')}|${anyWordFor('chapter')})\\b`,
+);
 // "the first psalm I learned" is not Psalm 1.
 const PSALM =
   /(?:Psalm|PSALM|psalm(?!\s(?:of\s(?:the|a)|we|[Ii]|that|which|in)\s))\b(?!\s\d)/y;
@@ -33,6 +36,7 @@ function readBookAfterOf(text, at) {
   const isBook =
     name &&
     name.book &&
+    !name.book.isOutside &&
     name.meaning.kind !== DOUBTFUL &&
     (!name.meaning.isEveryday || isCapital(text.charCodeAt(name.wordStart))) &&
     // "the second chapter of John's life"

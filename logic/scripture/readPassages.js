@@ -1,30 +1,33 @@
 import {hasOneChapter} from './canon.js';
+import {anyWordFor, OTHER_LANGUAGES} from './languages/index.js';
 import {DIGITS, ROMAN} from './numbers.js';
 import {ahead, matchAt, skip, SPACE} from './patterns.js';
 import {
   isAppointment,
   isMeasure,
+  isOutlineNumber,
   looksLikeClock,
   mayCount,
   pausesAt,
 } from './proseClues.js';
-import {
-  bookStartedBy,
-  isOutlineNumber,
-  outrunsChapters,
-  readPoint,
-} from './readPoint.js';
+import {bookStartedBy} from './readBook.js';
+import {readPoint} from './readPoint.js';
 import {readNthVerse, readRangeEnd} from './readRange.js';
+import {outrunsChapters} from './readUnsignedVerse.js';
 import {toPassage} from './reference.js';
 
-const JOINING_WORD =
-  '(?:and|or|also|then|with|see|cf\\.?|vs\\.?(?=\\s\\d{1,3}:)|versus)';
+const AND = `(?:and|${anyWordFor('and', OTHER_LANGUAGES)}(?=\\s\\d))`;
+const JOINING_WORD = `(?:${AND}|or|also|then|with|see|cf\\.?|vs\\.?(?=\\s\\d{1,3}:)|versus)`;
 // The groups are the punctuation, the joining words, and a lectionary's bracket.
 const LIST_SIGN = ahead(
   `\\.?${SPACE}(?:([;,；，&+]) |(?= and\\s) )?((?:(?:${JOINING_WORD}|&)\\s ){0,2})([(\\[])?`,
 );
-const PLAIN_JOIN = /^(?:and|&)\s*$/i;
-const JOIN_AHEAD = /[^\S\n]{0,3}(?:and|or)\s/y;
+const PLAIN_JOIN = new RegExp(`^(?:${anyWordFor('and')}|&)\\s*$`, 'i');
+const JOIN_AHEAD = ahead(`${SPACE}(?:${AND}|or)\\s`, '');
+// "Lk 15,1-3.11-32", "Ps 34,2-3. 6-7"
+const LISTING_STOP = /\.(?:(?=\d)|\x20(?=\d{1,3}[a-e]{0,3}(?:[-–]\d|\))))/y;
+// The last of "Apg 6, 8-15 und 7, 54"
+const COMMA_VERSE = /\d{1,3}, ?\d/y;
 
 // Prose goes on with other numbers: "Matthew 25, 5 of them", "Luke 17, 10 lepers".
 function believesBareItem(text, last, point, [, punctuation, words, bracket]) {
@@ -90,13 +93,23 @@ function readListItem(citing, last) {
   const {text, name, isBracketed} = citing;
   const leavesBracket = isBracketed && /[)\]]/.test(text[last.end]);
   const from = leavesBracket ? last.end + 1 : last.end;
+  const afterStop =
+    citing.hasVerseComma &&
+    last.verse !== null &&
+    skip(LISTING_STOP, text, from);
+  if (afterStop) {
+    return readPoint(citing, afterStop, last.lastChapter, true);
+  }
   const sign = matchAt(LIST_SIGN, text, from);
   const at = from + sign[0].length;
   if (!(sign[1] || sign[2] || sign[3] || leavesBracket)) {
     return readUnjoinedItem(citing, last, at);
   }
   const hasVerses = last.verse !== null;
-  const inVerses = hasVerses && (sign[1] !== ';' || hasOneChapter(name.book));
+  const startsChapter =
+    sign[1] === ';' ||
+    (sign[2] && citing.hasVerseComma && skip(COMMA_VERSE, text, at));
+  const inVerses = hasVerses && (!startsChapter || hasOneChapter(name.book));
   const point = readPoint(citing, at, last.lastChapter, inVerses);
   if (!point) {
     return inVerses && citing.isWorded

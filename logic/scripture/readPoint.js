@@ -1,24 +1,27 @@
 import {hasOneChapter, highestVerse} from './canon.js';
+import {anyWordFor} from './languages/index.js';
 import {
   DIGITS,
   ORDINAL,
+  partEnd,
+  runsOn,
   readNumber,
   ROMAN,
   SPOKEN,
   valueOfWords,
 } from './numbers.js';
 import {ahead, matchAt, skip, SPACE, WORD_END} from './patterns.js';
-import {isMeasure, mayCount, pausesAt, startsSentence} from './proseClues.js';
-import {readBookAt} from './readBook.js';
+import {isOutlineNumber, mayCount} from './proseClues.js';
+import {bookStartedBy} from './readBook.js';
+import {readUnsignedVerse} from './readUnsignedVerse.js';
 
-// `citing` is the citation being read: {text, name, isTyped, style, isBracketed,
-// hasVerseComma}.
-
-const VERSE_WORD = `(?:verses?|vers?|vss?|vv?)${WORD_END}\\.?`;
+const VERSE_WORD = `${anyWordFor('verse')}${WORD_END}\\.?`;
 const TO_VERSE =
   '[,.:]? (?:and\\s )?(?:(?:beginning|starting|reading)\\s )?(?:(?:at|in|with|from)\\s )?';
 
-const CHAPTER_MARK = ahead(`(?:chapters?|chaps?|chs?|chpt)${WORD_END}\\.? `);
+const CHAPTER_MARK = ahead(
+  `(?:(${anyWordFor('chapters')})|${anyWordFor('chapter')})${WORD_END}\\.? `,
+);
 const VERSE_MARK = ahead(`${VERSE_WORD} `);
 const NTH_CHAPTER = ahead(
   `(?:the\\s )?(${ORDINAL}) chapter${WORD_END}(?! of\\s)`,
@@ -29,31 +32,11 @@ const NTH_VERSE = ahead(
 );
 const VERSE_SIGN = ahead(`${SPACE}(?:::?|[：∶]) [(\\[]?|\\.(?=\\d)|#\\^?v?`);
 const ROMAN_VERSE_SIGN = ahead('[.,]{0,2} (?=\\d)');
-const LOOSE_VERSE_SIGN = ahead(`[.,;]?${SPACE}`);
-const RANGE_END = /[-–](\d{1,3})(?![\d:])/y;
 const SPOKEN_ZERO = /[-\s]oh?[-\s]/iy;
-const PART = /[a-e]{1,3}(?![a-z])/y;
-// "7th", "2nite", "62%", "3,000", "4/23/2023", "1.5.2023": not a chapter or a verse.
-const RUNS_ON =
-  /(?!ff?\b|vv?\d)[a-z]|[%°]|:\d|,\d00\b|\/\d\d?\/|([-.])\d\d?\1\d\d/iy;
-const OUTLINE_NUMBER = /\d{1,2}[.)][^\S\n]{1,3}[^\s\d]/y;
-const WORD_AHEAD = /\.?\s?[A-Za-z]{2}/y;
 const COMMA = 44;
+const STOP = 46;
 const COLON = 58;
 const CLOSING_BRACKET = 41;
-
-/** Whether the number at `at` starts a list item, on a later line than `from`. */
-export const isOutlineNumber = (text, from, at) =>
-  skip(OUTLINE_NUMBER, text, at) > 0 && text.slice(from, at).includes('\n');
-
-/** The numbered book, such as "1 John", that starts with `number`, if any. */
-export function bookStartedBy(text, number) {
-  if (number.value > 3 || !skip(WORD_AHEAD, text, number.end)) {
-    return null;
-  }
-  const name = readBookAt(text, number.start, false);
-  return name?.book && name.start === number.start ? name : null;
-}
 
 function readVerseNumber(text, at) {
   const number = at ? readNumber(text, at) : null;
@@ -97,55 +80,6 @@ export const ordinalNumber = (match, start) => ({
   style: SPOKEN,
 });
 
-/** Whether `number`, or the range that it starts, goes past the book's last chapter. */
-export const outrunsChapters = ({text, name}, number) =>
-  Math.max(number.value, matchAt(RANGE_END, text, number.end)?.[1] ?? 0) >
-  name.book.verses.length;
-
-// A comma or a semicolon lists chapters, unless no list would read that way:
-// "Rom 8,28", "Mt 5,1-12", or "Rom 8;28" for want of the Shift key.
-function isVerseAfterListSign(citing, chapter, verse) {
-  const isJoined = verse.start === chapter.end + 1;
-  const isPastChapters = outrunsChapters(citing, verse);
-  if (citing.text[chapter.end] === ';') {
-    return isJoined && isPastChapters;
-  }
-  return isJoined
-    ? isPastChapters || verse.value <= chapter.value
-    : isPastChapters && citing.isTyped;
-}
-
-// "rom 8 28", "Rom. 8. 28" and "Rom 8,28" have no sign that only a verse would have.
-function readUnsignedVerse(citing, chapter) {
-  const {text, isTyped, name} = citing;
-  const at = skip(LOOSE_VERSE_SIGN, text, chapter.end);
-  const verse = at > chapter.end && readNumber(text, at);
-  const isOtherThing =
-    !verse ||
-    (verse.style === ROMAN && !(isTyped && chapter.style === ROMAN)) ||
-    (verse.style === SPOKEN && chapter.style === ROMAN) ||
-    bookStartedBy(text, verse) ||
-    skip(RUNS_ON, text, skip(PART, text, verse.end) || verse.end) ||
-    isMeasure(text, verse.end);
-  if (isOtherThing) {
-    return null;
-  }
-  const sign = text[chapter.end];
-  const exists = verse.value <= highestVerse(name.book, chapter.value);
-  let isLikely = isTyped;
-  if (sign === ',' || sign === ';') {
-    isLikely = exists && isVerseAfterListSign(citing, chapter, verse);
-    citing.hasVerseComma ||= isLikely && sign === ',';
-  } else if (!isTyped) {
-    isLikely =
-      exists &&
-      (sign === '.'
-        ? text[name.end] === '.' && pausesAt(text, verse.end)
-        : !mayCount(text, verse.end) && !startsSentence(text, verse.end));
-  }
-  return isLikely ? verse : null;
-}
-
 // "Psalm one nineteen", "Psalm one oh three"
 function withSpokenHundred({text, name}, number) {
   if (
@@ -165,14 +99,15 @@ function withSpokenHundred({text, name}, number) {
 }
 
 /** `number` is the first that was read. `isClosed` means that nothing can follow. */
-function toPoint(text, number, chapter, verse, hasSign) {
+function toPoint(citing, number, chapter, verse, hasSign) {
+  const {text} = citing;
   const last = verse ?? number;
   let end = last.end;
   const next = text.charCodeAt(end);
   const isClosed = next === CLOSING_BRACKET || end === text.length;
   if (!isClosed && last.style === DIGITS) {
-    end = (verse && next > 96 && skip(PART, text, end)) || end;
-    if (skip(RUNS_ON, text, end)) {
+    end = verse && next > 96 ? partEnd(text, end) : end;
+    if (runsOn(text, end, citing.hasVerseComma)) {
       return null;
     }
   }
@@ -211,7 +146,7 @@ function readFromNumber(citing, number, versesOf) {
   const next = text.charCodeAt(number.end);
   if (next === CLOSING_BRACKET) {
     return toPoint(
-      text,
+      citing,
       number,
       versesOf || number.value,
       versesOf ? number : null,
@@ -224,17 +159,21 @@ function readFromNumber(citing, number, versesOf) {
       : next === COMMA &&
         citing.hasVerseComma &&
         readCommaVerse(citing, number, versesOf);
+  // After "15,1-3" a stop lists verses: "15,1-3.11-32".
+  const listsVerses = next === STOP && versesOf && citing.hasVerseComma;
   const signed =
-    tight && tight.style === DIGITS ? tight : readSignedVerse(citing, number);
+    tight && tight.style === DIGITS
+      ? tight
+      : !listsVerses && readSignedVerse(citing, number);
   if (signed) {
-    return toPoint(text, number, number.value, signed, true);
+    return toPoint(citing, number, number.value, signed, true);
   }
   if (versesOf) {
-    return toPoint(text, number, versesOf, number, false);
+    return toPoint(citing, number, versesOf, number, false);
   }
   const worded = readWordedVerse(text, number.end);
   const point = toPoint(
-    text,
+    citing,
     number,
     number.value,
     worded ?? readUnsignedVerse(citing, number),
@@ -251,17 +190,19 @@ function readFromWord(citing, start, chapter, inVerses) {
     citing.style !== ROMAN &&
     readVerseNumber(text, skip(VERSE_MARK, text, start));
   if (verse) {
-    return marked(toPoint(text, verse, chapter, verse, false), start);
+    return marked(toPoint(citing, verse, chapter, verse, false), start);
   }
   const nth = matchAt(NTH_CHAPTER, text, start);
-  const at = skip(CHAPTER_MARK, text, start) || start;
+  const mark = matchAt(CHAPTER_MARK, text, start);
+  const at = start + (mark?.[0].length ?? 0);
   const number = nth
     ? ordinalNumber(nth, start)
     : withSpokenHundred(citing, readNumber(text, at));
   if (!number) {
     return null;
   }
-  if (nth || at > start) {
+  if (nth || mark) {
+    citing.listsChapters ||= Boolean(mark?.[1]);
     return marked(readFromNumber(citing, number, 0), start);
   }
   const isVerse =

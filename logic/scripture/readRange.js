@@ -1,22 +1,18 @@
 import {hasOneChapter} from './canon.js';
+import {anyWordFor, ENGLISH, OTHER_LANGUAGES} from './languages/index.js';
 import {ORDINAL, ROMAN, SPOKEN} from './numbers.js';
 import {ahead, DASH, matchAt, skip, SPACE, WORD_END} from './patterns.js';
-import {isAppointment, mayCount} from './proseClues.js';
-import {readBookAt} from './readBook.js';
-import {
-  bookStartedBy,
-  isOutlineNumber,
-  ordinalNumber,
-  readPoint,
-} from './readPoint.js';
+import {isAppointment, isOutlineNumber, mayCount} from './proseClues.js';
+import {bookStartedBy, readBookAt} from './readBook.js';
+import {ordinalNumber, readPoint} from './readPoint.js';
 import {toPassage} from './reference.js';
 
 // A dash at the start of a line is a bullet, so only spaces may come before it.
 const RANGE_SIGN = ahead(
-  `\\.?${SPACE}${DASH} |(?=\\s) (?:to|through|thru|until)\\s `,
+  `\\.?${SPACE}${DASH} |(?=\\s) (?:${anyWordFor('to', [ENGLISH])}|${anyWordFor('to', OTHER_LANGUAGES)}(?=\\s\\d))\\s `,
 );
 const ONWARDS = ahead(
-  `${SPACE}(?:(ff|FF|sqq|and\\sfollowing(?!\\s[a-z])|(?:${DASH}|to\\sthe\\s|to\\s)${SPACE}end(?!\\s[a-z]))|f|sq)${WORD_END}`,
+  `${SPACE}(?:(ff|FF|sqq|ss|and\\sfollowing(?!\\s[a-z])|(?:${DASH}|to\\sthe\\s|to\\s)${SPACE}end(?!\\s[a-z]))|f|sq|(?<=\\d)s)${WORD_END}`,
   '',
 );
 const NTH_VERSE = ahead(`(?:the\\s )?(${ORDINAL}) verses?${WORD_END}`);
@@ -93,6 +89,15 @@ function readAfterSign(citing, from, at) {
   }
   if (to.isBare && to.number.style === ROMAN && citing.style !== ROMAN) {
     return null;
+  }
+  // "Apg 7, 54 - 8, 3"
+  if (
+    citing.hasVerseComma &&
+    to.isBare &&
+    to.verse === from.chapter + 1 &&
+    to.verse < from.verse
+  ) {
+    return readPoint(citing, at, from.chapter, false);
   }
   if (isTight) {
     return to.isBare && to.verse < from.verse

@@ -6,10 +6,12 @@ import {readNumberFirst} from './readNumberFirst.js';
 
 const TOKEN = new RegExp(`${LETTER}+|\\d+`, 'g');
 const WORD_BEHIND = new RegExp(`(?<=${LETTER}[^\\S\\n]{1,3})`, 'y');
+const LOWER_CASE_AT = /at\s/y;
 
-// "is" and "am" name a book only where an entry begins.
+// "is" and "am" name a book only where an entry begins, and "at" only with a capital.
 const isOrdinaryWord = (text, at, name) =>
-  name.meaning.kind === DOUBTFUL && skip(WORD_BEHIND, text, at) > 0;
+  name.meaning.kind === DOUBTFUL &&
+  (skip(WORD_BEHIND, text, at) > 0 || skip(LOWER_CASE_AT, text, at) > 0);
 
 /**
  * What typed text names, in order: `{start, end, passages}` for a citation, and

@@ -1,6 +1,6 @@
 import {ABBREVIATION, NAME} from './bookNames.js';
 import {DASH} from './patterns.js';
-import {toPassage, toReference} from './reference.js';
+import {passageLabel, toPassage, toReference} from './reference.js';
 import {scanTyped} from './scanTyped.js';
 
 const PHRASE = /["“”][^"“”]*(?:["“”]|$)/g;
@@ -17,11 +17,15 @@ function soFar(passage, text) {
   return toPassage(passage.book, passage, passage);
 }
 
+// Whoever looks for Jean or Pedro alone more likely wants a person.
 const isBookName = ({book, meaning}, after) =>
   book &&
+  !book.isOutside &&
   !/^['’\w]/.test(after) &&
-  (meaning.kind === NAME ||
-    (meaning.kind === ABBREVIATION && !meaning.isEveryday));
+  (meaning.isEnglish
+    ? meaning.kind === NAME ||
+      (meaning.kind === ABBREVIATION && !meaning.isEveryday)
+    : meaning.kind === NAME && !meaning.isPerson);
 
 /**
  * Splits a search query, which may be half typed, into its `citations`, each
@@ -36,7 +40,11 @@ export function splitQuery(query) {
   let done = 0;
   for (const {start, end, name, passages} of scanTyped(text)) {
     const read = passages?.map((passage) => soFar(passage, text));
-    if (read?.every(({exists}) => exists)) {
+    if (read?.[0].book.isOutside) {
+      // It is stored as a label, under the book's full name.
+      rest.push(query.slice(done, start), passageLabel(read[0]));
+      done = end + UNFINISHED.exec(text.slice(end))[0].length;
+    } else if (read?.every(({exists}) => exists)) {
       citations.push({
         written: query.slice(start, end),
         references: read.map(toReference),

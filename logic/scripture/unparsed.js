@@ -1,5 +1,5 @@
 import {t} from '../wording/index.js';
-import {anyOf} from './patterns.js';
+import {anyOf, LETTER} from './patterns.js';
 import {BOOK_NUMBER} from './readBook.js';
 import {unparsedReference} from './reference.js';
 import {scanTyped} from './scanTyped.js';
@@ -14,7 +14,7 @@ const FILLER = new RegExp(
   'gi',
 );
 const UNKNOWN_BOOK = new RegExp(
-  `^((?:${BOOK_NUMBER}\\s|\\d)?[a-z]{2,20})\\.?\\s?\\d`,
+  `^((?:${BOOK_NUMBER}\\s|\\d)?${LETTER}{2,20})\\.?\\s?\\d`,
   'i',
 );
 

@@ -1,11 +1,12 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {useState} from 'react';
 import ReferenceField from '../../../components/inputs/ReferenceField.js';
+import {settleReferences} from '../../../logic/scripture/index.js';
 
 let held;
 
-function Form() {
-  const [value, setValue] = useState({references: [], text: ''});
+function Form({references = []}) {
+  const [value, setValue] = useState({references, text: ''});
   held = value;
   return <ReferenceField value={value} onChange={setValue} />;
 }
@@ -73,10 +74,10 @@ const psalms = (count) =>
 
 test('of 2,000 references the latest are drawn, and one more is refused', () => {
   paste(`Tobit 4\n${psalms(1999)}`);
-  expect([held.references.length, chipCount()]).toEqual([2000, 13]);
+  expect([held.references.length, chipCount()]).toEqual([2000, 14]);
   expect(screen.getByText('Tobit 4')).toBeOnTheScreen();
-  tap('Show earlier references (1,987)');
-  expect(chipCount()).toBe(63);
+  tap('1,986 more references');
+  expect(chipCount()).toBe(64);
   paste('Revelation 22:21');
   expect(
     screen.getByText('A sermon can have at most 2,000 scripture references.'),
@@ -95,4 +96,46 @@ test('a label over the limit stays in the field, with the limit named', () => {
     screen.getByText(/the limit is 200 characters, and this has 201/),
   ).toBeOnTheScreen();
   expect(held).toEqual({references: [], text});
+});
+
+test('a corrected chip keeps its place', () => {
+  paste('Romans 88:28; Psalm 23; John 10:11');
+  tap('Correct Romans 88:28, unparsed');
+  paste('Romans 8:28');
+  fireEvent(input(), 'submitEditing');
+  expect(heldLabels()).toEqual(['Romans 8:28', 'Psalm 23', 'John 10:11']);
+  paste('Ezekiel 34:11');
+  expect(heldLabels()[3]).toBe('Ezekiel 34:11');
+});
+
+test('a split reading is one chip, with one star, and goes as a whole', () => {
+  paste('Psalm 32; Luke 15:1-3, 11b-32');
+  expect(chipCount()).toBe(2);
+  tap('Star Luke 15:1-3, 11b-32 as the main passage');
+  expect(held.references).toMatchObject([
+    {label: 'Psalm 32', is_primary: false},
+    {verse_start: 1, verse_end: 3, is_primary: true},
+    {verse_start: 11, verse_end: 32, is_primary: false},
+  ]);
+  tap('Remove Luke 15:1-3, 11b-32');
+  expect(heldLabels()).toEqual(['Psalm 32']);
+});
+
+test('a book outside the 66 is no error, and can be the main passage', () => {
+  paste('Sir 2:1-11; Mk 9:30-37');
+  expect(screen.getByText(/^Outside the 66 books/)).toBeOnTheScreen();
+  expect(screen.queryByText('unparsed')).toBeNull();
+  tap('Star Sirach 2:1-11 as the main passage');
+  expect(heldLabels()).toEqual(['*Sirach 2:1-11', 'Mark 9:30-37']);
+});
+
+test('passing mentions are folded, and what is added now is not', () => {
+  const references = settleReferences({references: [], text: psalms(13)});
+  render(<Form references={references} />);
+  expect(chipCount()).toBe(1);
+  paste('Revelation 22:21');
+  expect(chipCount()).toBe(2);
+  expect(screen.getByText('12 more')).toBeOnTheScreen();
+  tap('12 more references');
+  expect(chipCount()).toBe(14);
 });

@@ -56,7 +56,8 @@ test.each([
   ['John 3:18-16', 'The range ends before it starts'],
   ['Corinthians 13', 'Say which book: 1 Corinthians or 2 Corinthians'],
   ['3 Peter 1:1', 'There is no 3 Peter among the 66 books'],
-  ['Tobit 4:15', 'There is no Tobit among the 66 books'],
+  ['Alma 32:21', 'There is no Alma among the 66 books'],
+  ['Tobit 4:15', 'Outside the 66 books, so it is kept as a label'],
   ['3:16', 'No book of the Bible is named'],
   [
     'Acts of kindness',
