@@ -21,6 +21,7 @@ export const LIMITS = {
   importUnpackedBytes: 100 * MEGABYTE,
   importZipBytes: 200 * MEGABYTE,
   importFiles: 5000,
+  logRows: 50_000,
   daysBeforePurge: 30,
 };
 

@@ -4,6 +4,7 @@ import device from './device.json' with {type: 'json'};
 import engagements from './engagements.json' with {type: 'json'};
 import exporting from './exporting.json' with {type: 'json'};
 import importFiles from './importFiles.json' with {type: 'json'};
+import importLog from './importLog.json' with {type: 'json'};
 import importing from './importing.json' with {type: 'json'};
 import library from './library.json' with {type: 'json'};
 import profile from './profile.json' with {type: 'json'};
@@ -25,6 +26,7 @@ export default {
   engagements,
   exporting,
   importFiles,
+  importLog,
   importing,
   library,
   profile,
