@@ -62,4 +62,10 @@ test('acceptance check 11: CSV export', async () => {
     ['engagements-DATE.csv', true, 2],
     ['sermons-DATE.csv', true, 3],
   ]);
+
+  const again = nextDownloads(page, 1);
+  await page.getByRole('button', {name: /^Save sermons-.* again$/}).click();
+  expect(await again).toEqual([
+    (await downloads).find(([name]) => name.startsWith('sermons')),
+  ]);
 });

@@ -144,19 +144,35 @@ test('a backup never writes over another', async () => {
   );
 });
 
-test('a file that is gone from the store is left out, and can be sent again', async () => {
-  const {server, storage, ruth} = await backedUpLibrary({store: 'disk'});
-  rmSync(join(storage.DATA_DIR, 'files'), {recursive: true});
-  const folder = scratchFolder();
-
-  expect(await writeBackup(server, folder)).toEqual({
-    accounts: 1,
-    files: 0,
-    gone: 2,
-  });
+test('an account that is deleted just after a restore leaves no file', async () => {
+  const {server, storage, ruth, folder} = await backedUpLibrary();
   await restoreBackup(server, folder, {force: true});
-  expect((await ruth.announce('flyer.png', 2000)).body.uploaded).toBe(false);
+  await ruth.call('DELETE', '/account');
+
+  expect(await countBlobs(storage)).toBe(0);
 });
+
+test.each(STORES)(
+  'a file that is gone from %s is left out, and can be sent again',
+  async (store) => {
+    const {server, ruth} = await backedUpLibrary({store});
+    for (const {blob_id} of await server.db
+      .selectFrom('files')
+      .selectAll()
+      .execute()) {
+      await server.blobs.remove(blob_id);
+    }
+    const folder = scratchFolder();
+
+    expect(await writeBackup(server, folder)).toEqual({
+      accounts: 1,
+      files: 0,
+      gone: 2,
+    });
+    await restoreBackup(server, folder, {force: true});
+    expect((await ruth.announce('flyer.png', 2000)).body.uploaded).toBe(false);
+  },
+);
 
 describe('data from version 1.0', () => {
   async function expectFixtureLibrary({guest}) {

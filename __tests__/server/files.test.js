@@ -136,6 +136,17 @@ describe.each(STORES)('files on %s', (store) => {
     expect(await stored()).toBe(1);
   });
 
+  test('removing a blob that was written twice leaves neither copy', async () => {
+    const {blobs, stored} = await start();
+    for (const text of ['one', 'two']) {
+      await blobs.put('twice', [Buffer.from(text)], text.length);
+    }
+    await blobs.remove('twice');
+    await blobs.remove('twice');
+
+    expect(await stored()).toBe(0);
+  });
+
   test('the quota counts announced files until they lapse', async () => {
     const {ruth, guest, wait, tidyUp} = await start({QUOTA_MB: '1'});
     await ruth.announce('a', 600_000);

@@ -11,8 +11,15 @@ import useExport from './useExport.js';
 const FORMATS = ['csv', 'json'];
 
 export default function Export() {
-  const {counts, start, runningFormat, sermonsWritten, fileNames, problem} =
-    useExport();
+  const {
+    counts,
+    start,
+    runningFormat,
+    sermonsWritten,
+    files,
+    saveAgain,
+    problem,
+  } = useExport();
   return (
     <Page testID="export" title={t('exporting.title')}>
       <QueryState query={counts}>
@@ -54,9 +61,22 @@ export default function Export() {
             <Notice
               testID="export.done"
               message={
-                fileNames && t('exporting.done', {names: fileNames.join(', ')})
+                files &&
+                t('exporting.done', {
+                  names: files.map(({name}) => name).join(', '),
+                })
               }
             />
+            {/* A browser may hold back a second download that no tap asked for. */}
+            {files?.length > 1 &&
+              files.map((file) => (
+                <ActionButton
+                  key={file.name}
+                  kind="secondary"
+                  label={t('exporting.again', {name: file.name})}
+                  onPress={() => saveAgain(file)}
+                />
+              ))}
             <BodyText small tone="quiet">
               {t('exporting.private')}
             </BodyText>

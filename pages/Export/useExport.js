@@ -36,18 +36,24 @@ export default function useExport() {
         throw error;
       });
       await shareFiles(files);
-      return files.map(({name}) => name);
+      return files;
     },
     // In turn, so that one export never clears the files of another.
     {scope: {id: 'export'}},
   );
 
+  const resending = useLibraryMutation((db, file) => shareFiles([file]));
+
   return {
     counts,
-    start: exporting.mutate,
+    start(format) {
+      resending.reset();
+      exporting.mutate(format);
+    },
     runningFormat: exporting.isPending ? exporting.variables : null,
     sermonsWritten,
-    fileNames: exporting.data,
-    problem: exporting.error?.message,
+    files: exporting.data,
+    saveAgain: resending.mutate,
+    problem: (exporting.error ?? resending.error)?.message,
   };
 }

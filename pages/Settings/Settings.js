@@ -1,3 +1,4 @@
+import PrivacyLink from '../../components/buttons/PrivacyLink.js';
 import Card from '../../components/cards/Card.js';
 import MenuRow from '../../components/cards/MenuRow.js';
 import Notice from '../../components/cards/Notice.js';
@@ -52,6 +53,7 @@ export default function Settings() {
         label={t('settings.deletion.title')}
         onPress={() => open('DeleteAccount')}
       />
+      <PrivacyLink serverUrl={settings.serverUrl} />
       <ConfirmPopup
         visible={unsentWork.length > 0}
         title={t('settings.signOut.title')}

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import ActionButton from '../../components/buttons/ActionButton.js';
+import PrivacyLink from '../../components/buttons/PrivacyLink.js';
 import Card from '../../components/cards/Card.js';
 import Notice from '../../components/cards/Notice.js';
 import {useBackButton} from '../../components/device/backButton.js';
@@ -99,6 +100,7 @@ export default function Welcome() {
             onPress={welcome.showServer}
           />
         )}
+        {welcome.serverUrl && <PrivacyLink serverUrl={welcome.serverUrl} />}
       </View>
     </Page>
   );

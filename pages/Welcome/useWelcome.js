@@ -1,6 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
-import {useForm} from 'react-hook-form';
+import {useForm, useWatch} from 'react-hook-form';
 import {useSelector} from 'react-redux';
 import {
   ALLOWS_PLAIN_HTTP,
@@ -57,6 +57,7 @@ export default function useWelcome() {
     },
   });
   const checkServer = (text) => serverProblem(text, ALLOWS_PLAIN_HTTP);
+  const typedServer = useWatch({control, name: 'server'});
 
   const fields = [
     CAN_CHANGE_SERVER &&
@@ -92,6 +93,7 @@ export default function useWelcome() {
     error: request.error?.message,
     notice:
       way === 'reset' && request.isSuccess ? t('welcome.resetSent') : notice,
+    serverUrl: !checkServer(typedServer) && readServerAddress(typedServer),
     canChangeServer: CAN_CHANGE_SERVER,
     showServer: () => setIsServerShown(true),
   };

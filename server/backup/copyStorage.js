@@ -17,17 +17,24 @@ const listStoredFiles = (db) =>
 const damaged = (blobId) =>
   new AppError('damaged_file', `The file ${blobId} is missing or damaged.`);
 
+async function readBlob({blobs}, blobId) {
+  const stream = await blobs.get(blobId);
+  return stream && Buffer.concat(await stream.toArray());
+}
+
 /** False if `source` lacks the blob. */
 async function copyBlob(source, target, {blob_id, size_bytes}) {
-  const stream = await source.blobs.get(blob_id);
-  if (!stream) {
+  const bytes = await readBlob(source, blob_id);
+  if (!bytes) {
     return false;
   }
-  const bytes = Buffer.concat(await stream.toArray());
   if (bytes.length !== size_bytes) {
     throw damaged(blob_id);
   }
-  await target.blobs.put(blob_id, Readable.from(bytes), size_bytes);
+  // A versioned bucket would keep both copies.
+  if (!(await readBlob(target, blob_id))?.equals(bytes)) {
+    await target.blobs.put(blob_id, Readable.from(bytes), size_bytes);
+  }
   return true;
 }
 

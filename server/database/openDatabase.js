@@ -40,9 +40,13 @@ export async function openDatabase(settings, {mustExist} = {}) {
     return db;
   } catch (error) {
     await db?.destroy();
+    // Unlike psql, the driver checks the certificate under sslmode=require.
+    const advice = /SELF_SIGNED|UNABLE_TO_(VERIFY|GET_ISSUER)/.test(error.code)
+      ? ". Name your provider's CA file with sslrootcert=FILE in the URL"
+      : '';
     throw badSetting(
       settings.databaseUrl ? 'DATABASE_URL' : 'DATA_DIR',
-      `cannot be used: ${(error.message || error.code).replace(/\.$/, '')}`,
+      `cannot be used: ${(error.message || error.code).replace(/\.$/, '')}${advice}`,
     );
   }
 }

@@ -4,8 +4,8 @@ import {formatCount} from '../../logic/wording/index.js';
 import {megabytes} from '../../logic/contract/limits.js';
 import {writeAsOwner} from '../database/writeAsOwner.js';
 
-// Even an empty file takes room.
-const SMALLEST_CHARGE = 4096;
+// Beyond its bytes, a file takes the rest of its last block on disk, and a row.
+const FILE_OVERHEAD_BYTES = 4096 + 512;
 
 /** `key` is `{owner_id, storage_key}`. A file has a `blob_id` once it is uploaded. */
 export const findFile = (db, key) =>
@@ -16,7 +16,7 @@ export const findFile = (db, key) =>
     .executeTakeFirst();
 
 async function refuseOverQuota(trx, ownerId, quotaBytes) {
-  const charge = sql`case when size_bytes > ${SMALLEST_CHARGE} then size_bytes else ${SMALLEST_CHARGE} end`;
+  const charge = sql`size_bytes + ${sql.lit(FILE_OVERHEAD_BYTES)}`;
   const {used} = await trx
     .selectFrom('files')
     .select(trx.fn.sum(charge).as('used'))

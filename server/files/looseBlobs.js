@@ -17,7 +17,10 @@ export async function dropFiles(trx, filter) {
         .where('blob_id', 'is not', null)
         .where(filter),
     )
-    .onConflict((conflict) => conflict.doNothing())
+    // A restore lists its blobs for a day.
+    .onConflict((conflict) =>
+      conflict.column('blob_id').doUpdateSet({expires_at: 0}),
+    )
     .execute();
   await trx.deleteFrom('files').where(filter).execute();
 }

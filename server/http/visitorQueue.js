@@ -1,7 +1,7 @@
 import {setTimeout as delay} from 'node:timers/promises';
 
-// So that visitors get at most a quarter of the server's time.
-const REST_PER_WORK = 3;
+// So that visitors get at most an eighth of the server's time.
+const REST_PER_WORK = 7;
 // A view that takes longer is waiting, or working in steps, and the next may start.
 const LONGEST_TURN_MS = 20;
 
