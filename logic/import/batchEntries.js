@@ -5,7 +5,7 @@ import {addReferences, parseReferences} from '../scripture/index.js';
 import {formatCount, t} from '../wording/index.js';
 import {fingerprint} from './fingerprint.js';
 import {counted, sentences} from './phrases.js';
-import {withPrimary} from './proposeReferences.js';
+import {withPrimary} from './clues/chooseReferences.js';
 import {noonOn, sermonFields, settledDate} from './sermonFields.js';
 
 /** What the user should check in a proposed sermon, or null. */

@@ -6,7 +6,11 @@ import {readSermonText} from './readSermonText.js';
  * `too_large`, `unsupported_type`, `unreadable` or `encoding_unknown`.
  */
 export async function readSermonFile(file) {
-  const {format, text} = await readDocument(file);
-  const isMarkdown = format === 'markdown';
-  return readSermonText(text, {name: file.name, isMarkdown});
+  const {format, text, ...clues} = await readDocument(file);
+  return readSermonText(text, {
+    ...clues,
+    name: file.name,
+    isMarkdown: format === 'markdown',
+    isMarked: format !== 'text',
+  });
 }

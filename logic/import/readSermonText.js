@@ -1,26 +1,35 @@
+import {AppError} from '../contract/AppError.js';
 import {themeKey} from '../contract/ids.js';
 import {isLongerThan, LIMITS} from '../contract/limits.js';
-import {chooseDate} from './chooseDate.js';
-import {baseName, manuscriptTooLong} from './fileKinds.js';
+import {t} from '../wording/index.js';
+import {chooseDate} from './clues/chooseDate.js';
+import {chooseReferences} from './clues/chooseReferences.js';
+import {chooseTitle, titleKey} from './clues/chooseTitle.js';
+import {readPath} from './clues/readPath.js';
+import {manuscriptTooLong} from './fileKinds.js';
+import {
+  addDate,
+  addParts,
+  addPassages,
+  addTitle,
+  noFacts,
+  placeOf,
+} from './heading/facts.js';
+import {withoutTakenLines} from './heading/firstLines.js';
 import {readFrontMatter} from './heading/frontMatter.js';
-import {readHeadingLines} from './heading/headingLines.js';
-import {noFacts} from './heading/takeField.js';
-import {shortTitle} from './heading/titles.js';
+import {readHeadingLines, takeHeadingLines} from './heading/headingLines.js';
+import {splitLine} from './heading/splitLine.js';
 import {importError} from './importError.js';
-import {proposeReferences} from './proposeReferences.js';
+import {splitClosingNotes, withoutMarkup} from './setAside.js';
 import {tidyText} from './tidyText.js';
+
+const MOST_PAGE_HEADERS = 6;
 
 // Keeps the first line's indent, which trimStart would not.
 const withoutBlankEdges = (text) =>
   text.slice(text.lastIndexOf('\n', text.search(/\S/)) + 1).trimEnd();
 
-function lastResortTitle(name, text) {
-  const title =
-    baseName(name ?? '')
-      .replace(/\.\w+$/, '')
-      .trim() || text.split('\n', 1)[0].trim();
-  return isLongerThan(title, LIMITS.title) ? shortTitle(title) : title;
-}
+const paragraphs = (...texts) => texts.filter(Boolean).join('\n\n');
 
 const distinctThemes = (names) =>
   names.filter(
@@ -28,34 +37,123 @@ const distinctThemes = (names) =>
       names.findIndex((other) => themeKey(other) === themeKey(name)) === index,
   );
 
+function readDocumentClues({styledTitle, pageHeaders = [], properties}, facts) {
+  const isShort = (text) => text && text.length <= LIMITS.title;
+  if (isShort(styledTitle)) {
+    addTitle(facts, 'style', styledTitle);
+  }
+  if (isShort(properties?.title)) {
+    addTitle(facts, 'property', properties.title.replace(/\.\w{3,4}$/, ''));
+  }
+  for (const [index, written] of pageHeaders.entries()) {
+    const split =
+      index < MOST_PAGE_HEADERS && isShort(written) && splitLine(written);
+    if (split) {
+      addTitle(facts, 'pageHeader', written, split);
+      addParts(facts, split, 'pageHeader');
+    }
+    facts.removed.push({written, parts: split.parts ?? [{kind: 'other'}]});
+  }
+}
+
+/** The lines that left the manuscript and say more than the sermon's fields do. */
+function leftoverLines(removed, {title, date, occasion, location}) {
+  const isStored = ({kind, text, found}) =>
+    ['passage', 'page'].includes(kind) ||
+    (kind === 'date' && Object.values(found.readings).includes(date)) ||
+    (text &&
+      [title, occasion, location].some(
+        (field) => field && titleKey(field).includes(titleKey(text)),
+      ));
+  const lines = removed
+    .filter(({parts}) => !parts.every(isStored))
+    .map(({written}) => written);
+  return [...new Set(lines)].join('\n');
+}
+
 /**
- * Proposes a sermon from pasted or decoded text: `{title, manuscript, date,
- * unclearDate, themes, series, occasion, location, references, unlinkedCount,
- * isTextUnnamed, unreadText}`. What was not understood stays in the manuscript.
- * `unlinkedCount` is how many references lie past a sermon's limit.
+ * Proposes a sermon from text, which was pasted if it has no `name`. The other
+ * options are readDocument's clues; `isMarked` is for text with Markdown's marks.
+ *
+ * The proposal has a sermon's `title`, `summary`, `manuscript`, `notes`, `themes`,
+ * `series`, `occasion`, `location` and `references`; the `date`, `church` and `town`
+ * of its preaching; and what the review should point out (see `noteOn`), among it
+ * `alternatives`: `{title, date, passage}`, each null unless strong clues disagree.
  */
-export function readSermonText(source, {name, isMarkdown = false} = {}) {
+export function readSermonText(source, options = {}) {
+  const {name, isMarkdown = false, isMarked = isMarkdown} = options;
+  const {styledTitle, leftOut = []} = options;
   const text = tidyText(source, isMarkdown).trimStart();
   if (!text) {
     throw importError('empty', 'empty');
   }
-  const facts = noFacts();
-  const {kept, rest} = readFrontMatter(text, facts);
-  const body = withoutBlankEdges(readHeadingLines(rest, facts, isMarkdown));
-  const manuscript = kept ? `${kept}\n\n${body}`.trimEnd() : body;
+  const facts = noFacts(!name);
+  const rest = readFrontMatter(text, facts);
+  const {text: unmarked, asides = []} = isMarkdown
+    ? withoutMarkup(rest)
+    : {text: rest};
+  const lines = readHeadingLines(unmarked, facts, {isMarked, styledTitle});
+  readDocumentClues(options, facts);
+  const path = name ? readPath(name, facts) : null;
+  if (!facts.titles.length) {
+    addTitle(facts, 'filler', text.split('\n', 1)[0].trim());
+  }
+
+  const {title, otherTitle, isTitleGuessed, mentions} = chooseTitle(
+    facts.titles,
+  );
+  for (const {found, reference} of mentions) {
+    if (found) {
+      addDate(facts, 'mention', found);
+    } else {
+      addPassages(facts, 'inTitle', [reference]);
+    }
+  }
+  const {date, unclearDate, otherDate} = chooseDate(facts.dates);
+  takeHeadingLines(lines, facts, {title, date});
+  const {manuscript, closing} = splitClosingNotes(
+    withoutBlankEdges(withoutTakenLines(unmarked, lines)),
+  );
+  const fields = {
+    title,
+    date,
+    summary: facts.summary ?? '',
+    series: facts.series ?? null,
+    occasion: facts.occasion ?? facts.churchDay ?? null,
+    ...placeOf(facts, title),
+  };
+  const ownNotes = paragraphs(leftoverLines(facts.removed, fields), closing);
+  const notes = paragraphs(
+    ownNotes,
+    ...asides,
+    ...leftOut.map((part) => part.text),
+  );
   if (isLongerThan(manuscript, LIMITS.manuscript)) {
     throw manuscriptTooLong();
   }
-  const title = facts.title ?? lastResortTitle(name, text);
-  const headingDate = facts.date ?? facts.lineDate ?? facts.fileDate;
-  return {
-    title,
+  if (isLongerThan(notes, LIMITS.notes)) {
+    throw new AppError('too_large', t('importing.notesTooLong'));
+  }
+  const {otherPassage, ...passages} = chooseReferences(
+    facts,
     manuscript,
-    ...chooseDate({headingDate, name, title}),
+    paragraphs(fields.summary, ownNotes),
+  );
+  return {
+    ...fields,
+    ...passages,
+    folderSeries:
+      path?.folderSeries &&
+      !titleKey(path.folderSeries).includes(titleKey(title))
+        ? path.folderSeries
+        : null,
+    isAside: path?.isAside ?? false,
+    manuscript,
+    notes,
     themes: distinctThemes(facts.themes),
-    series: facts.series ?? null,
-    occasion: facts.occasion ?? null,
-    location: facts.location ?? null,
-    ...proposeReferences({...facts, title, name}, body, kept),
+    unclearDate,
+    isTitleGuessed,
+    leftOutNotes: leftOut.map(({note}) => note),
+    alternatives: {title: otherTitle, date: otherDate, passage: otherPassage},
   };
 }

@@ -5,7 +5,7 @@ import {isInLibrary} from '../../data/database/imports/copies.js';
 import {useLibrary} from '../../data/store/LibraryContext.js';
 import {readSermonFile, readSermonText} from '../../logic/import/index.js';
 import {readListedFile} from '../../logic/import/listFiles.js';
-import {withPrimary} from '../../logic/import/proposeReferences.js';
+import {withPrimary} from '../../logic/import/clues/chooseReferences.js';
 import {sermonFields, settledDate} from '../../logic/import/sermonFields.js';
 import {surroundingWords} from '../../logic/import/surroundingWords.js';
 

@@ -1,8 +1,8 @@
 import {LIMITS} from '../../contract/limits.js';
 import {fieldNamed} from './fieldNames.js';
-import {plainLine} from './titles.js';
+import {plainLine} from './plainLine.js';
 
-const MOST_LINES = 24;
+const MOST_LINES = 30;
 const DECORATION = /^[-=_*~#+%—–•\u200B ]+$/;
 const PICTURE_OR_COMMENT = /^(?:!\[.*[)\]]|<!--.*-->)$/;
 const LABELLED =
@@ -18,7 +18,7 @@ function gapsIn(line) {
   return [...line.matchAll(NEXT_LABEL)].filter(({1: label, index}) =>
     startsWithField
       ? fieldNamed(label)
-      : ['date', 'text'].includes(fieldNamed(label)) &&
+      : ['date', 'preached', 'text'].includes(fieldNamed(label)) &&
         /\d/.test(line.slice(index)),
   );
 }
@@ -50,7 +50,7 @@ function readPart({raw, start, end, next}, previous, isMarkdown) {
     plain,
     label,
     isDecoration,
-    hasWords: !isDecoration && !(isMarkdown && PICTURE_OR_COMMENT.test(raw)),
+    hasWords: !isDecoration && !PICTURE_OR_COMMENT.test(raw),
     followsClosely: start === previous?.next,
     field: label && fieldNamed(label),
     value: value?.trim(),

@@ -1,11 +1,12 @@
 import {parseDocument} from 'yaml';
+import {addField} from './facts.js';
 import {fieldNamed} from './fieldNames.js';
-import {takeField} from './takeField.js';
 
 const OPENING = /^(?:-{3}|\+{3})[ \t]*\n/;
 const CLOSING = /^(?:-{3,}|\.{3}|\+{3})[ \t]*$/m;
 const FIELD = /^ ?["']?(\p{L}[\p{L}\p{N} _-]{0,40})["']?[:=](.*)$/u;
 const NEEDS_YAML = /^["'[{|>]|\n/;
+const SIMPLY_QUOTED = /^"[^"\\\n]*"$|^'[^'\n]*'$/;
 const NOTHING = /^(?:null|~)?$/;
 const LONGEST_BLOCK = 50_000;
 
@@ -35,7 +36,9 @@ const looseValues = (source) =>
 function valuesOf(source) {
   const text = source.trim();
   const isYaml = NEEDS_YAML.test(text) || /^\s*\n/.test(source);
-  const yaml = isYaml && !/^\s*- #|^\[#/m.test(text) && yamlValues(source);
+  const yaml = SIMPLY_QUOTED.test(text)
+    ? [text.slice(1, -1)]
+    : isYaml && !/^\s*- #|^\[#/m.test(text) && yamlValues(source);
   return (yaml || looseValues(withoutComment(source)))
     .map((value) => value.replace(/\s+/g, ' ').trim())
     .map((value) => value.replace(/^\[\[([^[\]#]+)\]\]$/, '$1'))
@@ -59,7 +62,7 @@ function splitFields(block) {
 
 /**
  * Reads front matter into `facts`, a field at a time, so that one broken field
- * spoils no other. Returns the lines that were not understood, and the rest.
+ * spoils no other. Returns the text after it.
  */
 export function readFrontMatter(text, facts) {
   const start = OPENING.exec(text)?.[0].length;
@@ -68,19 +71,15 @@ export function readFrontMatter(text, facts) {
   // A title between two rules looks the same, apart from having no fields.
   const first = fields.find(({lines}) => !lines[0].startsWith('#'));
   if (!first?.label) {
-    return {kept: '', rest: text};
+    return text;
   }
-  const kept = fields.filter(({label, source}) => {
-    const values = label && valuesOf(source);
-    return (
-      !values || (values.length && !takeField(facts, fieldNamed(label), values))
-    );
-  });
-  return {
-    kept: kept
-      .flatMap(({lines}) => lines)
-      .join('\n')
-      .trimEnd(),
-    rest: text.slice(start + closing.index + closing[0].length),
-  };
+  for (const {label, source, lines} of fields) {
+    const written = lines.join('\n').trimEnd();
+    const values = label ? valuesOf(source) : [written];
+    if (values.length) {
+      const field = label && fieldNamed(label);
+      addField(facts, {field, values, written, isFrontMatter: true});
+    }
+  }
+  return text.slice(start + closing.index + closing[0].length);
 }

@@ -1,0 +1,179 @@
+import {LIMITS} from '../../contract/limits.js';
+import {
+  addReferences,
+  bookByCode,
+  findReferences,
+  parseReferences,
+  referencesOverlap,
+} from '../../scripture/index.js';
+import {byWeight, rank, rivalOf} from './weigh.js';
+
+// A sermon's text, quoted in full, ends with the first paragraph or about this far in.
+const OPENING_LENGTH = 1500;
+// A preacher may tell a story first, but names the text among the first few passages.
+const MENTIONS_WEIGHED = 8;
+const LATEST_ANNOUNCEMENT = 6000;
+const NARROWING_REACH = 500;
+const BONUS_PER_RETURN = 6;
+const MOST_RETURNS = 5;
+const GOSPELS = ['MAT', 'MRK', 'LUK', 'JHN'];
+
+const CALLED_TEXT =
+  /\b(?:(?:our|my|sermon|today['’]s|morning['’]s|evening['’]s) (?:text|passage)|(?:text|passage) (?:for )?(?:today|this|tonight)|the text is)\b(?!.*\bnot\b)[^.?!\n]*$/i;
+const CALLED_TEXT_AFTER =
+  /^[^.?!\n]{0,12}\b(?:sermon|is (?:our|my|the)) text\b/i;
+const ANNOUNCED =
+  /\b(?:turn(?:ing)?|open|bibles?|read(?:ings?)?|lessons?|gospel|today|tonight|this (?:morning|evening))\b[^.?!\n]*$/i;
+const ENDS_QUOTATION = /(?:^|\n|["”*_] ?|[-–—]) *(?:> *)?[([]?(?:St\.? )?$/;
+const LOOKS_BACK = /\b(?:last|next) (?:week|sunday|time)\b[^.?!\n]*$/i;
+const VERSES =
+  /\b(?:verses|vv\.?) (\d{1,3}) ?(?:[-–]|to|through|thru|and) ?(?:verse )?(\d{1,3})\b|\b(?:begin|start|pick)[a-z ]{0,12} (?:at|in|with|from) verse (\d{1,3})\b/i;
+const ADDRESS_BEFORE = /(?:\/\/|\]\(|www\.)\S*$/;
+const ADDRESS_AFTER = /^\S*\.(?:jpe?g|png|gif|webp|svg|mp[34]|pdf|html?)\b/i;
+
+export const withPrimary = (references, primary) => {
+  const main = primary ?? references.find(({book_code}) => book_code);
+  return references.map((reference) => ({
+    ...reference,
+    is_primary: reference === main,
+  }));
+};
+
+const before = (text, {start}, length) =>
+  text.slice(Math.max(0, start - length), start);
+const after = (text, {end}, length) => text.slice(end, end + length);
+
+/** The references in `text`, apart from those in a link's address or a picture's name. */
+function citedIn(text) {
+  const isCited = (found) =>
+    (/[\s(]/.test(text[found.start - 1] ?? ' ') &&
+      /^\W?(?:\s|$)/.test(after(text, found, 2))) ||
+    !(
+      ADDRESS_BEFORE.test(before(text, found, 200)) ||
+      ADDRESS_AFTER.test(after(text, found, 100))
+    );
+  return text ? findReferences(text).filter(isCited) : [];
+}
+
+const inOneChapter = (one, other) =>
+  one.book_code === other.book_code && one.chapter === other.chapter;
+
+function sourceOf(mention, body, isFirst) {
+  const lead = before(body, mention, 90);
+  if (LOOKS_BACK.test(lead)) {
+    return 'mention';
+  }
+  if (
+    CALLED_TEXT.test(lead) ||
+    CALLED_TEXT_AFTER.test(after(body, mention, 40))
+  ) {
+    return 'calledText';
+  }
+  const isOpening = isFirst && mention.start < OPENING_LENGTH;
+  if (isOpening && ENDS_QUOTATION.test(lead)) {
+    return 'underQuotation';
+  }
+  if (mention.start < LATEST_ANNOUNCEMENT && ANNOUNCED.test(lead)) {
+    return 'announced';
+  }
+  return isFirst ? 'firstMention' : 'mention';
+}
+
+/** "Open Exodus 13. We are in verses 17 to 22" is Exodus 13:17-22. */
+function narrowed(chapter, found, body) {
+  if (chapter.verse_start || chapter.chapter_end) {
+    return chapter;
+  }
+  const next = found.find(
+    (one) =>
+      one.start > chapter.start &&
+      (one.verse_start || !inOneChapter(one, chapter)),
+  );
+  const reach = Math.min(NARROWING_REACH, (next?.start ?? 1e9) - chapter.end);
+  const [, from, to, start] = VERSES.exec(after(body, chapter, reach)) ?? [];
+  if (from ?? start) {
+    const book = bookByCode(chapter.book_code);
+    const last = to ?? book.verses[chapter.chapter - 1];
+    const [verses] = parseReferences(
+      `${book.name} ${chapter.chapter}:${from ?? start}-${last}`,
+    );
+    return verses.book_code ? verses : chapter;
+  }
+  const isRange = next?.verse_end && inOneChapter(next, chapter);
+  return isRange && next.start - chapter.end < NARROWING_REACH * 3
+    ? next
+    : chapter;
+}
+
+function weighPassages(named, found, body) {
+  const inProse = found.slice(0, MENTIONS_WEIGHED).map((value, index) => ({
+    source: sourceOf(value, body, index === 0),
+    value,
+  }));
+  // Of several passages under one label, the first is the text.
+  const isLater = ({source}, index) =>
+    ['label', 'title', 'line'].includes(source) &&
+    named
+      .slice(0, index)
+      .some((one) => one.source === source && one.value.book_code);
+  const clues = [
+    ...named.filter((clue, index) => !isLater(clue, index)),
+    ...inProse,
+  ]
+    .filter(({value}) => value.book_code)
+    .slice(0, MENTIONS_WEIGHED * 4)
+    .map(({source, value}) => {
+      const returns = found.filter((one) => inOneChapter(one, value)).length;
+      const isGospel =
+        source === 'reading' && GOSPELS.includes(value.book_code);
+      return {
+        source: isGospel ? 'gospel' : source,
+        value,
+        bonus: Math.min(returns, MOST_RETURNS) * BONUS_PER_RETURN,
+      };
+    });
+  return rank('passage', clues, referencesOverlap);
+}
+
+/**
+ * The sermon's passages, each once, with the main one first. `otherPassage` is a
+ * label that another strong clue gives. `isTextUnnamed` says that the main one is
+ * only a passing mention. `unreadText` is a named text that is no passage.
+ */
+export function chooseReferences({passages, unreadText}, body, notes) {
+  const found = citedIn(body);
+  const ranked = weighPassages(passages, found, body);
+  const [best] = ranked;
+  const isInProse = found.includes(best?.value);
+  const main = isInProse ? narrowed(best.value, found, body) : best?.value;
+  const named = byWeight('passage', passages)
+    .filter(({source}) => source !== 'chapterInName')
+    .map(({value}) => value);
+  // A reading that cannot be linked keeps its place ahead of the main passage.
+  const leading = named.slice(0, Math.max(0, named.indexOf(main)));
+  const all = addReferences(
+    [],
+    [
+      ...leading.filter(({book_code}) => !book_code),
+      ...(main ? [main] : []),
+      ...named,
+      ...found.filter((one) => one !== best?.value),
+      ...citedIn(notes),
+    ],
+  );
+  const rival = best && rivalOf(ranked, referencesOverlap);
+  const isAmongText = ({value}) =>
+    passages.some(
+      (one) =>
+        one.source === best.source && referencesOverlap(one.value, value),
+    );
+  const openingEnd = Math.max(OPENING_LENGTH, body.indexOf('\n\n'));
+  return {
+    references: withPrimary(all.slice(0, LIMITS.referencesPerSermon)),
+    unlinkedCount: Math.max(0, all.length - LIMITS.referencesPerSermon),
+    otherPassage: (rival && !isAmongText(rival) && rival.value.label) || null,
+    isTextUnnamed:
+      /mention/i.test(best?.source) && best.value.start > openingEnd,
+    unreadText: (best?.source !== 'label' && unreadText) || null,
+  };
+}

@@ -1,0 +1,87 @@
+const anyOf = (words) => `(?:${words.trim().split(/\s+/).join('|')})`;
+const whole = (pattern, flags = 'iu') => new RegExp(`^(?:${pattern})$`, flags);
+
+const FILLER_WORD = anyOf(`an? the my for of on from and sermons? homil(?:y|ies)
+  messages? reflection talk notes? outline manuscript transcript(?:ion)? text
+  recording audio video draft final revised edited formatted raw full copy new
+  untitled document doc file index scan img microsoft sunday morning evening
+  worship service am pm no v version`);
+const SECTION = anyOf(`intro(?:duction)? opening(?:\\sprayer)? welcome
+  scriptures?(?:\\sreadings?)? (?:bible\\s)?readings? announcements
+  (?:sermon\\s)?summary overview contents (?:big|main)\\s(?:idea|point)
+  key\\spoints point(?:\\s\\w+)? illustration application conclusion question`);
+const GREETING =
+  anyOf(`good\\s(?:morning|afternoon|evening)(?:$|[,.!]|\\s(?:church|every|all|to))
+  dear(?:ly)?\\s(?:friends|beloved|brothers|sisters|people|saints|church)
+  (?:my\\s)?brothers\\sand\\ssisters let\\sus\\spray\\W*$ let['’]s\\spray
+  in\\sthe\\sname\\sof\\s(?:the\\sfather|god) may\\sthe\\swords
+  grace,?\\s(?:mercy,?\\s)?(?:and|&)\\speace\\s(?:be|to|from) hello\\b`);
+
+const NTH = `(?:\\d\\d?(?:st|nd|rd|th)?|last|(?:twenty|thirty)?[- ]?${anyOf(
+  'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth \\w+teenth twentieth thirtieth',
+)})`;
+const SEASON = anyOf(`advent christmas epiph(?:any)? lent easter pent(?:ecost)?
+  trinity proper ordinary(?:\\stime)?`);
+const FEAST = anyOf(`palm passion easter trinity pentecost reformation ascension
+  transfiguration christmas all\\ssaints['’]? ash maundy good christ\\sthe\\sking`);
+const CHURCH_DAY = `(?:the )?(?:${NTH} ?(?:sunday )?(?:(?:in|of|after|before) )?(?:the )?${SEASON}|${SEASON} ?(?:\\d\\d?|[ivx]{1,4})|${FEAST} (?:sunday|wednesday|thursday|friday|eve|vigil)|(?:easter|christmas|ascension|all saints['’]?) day)(?:[ ,(]{0,3}(?:year )?[abc]\\)?)?(?: \\d{4})?`;
+
+const NAME = "\\p{Lu}[\\p{L}.'’-]*";
+const OFFICE =
+  anyOf(`Rev(?:d|erend)?\\.? REV\\.? Fr\\.? Dr\\.? Mrs?\\.? Ms\\.? Pastor
+  PASTOR Bishop Canon Deacon Elder`);
+const BY =
+  '(?:(?:A )?(?:[Ss]ermon|[Hh]omily) )?(?:[Pp]reached |[Dd]elivered )?by';
+const PERSON = `(?:(?:${BY}|By) )?(?:(?:[Tt]he )?(?:Very |Rt\\.? |Right )?(?:${OFFICE} ){1,3}|(?:\\p{Lu}\\. ){1,3})${NAME}(?: ${NAME}){0,3}(?:, [\\p{L}. ]{2,30})?|${BY} ${NAME}(?: ${NAME}){1,3}`;
+
+const DENOMINATION = anyOf(`baptist methodist presbyterian lutheran anglican
+  episcopal catholic orthodox reformed evangelical congregational pentecostal
+  mennonite united uniting community free christian bible memorial parish`);
+const BUILDING = anyOf(`church chapel cathedral parish tabernacle abbey minster
+  kirk basilica urc umc ucc`);
+// "The Praying Church" and "Why Church" are titles.
+const NOT_A_NAME =
+  '(?!(?:an?|the|be|why|what|my|your|this|one|for|in|to|at|and|is|go|do|early|true|[a-z]{2,}(?<!k|spr|liv|cross)ing) )';
+const WORD = "[\\p{L}.'’&-]+";
+const CHURCH = `(?:${anyOf('(?:a\\s)?(?:sermon\\s)?(?:preached|recorded|given|delivered)\\s(?:at|for) at')} )?(?<church>${[
+  `(?:${WORD} ){1,4}${DENOMINATION} (?:${BUILDING}|fellowship|assembly|cent(?:er|re))(?: (?:of|in|at) ${WORD}(?: ${WORD}){0,2})?`,
+  `${NOT_A_NAME}(?:(?!(?:the|a|in|of|for|to|and|is) )${WORD} ){1,4}${BUILDING}(?: (?:of|in|at) ${WORD}(?: ${WORD}){0,2})?`,
+  `(?:the )?(?:church|cathedral|chapel|parish) of (?:st|saint|our lady|the holy)\\b[^,]{0,40}`,
+  `(?:st\\.?|saint) \\p{L}+['’]s(?: ${DENOMINATION})?`,
+  `first ${DENOMINATION}`,
+].join('|')})(?: \\([^)]{1,40}\\))?(?:, (?<town>[^\\d]{2,60}))?`;
+
+const CHURCH_NAME = whole(CHURCH);
+const CONTACT =
+  /https?:\/\/|www\.|\w@\w|\d{3}[-. )]{1,2}\d{3}[-. ]\d{4}|^\d+ (?:[\p{L}.]+ ){1,3}(?:st|street|ave|avenue|rd|road|drive|blvd|lane)\b\.?(?:,|$)|, [A-Z]{2} \d{5}|^©/iu;
+
+/** `{church, town}` if `text` reads as a church's name, such as "Hill Chapel, Leeds". */
+export function churchIn(text) {
+  const {church, town = ''} = CHURCH_NAME.exec(text)?.groups ?? {};
+  // A name has capitals where a sentence has none.
+  return church && !/(?:^| )(?!(?:of|the|in|at|and) )\p{Ll}/u.test(church)
+    ? {church, town}
+    : null;
+}
+
+const KINDS = Object.entries({
+  page: whole('(?:page |p\\. ?)?[-–( ]*\\d{1,3}(?: of \\d+)?[-–). ]*'),
+  filler: whole(`(?:${FILLER_WORD}(?![a-z])[\\d #.:()-]*){1,6}`),
+  section: whole(`(?:[\\dIVX]{1,4}[.)] )?${SECTION}[.:]?|.{1,40}:`),
+  greeting: new RegExp(`^${GREETING}`, 'i'),
+  churchDay: whole(CHURCH_DAY),
+  church: {test: churchIn},
+  person: whole(PERSON, 'u'),
+  contact: CONTACT,
+  translation: whole(
+    '\\(?(?:[NT]?KJV|N?RSV(?:ue)?|ESV|T?NIV|NLT|NASB|H?CSB|CEB|NABRE)\\d{0,4}\\)?',
+    '',
+  ),
+});
+const LONGEST_PART = 120;
+
+/** What a piece of a heading is: one of KINDS, or else 'words', which may be a title. */
+export function kindOf(text) {
+  const start = text.slice(0, LONGEST_PART);
+  return KINDS.find(([, pattern]) => pattern.test(start))?.[0] ?? 'words';
+}
