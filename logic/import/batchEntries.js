@@ -29,6 +29,8 @@ export const entryFor = (proposal) => ({
   unclear_date: proposal.unclearDate,
   passage: proposal.references[0]?.label,
   details: {
+    summary: proposal.summary,
+    notes: proposal.notes,
     themes: proposal.themes,
     series: proposal.series,
     occasion: proposal.occasion,

@@ -12,7 +12,9 @@ export const settledDate = (date, unclearDate, dateOrder) =>
 /** A proposed sermon under the library's own field names, as the Editor and addSermons take it. */
 export const sermonFields = (proposal) => ({
   title: proposal.title,
+  summary: proposal.summary,
   manuscript: proposal.manuscript,
+  notes: proposal.notes,
   themes: proposal.themes,
   references: proposal.references,
   series: proposal.series,

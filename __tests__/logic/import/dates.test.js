@@ -56,7 +56,7 @@ describe("a sermon's date", () => {
     const text = 'Risen\nDate: 03/04/2019';
     expect(readSermonText(text)).toMatchObject({
       date: null,
-      manuscript: 'Date: 03/04/2019',
+      notes: 'Date: 03/04/2019',
       unclearDate: {
         written: '03/04/2019',
         readings: {dayFirst: '2019-04-03', monthFirst: '2019-03-04'},

@@ -139,19 +139,19 @@ ${PROSE}`);
     });
   });
 
-  test('what is not understood stays, and does not name the main passage', () => {
+  test('what is not understood goes to the notes, and does not name the main passage', () => {
     const kept =
-      'summary: Unlike Genesis 1:1\ndate: Easter\nscripture: Hezekiah 3:1';
+      'aside: Unlike Genesis 1:1\ndate: Easter\nscripture: Hezekiah 3:1';
     const sermon = readMarkdown(`---\ntitle: Grace\n${kept}\n---\n${PROSE}`);
-    expect(sermon.manuscript).toBe(`${kept}\n\n${PROSE}`);
+    expect(sermon).toMatchObject({manuscript: PROSE, notes: kept});
     expect(labelsOf(sermon)).toEqual(['Romans 8:28', 'Genesis 1:1']);
   });
 
-  test('a value past its limit stays in the manuscript', () => {
+  test('a value past its limit goes to the notes', () => {
     const field = `series: ${'long '.repeat(50)}end`;
     expect(readMarkdown(`---\ntitle: Grace\n${field}\n---`)).toMatchObject({
       series: null,
-      manuscript: field,
+      notes: field,
     });
   });
 });
@@ -171,15 +171,27 @@ describe('heading lines', () => {
   });
 
   test.each([
-    'Text: John 3:16 (NIV)',
     'Text: John 3:16 "For God so loved"',
-    'Date: 6 April 2014, evening',
-    'Preacher: A. Visitor',
     'Place: where you are now is where God meets you.',
+    'Question: who is my neighbour',
+    'Psalm 23',
   ])('%j stays in the manuscript', (line) => {
     expect(readSermonText(`Grace\n${line}\n\n${PROSE}`)).toMatchObject({
       manuscript: `${line}\n\n${PROSE}`,
       location: null,
+    });
+  });
+
+  test.each([
+    'Text: John 3:16 (NIV)',
+    'Date: 6 April 2014, evening',
+    'Preacher: A. Visitor',
+    'Rev. Dr. A. Visitor',
+    'Hymns: 23, 100',
+  ])('%j goes to the notes', (line) => {
+    expect(readSermonText(`Grace\n${line}\n\n${PROSE}`)).toMatchObject({
+      manuscript: PROSE,
+      notes: line,
     });
   });
 
@@ -200,15 +212,20 @@ describe('heading lines', () => {
   });
 
   test.each([
-    ['Preacher: A. Visitor | Series: Elijah', 'Preacher: A. Visitor'],
-    ['Series: Elijah\tPreacher: A. Visitor', 'Preacher: A. Visitor'],
-    ['By: Al\tSeries: Elijah\tBy: Jo\nAmen', 'By: Al\nBy: Jo\nAmen'],
-    ['Series:\nIntroduction', 'Series:\nIntroduction'],
-  ])('of %j, the manuscript keeps %j', (lines, kept) => {
-    expect(readSermonText(`Grace\n${lines}\n\n${PROSE}`).manuscript).toBe(
-      `${kept}\n\n${PROSE}`,
-    );
-  });
+    ['Preacher: A. Visitor | Series: Elijah', '', 'Preacher: A. Visitor'],
+    ['Series: Elijah\tPreacher: A. Visitor', '', 'Preacher: A. Visitor'],
+    ['By: Al\tSeries: Elijah\tBy: Jo\nAmen', 'Amen', 'By: Al\nBy: Jo'],
+    ['Series:\nIntroduction', 'Series:\nIntroduction', ''],
+    ['Series: Elijah\nOrganist: Jo', '', 'Organist: Jo'],
+  ])(
+    'of %j, the manuscript keeps %j and the notes %j',
+    (lines, kept, notes) => {
+      expect(readSermonText(`Grace\n${lines}\n\n${PROSE}`)).toMatchObject({
+        manuscript: `${kept}\n\n${PROSE}`.trim(),
+        notes,
+      });
+    },
+  );
 
   test('a named text that is no passage is pointed out', () => {
     const noteFor = (lines) =>

@@ -81,7 +81,10 @@ function readField(line, next, facts) {
   if (!value || !suits(field, value)) {
     return !line.value;
   }
-  const written = isPair ? `${line.plain} ${value}` : line.plain;
+  const written = (isPair ? `${line.plain} ${value}` : line.plain).replace(
+    /\s+/g,
+    ' ',
+  );
   addField(facts, {field, values: [value], written});
   line.isField = true;
   line.isTaken = !quotesItsText({field, value});

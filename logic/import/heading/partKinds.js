@@ -1,11 +1,13 @@
 const anyOf = (words) => `(?:${words.trim().split(/\s+/).join('|')})`;
 const whole = (pattern, flags = 'iu') => new RegExp(`^(?:${pattern})$`, flags);
 
-const FILLER_WORD = anyOf(`an? the my for of on from and sermons? homil(?:y|ies)
-  messages? reflection talk notes? outline manuscript transcript(?:ion)? text
-  recording audio video draft final revised edited formatted raw full copy new
-  untitled document doc file index scan img microsoft sunday morning evening
-  worship service am pm no v version`);
+// "Sunday Morning Sermon" and "Final draft 2" say nothing, but "Morning" may be a title.
+const FILLER =
+  anyOf(`sermons? homil(?:y|ies) messages? reflection notes? outline
+  manuscript transcript(?:ion)? text recording audio video draft final copy untitled
+  document doc file index scan img metadata sunday`);
+const BESIDE_FILLER = anyOf(`an? the my for of on from and new revised edited
+  formatted raw full microsoft morning evening worship service am pm no v version`);
 const SECTION = anyOf(`intro(?:duction)? opening(?:\\sprayer)? welcome
   scriptures?(?:\\sreadings?)? (?:bible\\s)?readings? announcements
   (?:sermon\\s)?summary overview contents (?:big|main)\\s(?:idea|point)
@@ -66,7 +68,9 @@ export function churchIn(text) {
 
 const KINDS = Object.entries({
   page: whole('(?:page |p\\. ?)?[-–( ]*\\d{1,3}(?: of \\d+)?[-–). ]*'),
-  filler: whole(`(?:${FILLER_WORD}(?![a-z])[\\d #.:()-]*){1,6}`),
+  filler: whole(
+    `(?=.*\\b${FILLER}(?![a-z]))(?:(?:${FILLER}|${BESIDE_FILLER})(?![a-z])[\\d #.:()-]*){1,6}`,
+  ),
   section: whole(`(?:[\\dIVX]{1,4}[.)] )?${SECTION}[.:]?|.{1,40}:`),
   greeting: new RegExp(`^${GREETING}`, 'i'),
   churchDay: whole(CHURCH_DAY),
