@@ -132,7 +132,7 @@ test('Back keeps pasted text, and asks before losing it', async () => {
 test('a ZIP is reviewed, corrected, kept over a restart, imported and undone', async () => {
   const zip = makeZip({
     'a.txt': 'Risen\nDate: 03/04/2019\nText: John 20',
-    'b.md': '# Untitled\n\nNo passage',
+    'b.md': '# Unnamed\n\nNo passage',
     'c.txt': 'Notices',
     'copy of a.txt': 'Risen\nDate: 03/04/2019\nText: John 20',
     'd.txt': WESTERN,
@@ -146,7 +146,7 @@ test('a ZIP is reviewed, corrected, kept over a restart, imported and undone', a
   await press('Use this encoding');
   await screen.findByRole('button', {name: 'Import 4 sermons'});
   await press('Notices', 'checkbox');
-  await press('Correct Untitled');
+  await press('Correct Unnamed');
   await fill('Title', 'Hope');
   await press('Close');
   await screen.findByRole('button', {name: 'Discard changes'});
