@@ -66,6 +66,7 @@ export default function ManuscriptWriter(props) {
         multiline
         autoFocus={!part.text}
         disableFullscreenUI
+        importantForAutofill="no"
         defaultValue={part.text}
         onChangeText={type}
         placeholder={t('sermonEditor.manuscript.placeholder')}
