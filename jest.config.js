@@ -14,6 +14,12 @@ const compiledPackages = [
   'uuid',
   'yaml',
   'entities',
+  'htmlparser2',
+  'dom[a-z-]+',
+  'saxen',
+  '@libpdf',
+  '@noble',
+  '@scure',
   'cookie',
   'content-disposition',
 ];

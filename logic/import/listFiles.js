@@ -1,7 +1,8 @@
 import {AppError} from '../contract/AppError.js';
 import {LIMITS} from '../contract/limits.js';
-import {checkFile, isSystemFile, isZip} from './fileKinds.js';
+import {isSystemFile, isZip} from './fileKinds.js';
 import {importError, tooManyBytes} from './importError.js';
+import {checkFile} from './readers/formats.js';
 import {listZip, tooManyFiles} from './zip/listZip.js';
 import {unpackEntry} from './zip/unpackEntry.js';
 

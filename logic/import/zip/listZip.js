@@ -15,6 +15,12 @@ const EXTRA_64 = 1;
 const SEE_EXTRA_64 = 0xffffffff;
 // Room for the folders and hidden twins that come with the most files allowed.
 const LARGEST_DIRECTORY = LIMITS.importFiles * 2000;
+const EXTRA_UNICODE_NAME = 0x7075;
+// Windows wrote names in the DOS code page. This is 850, which has the accented
+// letters of America's 437 in the same places. No text decoder knows either.
+const DOS_LETTERS =
+  'ÇüéâäàåçêëèïîìÄÅÉæÆôöòûùÿÖÜø£Ø×ƒáíóúñÑªº¿®¬½¼¡«»░▒▓│┤ÁÂÀ©╣║╗╝¢¥┐└┴┬├─┼ãÃ╚╔╩╦╠═╬¤ðÐÊËÈıÍÎÏ┘┌█▄¦Ì▀ÓßÔÒõÕµþÞÚÛÙýÝ¯´\xAD±‗¾¶§÷¸°¨·¹³²■\xA0';
+const utf8 = new TextDecoder('utf-8', {fatal: true});
 
 const damagedZip = () => importError('unreadable', 'damagedZip');
 
@@ -52,25 +58,41 @@ async function locateDirectory({size, read}) {
   return {offset: uint64(end, 48), length: uint64(end, 40)};
 }
 
-function widenSizes(entry, extras) {
-  let at = 0;
-  for (const field of ['size', 'packedSize', 'offset']) {
-    if (entry[field] === SEE_EXTRA_64) {
-      if (at === 0) {
-        while (extras.getUint16(at, true) !== EXTRA_64) {
-          at += 4 + extras.getUint16(at + 2, true);
-        }
-        at += 4;
-      }
-      entry[field] = uint64(extras, at);
-      at += 8;
+function findExtra(extras, id) {
+  const view = viewOf(extras);
+  for (let at = 0; at + 4 <= extras.length;) {
+    const end = at + 4 + view.getUint16(at + 2, true);
+    if (view.getUint16(at, true) === id) {
+      return extras.subarray(at + 4, end);
     }
+    at = end;
+  }
+  return extras.subarray(0, 0);
+}
+
+function widenSizes(entry, extras) {
+  ['size', 'packedSize', 'offset']
+    .filter((field) => entry[field] === SEE_EXTRA_64)
+    .forEach((field, index) => {
+      entry[field] = uint64(viewOf(findExtra(extras, EXTRA_64)), index * 8);
+    });
+}
+
+// A Mac writes UTF-8 without setting the flag that says so, so the flag is no help.
+function readName(name, extras) {
+  const unicode = findExtra(extras, EXTRA_UNICODE_NAME).subarray(5);
+  try {
+    return utf8.decode(unicode.length ? unicode : name);
+  } catch {
+    return Array.from(
+      name,
+      (byte) => DOS_LETTERS[byte - 128] ?? String.fromCharCode(byte),
+    ).join('');
   }
 }
 
 function readEntries(directory) {
   const view = viewOf(directory);
-  const names = new TextDecoder();
   const entries = [];
   for (let at = 0; at < directory.length;) {
     if (view.getUint32(at, true) !== ENTRY.signature) {
@@ -78,18 +100,18 @@ function readEntries(directory) {
     }
     const nameEnd = at + ENTRY.length + view.getUint16(at + 28, true);
     const extrasEnd = nameEnd + view.getUint16(at + 30, true);
+    const name = directory.subarray(at + ENTRY.length, nameEnd);
+    const extras = directory.subarray(nameEnd, extrasEnd);
     const entry = {
-      name: names
-        .decode(directory.subarray(at + ENTRY.length, nameEnd))
-        .replace(/\\/g, '/'),
+      name: readName(name, extras).replace(/\\/g, '/'),
       isLocked: view.getUint16(at + 8, true) % 2 === 1,
       method: view.getUint16(at + 10, true),
-      checksum: view.getUint32(at + 16, true),
+      checksum: view.getInt32(at + 16, true),
       packedSize: view.getUint32(at + 20, true),
       size: view.getUint32(at + 24, true),
       offset: view.getUint32(at + 42, true),
     };
-    widenSizes(entry, viewOf(directory.subarray(nameEnd, extrasEnd)));
+    widenSizes(entry, extras);
     entries.push(entry);
     at = extrasEnd + view.getUint16(at + 32, true);
   }

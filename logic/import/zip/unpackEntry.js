@@ -1,43 +1,39 @@
-import {crc32} from '@exodus/bytes/crc.js';
+import crc32 from 'crc-32';
 import {Inflate, inflateSync} from 'fflate';
+import {createPause} from '../createPause.js';
 import {importError} from '../importError.js';
 import {viewOf} from './listZip.js';
 
 const HEADER_LENGTH = 30;
 const STORED = 0;
 const DEFLATED = 8;
-// Deflate expands about 1,000 times at most, so one step overshoots by 16 MB at most.
-const STEP = 16 * 1024;
+// Deflate expands about 1,000 times at most, so one step makes 4 MB at most.
+const STEP = 4 * 1024;
+const PIECE = 64 * 1024;
+const SMALL_ENTRY = 256 * 1024;
 
 const damagedEntry = () => importError('unreadable', 'damagedEntry');
 
-function inflateInSteps(packed, size) {
-  const bytes = new Uint8Array(size);
-  let filled = 0;
-  const inflater = new Inflate((chunk) => {
-    // Throws as soon as the entry outgrows the size that it declared.
-    bytes.set(chunk, filled);
-    filled += chunk.length;
-  });
-  for (let at = 0; at < packed.length; at += STEP) {
-    inflater.push(packed.subarray(at, at + STEP), at + STEP >= packed.length);
-  }
-  return bytes.subarray(0, filled);
-}
-
-function inflate(packed, size) {
+function* inflateInSteps(packed, size) {
   try {
-    // One step needs no working buffers. The spare byte shows an entry that is too long.
-    return packed.length > STEP
-      ? inflateInSteps(packed, size)
-      : inflateSync(packed, {out: new Uint8Array(size + 1)});
+    if (size <= SMALL_ENTRY && packed.length <= STEP * 8) {
+      // This needs no working buffers. The spare byte shows an entry that is too long.
+      yield inflateSync(packed, {out: new Uint8Array(size + 1)});
+      return;
+    }
+    const chunks = [];
+    const inflater = new Inflate((chunk) => chunks.push(chunk));
+    for (let at = 0; at < packed.length; at += STEP) {
+      inflater.push(packed.subarray(at, at + STEP), at + STEP >= packed.length);
+      yield* chunks.splice(0);
+    }
   } catch {
     throw damagedEntry();
   }
 }
 
-/** The bytes of one of listZip's entries, whose `size` the caller has accepted. */
-export async function unpackEntry(archive, entry) {
+/** Hands `take` the bytes of one of listZip's entries, a piece at a time. */
+export async function unpackInSteps(archive, entry, take) {
   const {offset, packedSize, size, method} = entry;
   if (entry.isLocked) {
     throw importError('unreadable', 'lockedZip');
@@ -60,9 +56,32 @@ export async function unpackEntry(archive, entry) {
       header.getUint16(28, true),
     length: packedSize,
   });
-  const bytes = method === STORED ? packed : inflate(packed, size);
-  if (bytes.length !== size || crc32(bytes) !== entry.checksum) {
+  const chunks = method === STORED ? [packed] : inflateInSteps(packed, size);
+  let filled = 0;
+  let checksum = 0;
+  for (const chunk of chunks) {
+    if (filled + chunk.length > size) {
+      throw damagedEntry();
+    }
+    for (let at = 0; at < chunk.length; at += PIECE) {
+      const piece = chunk.subarray(at, at + PIECE);
+      checksum = crc32.buf(piece, checksum);
+      await take(piece, filled + at);
+    }
+    filled += chunk.length;
+  }
+  if (filled !== size || checksum !== entry.checksum) {
     throw damagedEntry();
   }
+}
+
+/** The whole of an entry whose `size` the caller has accepted. */
+export async function unpackEntry(archive, entry) {
+  const bytes = new Uint8Array(entry.size);
+  const pause = createPause();
+  await unpackInSteps(archive, entry, (piece, at) => {
+    bytes.set(piece, at);
+    return pause();
+  });
   return bytes;
 }

@@ -1,0 +1,264 @@
+import {normalizeEncoding} from '@exodus/bytes/encoding.js';
+import {Parser} from 'htmlparser2';
+import {createPause} from '../createPause.js';
+import {decodeText} from '../decodeText.js';
+import {importError} from '../importError.js';
+import {COUNTING, DEEPEST_LEVEL, spellNumber} from './shared/listMarkers.js';
+
+const STEP = 32 * 1024;
+const DEEPEST_NESTING = 5000;
+const LONGEST_STYLE_SHEET = 200_000;
+
+const names = (list) => new Set(list.split(' '));
+const BLOCKS = names(
+  'address article aside blockquote body caption center dd details div dl dt fieldset figcaption figure footer form h1 h2 h3 h4 h5 h6 header hr li main nav ol p pre section summary table td th tr ul',
+);
+const UNSEEN = names(
+  'audio button canvas iframe noscript object script select svg template textarea video xml',
+);
+const LOOKS = new Map([
+  ['b', {isBold: true}],
+  ['strong', {isBold: true}],
+  ['i', {isItalic: true}],
+  ['em', {isItalic: true}],
+  ['cite', {isItalic: true}],
+  ['s', {isStruck: true}],
+  ['strike', {isStruck: true}],
+  ['del', {isStruck: true}],
+  ['sup', {isRaised: true}],
+]);
+const CSS_LOOKS = [
+  [/font-weight:\s*(\w+)/i, 'isBold', /bold|[6-9]00/i],
+  [/font-style:\s*(\w+)/i, 'isItalic', /italic|oblique/i],
+  [/text-decoration[\w-]*:([^;]*)/i, 'isStruck', /line-through/i],
+  [/vertical-align:\s*(\w+)/i, 'isRaised', /super/i],
+];
+const META = new Map([
+  ['author', 'author'],
+  ['keywords', 'keywords'],
+  ['description', 'subject'],
+  ['created', 'created'],
+  ['date', 'created'],
+  ['article:published_time', 'created'],
+]);
+// A web page's furniture, where it lies outside the article.
+const AROUND_ARTICLE = new Map([
+  ['nav', 'menu'],
+  ['aside', 'menu'],
+  ['footer', 'header'],
+]);
+
+function lookOfCss(css) {
+  const look = {};
+  for (const [property, key, isOn] of CSS_LOOKS) {
+    const value = property.exec(css)?.[1];
+    if (value) {
+      look[key] = isOn.test(value);
+    }
+  }
+  const font = /font-family:\s*["']?([^;,"']+)/i.exec(css)?.[1];
+  return font ? {...look, font: font.trim()} : look;
+}
+
+// Google Docs and TextEdit put bold and italic in rules for single classes.
+function readClasses(sheet, classes) {
+  for (const rule of sheet.slice(0, LONGEST_STYLE_SHEET).split('}')) {
+    const [, name, css] = /^\s*\w*\.([\w-]+)\s*\{([^]*)/.exec(rule) ?? [];
+    if (name) {
+      classes.set(name, lookOfCss(css));
+    }
+  }
+}
+
+function decodePage(bytes, encoding) {
+  const start = String.fromCharCode(...bytes.subarray(0, 2048));
+  const label = /<(?:meta[^>]*charset|\?xml[^>]*encoding)=["']?([\w-]+)/i.exec(
+    start,
+  )?.[1];
+  return decodeText(bytes, encoding ?? (label && normalizeEncoding(label)));
+}
+
+function createHandlers(writer) {
+  const classes = new Map();
+  const outer = [];
+  // What holds inside the open element.
+  let place = {look: {}, format: {level: -1}};
+  let marker;
+  let hasText = false;
+  let isAfterSpace = true;
+
+  function endParagraph() {
+    if (hasText) {
+      writer.endParagraph({...place.format, marker});
+      marker = undefined;
+    }
+    hasText = false;
+    isAfterSpace = true;
+  }
+
+  function write(text) {
+    writer.write(text, place.look);
+    hasText = true;
+    isAfterSpace = /[ \n]/.test(text[text.length - 1]);
+  }
+
+  function gather(take) {
+    const pieces = [];
+    place.sink = pieces;
+    place.onEnd = () => take(pieces.join(''));
+  }
+
+  function setApart(kind) {
+    writer.enter(kind);
+    place.onEnd = writer.leave;
+  }
+
+  function setFormat(changes) {
+    place.format = {...place.format, ...changes};
+  }
+
+  function openList(attributes, isOrdered) {
+    setFormat({level: Math.min(place.format.level + 1, DEEPEST_LEVEL)});
+    const start = parseInt(attributes.start, 10);
+    place.list = isOrdered && {
+      next: Number.isNaN(start) ? 1 : start,
+      counting: COUNTING.get(attributes.type),
+    };
+  }
+
+  function openCell() {
+    setFormat({isInTable: true});
+    place.onEnd = writer.endCell;
+  }
+
+  const elements = new Map(
+    Object.entries({
+      title: () =>
+        gather((text) =>
+          writer.setProperty('title', text.replace(/\s+/g, ' ')),
+        ),
+      style: () => gather((sheet) => readClasses(sheet, classes)),
+      meta({name, property, content}) {
+        const key = META.get((name ?? property)?.toLowerCase());
+        if (key && (key !== 'created' || /^\d{4}-\d\d-\d\d/.test(content))) {
+          writer.setProperty(key, content);
+        }
+      },
+      br: () => hasText && write('\n'),
+      hr: () => writer.endParagraph({...place.format, isRule: true}),
+      img: () => writer.leaveOut('picture'),
+      pre: () => (place.keepsSpaces = true),
+      blockquote() {
+        place.isInArticle = true;
+        setFormat({isQuote: true});
+      },
+      article: () => (place.isInArticle = true),
+      main: () => (place.isInArticle = true),
+      ol: (attributes) => openList(attributes, true),
+      ul: (attributes) => openList(attributes, false),
+      li({value}) {
+        const {list, format} = place;
+        setFormat({level: Math.max(format.level, 0)});
+        marker = '-';
+        if (list) {
+          const number = parseInt(value, 10) || list.next;
+          marker = `${spellNumber(number, list.counting)}.`;
+          list.next = number + 1;
+        }
+        place.onEnd = () => (marker = undefined);
+      },
+      tr: () => (place.onEnd = writer.endRow),
+      td: openCell,
+      th: openCell,
+    }),
+  );
+
+  function takeLook(name, {style, class: classNames = '', face}) {
+    const ofClasses = classNames.split(' ').map((one) => classes.get(one));
+    const own = [
+      LOOKS.get(name),
+      face && {font: face},
+      ...ofClasses,
+      style && lookOfCss(style),
+    ];
+    if (own.some(Boolean)) {
+      place.look = Object.assign({}, place.look, ...own);
+    }
+  }
+
+  return {
+    onopentag(name, attributes) {
+      if (BLOCKS.has(name) && !place.isUnseen) {
+        endParagraph();
+      }
+      if (outer.push(place) > DEEPEST_NESTING) {
+        throw importError('too_large', 'tooComplex');
+      }
+      place = {...place, onEnd: null};
+      place.isUnseen ||=
+        UNSEEN.has(name) ||
+        'hidden' in attributes ||
+        /display:\s*none/i.test(attributes.style);
+      if (place.isUnseen) {
+        return;
+      }
+      takeLook(name, attributes);
+      const isTitle =
+        /(^| )(Mso)?Title( |$)/i.test(attributes.class) && name === 'p';
+      const heading = isTitle ? 1 : Number(/^h([1-6])$/.exec(name)?.[1]);
+      // LibreOffice names the page's header and footer in a title.
+      const isPageHeader =
+        name === 'div' && /^(head|foot)er$/.test(attributes.title);
+      if (isPageHeader) {
+        setApart('header');
+      } else if (heading) {
+        setFormat({heading, isTitle: heading === 1});
+      } else if (
+        AROUND_ARTICLE.has(name) &&
+        (name === 'nav' || !place.isInArticle)
+      ) {
+        setApart(AROUND_ARTICLE.get(name));
+      }
+      elements.get(name)?.(attributes);
+    },
+
+    onclosetag(name) {
+      if (BLOCKS.has(name) && !place.isUnseen) {
+        endParagraph();
+      }
+      place.onEnd?.();
+      place = outer.pop() ?? place;
+    },
+
+    ontext(source) {
+      if (place.sink) {
+        place.sink.push(source);
+      } else if (!place.isUnseen) {
+        const spaced = place.keepsSpaces
+          ? source
+          : source.replace(/[ \t\r\n\f]{2,}|[\t\r\n\f]/g, ' ');
+        const text =
+          isAfterSpace && !place.keepsSpaces && spaced[0] === ' '
+            ? spaced.slice(1)
+            : spaced;
+        if (text) {
+          write(text.replace(/\xA0/g, ' '));
+        }
+      }
+    },
+
+    onend: endParagraph,
+  };
+}
+
+/** Reads a web page as a browser would show it, in the encoding that it declares. */
+export async function read(bytes, writer, encoding) {
+  const page = decodePage(bytes, encoding);
+  const parser = new Parser(createHandlers(writer));
+  const pause = createPause();
+  for (let at = 0; at < page.length; at += STEP) {
+    parser.write(page.slice(at, at + STEP));
+    await pause();
+  }
+  parser.end();
+}
