@@ -140,7 +140,7 @@ test('a ZIP is reviewed, corrected, kept over a restart, imported and undone', a
     '.DS_Store': 'x',
   });
   await pick({'all.zip': zip});
-  await screen.findByText(/^e\.pdf: A PDF cannot be imported/);
+  await screen.findByText(/^e\.pdf: .*not a PDF/);
   expect(screen.getByText('Same as a.txt')).toBeOnTheScreen();
   await press('Choose encoding');
   await press('Use this encoding');

@@ -2,8 +2,9 @@ import dingbats from 'dingbat-to-unicode';
 
 const PICTURE_FONT = /^(symbol|wingdings( [23])?|webdings)$/i;
 // Hyphens that only steer line breaking, and ligatures, would hide words from search.
-// eslint-disable-next-line no-control-regex
 const TYPESETTING =
+  // eslint-disable-next-line no-control-regex
+
   /[\0-\x08\v-\x1F\xAD\u200B\u2011\uFB00-\uFDFF\uFE70-\uFEFC]/g;
 const TOUCHES = /^[\p{L}\p{N}]/u;
 
