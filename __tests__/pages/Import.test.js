@@ -136,11 +136,11 @@ test('a ZIP is reviewed, corrected, kept over a restart, imported and undone', a
     'c.txt': 'Notices',
     'copy of a.txt': 'Risen\nDate: 03/04/2019\nText: John 20',
     'd.txt': WESTERN,
-    'e.pdf': 'x',
+    'e.wpd': 'x',
     '.DS_Store': 'x',
   });
   await pick({'all.zip': zip});
-  await screen.findByText(/^e\.pdf: .*not a PDF/);
+  await screen.findByText(/^e\.wpd: This format cannot be read/);
   expect(screen.getByText('Same as a.txt')).toBeOnTheScreen();
   await press('Choose encoding');
   await press('Use this encoding');

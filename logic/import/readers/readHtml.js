@@ -14,7 +14,7 @@ const BLOCKS = names(
   'address article aside blockquote body caption center dd details div dl dt fieldset figcaption figure footer form h1 h2 h3 h4 h5 h6 header hr li main nav ol p pre section summary table td th tr ul',
 );
 const UNSEEN = names(
-  'audio button canvas iframe noscript object script select svg template textarea video xml',
+  'audio button canvas iframe nav noscript object script select svg template textarea video xml',
 );
 const LOOKS = new Map([
   ['b', {isBold: true}],
@@ -42,11 +42,7 @@ const META = new Map([
   ['article:published_time', 'created'],
 ]);
 // A web page's furniture, where it lies outside the article.
-const AROUND_ARTICLE = new Map([
-  ['nav', 'menu'],
-  ['aside', 'menu'],
-  ['footer', 'header'],
-]);
+const AROUND_ARTICLE = names('aside footer');
 
 function lookOfCss(css) {
   const look = {};
@@ -78,7 +74,7 @@ function decodePage(bytes, encoding) {
   return decodeText(bytes, encoding ?? (label && normalizeEncoding(label)));
 }
 
-function createHandlers(writer) {
+function createHandlers(writer, hasMain) {
   const classes = new Map();
   const outer = [];
   // What holds inside the open element.
@@ -86,6 +82,18 @@ function createHandlers(writer) {
   let marker;
   let hasText = false;
   let isAfterSpace = true;
+  // What comes before a page's first heading and its <main> belongs to the site.
+  let isInBanner = hasMain;
+  if (isInBanner) {
+    writer.enter('aside');
+  }
+
+  function endBanner() {
+    if (isInBanner && !place.isApart) {
+      isInBanner = false;
+      writer.leave();
+    }
+  }
 
   function endParagraph() {
     if (hasText) {
@@ -110,6 +118,7 @@ function createHandlers(writer) {
 
   function setApart(kind) {
     writer.enter(kind);
+    place.isApart = true;
     place.onEnd = writer.leave;
   }
 
@@ -153,7 +162,11 @@ function createHandlers(writer) {
         setFormat({isQuote: true});
       },
       article: () => (place.isInArticle = true),
-      main: () => (place.isInArticle = true),
+      main() {
+        place.isInArticle = true;
+        endBanner();
+      },
+      h1: endBanner,
       ol: (attributes) => openList(attributes, true),
       ul: (attributes) => openList(attributes, false),
       li({value}) {
@@ -213,11 +226,8 @@ function createHandlers(writer) {
         setApart('header');
       } else if (heading) {
         setFormat({heading, isTitle: heading === 1});
-      } else if (
-        AROUND_ARTICLE.has(name) &&
-        (name === 'nav' || !place.isInArticle)
-      ) {
-        setApart(AROUND_ARTICLE.get(name));
+      } else if (AROUND_ARTICLE.has(name) && !place.isInArticle) {
+        setApart('aside');
       }
       elements.get(name)?.(attributes);
     },
@@ -247,14 +257,20 @@ function createHandlers(writer) {
       }
     },
 
-    onend: endParagraph,
+    onend() {
+      endParagraph();
+      // The <main> was never shown, so the banner was the page.
+      if (isInBanner) {
+        writer.leave('box');
+      }
+    },
   };
 }
 
 /** Reads a web page as a browser would show it, in the encoding that it declares. */
 export async function read(bytes, writer, encoding) {
   const page = decodePage(bytes, encoding);
-  const parser = new Parser(createHandlers(writer));
+  const parser = new Parser(createHandlers(writer, /<main[\s>]/i.test(page)));
   const pause = createPause();
   for (let at = 0; at < page.length; at += STEP) {
     parser.write(page.slice(at, at + STEP));

@@ -98,8 +98,8 @@ export function createWriter() {
       current = {kind, number, flow: createFlow()};
     },
 
-    leave() {
-      const {kind, number, flow} = current;
+    leave(kind = current.kind) {
+      const {number, flow} = current;
       const text = flow.finish().trim();
       current = outer.pop();
       if (!text) {
