@@ -6,6 +6,7 @@ import {createPause} from '../../createPause.js';
 import {manuscriptTooLong} from '../../fileKinds.js';
 import {importError} from '../../importError.js';
 import {pageLines} from './pageLines.js';
+import {preparePage} from './preparePage.js';
 import {findRunningLines} from './runningLines.js';
 import {writeParagraphs} from './writeParagraphs.js';
 
@@ -33,6 +34,7 @@ async function readPages(pdf, pause) {
   let length = 0;
   for (const page of pdf.getPages()) {
     await pause();
+    preparePage(pdf, page);
     const found = page.extractText();
     length += found.text.length;
     if (length > LIMITS.manuscript * 2) {

@@ -1,10 +1,9 @@
-import dingbats from 'dingbat-to-unicode';
+import {codePoint} from 'dingbat-to-unicode';
 
 const PICTURE_FONT = /^(symbol|wingdings( [23])?|webdings)$/i;
 // Hyphens that only steer line breaking, and ligatures, would hide words from search.
 const TYPESETTING =
   // eslint-disable-next-line no-control-regex
-
   /[\0-\x08\v-\x1F\xAD\u200B\u2011\uFB00-\uFDFF\uFE70-\uFEFC]/g;
 const TOUCHES = /^[\p{L}\p{N}]/u;
 
@@ -19,8 +18,7 @@ const plainLetters = (character) =>
 const fromPictureFont = (text, font) =>
   text.replace(
     /[!-\xFF\uF020-\uF0FF]/g,
-    (letter) =>
-      dingbats.codePoint(font, letter.charCodeAt(0) % 256)?.string ?? letter,
+    (letter) => codePoint(font, letter.charCodeAt(0) % 256)?.string ?? letter,
   );
 
 /** The letters that `text` shows when it is set in `font`. */
