@@ -40,11 +40,9 @@ export async function ensureThemes(tx, names) {
  */
 export async function addSermons(tx, sermons) {
   const nextId = neighbouringIds();
-  const createdAt = new Date(tx.now()).toISOString();
   const rows = sermons.map((sermon) => ({
     ...sermon,
     id: sermon.id ?? nextId(),
-    created_at: sermon.created_at ?? createdAt,
   }));
   const themeIds = await ensureThemes(
     tx,

@@ -25,9 +25,8 @@ export const addAttachment = (db, sermonId, file) =>
         t('attachments.tooMany', {name: file.file_name, limit}),
       );
     }
-    const created_at = new Date(tx.now()).toISOString();
     await addRows(tx, 'attachments', [
-      {...file, id: newId(), sermon_id: sermonId, created_at},
+      {...file, id: newId(), sermon_id: sermonId},
     ]);
     await endHold(tx, file.storage_key);
   });

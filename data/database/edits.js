@@ -1,9 +1,13 @@
 import {AppError} from '../../logic/contract/AppError.js';
-import {TABLES} from '../../logic/contract/tables.js';
+import {
+  FIELD_NAMES,
+  OTHER_FIELDS,
+  TABLES,
+} from '../../logic/contract/tables.js';
 import {textProblem} from '../../logic/contract/textRules.js';
 import {isoTime, timeAfter} from '../../logic/contract/times.js';
 import {toSqlValue} from './rows.js';
-import {assignments, listed, raw, sql} from './sql.js';
+import {listed, raw, sql} from './sql.js';
 import {serverNow} from './sync/syncState.js';
 
 // Every local edit goes through this file, which marks the row unsent in the
@@ -18,19 +22,26 @@ function refuseBadText(table, row, names) {
   }
 }
 
+const changedAt = (names, time) =>
+  JSON.stringify(Object.fromEntries(names.map((name) => [name, time])));
+
 // A row that is unsent already keeps the base that its first edit started from.
 function markUnsent(tx, entries) {
   tx.hasEdits = true;
   return tx.runForRows(
     (tuples) =>
-      sql`INSERT INTO outbox (table_name, row_id, base_updated_at) VALUES ${tuples}
-       ON CONFLICT DO UPDATE SET rejection = NULL`,
+      sql`INSERT INTO outbox (table_name, row_id, base_updated_at, changed) VALUES ${tuples}
+       ON CONFLICT DO UPDATE SET rejection = NULL, changed = json_patch(changed, excluded.changed)`,
     entries,
   );
 }
 
-/** Adds rows that are known to be new. Missing fields take their defaults. */
-export async function addRows(tx, table, rows) {
+/**
+ * Adds rows that are known to be new here. Missing fields take their defaults, and `created_at` the corrected time. If
+ * another device may have made the same row, name the `chosen` fields: the others
+ * then give way to its values.
+ */
+export async function addRows(tx, table, rows, chosen = [OTHER_FIELDS]) {
   if (!rows.length) {
     return;
   }
@@ -38,7 +49,7 @@ export async function addRows(tx, table, rows) {
   const names = Object.keys(fields);
   const updatedAt = isoTime(await serverNow(tx));
   const valueOf = (row, name) =>
-    name === 'updated_at'
+    name === 'updated_at' || (name === 'created_at' && !row[name])
       ? updatedAt
       : toSqlValue(row[name] ?? fields[name].default);
   rows.forEach((row) => refuseBadText(table, row, names));
@@ -46,44 +57,61 @@ export async function addRows(tx, table, rows) {
     (tuples) => sql`INSERT INTO ${raw(table)} (${raw(names)}) VALUES ${tuples}`,
     rows.map((row) => names.map((name) => valueOf(row, name))),
   );
+  const changed = changedAt(chosen, updatedAt);
   await markUnsent(
     tx,
-    rows.map((row) => [table, row.id, null]),
+    rows.map((row) => [table, row.id, null, changed]),
   );
 }
 
-/** Saves each `{id, ...fields}`: only the given fields of an existing row, or a new row. */
+/** Changes the same fields, `names`, of rows that exist. */
+async function updateRows(tx, table, names, edits) {
+  edits.forEach(({row}) => refuseBadText(table, row, names));
+  const columns = ['updated_at', ...names].map(
+    (name, index) => `${name} = column${index + 2}`,
+  );
+  await tx.runForRows(
+    (tuples) =>
+      sql`UPDATE ${raw(table)} SET ${raw(columns)} FROM (VALUES ${tuples}) WHERE id = column1`,
+    edits.map(({row, at}) => [
+      row.id,
+      at,
+      ...names.map((name) => toSqlValue(row[name])),
+    ]),
+  );
+  await markUnsent(
+    tx,
+    edits.map(({row, base, at}) => [table, row.id, base, changedAt(names, at)]),
+  );
+}
+
+/**
+ * Saves each `{id, ...fields}`: a new row, or the given fields of one that exists.
+ * Give only what the user touched, as each field given overrides other devices' earlier edits.
+ */
 export async function saveRows(tx, table, changes) {
   if (!changes.length) {
     return;
   }
+  const rows = new Map();
+  changes.forEach((row) => rows.set(row.id, {...rows.get(row.id), ...row}));
   const stored = await tx.all(
-    sql`SELECT id, updated_at FROM ${raw(table)} WHERE id IN ${listed(changes.map(({id}) => id))}`,
+    sql`SELECT id, updated_at FROM ${raw(table)} WHERE id IN ${listed([...rows.keys()])}`,
   );
-  const lastUpdate = new Map(stored.map((row) => [row.id, row.updated_at]));
   const now = await serverNow(tx);
-  for (const change of changes.filter(({id}) => lastUpdate.has(id))) {
-    const row = {
-      ...change,
-      updated_at: timeAfter(lastUpdate.get(change.id), now),
-    };
-    const names = Object.keys(TABLES[table]).filter(
-      (name) => name !== 'id' && row[name] !== undefined,
-    );
-    refuseBadText(table, row, names);
-    await tx.run(
-      sql`UPDATE ${raw(table)} SET ${assignments(names, (name) => toSqlValue(row[name]))} WHERE id = ${row.id}`,
-    );
+  const groups = new Map();
+  for (const {id, updated_at: base} of stored) {
+    const row = rows.get(id);
+    const names = FIELD_NAMES[table].filter((name) => row[name] !== undefined);
+    const group = groups.get(`${names}`) ?? {names, edits: []};
+    group.edits.push({row, base, at: timeAfter(base, now)});
+    groups.set(`${names}`, group);
+    rows.delete(id);
   }
-  await markUnsent(
-    tx,
-    stored.map((row) => [table, row.id, row.updated_at]),
-  );
-  await addRows(
-    tx,
-    table,
-    changes.filter(({id}) => !lastUpdate.has(id)),
-  );
+  for (const {names, edits} of groups.values()) {
+    await updateRows(tx, table, names, edits);
+  }
+  await addRows(tx, table, [...rows.values()]);
 }
 
 /** Deletes are soft: the row stays, with `deleted_at`, until the purge. */

@@ -1,4 +1,4 @@
-import {saveRows} from './edits.js';
+import {addRows, saveRows} from './edits.js';
 import {readLocalValue, writeLocalValue} from './localValues.js';
 import {selectRows} from './rows.js';
 import {sql} from './sql.js';
@@ -50,13 +50,26 @@ export const readProfile = (db) =>
     };
   });
 
-export const saveProfile = (db, fields) =>
+/**
+ * Saves the fields that the user touched. A first save also needs the `suggested`
+ * ones, which give way to a profile that this device has not pulled yet.
+ */
+export const saveProfile = (db, fields, suggested) =>
   db.write(async (tx) => {
     const stored = await readProfileRow(tx);
     if (stored?.enabled && fields.enabled === false) {
       await writeLocalValue(tx, WITHDRAWN_VERSION, stored.updated_at);
     }
-    await saveRows(tx, 'public_profiles', [
-      {...fields, id: tx.ownerId, deleted_at: null},
-    ]);
+    const row = {...fields, id: tx.ownerId, deleted_at: null};
+    const exists = await tx.get(
+      sql`SELECT 1 FROM public_profiles WHERE id = ${tx.ownerId}`,
+    );
+    await (exists
+      ? saveRows(tx, 'public_profiles', [row])
+      : addRows(
+          tx,
+          'public_profiles',
+          [{...suggested, ...row}],
+          Object.keys(fields),
+        ));
   });

@@ -13,7 +13,6 @@ import {
 } from '../../logic/sermons/sermonForm.js';
 import {dropDraft} from './drafts.js';
 import {addRows, deleteRows, saveRows} from './edits.js';
-import {readLocalValue} from './localValues.js';
 import {selectRows} from './rows.js';
 import {listed, sql} from './sql.js';
 import {changeThemes, listSermonThemes} from './themes.js';
@@ -92,6 +91,12 @@ async function changeReferences(tx, sermonId, edit) {
   );
 }
 
+/** Archiving notes the status to come back to, for every device. */
+const withStatusBefore = (fields, {status}) =>
+  fields.status === 'archived'
+    ? {...fields, status_before_archive: status}
+    : fields;
+
 async function changeRow(tx, row, {base, values}) {
   const before = {...toStoredText(base), status: base.status};
   const after = {...toStoredText(values), status: values.status};
@@ -106,9 +111,15 @@ async function changeRow(tx, row, {base, values}) {
     await keepVersion(tx, row);
   }
   if (changed.length || row.deleted_at) {
-    const fields = changed.map((name) => [name, after[name]]);
+    const fields = Object.fromEntries(
+      changed.map((name) => [name, after[name]]),
+    );
     await saveRows(tx, 'sermons', [
-      {id: row.id, deleted_at: null, ...Object.fromEntries(fields)},
+      {
+        ...withStatusBefore(fields, row),
+        id: row.id,
+        ...(row.deleted_at && {deleted_at: null}),
+      },
     ]);
   }
 }
@@ -128,7 +139,7 @@ async function applyEdit(tx, id, {base, values}) {
         ...toStoredText(values),
         id,
         status: values.status,
-        created_at: values.created_at ?? new Date(tx.now()).toISOString(),
+        created_at: values.created_at,
       },
     ]);
   }
@@ -162,14 +173,17 @@ export const amendSermon = (db, sermon, changes) =>
 export const updateSermon = (db, id, fields) =>
   db.write((tx) => saveRows(tx, 'sermons', [{...fields, id}]));
 
-/** Archives a sermon, or gives it back the status that the `remember_status` trigger kept. */
-export const toggleArchived = (db, {id, status}) =>
+/** Archives a sermon, or gives it back the status that it had. */
+export const toggleArchived = (db, {id}) =>
   db.write(async (tx) => {
-    const next =
-      status === 'archived'
-        ? await readLocalValue(tx, `status_before_archive.${id}`, 'draft')
+    const row = await tx.get(
+      sql`SELECT status, status_before_archive FROM sermons WHERE id = ${id}`,
+    );
+    const status =
+      row.status === 'archived'
+        ? (row.status_before_archive ?? 'draft')
         : 'archived';
-    await saveRows(tx, 'sermons', [{id, status: next}]);
+    await saveRows(tx, 'sermons', [withStatusBefore({id, status}, row)]);
   });
 
 export const deleteSermon = (db, id) =>

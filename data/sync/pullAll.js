@@ -27,7 +27,7 @@ export async function pullAll({db, link, progress}) {
       : null;
     coming?.catch(() => {});
     const taken = await takePulledPage(db, page);
-    if (taken.wasRestored) {
+    if (taken.mustRestart) {
       return true;
     }
     state = taken.state;

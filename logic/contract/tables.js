@@ -37,86 +37,150 @@ export const SERMON_TEXT_FIELDS = {
 /** The sermon's fields that can grow long. Search numbers texts by their place here. */
 export const LONG_FIELDS = ['manuscript', 'outline', 'notes'];
 
-const synced = (fields) => ({
+const STATUS = {
+  type: 'string',
+  enum: ['draft', 'ready', 'preached', 'archived'],
+};
+const TRAITS = Symbol('traits');
+
+/**
+ * A table's fields, and what sync must know of it:
+ * - `partOf`: `[table, field]` of the row that it is purged with.
+ * - `publicFlag`: the field that shows a row to the public.
+ * - `isListed`: the Library shows it with its sermon, so a first pull's preview has it.
+ */
+const synced = (fields, traits = {}) => ({
   id,
   updated_at: time,
   deleted_at: optional(time),
   ...fields,
+  [TRAITS]: traits,
 });
+
+const OF_SERMON = ['sermons', 'sermon_id'];
+
+/** A table that keeps the `texts` of another's rows when they are replaced. */
+const versionsOf = (partOf, texts) =>
+  synced(
+    {
+      [partOf[1]]: id,
+      written_at: time,
+      device_name: text(LIMITS.shortText),
+      is_reviewed: flag,
+      ...texts,
+    },
+    {partOf, keeps: Object.keys(texts)},
+  );
 
 /** The fields of every table that syncs. Nothing else leaves a device. */
 export const TABLES = {
-  sermons: synced({
-    status: {
-      type: 'string',
-      enum: ['draft', 'ready', 'preached', 'archived'],
-      default: 'draft',
+  sermons: synced(
+    {
+      status: {...STATUS, default: 'draft'},
+      status_before_archive: optional({
+        ...STATUS,
+        enum: [...STATUS.enum, null],
+      }),
+      is_public: flag,
+      created_at: time,
+      ...SERMON_TEXT_FIELDS,
     },
-    is_public: flag,
-    created_at: time,
-    ...SERMON_TEXT_FIELDS,
-  }),
+    {publicFlag: 'is_public'},
+  ),
   themes: synced({name: filledText(LIMITS.shortText)}),
-  sermon_themes: synced({sermon_id: id, theme_id: id}),
-  scripture_refs: synced({
-    sermon_id: id,
-    book_code: optional({type: 'string', pattern: '^[A-Z0-9]{3}$'}),
-    chapter: optional(whole(1, 150)),
-    verse_start: optional(whole(1, 176)),
-    verse_end: optional(whole(1, 176)),
-    chapter_end: optional(whole(1, 150)),
-    label: filledText(LIMITS.shortText),
-    is_primary: flag,
-    position: {...whole(0, 1_000_000), default: 0},
-  }),
-  attachments: synced({
-    sermon_id: id,
-    kind: {type: 'string', enum: ['manuscript', 'flyer']},
-    file_name: filledText(255),
-    mime: filledText(255),
-    size_bytes: whole(0, LIMITS.attachmentBytes),
-    storage_key: STORAGE_KEY,
-    created_at: time,
-  }),
-  engagements: synced({
-    sermon_id: optional(id),
-    starts_at: time,
-    utc_offset_minutes: {...whole(-1080, 1080), default: 0},
-    church: filledText(LIMITS.shortText),
-    location: text(LIMITS.shortText),
-    occasion: optional(text(LIMITS.shortText)),
-    honorarium_minor: optional(whole(0, Number.MAX_SAFE_INTEGER)),
-    currency: optional({type: 'string', pattern: '^[A-Z]{3}$'}),
-    paid: flag,
+  sermon_themes: synced(
+    {sermon_id: id, theme_id: id},
+    {partOf: OF_SERMON, isListed: true},
+  ),
+  scripture_refs: synced(
+    {
+      sermon_id: id,
+      book_code: optional({type: 'string', pattern: '^[A-Z0-9]{3}$'}),
+      chapter: optional(whole(1, 150)),
+      verse_start: optional(whole(1, 176)),
+      verse_end: optional(whole(1, 176)),
+      chapter_end: optional(whole(1, 150)),
+      label: filledText(LIMITS.shortText),
+      is_primary: flag,
+      position: {...whole(0, 1_000_000), default: 0},
+    },
+    {partOf: OF_SERMON, isListed: true},
+  ),
+  attachments: synced(
+    {
+      sermon_id: id,
+      kind: {type: 'string', enum: ['manuscript', 'flyer']},
+      file_name: filledText(255),
+      mime: filledText(255),
+      size_bytes: whole(0, LIMITS.attachmentBytes),
+      storage_key: STORAGE_KEY,
+      created_at: time,
+    },
+    {partOf: OF_SERMON},
+  ),
+  engagements: synced(
+    {
+      sermon_id: optional(id),
+      starts_at: time,
+      utc_offset_minutes: {...whole(-1080, 1080), default: 0},
+      church: filledText(LIMITS.shortText),
+      location: text(LIMITS.shortText),
+      occasion: optional(text(LIMITS.shortText)),
+      honorarium_minor: optional(whole(0, Number.MAX_SAFE_INTEGER)),
+      currency: optional({type: 'string', pattern: '^[A-Z]{3}$'}),
+      paid: flag,
+      notes: text(LIMITS.notes),
+    },
+    {isListed: true},
+  ),
+  public_profiles: synced(
+    {
+      slug: SLUG,
+      enabled: flag,
+      display_name: text(LIMITS.shortText),
+      bio: text(LIMITS.bio),
+      role: optional(text(LIMITS.shortText)),
+      photo_key: optional(STORAGE_KEY),
+    },
+    {publicFlag: 'enabled'},
+  ),
+  sermon_versions: versionsOf(OF_SERMON, SERMON_TEXT_FIELDS),
+  engagement_versions: versionsOf(['engagements', 'engagement_id'], {
     notes: text(LIMITS.notes),
   }),
-  public_profiles: synced({
-    slug: SLUG,
-    enabled: flag,
-    display_name: text(LIMITS.shortText),
+  profile_versions: versionsOf(['public_profiles', 'profile_id'], {
     bio: text(LIMITS.bio),
-    role: optional(text(LIMITS.shortText)),
-    photo_key: optional(STORAGE_KEY),
-  }),
-  sermon_versions: synced({
-    sermon_id: id,
-    written_at: time,
-    device_name: text(LIMITS.shortText),
-    is_reviewed: flag,
-    ...SERMON_TEXT_FIELDS,
   }),
 };
 
-/** The field that shows a row to the public, in the tables that have one. */
-export const PUBLIC_FLAG = {sermons: 'is_public', public_profiles: 'enabled'};
+export const traitsOf = (table) => TABLES[table][TRAITS];
 
-/** Tables whose rows are purged with their sermon. Engagements outlive it. */
-export const SERMON_PARTS = [
-  'sermon_themes',
-  'scripture_refs',
-  'attachments',
-  'sermon_versions',
-];
+export const tablesWhere = (test) =>
+  Object.keys(TABLES).filter((table) => test(traitsOf(table)));
+
+const VERSIONS = Object.fromEntries(
+  tablesWhere(({keeps}) => keeps).map((table) => {
+    const {partOf, keeps} = traitsOf(table);
+    return [partOf[0], {table, parentField: partOf[1], texts: keeps}];
+  }),
+);
+
+/** Where a table's replaced text is kept, as `{table, parentField, texts}`, if anywhere. */
+export const versionsFor = (table) => VERSIONS[table];
+
+/** Each table's fields that a user can change: all but `id` and `updated_at`. */
+export const FIELD_NAMES = Object.fromEntries(
+  Object.keys(TABLES).map((table) => [
+    table,
+    Object.keys(TABLES[table]).slice(2),
+  ]),
+);
+
+/** In a map by field, such as a row's `edits`, the key for every field that is not named. */
+export const OTHER_FIELDS = '*';
+
+export const ofField = (byField, name) =>
+  byField?.[name] ?? byField?.[OTHER_FIELDS];
 
 export const textOf = (sermon) =>
   Object.fromEntries(

@@ -43,10 +43,11 @@ export default function useProfileForm(profile) {
 
   const saving = useLibraryMutation(
     async (db, fields) => {
-      if (fields.slug) {
-        await refuseTakenSlug(api, fields.slug);
+      const slug = fields.slug ?? (!profile && stored.slug);
+      if (slug) {
+        await refuseTakenSlug(api, slug);
       }
-      await saveProfile(db, fields);
+      await saveProfile(db, fields, stored);
     },
     {
       onError: ({code, message}) =>
@@ -71,7 +72,7 @@ export default function useProfileForm(profile) {
       const values = {...typed, slug: tidySlug(typed.slug)};
       // Unchanged fields stay out, so that they cannot undo another device's edit.
       const changed = Object.entries(values).filter(
-        ([name, value]) => !profile || value !== stored[name],
+        ([name, value]) => value !== stored[name],
       );
       saving.mutate(
         {...Object.fromEntries(changed), ...switched},

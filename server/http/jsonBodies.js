@@ -1,7 +1,6 @@
 import {promisify} from 'node:util';
 import {AppError} from '../../logic/contract/AppError.js';
-import {restoreLongTexts, withoutLongTexts} from './longTexts.js';
-import {scanJson} from './scanJson.js';
+import {isTooIntricate} from './isTooIntricate.js';
 
 const badBody = (problem) =>
   new AppError('invalid_request', `The body ${problem}.`);
@@ -14,16 +13,11 @@ export function acceptJsonBodies(app) {
     if (bytes.length === 0) {
       return undefined;
     }
-    const spans = scanJson(bytes);
-    if (!spans) {
+    if (isTooIntricate(bytes)) {
       throw badBody('is nested too deeply or has too many values');
     }
     try {
-      const body = await parse(request, withoutLongTexts(bytes, spans));
-      if (spans.length > 0) {
-        restoreLongTexts(body, bytes, spans);
-      }
-      return body;
+      return await parse(request, bytes.toString());
     } catch {
       // The parser's own message would quote the text.
       throw badBody('is not valid JSON');

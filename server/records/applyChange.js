@@ -1,25 +1,30 @@
 import {AppError} from '../../logic/contract/AppError.js';
-import {settle, withdraw} from '../../logic/contract/conflictRule.js';
 import {megabytes} from '../../logic/contract/limits.js';
-import {PUBLIC_FLAG} from '../../logic/contract/tables.js';
+import {FIELD_NAMES, TABLES, traitsOf} from '../../logic/contract/tables.js';
 import {t} from '../../logic/wording/index.js';
-import {draftVersion, findVersion} from './keepVersion.js';
+import {overrule, settle} from './conflictRule.js';
+import {draftVersions, versionsSince} from './keepVersions.js';
 import {entryOf} from './ledger.js';
+import {extend} from './lineage.js';
 import {readWrite} from './readWrite.js';
 import {claimSlug} from './slugs.js';
 
 // A delete or a withdrawal may carry unsent text with it, so it gets room past the quota.
 const GRACE_BYTES = 64 * 1024 * 1024;
-// What setting deleted_at adds to a row.
-const DELETE_BYTES = 32;
+// What setting deleted_at, and noting when, adds to a row.
+const DELETE_BYTES = 256;
 
-function takesDown(table, row, held) {
-  const flag = PUBLIC_FLAG[table];
-  return Boolean(row.deleted_at || (held?.row[flag] && row[flag] === false));
+function takesDown({table, row, changed}, held) {
+  const flag = traitsOf(table).publicFlag;
+  const sets = (name) => !Array.isArray(changed) || changed.includes(name);
+  return Boolean(
+    (row.deleted_at && sets('deleted_at')) ||
+    (held?.row[flag] && row[flag] === false && sets(flag)),
+  );
 }
 
-function refuseOverQuota({ledger, quotaBytes}, write, held, growth) {
-  const isTakingDown = takesDown(write.table, write.row, held);
+function refuseOverQuota({ledger, quotaBytes}, change, held, growth) {
+  const isTakingDown = takesDown(change, held);
   const isFree = growth <= (isTakingDown && held ? DELETE_BYTES : 0);
   const room = quotaBytes + (isTakingDown ? GRACE_BYTES : 0);
   if (!isFree && ledger.bytesUsed() + growth > room) {
@@ -30,49 +35,102 @@ function refuseOverQuota({ledger, quotaBytes}, write, held, growth) {
   }
 }
 
-/** What the device needs in order to hold exactly what the server now does. */
-function describeResult(write, outcome, {row, purged, lineage}) {
-  const isAsSent =
-    outcome === 'applied' &&
-    !write.isBare &&
-    !lineage.is_overruled &&
-    row.deleted_at === write.row.deleted_at;
-  return isAsSent
-    ? {outcome, updated_at: row.updated_at}
-    : {outcome, row, ...(purged && {purged})};
+/** Whether the device's row is now the server's, but for its time. */
+function isAsSent({table, row: sent, base, isComplete}, held, {row}) {
+  return (
+    (isComplete || base === held.row.updated_at) &&
+    FIELD_NAMES[table].every((name) => {
+      const unset = TABLES[table][name].default;
+      const stored = row[name] ?? unset;
+      return name in sent
+        ? sent[name] === stored
+        : !isComplete || stored === (unset === undefined ? stored : unset);
+    })
+  );
 }
 
-async function applyWrite(push, write, held) {
+/** A write is applied if anything that its user did stands. */
+function outcomeOf(write, {next}, {row, purged}) {
+  const stands = ({name, value}) => row[name] === value;
+  const named = write.offers.filter(({name}) => write.changed?.has(name));
+  if (purged) {
+    return next ? 'applied' : 'superseded';
+  }
+  const isApplied = named.length
+    ? named.some(stands)
+    : write.offers.every(stands) ||
+      (next && row.updated_at <= write.row.updated_at);
+  return isApplied ? 'applied' : 'superseded';
+}
+
+/** What the device needs in order to hold exactly what the server now does. */
+async function describeResult(push, write, {held, settled, entry, versions}) {
+  const {table} = write;
+  const {row, purged} = entry;
+  const result = {
+    outcome: outcomeOf(write, settled, entry),
+    edits: write.changed ? entry.edits : undefined,
+  };
+  if (!purged && !write.isBare && isAsSent(write, held, entry)) {
+    result.updated_at = row.updated_at;
+    return result;
+  }
+  // A device that must give up its text gets the version of it in the same answer.
+  const kept = [
+    ...versions,
+    ...(await versionsSince(push, table, entry, write.base)),
+  ];
+  const rows = [...new Map(kept.map((one) => [one.row.id, one.row])).values()];
+  const knowsOneVersion = write.isWholeRow && table === 'sermons';
+  return {
+    ...result,
+    row,
+    purged,
+    ...(rows.length &&
+      (knowsOneVersion ? {version: rows[0]} : {versions: rows})),
+  };
+}
+
+async function applyWrite(push, change, held) {
   const {ledger, trx, ownerId} = push;
-  const {table, row} = write;
+  const {table} = change;
+  const write = readWrite(change, held, push);
   const settled = settle(write, held, push);
-  const entry =
-    settled.next &&
-    entryOf(table, {...settled.next, purged: write.purged}, write.longTexts);
-  const version = settled.loser && (await draftVersion(ledger, settled, push));
-  const growth =
-    (entry ? entry.bytes - (held?.bytes ?? 0) : 0) + (version?.bytes ?? 0);
-  refuseOverQuota(push, write, held, growth);
-  if (entry && table === 'public_profiles') {
-    await claimSlug(trx, ownerId, entry.row);
+  const {next, losers = []} = settled;
+  if (settled.needsWholeRow) {
+    throw new AppError('whole_row_needed', t('sync.wholeRowNeeded'));
+  }
+  const {row} = next ?? held;
+  const versions = losers.length
+    ? await draftVersions(push, table, row, losers)
+    : [];
+  if (next && versions.length) {
+    next.lineage.versions = extend(
+      next.lineage.versions,
+      versions.map((one) => ({id: one.row.id, stored: row.updated_at})),
+    );
+  }
+  const entry = next ? entryOf(table, next) : held;
+  const added = versions.filter(({isNew}) => isNew);
+  const growth = added.reduce(
+    (total, {bytes}) => total + bytes,
+    entry.bytes - (held?.bytes ?? 0),
+  );
+  refuseOverQuota(push, change, held, growth);
+  if (next && table === 'public_profiles') {
+    await claimSlug(trx, ownerId, row);
   }
 
-  // The version is stamped first: whoever pulls the winner has the loser already.
-  if (version) {
-    ledger.put(version);
+  // A version is stamped first: whoever pulls the winner has the loser already.
+  for (const version of added) {
+    ledger.put({...version, isNew: false});
     ledger.reprieve(row.id);
+    push.hasUntoldChanges = true;
   }
-  if (entry) {
+  if (next) {
     ledger.put(entry);
   }
-  const result = describeResult(write, settled.outcome, entry ?? held);
-  // A device that must give up its text gets the version of it in the same answer.
-  const kept =
-    version ??
-    (table === 'sermons' && settled.outcome === 'superseded'
-      ? await findVersion(ledger, row.id, write.print.text)
-      : null);
-  return kept ? {...result, version: kept.row} : result;
+  return describeResult(push, write, {held, settled, entry, versions});
 }
 
 /** Applies one pushed change to the ledger. Throws an AppError to reject it. */
@@ -80,11 +138,13 @@ export async function applyChange(push, change) {
   const {table, row} = change;
   const held = push.ledger.get(table, row.id);
   try {
-    return await applyWrite(push, readWrite(change, held, push.device), held);
+    return await applyWrite(push, change, held);
   } catch (error) {
     // Whatever else is wrong with the row, what it takes down leaves public view.
-    if (held?.row[PUBLIC_FLAG[table]] && takesDown(table, row, held)) {
-      push.ledger.put(entryOf(table, withdraw(table, held, push.epoch)));
+    const flag = traitsOf(table).publicFlag;
+    if (held?.row[flag] && takesDown(change, held)) {
+      const withdrawn = overrule(held, {[flag]: false}, push.epoch);
+      push.ledger.put(entryOf(table, withdrawn));
     }
     throw error;
   }

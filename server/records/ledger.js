@@ -1,8 +1,8 @@
 import {LIMITS} from '../../logic/contract/limits.js';
-import {PUBLIC_FLAG} from '../../logic/contract/tables.js';
+import {traitsOf} from '../../logic/contract/tables.js';
 import {inBatches} from '../database/inSteps.js';
 import {updatePublished} from './publishedSermons.js';
-import {rowJson} from './rowJson.js';
+import {describeEdits} from './lineage.js';
 
 const DAYS_KEPT_MS = LIMITS.daysBeforePurge * 24 * 60 * 60 * 1000;
 const KEY = ['owner_id', 'row_id', 'table_name'];
@@ -24,11 +24,11 @@ export const recordsOf = (db, ownerId) =>
 export const keyOf = (table, id) => `${table}/${id}`;
 
 /** `{row, lineage, purged}` with the JSON that a pull sends for it. The ledger adds the stamp. */
-export function entryOf(table, {row, lineage, purged}, longTexts) {
-  const marked = purged ? `,"purged":"${purged}"` : '';
-  const change_json = `{"table":"${table}","row":${rowJson(row, longTexts)}${marked}}`;
+export function entryOf(table, {row, lineage, purged}) {
+  const edits = purged ? undefined : describeEdits(table, {row, lineage});
+  const change_json = JSON.stringify({table, row, edits, purged});
   const bytes = Buffer.byteLength(change_json);
-  return {table, row, lineage, purged, change_json, bytes};
+  return {table, row, edits, lineage, purged, change_json, bytes};
 }
 
 const fromRecord = ({table_name, bytes, lineage, change_json}) => ({
@@ -65,9 +65,10 @@ export async function openLedger(trx, ownerId, now) {
     bytes,
     purged: purged ?? null,
     purge_at: row.deleted_at && !purged ? purgeAt : null,
-    sermon_id: row.sermon_id ?? null,
+    // Whatever a part belongs to, which is nearly always a sermon.
+    sermon_id: row[traitsOf(table).partOf?.[1] ?? 'sermon_id'] ?? null,
     file_key: row.storage_key ?? row.photo_key ?? null,
-    is_public: row[PUBLIC_FLAG[table]] && !row.deleted_at ? 1 : null,
+    is_public: row[traitsOf(table).publicFlag] && !row.deleted_at ? 1 : null,
     lineage: JSON.stringify(lineage),
     change_json,
   });

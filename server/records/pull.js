@@ -1,3 +1,4 @@
+import {FIELD_NAMES, tablesWhere} from '../../logic/contract/tables.js';
 import {isoTime, START_OF_TIME} from '../../logic/contract/times.js';
 import {readAsBytes} from '../database/readAsBytes.js';
 import {readEpoch} from './epoch.js';
@@ -7,7 +8,7 @@ const MOST_ROWS = 2000;
 const SMALLEST_ROW_BYTES = 128;
 const MOST_PREVIEWED = 20;
 const COMMA = Buffer.from(',');
-const LIST_PARTS = ['sermon_themes', 'scripture_refs', 'engagements'];
+const LIST_PARTS = tablesWhere(({isListed}) => isListed);
 
 const sum = (records) => records.reduce((total, {bytes}) => total + bytes, 0);
 
@@ -101,7 +102,12 @@ async function readPage(db, ownerId, {since, skip, maxBytes, preview, count}) {
 export async function pullChanges(db, ownerId, request, clock) {
   const epoch = await readEpoch(db);
   const {changes, ...page} = await readPage(db, ownerId, request);
-  const rest = JSON.stringify({...page, epoch, server_time: isoTime(clock())});
+  const rest = JSON.stringify({
+    ...page,
+    epoch,
+    fields: FIELD_NAMES,
+    server_time: isoTime(clock()),
+  });
   return Buffer.concat([
     Buffer.from('{"changes":['),
     ...changes.flatMap((change) => [COMMA, change]).slice(1),

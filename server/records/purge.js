@@ -1,19 +1,32 @@
-import {SERMON_PARTS} from '../../logic/contract/tables.js';
+import {
+  OTHER_FIELDS,
+  tablesWhere,
+  traitsOf,
+} from '../../logic/contract/tables.js';
 import {inBatches} from '../database/inSteps.js';
 import {writeAsOwner} from '../database/writeAsOwner.js';
 import {entryOf, openLedger, recordsOf} from './ledger.js';
+import {extend, markOf, textPrints} from './lineage.js';
 
 // Each step holds this many sermons and their parts in memory, and the owner's lock.
 const ROWS_PER_STEP = 20;
+const PARTS = tablesWhere(({partOf}) => partOf);
 
-function markPurged(ledger, {table, row, lineage}, sermon) {
+function markPurged(ledger, entry, parent) {
+  const {table, row, lineage} = entry;
   const {id, updated_at} = row;
-  const deleted_at = row.deleted_at ?? sermon.deleted_at;
+  const deleted_at = row.deleted_at ?? parent.deleted_at;
   const purged = row.deleted_at ? 'deleted' : 'with_sermon';
   ledger.put(
     entryOf(table, {
       row: {id, updated_at, deleted_at},
-      lineage: {...lineage, device_name: ''},
+      lineage: {
+        ...lineage,
+        marks: {
+          [OTHER_FIELDS]: {...markOf(entry, 'deleted_at'), by: undefined},
+        },
+        replaced: extend(lineage.replaced, textPrints(table, row)),
+      },
       purged,
     }),
   );
@@ -42,13 +55,11 @@ async function purgeStep(trx, ownerId, now) {
     .where('purge_at', '<=', now)
     .limit(ROWS_PER_STEP)
     .execute();
-  const sermonIds = due
-    .filter(({table_name}) => table_name === 'sermons')
-    .map(({row_id}) => row_id);
-  const parts = sermonIds.length
+  const dueIds = due.map(({row_id}) => row_id);
+  const parts = dueIds.length
     ? await located
-        .where('sermon_id', 'in', sermonIds)
-        .where('table_name', 'in', SERMON_PARTS)
+        .where('sermon_id', 'in', dueIds)
+        .where('table_name', 'in', PARTS)
         .execute()
     : [];
   // A sermon's marker is stamped before its parts'. Devices rely on that order.
@@ -59,7 +70,7 @@ async function purgeStep(trx, ownerId, now) {
     markPurged(
       ledger,
       ledger.get(table_name, row_id),
-      ledger.get('sermons', sermon_id)?.row,
+      ledger.get(traitsOf(table_name).partOf?.[0], sermon_id)?.row,
     );
   }
   await ledger.save();

@@ -1,12 +1,12 @@
 import {AppError} from '../../logic/contract/AppError.js';
-import {SERMON_PARTS, TABLES} from '../../logic/contract/tables.js';
+import {FIELD_NAMES, TABLES, traitsOf} from '../../logic/contract/tables.js';
 import {isoTime} from '../../logic/contract/times.js';
 import {t} from '../../logic/wording/index.js';
 import {inBatches} from '../database/inSteps.js';
 import {writeAsOwner} from '../database/writeAsOwner.js';
 import {applyChange} from './applyChange.js';
 import {readEpoch} from './epoch.js';
-import {shelterVersion} from './lateVersion.js';
+import {shelterVersion} from './keepVersions.js';
 import {keyOf, openLedger, recordsOf} from './ledger.js';
 import {invalidRow, isId, isTable} from './readRow.js';
 
@@ -68,7 +68,7 @@ async function survey({trx, ownerId, ledger}, changes) {
 /** What the arrival of a part means for a sermon that is deleted or purged. */
 async function attendToSermon(push, {table, id}, {isNew, purged}) {
   const {row} = push.ledger.get(table, id);
-  if (!SERMON_PARTS.includes(table) || !row.sermon_id) {
+  if (traitsOf(table).partOf?.[0] !== 'sermons' || !row.sermon_id) {
     return;
   }
   const isPurged = purged.has(keyOf('sermons', row.sermon_id));
@@ -112,7 +112,12 @@ export const pushChanges = (db, ownerId, body, {clock, quotaBytes}) =>
   writeAsOwner(db, ownerId, async (trx) => {
     const now = clock();
     const epoch = await readEpoch(trx);
-    const answer = {server_time: isoTime(now), epoch, results: []};
+    const answer = {
+      server_time: isoTime(now),
+      epoch,
+      fields: FIELD_NAMES,
+      results: [],
+    };
     // The device's bases mean nothing until it has learnt of the restore.
     if (body.epoch && body.epoch !== epoch) {
       return answer;

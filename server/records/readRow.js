@@ -1,12 +1,9 @@
 import Ajv from 'ajv';
 import {AppError} from '../../logic/contract/AppError.js';
+import {isAddedField} from '../../logic/contract/fieldsByAge.js';
 import {TABLES} from '../../logic/contract/tables.js';
 import {textProblem} from '../../logic/contract/textRules.js';
 import {readTime} from './readTime.js';
-
-// A client that knows only the first published fields must not erase these.
-const KEPT_WHEN_MISSING = ['series', 'position', 'utc_offset_minutes'];
-const MARKER_FIELDS = ['id', 'updated_at', 'deleted_at'];
 
 const ajv = new Ajv({allowUnionTypes: true});
 const isTime = ({pattern}) => pattern === TABLES.sermons.updated_at.pattern;
@@ -30,19 +27,29 @@ export const invalidRow = (message) => new AppError('invalid_row', message);
 export const isTable = (table) => FIELDS.has(table);
 export const isId = compile(TABLES.sermons.id);
 
-function readField(table, {name, field, check}, given) {
+export function readTimeField(name, given) {
+  const time = readTime(given);
+  if (!time) {
+    throw invalidRow(`${name} must be an ISO 8601 time with its zone.`);
+  }
+  return time;
+}
+
+function orDefault(table, {name, field}, given) {
   const value = given ?? field.default;
   if (value === undefined) {
     throw invalidRow(
       field.maxLength ? textProblem(table, name, '') : `${name} is required.`,
     );
   }
+  return value;
+}
+
+function readField(table, described, given) {
+  const {name, field, check} = described;
+  const value = orDefault(table, described, given);
   if (value !== null && isTime(field)) {
-    const time = readTime(value);
-    if (!time) {
-      throw invalidRow(`${name} must be an ISO 8601 time with its zone.`);
-    }
-    return time;
+    return readTimeField(name, value);
   }
   const problem = check(value)
     ? textProblem(table, name, value)
@@ -53,40 +60,30 @@ function readField(table, {name, field, check}, given) {
   return value;
 }
 
-function fillGap(name, given, heldRow) {
-  if (name === 'created_at') {
-    return heldRow?.created_at ?? given.updated_at;
-  }
-  return KEPT_WHEN_MISSING.includes(name) ? heldRow?.[name] : undefined;
-}
-
-function readFields(table, fields, given, heldRow) {
+/** The known fields that a pushed row has, and always its two times. Throws `invalid_row`. */
+export function readRow(table, given) {
   const row = {};
-  for (const field of fields) {
-    const value = given[field.name];
-    row[field.name] = readField(
-      table,
-      field,
-      value === undefined ? fillGap(field.name, given, heldRow) : value,
-    );
+  for (const field of FIELDS.get(table)) {
+    const {name} = field;
+    if (given[name] !== undefined || /^(updated|deleted)_at$/.test(name)) {
+      row[name] = readField(table, field, given[name]);
+    }
   }
   return row;
 }
 
-/** A pushed row with defaults filled in and every other field dropped. Throws `invalid_row`. */
-export const readRow = (table, given, heldRow) =>
-  readFields(table, FIELDS.get(table), given, heldRow);
-
-/** Whether `given` is a delete that leaves out the row's content. */
-export const isBareDelete = (table, given) =>
-  Boolean(given.deleted_at) &&
-  FIELDS.get(table).every(
-    ({name}) => MARKER_FIELDS.includes(name) || given[name] === undefined,
-  );
-
-export const readMarker = (table, given) =>
-  readFields(
-    table,
-    FIELDS.get(table).filter(({name}) => MARKER_FIELDS.includes(name)),
-    given,
-  );
+/**
+ * A new row with defaults filled in, or throws `invalid_row`. A field that an older
+ * client cannot know of stays out, so that it is not taken for that client's choice.
+ */
+export function withDefaults(table, given) {
+  const row = {};
+  for (const field of FIELDS.get(table)) {
+    const {name} = field;
+    const fallback = name === 'created_at' ? given.updated_at : undefined;
+    if (name in given || !isAddedField(table, name)) {
+      row[name] = orDefault(table, field, given[name] ?? fallback);
+    }
+  }
+  return row;
+}

@@ -1,73 +1,121 @@
-import {hash} from 'node:crypto';
-import {
-  PUBLIC_FLAG,
-  SERMON_TEXT_FIELDS,
-  TABLES,
-} from '../../logic/contract/tables.js';
-import {longTextsOf} from '../http/longTexts.js';
-import {invalidRow, isBareDelete, readMarker, readRow} from './readRow.js';
-import {readTime} from './readTime.js';
+import {LIMITS} from '../../logic/contract/limits.js';
+import {FIELD_NAMES, ofField, traitsOf} from '../../logic/contract/tables.js';
+import {isoTime, START_OF_TIME} from '../../logic/contract/times.js';
+import {invalidRow, readRow, readTimeField} from './readRow.js';
 
-const SHORT_TEXT_FIELDS = Object.keys(SERMON_TEXT_FIELDS).filter(
-  (name) => name !== 'manuscript',
-);
-const OTHER_SERMON_FIELDS = Object.keys(TABLES.sermons).filter(
-  (name) => !(name in SERMON_TEXT_FIELDS),
-);
+export const shortName = (name) =>
+  [...(name ?? '').slice(0, 2 * LIMITS.shortText)]
+    .slice(0, LIMITS.shortText)
+    .join('');
 
-const fingerprint = (text) => hash('sha256', text, 'base64url').slice(0, 16);
+const earlier = (one, other) => (one < other ? one : other);
 
-export function printOf(table, row) {
-  if (table !== 'sermons') {
-    return {row: fingerprint(JSON.stringify(row))};
+function readChanged(changed) {
+  if (!Array.isArray(changed) && (changed ?? null) !== null) {
+    throw invalidRow('changed must be a list of the names of fields.');
   }
-  const shortTexts = SHORT_TEXT_FIELDS.map((name) => row[name]);
-  const text = fingerprint(fingerprint(row.manuscript) + shortTexts.join('\0'));
-  const others = OTHER_SERMON_FIELDS.map((name) => row[name]);
-  return {row: fingerprint([text, ...others].join()), text};
+  return changed && new Set(changed);
 }
 
-function readBase(given) {
-  const base = readTime(given);
-  if (!base && (given ?? null) !== null) {
-    throw invalidRow(
-      'base_updated_at must be null or an ISO 8601 time with its zone.',
-    );
+/** Sets what a simple client leaves unsaid, in `row` and in `changed`. */
+function addImplied({table, row, changed, isBare}, held) {
+  const {publicFlag} = traitsOf(table);
+  if (isBare && publicFlag && held && !held.purged) {
+    row[publicFlag] = false;
   }
-  return base;
+  const before = held?.row.status;
+  const isArchiving =
+    row.status === 'archived' && before && before !== row.status;
+  if (isArchiving && !('status_before_archive' in row)) {
+    row.status_before_archive = before;
+    if (changed?.has('status')) {
+      changed.add('status_before_archive');
+    }
+  }
 }
 
-function readContent(table, given, held) {
-  if (!isBareDelete(table, given)) {
-    const row = readRow(table, given, held?.row);
-    return {row, print: printOf(table, row)};
-  }
-  const marker = readMarker(table, given);
-  if (!held || held.purged) {
-    const text = held?.lineage.history.at(-1).text;
+/**
+ * What a write says of each of `names`: `{name, value, isEdit, sent, at, by}`.
+ * `sent` is the edit's time as the device gave it, and `at` is never in the future.
+ */
+function readOffers({row, changed, device, isResent}, edits, names, latest) {
+  const times = new Map([[undefined, row.updated_at]]);
+  return names.map((name) => {
+    const edit = ofField(edits, name);
+    if (!times.has(edit?.at)) {
+      const time = readTimeField('edits', edit.at);
+      times.set(edit.at, earlier(time, row.updated_at));
+    }
+    const sent = times.get(edit?.at);
+    const isEdit = changed ? changed.has(name) : !isResent;
+    const rememberedBy = typeof edit?.by === 'string' ? edit.by : '';
+    const value = row[name];
     return {
-      row: marker,
-      isBare: true,
-      purged: 'deleted',
-      print: {row: fingerprint(marker.updated_at), text},
+      name,
+      value: name === 'deleted_at' ? value && earlier(value, latest) : value,
+      isEdit,
+      sent,
+      at: isEdit ? earlier(sent, latest) : sent,
+      by: isEdit ? device.name : shortName(rememberedBy),
     };
+  });
+}
+
+/** Whoever edits a sermon, an engagement or the profile means it to exist. */
+function withWishToKeep({table, row, changed}, offers) {
+  const edits = offers.filter(({isEdit}) => isEdit);
+  if (!changed || !edits.length || row.deleted_at || traitsOf(table).partOf) {
+    return offers;
   }
-  const flag = PUBLIC_FLAG[table];
-  const row = {...held.row, ...marker, ...(flag && {[flag]: false})};
-  return {row, isBare: true, print: printOf(table, row)};
+  const last = edits.reduce((one, other) =>
+    other.sent > one.sent ? other : one,
+  );
+  return [
+    ...offers.filter(({name}) => name !== 'deleted_at'),
+    {...last, name: 'deleted_at', value: null},
+  ];
 }
 
 /** A pushed change as a write for the conflict rule. Throws `invalid_row`. */
-export const readWrite = (
-  {table, row, base_updated_at, base_epoch},
-  held,
-  device,
-) => ({
-  table,
-  ...readContent(table, row, held),
-  longTexts: longTextsOf(row),
-  base: readBase(base_updated_at),
-  baseEpoch: typeof base_epoch === 'string' ? base_epoch.slice(0, 64) : null,
-  deviceId: device.id,
-  deviceName: device.name,
-});
+export function readWrite(change, held, {device, now}) {
+  const {table, base_updated_at, base_epoch} = change;
+  const row = readRow(table, change.row);
+  const changed = readChanged(change.changed);
+  const isNew = (base_updated_at ?? null) === null;
+  const base = isNew
+    ? START_OF_TIME
+    : readTimeField('base_updated_at', base_updated_at);
+  const baseEpoch =
+    typeof base_epoch === 'string' ? base_epoch.slice(0, 64) : null;
+  const latest = isoTime(now);
+  const isResent = Boolean(baseEpoch) && base === row.updated_at;
+  const givenNames = () => FIELD_NAMES[table].filter((name) => name in row);
+  const write = {
+    table,
+    row,
+    changed,
+    base,
+    baseEpoch,
+    device,
+    isResent,
+    at: isResent ? row.updated_at : earlier(row.updated_at, latest),
+    isWholeRow: !changed,
+    // A delete may leave out the row's content.
+    isBare: !changed && Boolean(row.deleted_at) && givenNames().length === 1,
+    isComplete:
+      !changed ||
+      isNew ||
+      Boolean(baseEpoch || change.whole) ||
+      givenNames().length === FIELD_NAMES[table].length,
+  };
+  addImplied(write, held);
+
+  // Other fields count only where the server may have forgotten them.
+  const isForgotten = baseEpoch || (!isNew && (!held || held.purged));
+  const names = givenNames().filter(
+    (name) => !changed || isForgotten || changed.has(name),
+  );
+  const offers = readOffers(write, change.edits, names, latest);
+  write.offers = withWishToKeep(write, offers);
+  return write;
+}

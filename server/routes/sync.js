@@ -1,11 +1,11 @@
 import {AppError} from '../../logic/contract/AppError.js';
-import {LIMITS} from '../../logic/contract/limits.js';
 import {PAGING} from '../../logic/contract/paging.js';
 import {SLUG} from '../../logic/contract/tables.js';
 import {objectWith} from '../http/validation.js';
 import {pullChanges} from '../records/pull.js';
 import {pushChanges} from '../records/push.js';
 import {readTime} from '../records/readTime.js';
+import {shortName} from '../records/readWrite.js';
 import {findSlugOwner, slugTaken} from '../records/slugs.js';
 import {pullSchema, pushSchema} from './syncSchemas.js';
 
@@ -35,11 +35,6 @@ const readPullQuery = ({since, skip, max_bytes, preview, count}) => ({
   preview: preview === 'true' && !since,
   count: count === 'true',
 });
-
-const shortName = (name) =>
-  [...(name ?? '').slice(0, 2 * LIMITS.shortText)]
-    .slice(0, LIMITS.shortText)
-    .join('');
 
 export default async function syncRoutes(app) {
   const {db, now, settings} = app;

@@ -27,7 +27,7 @@ const pushBody = {
       maxItems: PAGING.mostPushedRows,
       items: {
         description:
-          '{table, base_updated_at, row}, where `row` follows the schema named `table` under components',
+          '{table, base_updated_at, changed?, row}, where `changed` names the fields to apply, and `row` follows the schema named `table` under components',
       },
     },
   },
@@ -57,6 +57,17 @@ const row = {
     'Follows the schema named `table` under components. A purged row has only these fields',
   ...objectWith({id: text, updated_at: time, deleted_at: textOrNull}),
 };
+const edits = {
+  type: 'object',
+  description:
+    'When each field was edited, and on which device. `*` stands for the others',
+  additionalProperties: objectWith({at: time}, {by: text}),
+};
+const fields = {
+  type: 'object',
+  description: 'The fields of each table that this server stores',
+  additionalProperties: listOf(text),
+};
 const purged = {enum: ['deleted', 'with_sermon']};
 
 const result = objectWith(
@@ -69,7 +80,9 @@ const result = objectWith(
     updated_at: time,
     row,
     purged,
+    edits,
     version: row,
+    versions: listOf(row),
     error: objectWith({code: text, message: text}),
   },
 );
@@ -81,7 +94,7 @@ export const pushSchema = {
     200: {
       description: 'What became of each change, in order',
       ...objectWith(
-        {server_time: time, epoch: text, results: listOf(result)},
+        {server_time: time, epoch: text, fields, results: listOf(result)},
         {written: listOf(time)},
       ),
     },
@@ -97,11 +110,15 @@ export const pullSchema = {
       ...objectWith(
         {
           changes: listOf(
-            objectWith({table: {enum: Object.keys(TABLES)}, row}, {purged}),
+            objectWith(
+              {table: {enum: Object.keys(TABLES)}, row},
+              {edits, purged},
+            ),
           ),
           last_pulled_at: time,
           has_more: {type: 'boolean'},
           epoch: text,
+          fields,
           server_time: time,
         },
         {total: {type: 'integer'}},

@@ -30,14 +30,14 @@ describe('rule 2: the loser of a conflict is kept', () => {
       const {phone, tablet, edit, sermonOn, syncAll} = await setUpPair();
       await edit(tablet, {manuscript: 'Saturday night'});
       const {updated_at} = await sermonOn(tablet);
-      await edit(phone, {title: 'Grace Enough'});
+      await edit(phone, {title: 'Grace Enough', manuscript: 'Sunday'});
       await (order === 'first'
         ? syncAll(tablet, phone, tablet)
         : syncAll(phone, tablet, phone));
 
       expect(await sermonOn(tablet)).toMatchObject({
         title: 'Grace Enough',
-        manuscript: 'First draft',
+        manuscript: 'Sunday',
       });
       expect(await versionsOn(phone)).toMatchObject([
         {

@@ -34,6 +34,13 @@ const SAMPLES = {
     'One',
     'Two',
   ],
+  engagement_versions: [
+    {engagement_id: 'e', written_at: at(0)},
+    'notes',
+    'One',
+    'Two',
+  ],
+  profile_versions: [{profile_id: 'p', written_at: at(0)}, 'bio', 'One', 'Two'],
 };
 
 test.each(Object.keys(TABLES))(

@@ -1,5 +1,6 @@
 import {at, HOUR, setUpSync} from '../../../jest/syncSuite.js';
 import {LIMITS} from '../../../logic/contract/limits.js';
+import {FIELD_NAMES} from '../../../logic/contract/tables.js';
 
 const sermon = (fields) => ({
   id: 's',
@@ -25,6 +26,7 @@ test('a row with only its required fields gets the defaults', async () => {
     changes: [
       {
         table: 'sermons',
+        edits: {'*': {at: at(0), by: 'outsider'}},
         row: {
           ...sermon({
             created_at: at(0),
@@ -40,6 +42,7 @@ test('a row with only its required fields gets the defaults', async () => {
     last_pulled_at: at(0),
     has_more: false,
     epoch: expect.any(String),
+    fields: FIELD_NAMES,
     server_time: at(0),
   });
 });

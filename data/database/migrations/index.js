@@ -2,11 +2,12 @@ import local from './002/local.js';
 import records from './002/records.js';
 import search from './002/search.js';
 import rankedSearch from './003/search.js';
+import sync from './003/sync.js';
 
 /** Entry n holds the statements that take `PRAGMA user_version` from n to n + 1. */
 export const MIGRATIONS = [
   // The first version that was released is 2.
   [],
   [...records, ...search, ...local],
-  [...rankedSearch],
+  [...sync, ...rankedSearch],
 ];

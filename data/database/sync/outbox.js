@@ -1,11 +1,21 @@
-import {TABLES} from '../../../logic/contract/tables.js';
-import {selectRows} from '../rows.js';
+import {
+  isAddedField,
+  serverFieldsOf,
+} from '../../../logic/contract/fieldsByAge.js';
+import {
+  FIELD_NAMES,
+  OTHER_FIELDS,
+  TABLES,
+} from '../../../logic/contract/tables.js';
+import {START_OF_TIME} from '../../../logic/contract/times.js';
+import {fromSqlRow} from '../rows.js';
 import {listed, raw, sql} from '../sql.js';
 import {readSyncState} from './syncState.js';
 
 const MOST_ROWS_PER_PUSH = 2000;
 // Field names and punctuation, for a rough size of a row as JSON.
-const JSON_BYTES_PER_FIELD = 20;
+const JSON_BYTES_PER_FIELD = 30;
+const ALWAYS_SENT = ['id', 'updated_at', 'deleted_at'];
 
 export const countUnsent = (db) =>
   db.all(
@@ -13,16 +23,23 @@ export const countUnsent = (db) =>
      FROM outbox GROUP BY table_name`,
   );
 
-/** `count` includes the `rejected` rows. */
+/** `count` includes the `rejected` rows, and those `heldBack` from an older server. */
 export const summariseOutbox = (db) =>
   db.read(async (reader) => {
-    const tables = await countUnsent(reader);
-    const {lastSyncedAt} = await readSyncState(reader);
-    const total = (name) => tables.reduce((sum, table) => sum + table[name], 0);
+    const [tables, state, fields] = await Promise.all([
+      countUnsent(reader),
+      readSyncState(reader),
+      reader.get(`SELECT count(*) AS count FROM held_back
+        WHERE (table_name, row_id) NOT IN (SELECT table_name, row_id FROM outbox)`),
+    ]);
+    const total = (name, rows) => rows.reduce((sum, row) => sum + row[name], 0);
+    const stored = serverFieldsOf(state);
+    const unknown = tables.filter(({table_name}) => !stored[table_name]);
     return {
-      count: total('count'),
-      rejected: total('rejected'),
-      lastSyncedAt,
+      count: total('count', tables) + fields.count,
+      rejected: total('rejected', tables),
+      heldBack: total('count', unknown) + fields.count,
+      lastSyncedAt: state.lastSyncedAt,
     };
   });
 
@@ -44,44 +61,115 @@ export async function findUnsent(db, table, ids) {
   return new Set(entries.map(({row_id}) => row_id));
 }
 
-function sizeSql(table) {
-  const names = Object.keys(TABLES[table]);
-  const lengths = names.map(
-    (name) => `ifnull(octet_length(stored.${name}), 0)`,
-  );
-  return `${lengths.join(' + ')} + ${names.length * JSON_BYTES_PER_FIELD}`;
+/** SQL for whether an entry sends its whole row. A server that names no fields takes nothing less. */
+const wholeSql = ({serverFields}) =>
+  serverFields
+    ? '(is_whole OR changed IS NULL OR base_updated_at IS NULL OR base_epoch IS NOT NULL)'
+    : 'TRUE';
+
+/** SQL for `value` if the entry sends the field `name`, so that no other manuscript is read. */
+const ifSent = (state, name, value) =>
+  `iif(${wholeSql(state)} OR instr(changed, '"${name}"'), ${value}, NULL)`;
+
+function sizeSql(table, state) {
+  const sizes = FIELD_NAMES[table].map((name) => {
+    const size = `ifnull(octet_length(stored.${name}), 0) + ${JSON_BYTES_PER_FIELD}`;
+    return `ifnull(${ifSent(state, name, size)}, 0)`;
+  });
+  return `${sizes.join(' + ')} + ${5 * JSON_BYTES_PER_FIELD}`;
 }
 
-async function withRows(db, table, entries) {
-  const ids = entries.map(({row_id}) => row_id);
-  const markers = entries.some(({is_purged}) => is_purged)
-    ? await db.all(
-        sql`SELECT id, updated_at, deleted_at FROM purged_rows
-         WHERE table_name = ${table} AND id IN ${listed(ids)}`,
-      )
-    : [];
-  const rows = await selectRows(db, table, sql`WHERE id IN ${listed(ids)}`);
-  const byId = new Map([...markers, ...rows].map((row) => [row.id, row]));
-  return entries.map(({row_id, base_updated_at, base_epoch}) => ({
+/** When each field that a change carries was edited, unless `updated_at` says it all. */
+function editsOf(entry, changed) {
+  const {base_updated_at: base, updated_at} = entry;
+  const own = Object.entries(changed);
+  const hasOtherFields = entry.sends_whole && !changed[OTHER_FIELDS];
+  if (!hasOtherFields && own.every(([, at]) => at === updated_at)) {
+    return undefined;
+  }
+  const known = JSON.parse(entry.edits) ?? {
+    [OTHER_FIELDS]: {at: base ?? START_OF_TIME},
+  };
+  return {
+    ...(hasOtherFields && known),
+    ...Object.fromEntries(own.map(([name, at]) => [name, {at}])),
+  };
+}
+
+function asChange(table, entry) {
+  const {base_updated_at, base_epoch, sends_whole} = entry;
+  const changed = JSON.parse(entry.changed);
+  const edits = changed && editsOf(entry, changed);
+  const isChanged = (name) => changed?.[name] ?? changed?.[OTHER_FIELDS];
+  // A field that this app has only just learnt of may have a value on the server.
+  const isUnset = (name) =>
+    isAddedField(table, name) &&
+    entry[name] === TABLES[table][name].default &&
+    !edits?.[name];
+  const row = {};
+  for (const name of Object.keys(TABLES[table])) {
+    const isNeeded = ALWAYS_SENT.includes(name) || isChanged(name);
+    if (isNeeded || (sends_whole && !isUnset(name))) {
+      row[name] = entry[name];
+    }
+  }
+  return {
     table,
     base_updated_at,
-    ...(base_epoch && {base_epoch}),
-    row: byId.get(row_id),
-  }));
+    base_epoch: base_epoch ?? undefined,
+    changed: changed ? FIELD_NAMES[table].filter(isChanged) : undefined,
+    edits: edits ?? undefined,
+    whole: entry.is_whole ? true : undefined,
+    row,
+  };
+}
+
+async function readChanges(db, table, taken, state) {
+  const ids = taken.map(({row_id}) => row_id);
+  const columns = Object.keys(TABLES[table]).map((name) =>
+    TABLES[table][name].maxLength
+      ? `${ifSent(state, name, `stored.${name}`)} AS ${name}`
+      : `stored.${name}`,
+  );
+  const entries = await db.all(
+    sql`SELECT base_updated_at, base_epoch, changed, is_whole, edits,
+       ${raw(wholeSql(state))} AS sends_whole, ${raw(columns)}
+     FROM outbox JOIN ${raw(table)} AS stored ON stored.id = row_id
+     LEFT JOIN row_edits USING (table_name, row_id)
+     WHERE table_name = ${table} AND row_id IN ${listed(ids)}`,
+  );
+  const markers =
+    entries.length < ids.length
+      ? await db.all(
+          sql`SELECT base_updated_at, base_epoch, id, updated_at, deleted_at
+           FROM outbox JOIN purged_rows USING (table_name)
+           WHERE table_name = ${table} AND id = row_id AND id IN ${listed(ids)}`,
+        )
+      : [];
+  const changes = [
+    ...markers.map(({base_updated_at, base_epoch, ...row}) => ({
+      table,
+      base_updated_at,
+      base_epoch,
+      row,
+    })),
+    ...entries.map((entry) => asChange(table, fromSqlRow(table, entry))),
+  ];
+  const byId = new Map(changes.map((change) => [change.row.id, change]));
+  return ids.map((id) => byId.get(id));
 }
 
 /**
  * The next unsent rows of `tables`, as changes to push: those after the id
  * `after` in the first table, then the others, up to about `maxBytes`.
  */
-export async function readUnsent(db, {tables, after, maxBytes}) {
+export async function readUnsent(db, state, {tables, after, maxBytes}) {
   const changes = [];
   let bytes = 0;
   for (const table of tables) {
     const room = MOST_ROWS_PER_PUSH - changes.length;
     const entries = await db.all(
-      sql`SELECT row_id, base_updated_at, base_epoch, stored.id IS NULL AS is_purged,
-         ${raw(sizeSql(table))} AS bytes
+      sql`SELECT row_id, ${raw(sizeSql(table, state))} AS bytes
        FROM outbox LEFT JOIN ${raw(table)} AS stored ON stored.id = row_id
        WHERE table_name = ${table} AND row_id > ${table === tables[0] ? after : ''} ORDER BY row_id LIMIT ${room + 1}`,
     );
@@ -94,7 +182,7 @@ export async function readUnsent(db, {tables, after, maxBytes}) {
       taken.push(entry);
     }
     if (taken.length) {
-      changes.push(...(await withRows(db, table, taken)));
+      changes.push(...(await readChanges(db, table, taken, state)));
     }
     if (taken.length < entries.length) {
       return {changes, bytes, hasMore: true};

@@ -2,24 +2,41 @@ import {PAGING} from '../../../logic/contract/paging.js';
 import {START_OF_TIME} from '../../../logic/contract/times.js';
 import {readLocalValue, writeLocalValue} from '../localValues.js';
 
-// `written` lists the ranges of stamps, past the cursor, that this device's own
-// pushes made. It holds those rows already, so a pull skips them.
+const CLOCK_DRIFT_MS = 5000;
+
 const NEVER_SYNCED = {
   epoch: null,
   cursor: null,
+  // The ranges of stamps, past the cursor, that this device's own pushes made.
+  // It holds those rows already, so a pull skips them.
   written: [],
   clockOffsetMs: 0,
+  serverTime: START_OF_TIME,
+  serverFields: null,
+  // The fields that this app had when the cursor set out, and whether it is
+  // still on its way from the start because of new ones.
+  ownFields: null,
+  isCatchingUp: false,
   lastSyncedAt: null,
   mustCheckFiles: false,
 };
 
-export const readSyncState = (db) => readLocalValue(db, 'sync', NEVER_SYNCED);
+export const readSyncState = async (db) => ({
+  ...NEVER_SYNCED,
+  ...(await readLocalValue(db, 'sync')),
+});
 
 export const saveSyncState = (tx, state) => writeLocalValue(tx, 'sync', state);
 
 /** This device's clock, corrected by the server's. */
-export const serverNow = async (tx) =>
-  tx.now() + (await readSyncState(tx)).clockOffsetMs;
+export async function serverNow(tx) {
+  const {clockOffsetMs, serverTime} = await readSyncState(tx);
+  const corrected = tx.now() + clockOffsetMs;
+  const lastHeard = Date.parse(serverTime);
+  // A time before the last answer shows that the clock has been set since, and needs no correction.
+  const wasSetBack = corrected < lastHeard - CLOCK_DRIFT_MS;
+  return wasSetBack ? Math.max(tx.now(), lastHeard) : corrected;
+}
 
 /** Moves the cursor to `pulledTo`, and on through any of the device's own ranges that touch it. */
 export function withCursor(state, pulledTo) {

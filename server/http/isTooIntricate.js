@@ -1,7 +1,6 @@
 const DEEPEST = 16;
 const MOST_VALUES = 200_000;
-const LONG_TEXT_BYTES = 1000;
-const [QUOTE, BACKSLASH, COMMA, COLON, SPACE] = Buffer.from('"\\,: ');
+const [QUOTE, BACKSLASH, COMMA] = Buffer.from('"\\,');
 const [OPEN_LIST, OPEN_OBJECT, CLOSE_LIST, CLOSE_OBJECT] = Buffer.from('[{]}');
 
 function isEscaped(bytes, at) {
@@ -20,26 +19,17 @@ function endOfString(bytes, start) {
   return at < 0 ? bytes.length : at;
 }
 
-const followsName = (bytes, at) =>
-  bytes[at - (bytes[at - 1] === SPACE ? 2 : 1)] === COLON;
-
 /**
  * Looks a body over before it is parsed, as a few megabytes of brackets would parse
- * into hundreds of megabytes of objects. Gives null for one that is too intricate,
- * and otherwise the `[start, end]` of each long string that is a field's value.
+ * into hundreds of megabytes of objects.
  */
-export function scanJson(bytes) {
-  const longTexts = [];
+export function isTooIntricate(bytes) {
   let depth = 0;
   let values = 0;
   for (let at = 0; at < bytes.length; at += 1) {
     const byte = bytes[at];
     if (byte === QUOTE) {
-      const start = at;
-      at = endOfString(bytes, start);
-      if (at - start > LONG_TEXT_BYTES && followsName(bytes, start)) {
-        longTexts.push([start, at + 1]);
-      }
+      at = endOfString(bytes, at);
     } else if (byte === OPEN_LIST || byte === OPEN_OBJECT) {
       depth += 1;
       values += 1;
@@ -49,8 +39,8 @@ export function scanJson(bytes) {
       values += 1;
     }
     if (depth > DEEPEST || values > MOST_VALUES) {
-      return null;
+      return true;
     }
   }
-  return longTexts;
+  return false;
 }

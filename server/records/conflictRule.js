@@ -1,0 +1,305 @@
+import {
+  FIELD_NAMES,
+  OTHER_FIELDS,
+  traitsOf,
+  versionsFor,
+} from '../../logic/contract/tables.js';
+import {isoTime, START_OF_TIME, timeAfter} from '../../logic/contract/times.js';
+import {
+  extend,
+  fingerprint,
+  hasSeen,
+  isOwn,
+  isRepeat,
+  markOf,
+  UNSET,
+} from './lineage.js';
+import {withDefaults} from './readRow.js';
+
+/*
+ * The conflict rule, apart from any storage. A write, from readWrite.js, makes an
+ * offer for each field: an edit, or after a restore a value that the device
+ * remembers. What the server holds is `{row, lineage, purged}`.
+ */
+
+const NO_PAST = {recent: [], replaced: [], versions: []};
+
+const isText = (table, name) => versionsFor(table)?.texts.includes(name);
+const isFlag = (table, name) => traitsOf(table).publicFlag === name;
+
+// A switch has so few values that only its time tells one setting from another.
+const printOf = (table, {name, value, at}) =>
+  fingerprint(name, isText(table, name) ? value : `${value} ${at}`);
+
+const hasGivenWay = ({table}, offer, {lineage}) =>
+  lineage.replaced.includes(printOf(table, offer));
+
+/** Whether an offer replaces the held value, and whether their writers were unaware of each other. */
+function weigh(write, offer, mark) {
+  if (!offer.isEdit) {
+    return {
+      wins: offer.at > mark.at,
+      isConflict: mark.at !== START_OF_TIME && mark.epoch !== write.baseEpoch,
+    };
+  }
+  const follows =
+    isOwn(write, mark) || (hasSeen(write, mark) && offer.sent > mark.at);
+  return {wins: follows || offer.at > mark.at, isConflict: !follows};
+}
+
+/** A client that names no fields wins or loses with its whole row. */
+function weighWholeRow(write, contests, held) {
+  const [{offer}] = contests;
+  const follows =
+    offer.isEdit &&
+    FIELD_NAMES[write.table].every(
+      (name) => !weigh(write, offer, markOf(held, name)).isConflict,
+    );
+  const wins = follows || offer.at > held.row.updated_at;
+  return contests
+    .filter(({name, differs}) => differs || name === 'deleted_at')
+    .map((contest) => ({
+      ...contest,
+      wins,
+      isConflict: contest.isConflict || (offer.isEdit && !wins),
+    }));
+}
+
+/** Each offer that is news to the server, beside the value that it would replace. */
+function contestsOf(write, held, epoch) {
+  const contests = write.offers
+    .filter((offer) => !offer.isEdit || !isRepeat(write, offer, held, epoch))
+    .map((offer) => {
+      const {name, value} = offer;
+      const mark = markOf(held, name);
+      const differs = value !== held.row[name];
+      return {name, offer, mark, differs, ...weigh(write, offer, mark)};
+    });
+  const weighed =
+    write.isWholeRow && contests.length
+      ? weighWholeRow(write, contests, held)
+      : contests;
+  return weighed.filter(
+    ({name, offer, mark, differs}) =>
+      offer.isEdit ||
+      ((differs || offer.at !== mark.at) &&
+        (isText(write.table, name) || !hasGivenWay(write, offer, held))),
+  );
+}
+
+/** In a conflict over a public flag, the withdrawal stands whenever it was made. */
+const favourWithdrawal = (table) => (contest) =>
+  isFlag(table, contest.name) && contest.isConflict
+    ? {...contest, wins: !contest.offer.value}
+    : contest;
+
+const meetsDelete = ({name, offer, wins, isConflict}, held) =>
+  name === 'deleted_at' &&
+  isConflict &&
+  Boolean(offer.value || (held.row.deleted_at && (offer.isEdit || wins)));
+
+function markFor(write, offer, stored, epoch) {
+  const {at, by, isEdit} = offer;
+  return isEdit
+    ? {at, stored, by, epoch, device: write.device.id, base: write.base}
+    : {at, stored, by, epoch: write.baseEpoch};
+}
+
+/** The mark of an offer that replaces a held value. */
+function winningMark(write, {name, offer, mark, isConflict}, stored, epoch) {
+  const next = markFor(write, offer, stored, epoch);
+  const isSwitch = isFlag(write.table, name);
+  if (isConflict && (isSwitch || name === 'deleted_at')) {
+    // Its device has yet to see what it overruled, so cannot simply undo it.
+    next.device = undefined;
+    next.epoch = epoch;
+  }
+  if (offer.isEdit || isConflict) {
+    // A publish must have seen a withdrawal, so that dates from its arrival.
+    next.at = isSwitch ? stored : timeAfter(mark.at, Date.parse(offer.at));
+  }
+  return next;
+}
+
+function noteWrite(recent, write, offers, epoch) {
+  const names = offers.filter(({isEdit}) => isEdit).map(({name}) => name);
+  const {device, base, baseEpoch, row} = write;
+  const sent = row.updated_at;
+  return names.length
+    ? extend(recent, [
+        {device: device.id, base, sent, epoch: baseEpoch ?? epoch, names},
+      ])
+    : recent;
+}
+
+/** The text that a contest would put out of reach, if any: `{name, value, at, by, needsReview}`. */
+function loserOf(write, held, {name, offer, mark, differs, wins, isConflict}) {
+  if (!differs || !isText(write.table, name)) {
+    return null;
+  }
+  if (wins) {
+    // A base from before a restore is not proof, and a profile's first write has none.
+    const isUnsure =
+      write.baseEpoch ||
+      (write.base === START_OF_TIME && write.table === 'public_profiles');
+    const loser = {...mark, name, value: held.row[name]};
+    return isConflict || isUnsure ? {...loser, needsReview: isConflict} : null;
+  }
+  const mayBeStale = write.isWholeRow || !offer.isEdit;
+  return mayBeStale && hasGivenWay(write, offer, held)
+    ? null
+    : {...offer, needsReview: isConflict};
+}
+
+/** The text in a row that a delete hides without its writer having seen it. */
+function hiddenByDelete(write, held, contests) {
+  const texts = versionsFor(write.table)?.texts ?? [];
+  return texts.flatMap((name) => {
+    const won = contests.find((one) => one.name === name && one.wins);
+    if (!write.row.deleted_at) {
+      return won?.differs && won.offer.isEdit ? won.offer : [];
+    }
+    const mark = markOf(held, name);
+    const isSeen = won || hasSeen(write, mark) || isOwn(write, mark);
+    return isSeen ? [] : {...mark, name, value: held.row[name]};
+  });
+}
+
+function merge(write, held, {epoch}) {
+  const {table} = write;
+  const contests = contestsOf(write, held, epoch).map(favourWithdrawal(table));
+  const won = contests.filter(({wins}) => wins);
+  const stored = timeAfter(held.row.updated_at, Date.parse(write.at));
+  const row = {...held.row, updated_at: stored};
+  const marks = {...held.lineage.marks};
+  const replaced = [];
+  function set(name, value, mark) {
+    const before = {name, value: row[name], at: markOf(held, name).at};
+    const isTraced = name === 'deleted_at' || isText(table, name);
+    if (isFlag(table, name) || (isTraced && value !== before.value)) {
+      replaced.push(printOf(table, before));
+    }
+    row[name] = value;
+    marks[name] = mark;
+  }
+
+  for (const contest of won) {
+    const mark = winningMark(write, contest, stored, epoch);
+    set(contest.name, contest.offer.value, mark);
+  }
+  const hasMetDelete = contests.some((one) => meetsDelete(one, held));
+  const {publicFlag} = traitsOf(table);
+  const mustWithdraw = hasMetDelete && publicFlag;
+  if (mustWithdraw) {
+    set(publicFlag, false, {at: stored, stored, epoch});
+  }
+
+  const hidden =
+    hasMetDelete && row.deleted_at ? hiddenByDelete(write, held, contests) : [];
+  const losers = [
+    ...contests.map((contest) => loserOf(write, held, contest)),
+    ...hidden.map((text) => ({...text, needsReview: true})),
+  ].filter((loser) => loser?.value);
+  // A whole row's unchanged fields have had their effect too, as has a delete that lost.
+  const arrived = write.isWholeRow
+    ? write.offers
+    : contests
+        .filter((one) => one.wins || meetsDelete(one, held))
+        .map(({offer}) => offer);
+  const lineage = {
+    ...held.lineage,
+    marks,
+    recent: noteWrite(held.lineage.recent, write, arrived, epoch),
+    replaced: extend(held.lineage.replaced, replaced),
+  };
+  return {next: won.length || mustWithdraw ? {row, lineage} : null, losers};
+}
+
+/** A write's row where the server has none, or only the marker `held`. */
+function create(write, held, {epoch}) {
+  const {table, offers} = write;
+  const stored =
+    held?.purged === 'deleted'
+      ? timeAfter(held.row.updated_at, Date.parse(write.at))
+      : write.at;
+  const given = {...write.row, updated_at: stored};
+  offers.forEach(({name, value}) => (given[name] = value));
+  const row = write.isBare ? given : withDefaults(table, given);
+
+  const [first] = offers;
+  const marks = {
+    [OTHER_FIELDS]: first ? markFor(write, first, stored, epoch) : UNSET,
+  };
+  for (const offer of offers) {
+    if (['at', 'by', 'isEdit'].some((key) => offer[key] !== first[key])) {
+      marks[offer.name] = markFor(write, offer, stored, epoch);
+    }
+  }
+  if (!write.isWholeRow) {
+    FIELD_NAMES[table]
+      .filter((name) => name in row && offers.every((one) => one.name !== name))
+      .forEach((name) => (marks[name] = UNSET));
+  }
+  const past = held?.lineage ?? NO_PAST;
+  const recent = noteWrite(past.recent, write, offers, epoch);
+  return {
+    row,
+    lineage: {...past, marks, recent},
+    purged: write.isBare ? 'deleted' : undefined,
+  };
+}
+
+/** An entry with `fields` set by the server itself, which no device has seen. */
+export function overrule({row, lineage}, fields, epoch) {
+  const stored = timeAfter(row.updated_at);
+  const marks = {...lineage.marks};
+  Object.keys(fields).forEach(
+    (name) => (marks[name] = {at: stored, stored, epoch}),
+  );
+  return {
+    row: {...row, ...fields, updated_at: stored},
+    lineage: {...lineage, marks},
+  };
+}
+
+/** A purged row comes back for a later edit; for earlier text, as deleted, with 30 days of its own. */
+function meetMarker(write, held, push) {
+  const {table} = write;
+  const contests = contestsOf(write, held, push.epoch);
+  const revival = contests.find(
+    ({name, offer, wins}) => name === 'deleted_at' && wins && !offer.value,
+  );
+  const bringsText = contests.some(
+    (contest) => loserOf(write, held, {...contest, wins: false})?.value,
+  );
+  if (!revival && !bringsText) {
+    return {};
+  }
+  if (!write.isComplete) {
+    return {needsWholeRow: true};
+  }
+  const next = create(write, held, push);
+  const {publicFlag} = traitsOf(table);
+  const overruled = {
+    ...(publicFlag && {[publicFlag]: false}),
+    ...(!revival && {deleted_at: isoTime(push.now)}),
+  };
+  return {next: overrule(next, overruled, push.epoch)};
+}
+
+/**
+ * Settles a write against what the server holds for the row, if anything. Gives
+ * the `next` thing to hold if that changes, and the `losers` whose text must be
+ * kept; or `needsWholeRow` if the write's few fields have nothing to join.
+ */
+export function settle(write, held, push) {
+  if (held?.purged === 'deleted') {
+    return meetMarker(write, held, push);
+  }
+  if (held && !held.purged) {
+    return merge(write, held, push);
+  }
+  return write.isComplete
+    ? {next: create(write, held, push)}
+    : {needsWholeRow: true};
+}
