@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {isCleanRefusal, sendBadBodies} from '../../jest/badBodies.js';
 import {refusal, serve} from '../../jest/serverSuite.js';
-import {scanJson} from '../../server/http/scanJson.js';
+import {isTooIntricate} from '../../server/http/isTooIntricate.js';
 
 test('malformed, oversized and deeply nested bodies get 4xx answers', async () => {
   const ruth = await (await serve()).guest.signUp();
@@ -44,7 +44,7 @@ test('brackets, quotes and backslashes in text never count as nesting', () => {
           (inner) => [first, inner],
           second,
         );
-        expect(scanJson(Buffer.from(JSON.stringify(nested))) === null).toBe(
+        expect(isTooIntricate(Buffer.from(JSON.stringify(nested)))).toBe(
           depth > 16,
         );
       },

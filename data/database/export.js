@@ -1,5 +1,10 @@
 import {isLiveSermon} from './liveSermons.js';
-import {LONG_FIELDS} from '../../logic/contract/tables.js';
+import {
+  byExportedList,
+  FIELD_NAMES,
+  LONG_FIELDS,
+  traitsOf,
+} from '../../logic/contract/tables.js';
 import {hasBegun} from './preached.js';
 import {selectRows} from './rows.js';
 import {listed, raw, sql} from './sql.js';
@@ -27,6 +32,19 @@ const inOrderOf = (order) => (one, other) => {
   const column = order.find((name) => one[name] !== other[name]);
   return one[column] < other[column] ? -1 : 1;
 };
+
+/** A part is left out with the row that it belongs to. */
+function plainSource(table) {
+  const [parent, field] = traitsOf(table).partOf ?? [];
+  return {
+    table,
+    where:
+      parent &&
+      sql`${raw(field)} IN (SELECT id FROM ${raw(parent)} WHERE deleted_at IS NULL)`,
+    sized: FIELD_NAMES[table].map((name) => `ifnull(${name}, '')`),
+    order: ['id'],
+  };
+}
 
 function bySermon(rows) {
   const groups = new Map();
@@ -106,11 +124,12 @@ const SOURCES = {
     sized: LONG_FIELDS,
     order: ['id'],
   },
+  ...byExportedList(plainSource),
 };
 
 /**
- * Hands `onPage` every live row of `kind` (sermons, engagements, themes or
- * earlier_versions), about a megabyte at a time. Each page is its own read, so the
+ * Hands `onPage` every live row of `kind`, a list of the JSON export,
+ * about a megabyte at a time. Each page is its own read, so the
  * app can save and sync while a long export runs.
  */
 export async function eachExportPage(db, kind, onPage) {

@@ -48,6 +48,7 @@ const TRAITS = Symbol('traits');
  * - `partOf`: `[table, field]` of the row that it is purged with.
  * - `publicFlag`: the field that shows a row to the public.
  * - `isListed`: the Library shows it with its sermon, so a first pull's preview has it.
+ * - `exportedAs`: the name of a list of its rows in the JSON export.
  */
 const synced = (fields, traits = {}) => ({
   id,
@@ -60,7 +61,7 @@ const synced = (fields, traits = {}) => ({
 const OF_SERMON = ['sermons', 'sermon_id'];
 
 /** A table that keeps the `texts` of another's rows when they are replaced. */
-const versionsOf = (partOf, texts) =>
+const versionsOf = (partOf, texts, exportedAs) =>
   synced(
     {
       [partOf[1]]: id,
@@ -69,7 +70,7 @@ const versionsOf = (partOf, texts) =>
       is_reviewed: flag,
       ...texts,
     },
-    {partOf, keeps: Object.keys(texts)},
+    {partOf, keeps: Object.keys(texts), exportedAs},
   );
 
 /** The fields of every table that syncs. Nothing else leaves a device. */
@@ -145,18 +146,35 @@ export const TABLES = {
     {publicFlag: 'enabled'},
   ),
   sermon_versions: versionsOf(OF_SERMON, SERMON_TEXT_FIELDS),
-  engagement_versions: versionsOf(['engagements', 'engagement_id'], {
-    notes: text(LIMITS.notes),
-  }),
-  profile_versions: versionsOf(['public_profiles', 'profile_id'], {
-    bio: text(LIMITS.bio),
-  }),
+  engagement_versions: versionsOf(
+    ['engagements', 'engagement_id'],
+    {
+      notes: text(LIMITS.notes),
+    },
+    'earlier_engagement_notes',
+  ),
+  profile_versions: versionsOf(
+    ['public_profiles', 'profile_id'],
+    {
+      bio: text(LIMITS.bio),
+    },
+    'earlier_bios',
+  ),
 };
 
 export const traitsOf = (table) => TABLES[table][TRAITS];
 
 export const tablesWhere = (test) =>
   Object.keys(TABLES).filter((table) => test(traitsOf(table)));
+
+/** `valueOf(table)` for each table that is exported as a plain list, by the list's name. */
+export const byExportedList = (valueOf) =>
+  Object.fromEntries(
+    tablesWhere(({exportedAs}) => exportedAs).map((table) => [
+      traitsOf(table).exportedAs,
+      valueOf(table),
+    ]),
+  );
 
 const VERSIONS = Object.fromEntries(
   tablesWhere(({keeps}) => keeps).map((table) => {

@@ -1,4 +1,8 @@
-import {SERMON_TEXT_FIELDS} from '../contract/tables.js';
+import {
+  byExportedList,
+  SERMON_TEXT_FIELDS,
+  TABLES,
+} from '../contract/tables.js';
 import {shownStatus} from '../sermons/status.js';
 
 // Fields are named one by one, so that a change to a table cannot change the
@@ -61,4 +65,11 @@ export const JSON_LISTS = {
     ...versionHead(version),
     ...sermonText(version),
   }),
+  ...byExportedList((table) =>
+    only(
+      Object.keys(TABLES[table])
+        .filter((name) => name !== 'deleted_at')
+        .join(' '),
+    ),
+  ),
 };

@@ -89,6 +89,16 @@ const fillLibrary = () =>
       {...visit, id: 'deleted', sermon_id: 'sermon', deleted_at: NOW},
     ]);
     await addRows(tx, 'public_profiles', [{id: 'owner', slug: 'pastor'}]);
+    await addRows(
+      tx,
+      'engagement_versions',
+      ['first', 'deleted'].map((id) => ({
+        id,
+        engagement_id: id,
+        written_at: NOW,
+        notes: 'Rain.',
+      })),
+    );
     await deleteRows(tx, 'sermons', ['gone']);
   });
 
@@ -96,12 +106,19 @@ test('the JSON export keeps to format 1, with live rows only', async () => {
   await fillLibrary();
   const [file] = await runExport('json');
   expect(file.name).toMatch(/^sermon-library-2026-06-1[56]\.json$/);
-  expect(JSON.parse(file.text)).toEqual(fixture);
+  expect(JSON.parse(file.text)).toEqual({
+    ...fixture,
+    earlier_engagement_notes: [
+      expect.objectContaining({engagement_id: 'first', notes: 'Rain.'}),
+    ],
+    earlier_bios: [],
+  });
 });
 
 test('the JSON export leaves out no field but bookkeeping', () => {
   const [sermon] = fixture.sermons;
-  const bookkeeping = 'id sermon_id updated_at deleted_at position is_reviewed';
+  const bookkeeping =
+    'id sermon_id updated_at deleted_at position is_reviewed status_before_archive';
   const exported = {
     sermons: sermon,
     scripture_refs: sermon.references[0],
