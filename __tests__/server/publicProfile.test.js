@@ -169,7 +169,7 @@ test('a long list comes in pages, each sermon once and in order', async () => {
     ['Title ruth', ...titles],
   );
   expect((await visit('ruth?page=2')).text).toMatch(
-    /page=1">Newer sermons.*page=3">Older sermons/s,
+    /page=1">Newer.*page=3">Older/s,
   );
   expect(await listed('ruth?page=-1')).toEqual(pages[0].sermons);
   expect(await listed('ruth?page=9')).toEqual([]);

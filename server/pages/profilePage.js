@@ -51,7 +51,7 @@ export function profilePage(profile) {
         </section>`,
       (previous_url || next_url) &&
         html`<nav aria-label="More sermons">
-          ${link(previous_url, 'Newer sermons')}${link(next_url, 'Older sermons')}
+          ${link(previous_url, 'Newer')}${link(next_url, 'Older')}
         </nav>`,
     ],
   };

@@ -20,7 +20,7 @@ section, ul, .card { display: grid; gap: .625rem }
 .quiet { color: ${slate}; font-size: 1rem }
 .problem { color: ${brick} }
 nav { display: flex; flex-wrap: wrap; gap: .625rem }
-nav a { flex: 1 1 9rem; padding: .625rem; border: 1px solid ${pine}; border-radius: 10px; background: ${mist}; color: ${deepPine}; font-weight: 600; text-align: center; text-decoration: none }
+nav a { flex: 1 1 6rem; padding: .625rem; border: 1px solid ${pine}; border-radius: 10px; background: ${mist}; color: ${deepPine}; font-weight: 600; text-align: center; text-decoration: none }
 label { font-weight: 600 }
 input, button { width: 100%; min-height: 3rem; padding: 0 .75rem; border-radius: 10px; font: inherit }
 input { border: 1px solid ${pine}; background: ${mist}; color: inherit }
