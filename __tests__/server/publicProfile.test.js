@@ -106,6 +106,7 @@ test('a reference that did not parse is never published, starred or not', async 
     sermon,
     reference({label: 'Ask Tom about his divorce', is_primary: true}),
     reference({label: 'the funeral one'}),
+    reference({label: 'Sirach 2:1, for Tom'}),
   ]);
   expect((await listed())[1]).toMatchObject({
     title: 'Unpreached',
@@ -116,6 +117,9 @@ test('a reference that did not parse is never published, starred or not', async 
     reference({label: 'Psalm 23', book_code: 'PSA', chapter: 23, position: 2}),
   ]);
   expect((await listed())[1].passage).toBe('Psalm 23');
+
+  await ruth.push([reference({label: 'Sirach 2:1', is_primary: true})]);
+  expect((await listed())[1].passage).toBe('Sirach 2:1');
 });
 
 test('the date follows the engagements and the clock', async () => {

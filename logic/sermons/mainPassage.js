@@ -1,6 +1,6 @@
 import {isOutsideCanon} from '../scripture/outsideCanon.js';
 
-const isReadable = (reference) =>
+export const isReadable = (reference) =>
   reference.book_code || isOutsideCanon(reference);
 
 const isNewer = (one, other) =>
