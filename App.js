@@ -5,7 +5,9 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {PaperProvider} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider, useSelector} from 'react-redux';
+import {DoubleTapGuard} from './components/buttons/doubleTaps.js';
 import PageGuard from './components/layout/PageGuard.js';
+import {PopupHost} from './components/popups/PopupLayer.js';
 import {
   SnackbarContext,
   useSnackbarState,
@@ -25,13 +27,15 @@ import {palette} from './styles/palette.js';
 import {paperTheme} from './styles/theme.js';
 
 const paperSettings = {icon: Icon};
+const PHASES = {open: Navigation, signedOut: Welcome};
 
-// Inside the open library, so that no Undo outlives its account.
-function Snackbars(props) {
+function Overlays(props) {
   const [snackbar, showSnackbar] = useSnackbarState();
   return (
     <ShowSnackbarContext value={showSnackbar}>
-      <SnackbarContext value={snackbar}>{props.children}</SnackbarContext>
+      <SnackbarContext value={snackbar}>
+        <PopupHost>{props.children}</PopupHost>
+      </SnackbarContext>
     </ShowSnackbarContext>
   );
 }
@@ -43,16 +47,16 @@ function CurrentPhase() {
     accounts.resume();
   }, [accounts]);
 
-  if (phase === 'open') {
-    return (
-      <LibraryContext value={accounts.library()}>
-        <Snackbars>
-          <Navigation />
-        </Snackbars>
-      </LibraryContext>
-    );
-  }
-  return phase === 'signedOut' ? <Welcome /> : <Launch />;
+  const isOpen = phase === 'open';
+  const Screen = PHASES[phase] ?? Launch;
+  return (
+    <LibraryContext value={isOpen ? accounts.library() : null}>
+      {/* The key keeps an Undo from outliving its account. */}
+      <Overlays key={isOpen}>
+        <Screen />
+      </Overlays>
+    </LibraryContext>
+  );
 }
 
 export default function App(props) {
@@ -66,7 +70,9 @@ export default function App(props) {
               <PaperProvider theme={paperTheme} settings={paperSettings}>
                 <StatusBar barStyle="dark-content" />
                 <PageGuard onError={(error) => reportError(error, 'screen')}>
-                  <CurrentPhase />
+                  <DoubleTapGuard>
+                    <CurrentPhase />
+                  </DoubleTapGuard>
                 </PageGuard>
               </PaperProvider>
             </SafeAreaProvider>

@@ -2,6 +2,7 @@ export const metrics = {
   space: 10,
   radius: 10,
   touch: 44,
+  field: 48,
   icon: 26,
   widestPage: 820,
 };

@@ -6,8 +6,10 @@ export const palette = {
   deepPine: '#084a45',
   ink: '#26323c',
   slate: '#46525e',
+  pencil: '#646f79',
   brick: '#a3241c',
   highlight: '#f6e3a1',
   night: '#10191a',
+  pressed: 'rgba(90, 125, 122, 0.35)',
   veil: 'rgba(38, 50, 60, 0.6)',
 };

@@ -14,8 +14,8 @@ const INKS = {
 
 /**
  * `kind` is 'primary', 'secondary', 'danger' or 'plain'. `small` is for a button
- * inside a row or a notice, and `name` overrides the spoken label. Paper's Button
- * is not used, because it cuts its label to one line at large text sizes.
+ * inside a row or a notice, and `name` overrides the spoken label. It stands on Paper's
+ * ripple, since Paper's Button cuts its label to one line at large text sizes.
  */
 export default function ActionButton(props) {
   const {

@@ -10,7 +10,10 @@ import Touchable from './Touchable.js';
 // Phones know only the second, which a browser does not allow on a button.
 const CHOSEN = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 
-/** A chip. With `onPress` or `onRemove` it is thumb-sized; without, a compact label. */
+/**
+ * A chip. With `onPress` or `onRemove` it is thumb-sized; without, a compact label.
+ * Paper's Chip would cut a long passage to one line, and its cross is too small for a thumb.
+ */
 export default function Tag(props) {
   const {
     label,
@@ -104,7 +107,7 @@ const styles = StyleSheet.create({
     gap: 4,
     justifyContent: 'center',
   },
-  roomy: {paddingVertical: 6},
+  roomy: {borderRadius: metrics.radius, paddingVertical: 6},
   label: {flexShrink: 1},
   selectedLabel: {color: palette.mist, flexShrink: 1},
   remove: {marginLeft: -metrics.space},

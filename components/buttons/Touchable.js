@@ -1,26 +1,41 @@
-import {Pressable, StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
+import {TouchableRipple} from 'react-native-paper';
 import {metrics} from '../../styles/metrics.js';
+import {palette} from '../../styles/palette.js';
+import {useSingleTap} from './doubleTaps.js';
 
-/** The base of everything that can be tapped: thumb-sized, and dimmed while pressed. */
+/** The base of buttons, chips and rows. `repeats` is for a control that is meant to be tapped in quick succession. */
 export default function Touchable(props) {
-  const {label, role = 'button', disabled, onPress, style, ...rest} = props;
+  const {
+    label,
+    role = 'button',
+    onPress,
+    repeats,
+    style,
+    children,
+    ...rest
+  } = props;
   return (
-    <Pressable
+    <TouchableRipple
+      borderless
       role={role}
       aria-label={label}
-      disabled={disabled}
-      onPress={() => onPress()}
+      rippleColor={palette.pressed}
+      onPress={useSingleTap(onPress, repeats)}
       {...rest}
-      style={({pressed}) => [
-        styles.target,
-        style,
-        (pressed || disabled) && styles.dimmed,
-      ]}
-    />
+      style={[styles.target, style, rest.disabled && styles.dimmed]}
+    >
+      <>{children}</>
+    </TouchableRipple>
   );
 }
 
 const styles = StyleSheet.create({
-  target: {minHeight: metrics.touch, minWidth: metrics.touch},
+  target: {
+    minHeight: metrics.touch,
+    minWidth: metrics.touch,
+    // Paper fades the ground in a browser, which leaves a chosen chip's label unreadable meanwhile.
+    ...Platform.select({web: {transition: 'none'}}),
+  },
   dimmed: {opacity: 0.6},
 });

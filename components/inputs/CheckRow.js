@@ -1,17 +1,17 @@
 import {StyleSheet, View} from 'react-native';
-import {metrics} from '../../styles/metrics.js';
-import {palette} from '../../styles/palette.js';
+import {Checkbox, RadioButton, Switch} from 'react-native-paper';
 import Touchable from '../buttons/Touchable.js';
 import BodyText from '../text/BodyText.js';
-import Icon from '../text/Icon.js';
 
-const ICONS = {
-  checkbox: ['checkbox-blank-outline', 'checkbox-marked'],
-  radio: ['radiobox-blank', 'radiobox-marked'],
-  switch: ['toggle-switch-off-outline', 'toggle-switch'],
+// The Android marks on both systems, since iOS's show nothing while unticked.
+const status = (checked) => (checked ? 'checked' : 'unchecked');
+const MARKS = {
+  checkbox: (checked) => <Checkbox.Android status={status(checked)} />,
+  radio: (checked) => <RadioButton.Android status={status(checked)} />,
+  switch: (checked) => <Switch value={checked} style={styles.switch} />,
 };
 
-/** A tick box whose whole row can be tapped. `role` is 'checkbox', 'radio' or 'switch'. */
+/** A tick box whose whole row is the control. `role` is 'checkbox', 'radio' or 'switch'. */
 export default function CheckRow(props) {
   const {
     label,
@@ -31,11 +31,9 @@ export default function CheckRow(props) {
       {...rest}
       style={[styles.row, style]}
     >
-      <Icon
-        name={ICONS[role][checked ? 1 : 0]}
-        color={checked ? palette.pine : palette.slate}
-        size={role === 'switch' ? metrics.touch : metrics.icon}
-      />
+      <View aria-hidden inert style={styles.mark}>
+        {MARKS[role](Boolean(checked))}
+      </View>
       <View style={styles.words}>
         <BodyText>{label}</BodyText>
         {Boolean(detail) && (
@@ -49,6 +47,8 @@ export default function CheckRow(props) {
 }
 
 const styles = StyleSheet.create({
-  row: {alignItems: 'center', flexDirection: 'row', gap: metrics.space},
+  row: {alignItems: 'center', flexDirection: 'row', gap: 4},
+  mark: {pointerEvents: 'none'},
+  switch: {marginHorizontal: 6},
   words: {flex: 1},
 });

@@ -4,7 +4,7 @@ import IconAction from '../buttons/IconAction.js';
 import Touchable from '../buttons/Touchable.js';
 import BodyText from '../text/BodyText.js';
 import Icon from '../text/Icon.js';
-import {inputBox, invalidBox} from './FieldFrame.js';
+import {fieldBox, invalidBox, placeholderText} from './FieldFrame.js';
 
 /**
  * A field's box whose value is chosen elsewhere: `text`, greyed unless `isSet`.
@@ -15,7 +15,7 @@ export default function ChoiceBox(props) {
   return (
     <View style={[styles.box, isInvalid && invalidBox]}>
       <Touchable {...rest} style={styles.value}>
-        <BodyText tone={isSet ? 'plain' : 'quiet'} style={styles.text}>
+        <BodyText style={[styles.text, !isSet && placeholderText]}>
           {text}
         </BodyText>
         {icon && <Icon name={icon} size={22} />}
@@ -32,20 +32,11 @@ export default function ChoiceBox(props) {
   );
 }
 
-const {backgroundColor, borderColor, borderRadius, borderWidth, minHeight} =
-  inputBox;
-
 const styles = StyleSheet.create({
-  box: {
-    backgroundColor,
-    borderColor,
-    borderRadius,
-    borderWidth,
-    flexDirection: 'row',
-    minHeight,
-  },
+  box: {...fieldBox, alignItems: 'center', flexDirection: 'row'},
   value: {
     alignItems: 'center',
+    borderRadius: metrics.radius,
     flex: 1,
     flexDirection: 'row',
     padding: metrics.space,

@@ -4,16 +4,23 @@ import {palette} from '../../styles/palette.js';
 import BodyText from '../text/BodyText.js';
 
 /** The look of anything that holds a value. */
-export const inputBox = {
+export const fieldBox = {
   backgroundColor: palette.mist,
   borderColor: palette.pine,
   borderRadius: metrics.radius,
   borderWidth: 1,
+  minHeight: metrics.field,
+};
+
+export const inputBox = {
+  ...fieldBox,
   color: palette.ink,
   fontSize: fontSizes.body,
-  minHeight: 48,
   padding: metrics.space,
 };
+
+/** Pale and slanted, so that it cannot be taken for an entry. */
+export const placeholderText = {color: palette.pencil, fontStyle: 'italic'};
 
 export const invalidBox = {borderColor: palette.brick};
 

@@ -5,7 +5,7 @@ import {t} from '../../logic/wording/index.js';
 import {metrics} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
 import Icon from '../text/Icon.js';
-import FieldFrame, {inputBox} from './FieldFrame.js';
+import FieldFrame, {inputBox, placeholderText} from './FieldFrame.js';
 
 // A browser's select can only hold text, so "nothing chosen" travels as ''.
 const NOTHING = '';
@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     textOverflow: 'ellipsis',
     width: '100%',
   },
-  placeholder: {color: palette.slate},
+  placeholder: placeholderText,
   done: {color: palette.deepPine},
   iconContainer: {
     bottom: 0,

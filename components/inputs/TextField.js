@@ -1,12 +1,18 @@
 import {memo} from 'react';
-import {StyleSheet, TextInput} from 'react-native';
+import {StyleSheet} from 'react-native';
+import {TextInput} from 'react-native-paper';
+import {fontSizes, metrics} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
-import FieldFrame, {inputBox, invalidBox} from './FieldFrame.js';
+import {useTextInPopup} from '../popups/PopupLayer.js';
+import FieldFrame, {placeholderText} from './FieldFrame.js';
+
+const NO_LIMIT = 0;
 
 /** A labelled text input. `hideLabel` leaves the label to screen readers; other props go to TextInput. */
 function TextField(props) {
   const {label, hideLabel, error, hint, style, frameStyle, ...inputProps} =
     props;
+  const text = useTextInPopup(inputProps);
   return (
     <FieldFrame
       label={hideLabel ? null : label}
@@ -15,16 +21,23 @@ function TextField(props) {
       style={frameStyle}
     >
       <TextInput
+        dense
+        mode="outlined"
         aria-label={label}
         aria-invalid={Boolean(error)}
+        error={Boolean(error)}
         returnKeyType={inputProps.multiline ? undefined : 'done'}
-        placeholderTextColor={palette.slate}
-        cursorColor={palette.pine}
+        maxFontSizeMultiplier={NO_LIMIT}
+        outlineColor={palette.pine}
+        placeholderTextColor={placeholderText.color}
         {...inputProps}
-        style={[
+        {...text}
+        style={styles.box}
+        outlineStyle={styles.outline}
+        contentStyle={[
           styles.input,
           inputProps.multiline && styles.multiline,
-          error && invalidBox,
+          !text.value && styles.empty,
           style,
         ]}
       />
@@ -35,6 +48,16 @@ function TextField(props) {
 export default memo(TextField);
 
 const styles = StyleSheet.create({
-  input: inputBox,
-  multiline: {maxHeight: 220, minHeight: 110, textAlignVertical: 'top'},
+  box: {backgroundColor: palette.mist, fontSize: fontSizes.body},
+  outline: {borderRadius: metrics.radius},
+  input: {
+    // Paper's fixed height would cut large text.
+    height: 'auto',
+    minHeight: metrics.field,
+    paddingBottom: metrics.space,
+    paddingHorizontal: metrics.space,
+    paddingTop: metrics.space,
+  },
+  multiline: {maxHeight: 220, minHeight: 110},
+  empty: {fontStyle: placeholderText.fontStyle},
 });

@@ -1,24 +1,25 @@
-import {useEffect} from 'react';
+import {useRef} from 'react';
 import {
-  Keyboard,
   KeyboardAvoidingView,
-  Modal,
-  Pressable,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Modal} from 'react-native-paper';
 import {t} from '../../logic/wording/index.js';
 import {metrics, textLimits} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
+import {useSingleTap} from '../buttons/doubleTaps.js';
 import IconAction from '../buttons/IconAction.js';
+import {usePopupFocus} from '../device/popupFocus.js';
 import FieldScroller from '../layout/FieldScroller.js';
 import Footer from '../layout/Footer.js';
 import {pageContent} from '../layout/Page.js';
 import Heading from '../text/Heading.js';
+import {PopupLayer, useIsInFront} from './PopupLayer.js';
+import Snackbar from './Snackbar.js';
 
-// Events rise through a Modal, and the page below would scroll to a field that is not its own.
-const keepFromPage = (event) => event.stopPropagation();
+const WIDEST = 560;
 
 function OpenPopup(props) {
   const {
@@ -30,68 +31,64 @@ function OpenPopup(props) {
     children,
     testID,
   } = props;
-  const {top, bottom} = useSafeAreaInsets();
-  // KeyboardAvoidingView does not notice a keyboard that was open before it.
-  useEffect(() => Keyboard.dismiss(), []);
+  const heading = useRef(null);
+  const width = Math.min(WIDEST, 0.92 * useWindowDimensions().width);
+  const dismiss = useSingleTap(onClose);
+  usePopupFocus({title: heading, onEscape: useIsInFront() ? dismiss : null});
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={() => onClose()}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        onFocus={keepFromPage}
-        style={styles.veil}
-      >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          accessible={false}
-          onPress={() => onClose()}
-          style={StyleSheet.absoluteFill}
-        />
-        <View
-          testID={testID}
-          style={[
-            styles.popup,
-            hasCards && styles.behindCards,
-            !scroll && styles.fill,
-            {
-              marginTop: top + metrics.space,
-              marginBottom: bottom + metrics.space,
-            },
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <View style={styles.fill}>
+        <Modal
+          visible
+          onDismiss={dismiss}
+          overlayAccessibilityLabel={t('common.closeNamed', {name: title})}
+          style={styles.room}
+          contentContainerStyle={[
+            styles.sheet,
+            {width},
+            !scroll && styles.tall,
           ]}
         >
-          <View style={styles.titleBar}>
-            <Heading
-              maxFontSizeMultiplier={textLimits.tight}
-              style={styles.title}
-            >
-              {title}
-            </Heading>
-            <IconAction
-              icon="close"
-              label={t('common.close')}
-              onPress={onClose}
-            />
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            testID={testID}
+            style={[
+              styles.popup,
+              hasCards && styles.behindCards,
+              !scroll && styles.fill,
+            ]}
+          >
+            <View style={styles.titleBar}>
+              <Heading
+                ref={heading}
+                maxFontSizeMultiplier={textLimits.tight}
+                style={styles.title}
+              >
+                {title}
+              </Heading>
+              <IconAction
+                icon="close"
+                label={t('common.close')}
+                onPress={onClose}
+              />
+            </View>
+            {scroll ? (
+              <FieldScroller
+                contentContainerStyle={hasCards ? pageContent : styles.body}
+              >
+                {children}
+              </FieldScroller>
+            ) : (
+              <View style={styles.fill}>{children}</View>
+            )}
+            <Snackbar />
+            {footer && <Footer style={styles.footer}>{footer}</Footer>}
           </View>
-          {scroll ? (
-            <FieldScroller
-              contentContainerStyle={hasCards ? pageContent : styles.body}
-            >
-              {children}
-            </FieldScroller>
-          ) : (
-            <View style={styles.fill}>{children}</View>
-          )}
-          {footer && <Footer style={styles.footer}>{footer}</Footer>}
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
+        </Modal>
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
@@ -102,23 +99,23 @@ function OpenPopup(props) {
  */
 export default function Popup(props) {
   const {visible = true, ...rest} = props;
-  return visible ? <OpenPopup {...rest} /> : null;
+  return visible ? (
+    <PopupLayer>
+      <OpenPopup {...rest} />
+    </PopupLayer>
+  ) : null;
 }
 
 const styles = StyleSheet.create({
-  veil: {
-    alignItems: 'center',
-    backgroundColor: palette.veil,
-    flex: 1,
-    justifyContent: 'center',
-  },
+  room: {alignItems: 'center', paddingVertical: metrics.space},
+  // On iOS Paper shares these between two views, and each must be told to fit.
+  sheet: {borderRadius: metrics.radius, flexShrink: 1, maxHeight: '100%'},
+  tall: {height: '100%'},
   popup: {
     backgroundColor: palette.mist,
     borderRadius: metrics.radius,
     flexShrink: 1,
-    maxWidth: 560,
     overflow: 'hidden',
-    width: '92%',
   },
   behindCards: {backgroundColor: palette.seafoam},
   fill: {flex: 1},

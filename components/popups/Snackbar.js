@@ -15,6 +15,7 @@ import Touchable from '../buttons/Touchable.js';
 import WrapRow from '../layout/WrapRow.js';
 import BodyText from '../text/BodyText.js';
 import TextLimit from '../text/TextLimit.js';
+import {useIsInFront} from './PopupLayer.js';
 
 const {DURATION_MEDIUM, DURATION_LONG} = PaperSnackbar;
 
@@ -59,7 +60,7 @@ export function useSnackbarState() {
 /** Draws the message. It takes room of its own, so that it covers nothing. */
 export default function Snackbar() {
   const snackbar = useContext(SnackbarContext);
-  if (!snackbar) {
+  if (!useIsInFront() || !snackbar) {
     return null;
   }
   // Paper's own action cannot wrap under a long message.

@@ -1,43 +1,53 @@
+import {useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {Searchbar} from 'react-native-paper';
 import IconAction from '../../components/buttons/IconAction.js';
-import TextField from '../../components/inputs/TextField.js';
-import Icon from '../../components/text/Icon.js';
+import FieldFrame, {
+  fieldBox,
+  invalidBox,
+  placeholderText,
+} from '../../components/inputs/FieldFrame.js';
 import {t} from '../../logic/wording/index.js';
-import {metrics, textLimits} from '../../styles/metrics.js';
+import {fontSizes, metrics, textLimits} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
 
 export default function SearchBar(props) {
   const {query, problem, onChange, onOpenFilters, testID} = props;
+  const input = useRef(null);
+  // Paper's own button for this stays in a screen reader's way while there is nothing to clear.
+  const renderClear = () =>
+    query !== '' && (
+      <IconAction
+        icon="close"
+        size={22}
+        label={t('library.clearSearch')}
+        onPress={() => onChange('')}
+      />
+    );
   return (
     <View style={styles.bar}>
-      <View style={styles.field}>
-        <TextField
-          hideLabel
-          label={t('library.search')}
+      <FieldFrame error={problem} style={styles.field}>
+        <Searchbar
+          ref={input}
+          role="searchbox"
+          aria-label={t('library.search')}
+          aria-invalid={Boolean(problem)}
           placeholder={t('library.searchHint')}
+          placeholderTextColor={placeholderText.color}
           value={query}
-          error={problem}
           onChangeText={onChange}
+          icon="magnify"
+          searchAccessibilityLabel={t('common.startTyping')}
+          onIconPress={() => input.current.focus()}
+          right={renderClear}
           autoCapitalize="none"
           autoCorrect={false}
-          enterKeyHint="search"
           maxFontSizeMultiplier={textLimits.pinned}
           testID={testID}
-          style={[styles.input, query !== '' && styles.filled]}
+          style={[fieldBox, problem && invalidBox]}
+          inputStyle={[styles.input, query === '' && placeholderText]}
         />
-        <View style={styles.lens}>
-          <Icon name="magnify" color={palette.slate} size={22} />
-        </View>
-        {query !== '' && (
-          <IconAction
-            icon="close"
-            size={22}
-            label={t('library.clearSearch')}
-            onPress={() => onChange('')}
-            style={styles.clear}
-          />
-        )}
-      </View>
+      </FieldFrame>
       <IconAction
         icon="tune-variant"
         label={t('library.filters.title')}
@@ -48,27 +58,16 @@ export default function SearchBar(props) {
   );
 }
 
-const BOX_HEIGHT = 48;
+const HEIGHT = 54;
 
 const styles = StyleSheet.create({
   bar: {alignItems: 'flex-start', flexDirection: 'row', gap: 6},
   field: {flex: 1},
-  input: {paddingLeft: 38, paddingVertical: 0},
-  filled: {paddingRight: metrics.touch},
-  lens: {
-    height: BOX_HEIGHT,
-    justifyContent: 'center',
-    left: metrics.space,
-    pointerEvents: 'none',
-    position: 'absolute',
+  input: {
+    color: palette.ink,
+    fontSize: fontSizes.body,
+    marginLeft: -6,
+    minHeight: metrics.touch,
   },
-  clear: {height: BOX_HEIGHT, position: 'absolute', right: 0},
-  filters: {
-    backgroundColor: palette.mist,
-    borderColor: palette.pine,
-    borderRadius: metrics.radius,
-    borderWidth: 1,
-    minHeight: BOX_HEIGHT,
-    minWidth: BOX_HEIGHT,
-  },
+  filters: {...fieldBox, height: HEIGHT, width: metrics.field},
 });

@@ -5,12 +5,15 @@ import BodyText from '../../components/text/BodyText.js';
 import {t} from '../../logic/wording/index.js';
 import ElapsedClock from './ElapsedClock.js';
 
+const STEPPER = {repeats: true};
+
 /** The clock above `children`, and the tools below. */
 export default function LecternBars(props) {
   const {lectern, colors, children} = props;
   const {otherSource, isDark} = lectern;
-  const control = (icon, label, onPress) => (
+  const control = (icon, label, onPress, options) => (
     <IconAction
+      {...options}
       icon={icon}
       label={t(`pulpit.${label}`)}
       color={colors.accent}
@@ -44,8 +47,18 @@ export default function LecternBars(props) {
       </View>
       {children}
       <View style={styles.bar}>
-        {control('format-font-size-decrease', 'smaller', lectern.shrink)}
-        {control('format-font-size-increase', 'larger', lectern.enlarge)}
+        {control(
+          'format-font-size-decrease',
+          'smaller',
+          lectern.shrink,
+          STEPPER,
+        )}
+        {control(
+          'format-font-size-increase',
+          'larger',
+          lectern.enlarge,
+          STEPPER,
+        )}
         {isDark
           ? control('white-balance-sunny', 'light', lectern.toggleDark)
           : control('weather-night', 'dark', lectern.toggleDark)}
