@@ -26,7 +26,7 @@ import Welcome from './pages/Welcome/Welcome.js';
 import {palette} from './styles/palette.js';
 import {paperTheme} from './styles/theme.js';
 
-const paperSettings = {icon: Icon};
+const paperSettings = {icon: (props) => <Icon {...props} />};
 const PHASES = {open: Navigation, signedOut: Welcome};
 
 function Overlays(props) {
