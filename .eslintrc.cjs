@@ -116,6 +116,12 @@ module.exports = {
         ],
         'no-restricted-syntax': [
           'error',
+          {
+            selector:
+              'ImportDeclaration[source.value="react-native"] > [imported.name="Modal"]',
+            message:
+              'Use Popup: iOS cannot show a picker, viewer or share sheet over a Modal that is closing.',
+          },
           {selector: 'Literal[regex.flags=/v/]', message: hermesLacks},
           {
             selector:

@@ -59,15 +59,16 @@ test('on iOS a focused field scrolls into the room that the keyboard leaves', as
   await signUp();
   await openTab('Engagements');
   await press('Add engagement');
-  const notes = await screen.findByLabelText('Notes');
+  await screen.findByLabelText('Notes');
+  const form = screen.UNSAFE_getAllByType(ScrollView).at(-1);
   const setRoom = (height) =>
-    fireEvent(notes, 'layout', {nativeEvent: {layout: {height}}});
+    fireEvent(form, 'layout', {nativeEvent: {layout: {height}}});
   const target = {measureLayout: (_, give) => give(0, 500, 300, 110)};
   const {scrollTo} = ScrollView.prototype;
   scrollTo.mockClear();
 
   setRoom(700);
-  fireEvent(notes, 'focus', {target});
+  fireEvent(form, 'focus', {target});
   expect(scrollTo).not.toHaveBeenCalled();
   setRoom(400);
   const [{y}] = scrollTo.mock.lastCall;
