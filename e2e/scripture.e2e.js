@@ -46,3 +46,30 @@ test('references become chips as they are typed, and the starred one is the main
   await see(page, 'Romans 8:1');
   expect(await shown(page, 'Romans 3:23-24').count()).toBe(0);
 });
+
+test('passing mentions are folded, and the remembered switch leaves them out', async () => {
+  const page = await world.openDevice();
+  await signUp(page);
+  await createSermon(
+    page,
+    'The Lost Son',
+    'Lucas 15:1-3, 11b-32; Gen 33:4; Ps 103; Hos 11; Matt 18:12; Eph 2:4; Sir 2:1',
+  );
+  await see(page, 'Luke 15:1-3, 11b-32');
+  await press(page, /^The Lost Son/);
+  await press(page, '6 more references');
+  await see(page, 'Sirach 2:1 (outside the 66 books)');
+
+  await openTab(page, 'Scripture');
+  await control(page, 'Matthew, 1 sermon').waitFor();
+  await control(page, 'Main passages only', 'switch').click();
+  await control(page, 'Matthew, No sermons').waitFor();
+  await press(page, 'Luke, 1 sermon');
+  await press(page, 'Luke 15, 1 sermon');
+  await press(page, 'Luke 15:11-32, 1 sermon');
+  await see(page, 'The Lost Son');
+
+  await page.reload();
+  await openTab(page, 'Scripture');
+  await control(page, 'Matthew, No sermons').waitFor();
+});

@@ -46,6 +46,28 @@ test('a book leads to chapters, references and the sermons that cite them', asyn
   expect(screen.queryByText('Love')).not.toBeOnTheScreen();
 });
 
+test('the tab gives both figures, and lists sermons on a book before those that mention it', async () => {
+  await signUp();
+  await put({
+    title: 'Lost Son',
+    scripture: 'Luke 15:11-32',
+    created_at: '2001-01-01T00:00:00.000Z',
+  });
+  await put({title: 'Lost Sheep', scripture: 'Matt 18:12; Luke 15:4; Ezek 34'});
+  await openTab('Scripture');
+  expect(
+    await screen.findByText(/from 2 of the 66 books.*you reach 3/),
+  ).toBeOnTheScreen();
+  await press('Luke, 2 sermons');
+  await press(/^All sermons on Luke/);
+  await screen.findByText('Lost Sheep');
+  expect(
+    screen
+      .getAllByText(/^Lost S/)
+      .map(({props}) => [props.children].flat(9).join('')),
+  ).toEqual(['Lost Son', 'Lost Sheep']);
+});
+
 test('Study Help links a cited passage, adds the scaffold and shows related sermons', async () => {
   await signUp();
   await put({title: 'Older', scripture: 'John 10'});
@@ -54,7 +76,7 @@ test('Study Help links a cited passage, adds the scaffold and shows related serm
     scripture: 'Psalm 23',
     outline: 'My first idea',
     manuscript:
-      'Psalm 23 meets John 10:11. I phoned Mark 3 times about John 10:11.',
+      'Psalm 23:4 meets John 10:11. I phoned Mark 3 times about John 10:11.',
   });
   await press(/^The Shepherd/);
   await press('Study help');
@@ -64,9 +86,7 @@ test('Study Help links a cited passage, adds the scaffold and shows related serm
   expect(await screen.findByText(/^No other sermon shares/)).toBeOnTheScreen();
 
   await press('Link John 10:11');
-  expect(
-    await screen.findByLabelText('Older, Cites John 10'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Older, On John 10')).toBeOnTheScreen();
   await press('Insert into outline');
   const {outline, references} = await act(() => readSermon(library().db, id));
   expect(outline).toMatch(/^My first idea\n\nIntroduction\n[^]*Conclusion\n$/);

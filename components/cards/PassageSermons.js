@@ -6,7 +6,7 @@ import MenuRow from './MenuRow.js';
 
 /** The top of a book's or chapter's page: the way to all of its sermons, then `heading`. */
 export default function PassageSermons(props) {
-  const {passage, count, heading, onPress, testID} = props;
+  const {passage, count, mainOnly, heading, onPress, testID} = props;
   if (!count) {
     return (
       <EmptyState
@@ -16,12 +16,13 @@ export default function PassageSermons(props) {
       />
     );
   }
+  const sermons = sermonCount(count);
   return (
     <>
       <MenuRow
         icon="book-open-variant"
         label={t('scripture.allSermons', {passage})}
-        detail={sermonCount(count)}
+        detail={mainOnly ? t('scripture.onlyMain', {sermons}) : sermons}
         onPress={onPress}
         testID={testID}
       />

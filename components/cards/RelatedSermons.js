@@ -17,8 +17,12 @@ function nameSome(kind, all) {
   return all.length > 0 && t(`studyHelp.related.${kind}`, {names});
 }
 
-const whatIsShared = ({passages, themes}) =>
-  [nameSome('passages', passages), nameSome('themes', themes)]
+const whatIsShared = ({on, passages, themes}) =>
+  [
+    nameSome('on', on),
+    nameSome('passages', passages),
+    nameSome('themes', themes),
+  ]
     .filter(Boolean)
     .join(' · ');
 

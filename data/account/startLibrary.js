@@ -6,6 +6,7 @@ import {watchPassingDates} from '../database/preached.js';
 import {keepIndexFresh} from '../database/search/keepIndexFresh.js';
 import {storageError} from '../database/storageError.js';
 import {summariseOutbox} from '../database/sync/outbox.js';
+import {createLabelUpgrade} from '../database/upgradeLabels.js';
 import {reportError} from '../device/crashReports.js';
 import {readDeviceName} from '../device/deviceName.js';
 import {openConnection} from '../device/sqlite.js';
@@ -59,11 +60,19 @@ export async function startLibrary({
     api,
     onError: (error) => reportError(error, 'upload'),
   });
+  const upgradeLabels = createLabelUpgrade(db);
   const sync = createSync({
     db,
     api,
     device,
-    onStatus: tellStatus,
+    onStatus(status) {
+      tellStatus(status);
+      if (status.phase === 'idle') {
+        upgradeLabels().catch(
+          (error) => !isClosed && reportError(error, 'labels'),
+        );
+      }
+    },
     onError: (error) => reportError(error, 'sync'),
     onEpochChange: uploader.requeueAll,
   });

@@ -1,12 +1,11 @@
 import {referencesOverlap} from '../../logic/scripture/index.js';
-import {mainPassage} from '../../logic/sermons/mainPassage.js';
+import {mainParts} from '../../logic/sermons/mainPassage.js';
 import {atChurch, selectEngagements} from './engagements.js';
 import {hasBegun} from './preached.js';
 import {selectRows} from './rows.js';
-import {touchingWanted} from './scriptureIndex.js';
-import {listed, sql} from './sql.js';
+import {joinPieces, listed, sql} from './sql.js';
 
-/** A Map from each sermon's id to its main passage, or to null. */
+/** A Map from each sermon's id to the parts of its main passage. */
 async function readMainPassages(db, sermonIds) {
   const references = new Map(sermonIds.map((id) => [id, []]));
   const rows = await selectRows(
@@ -15,35 +14,51 @@ async function readMainPassages(db, sermonIds) {
     sql`WHERE deleted_at IS NULL AND sermon_id IN ${listed([...references.keys()])} ORDER BY position, id`,
   );
   rows.forEach((row) => references.get(row.sermon_id).push(row));
-  return new Map([...references].map(([id, own]) => [id, mainPassage(own)]));
+  return new Map([...references].map(([id, own]) => [id, mainParts(own)]));
 }
 
 // Only sermons that reach the same chapters can overlap, so only theirs are read.
-function nearPassage(passage) {
-  const {book_code = null, chapter = null, chapter_end} = passage ?? {};
-  return sql`s.id IN (WITH wanted (book, first_chapter, last_chapter) AS
-    (VALUES (${book_code}, ${chapter}, ${chapter_end ?? chapter}))
-    ${touchingWanted('r.sermon_id')})`;
+// References within one chapter and across chapters are two ranges of the index.
+function nearPassage(parts) {
+  const book = parts[0]?.book_code;
+  if (!book) {
+    return sql`0`;
+  }
+  const first = Math.min(...parts.map(({chapter}) => chapter));
+  const last = Math.max(
+    ...parts.map((part) => part.chapter_end ?? part.chapter),
+  );
+  const ranges = [
+    sql`chapter_end IS NULL AND chapter BETWEEN ${first} AND ${last}`,
+    sql`chapter_end >= ${first} AND chapter <= ${last}`,
+  ].map(
+    (touches) => sql`SELECT sermon_id FROM scripture_refs
+      WHERE book_code = ${book} AND deleted_at IS NULL AND ${touches}`,
+  );
+  return sql`s.id IN (${joinPieces(ranges, ' UNION ALL ')})`;
 }
 
 async function findRepeats(db, where, sermonId) {
-  const passage = (await readMainPassages(db, [sermonId])).get(sermonId);
+  const parts = (await readMainPassages(db, [sermonId])).get(sermonId);
   const candidates = await selectEngagements(
     db,
-    sql`${where} AND (s.id = ${sermonId} OR ${nearPassage(passage)})
+    sql`${where} AND (s.id = ${sermonId} OR ${nearPassage(parts)})
       ORDER BY e.starts_at DESC`,
   );
   const passages = await readMainPassages(
     db,
     candidates.map(({sermon_id}) => sermon_id),
   );
-  const overlaps = (other) => other && referencesOverlap(passage, other);
+  const overlaps = (others) =>
+    others.some((other) =>
+      parts.some((part) => referencesOverlap(part, other)),
+    );
   return {
     sameSermon: candidates.filter(({sermon_id}) => sermon_id === sermonId),
     samePassage: candidates
       .filter(({sermon_id}) => sermon_id !== sermonId)
       .filter(({sermon_id}) => overlaps(passages.get(sermon_id)))
-      .map((row) => ({...row, passage: passages.get(row.sermon_id).label})),
+      .map((row) => ({...row, passage: passages.get(row.sermon_id)[0].label})),
   };
 }
 

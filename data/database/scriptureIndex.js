@@ -1,77 +1,67 @@
-import {BOOKS} from '../../logic/scripture/index.js';
-import {goneSermonsOf, isLiveSermon} from './liveSermons.js';
-import {joinPieces, raw, sql} from './sql.js';
+import {bookByCode} from '../../logic/scripture/index.js';
+import {referenceTo} from '../../logic/scripture/reference.js';
+import {catchUp} from './search/catchUp.js';
+import {sql} from './sql.js';
 
-const OF_LIVE_SERMON = isLiveSermon('sermon_id');
+// These read the verse spans that search keeps, so a count and its list agree.
+// A verse there is chapter * 1000 + verse.
 
-/**
- * Selects `columns` of each reference `r` that touches the chapters of a row of
- * `wanted (book, first_chapter, last_chapter)`. References within one chapter
- * and across chapters are two ranges of the index.
- */
-export const touchingWanted = (columns) =>
-  joinPieces(
-    [
-      sql`r.chapter_end IS NULL AND r.chapter BETWEEN first_chapter AND last_chapter`,
-      sql`r.chapter_end >= first_chapter AND r.chapter <= last_chapter`,
-    ].map(
-      (
-        touches,
-      ) => sql`SELECT ${raw(columns)} FROM wanted CROSS JOIN scripture_refs r
-        WHERE r.book_code = book AND r.deleted_at IS NULL AND ${touches}`,
-    ),
-    ' UNION ALL ',
-  );
+// Enough that whatever was just saved counts, however long the backlog.
+const STEP = {sermons: 200, bytes: 0};
 
-const countsBy = (key, rows) =>
-  Object.fromEntries(rows.map((row) => [row[key], row.sermons]));
+/** Resolves to whether some sermons are still to be indexed. Full storage leaves them so. */
+export const freshenSpans = (db) => catchUp(db, STEP).catch(() => true);
 
-/** The number of sermons that cite each book, by its code. */
+const linked = (mainOnly) =>
+  mainOnly ? sql`is_linked AND is_heading` : sql`is_linked`;
+
+/** `{all, main, isIndexing}`: by book code, the sermons that link a book, and those on it. */
 export async function countSermonsByBook(db) {
+  const isIndexing = await freshenSpans(db);
   const rows = await db.all(
-    sql`WITH gone AS MATERIALIZED (${goneSermonsOf('scripture_refs')})
-     SELECT value AS book_code, (SELECT count(DISTINCT sermon_id) FROM scripture_refs
-       WHERE book_code = value AND deleted_at IS NULL AND sermon_id NOT IN gone) AS sermons
-     FROM json_each(${JSON.stringify(BOOKS.map(({code}) => code))})`,
+    sql`SELECT book, count(DISTINCT number) AS "all",
+       count(DISTINCT number) FILTER (WHERE is_heading) AS main
+     FROM sermon_spans WHERE is_linked GROUP BY book`,
   );
-  return countsBy(
-    'book_code',
-    rows.filter(({sermons}) => sermons > 0),
-  );
+  const byBook = (kind) =>
+    Object.fromEntries(
+      rows.filter((row) => row[kind]).map((row) => [row.book, row[kind]]),
+    );
+  return {all: byBook('all'), main: byBook('main'), isIndexing};
 }
 
-/** `{sermons, chapters}`: the sermons that cite a book, and each chapter of it. */
-export async function countSermonsByChapter(db, bookCode) {
+/** `{sermons, chapters}`: the sermons that link a book, and each chapter of it. */
+export async function countSermonsByChapter(db, bookCode, mainOnly) {
+  await freshenSpans(db);
   const rows = await db.all(
-    sql`WITH RECURSIVE
-       cited AS MATERIALIZED (SELECT number, chapter, chapter_end
-         FROM scripture_refs r
-         CROSS JOIN sermons s ON s.id = sermon_id
-         WHERE book_code = ${bookCode} AND r.deleted_at IS NULL AND s.deleted_at IS NULL),
-       later (number, chapter, chapter_end) AS (
-         SELECT number, chapter + 1, chapter_end FROM cited WHERE chapter < chapter_end UNION ALL
-         SELECT number, chapter + 1, chapter_end FROM later WHERE chapter < chapter_end)
+    sql`WITH RECURSIVE cited (number, chapter, last_chapter) AS (
+       SELECT number, first_verse / 1000, last_verse / 1000 FROM sermon_spans
+       WHERE book = ${bookCode} AND ${linked(mainOnly)}
+       UNION ALL SELECT number, chapter + 1, last_chapter FROM cited WHERE chapter < last_chapter)
      SELECT 0 AS chapter, count(DISTINCT number) AS sermons FROM cited UNION ALL
-     SELECT chapter, count(DISTINCT number)
-     FROM (SELECT number, chapter FROM cited UNION ALL SELECT number, chapter FROM later)
-     GROUP BY chapter`,
+     SELECT chapter, count(DISTINCT number) FROM cited GROUP BY chapter`,
   );
-  const {0: sermons, ...chapters} = countsBy('chapter', rows);
+  const {0: sermons, ...chapters} = Object.fromEntries(
+    rows.map((row) => [row.chapter, row.sermons]),
+  );
   return {sermons, chapters};
 }
 
-/** Each reference that touches a chapter, with the ids of the sermons that cite it. */
-export async function listChapterCitations(db, bookCode, chapter) {
+/** `{sermons, references}`: the sermons that link a chapter, and each `{reference, sermons}` in it. */
+export async function listChapterCitations(db, bookCode, chapter, mainOnly) {
+  await freshenSpans(db);
+  const touching = sql`FROM sermon_spans WHERE book = ${bookCode} AND ${linked(mainOnly)}
+    AND first_verse < ${(chapter + 1) * 1000} AND last_verse > ${chapter * 1000}`;
   const rows = await db.all(
-    sql`WITH wanted (book, first_chapter, last_chapter) AS (VALUES (${bookCode}, ${chapter}, ${chapter}))
-     SELECT book_code, chapter, verse_start, verse_end, chapter_end,
-       json_group_array(sermon_id) AS ids
-     FROM (${touchingWanted('book_code, chapter, verse_start, verse_end, chapter_end, sermon_id')})
-     WHERE ${OF_LIVE_SERMON}
-     GROUP BY chapter, verse_start, verse_end, chapter_end`,
+    sql`SELECT first_verse, last_verse, count(DISTINCT number) AS sermons,
+       (SELECT count(DISTINCT number) ${touching}) AS total
+     ${touching} GROUP BY first_verse, last_verse ORDER BY first_verse, last_verse DESC`,
   );
-  return rows.map(({ids, ...reference}) => ({
-    reference,
-    sermonIds: JSON.parse(ids),
-  }));
+  return {
+    sermons: rows[0]?.total ?? 0,
+    references: rows.map(({first_verse, last_verse, sermons}) => ({
+      reference: referenceTo(bookByCode(bookCode), first_verse, last_verse),
+      sermons,
+    })),
+  };
 }

@@ -1,6 +1,5 @@
 import {keepPreviousData} from '@tanstack/react-query';
 import {useMemo} from 'react';
-import {referenceKey} from '../../logic/scripture/index.js';
 import {citedIn, markLinked} from '../../logic/study/manuscriptReferences.js';
 import {findRelatedSermons} from '../database/studyHelp.js';
 import {useLibraryPages} from '../store/libraryQueries.js';
@@ -20,7 +19,10 @@ export function useStudyHelp({
     key: [
       'studyHelp',
       sermonId,
-      enabled && [references.map(referenceKey), themes],
+      enabled && [
+        references.map(({label, is_primary}) => [label, is_primary]),
+        themes,
+      ],
     ],
     enabled,
     // Linking a reference changes the key, and the sheet must not jump under the thumb.

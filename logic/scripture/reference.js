@@ -201,3 +201,19 @@ export function withLabel(reference) {
     ),
   );
 }
+
+/** The reference from verse `first` to `last` of `book`, each chapter * 1000 + verse. */
+export function referenceTo(book, first, last) {
+  const [from, to] = [first, last].map((place) => ({
+    chapter: Math.floor(place / 1e3),
+    verse: place % 1e3,
+    part: '',
+  }));
+  if (from.verse === 1 && to.verse === highestVerse(book, to.chapter)) {
+    const isAll = from.chapter === 1 && to.chapter === book.highest.length;
+    from.verse = null;
+    to.verse = null;
+    to.chapter = isAll ? book.verses.length : to.chapter;
+  }
+  return toReference(toPassage(book, from, to));
+}

@@ -19,7 +19,7 @@ export function shortFields(sermon) {
   return [
     ['title', sermon.title],
     ...sermon.references.map((reference) => [
-      reference === main ? 'passage' : 'reference',
+      reference.label === main.label ? 'passage' : 'reference',
       reference.label,
       reference,
     ]),

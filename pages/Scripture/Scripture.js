@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import Tag from '../../components/buttons/Tag.js';
 import CountTile from '../../components/cards/CountTile.js';
 import Notice from '../../components/cards/Notice.js';
+import CheckRow from '../../components/inputs/CheckRow.js';
 import Page from '../../components/layout/Page.js';
 import QueryState from '../../components/layout/QueryState.js';
 import TileGrid from '../../components/layout/TileGrid.js';
@@ -13,18 +14,33 @@ import {t} from '../../logic/wording/index.js';
 import {useScripture} from './useScripture.js';
 
 export default function Scripture() {
-  const {query, testaments, citedBooks, onlyCited, setOnlyCited, openBook} =
-    useScripture();
+  const {
+    query,
+    counts,
+    coverage,
+    testaments,
+    mainOnly,
+    setMainOnly,
+    onlyCited,
+    setOnlyCited,
+    openBook,
+  } = useScripture();
   return (
     <Page title={t('common.tabs.Scripture')} testID="scripture">
       <QueryState query={query}>
-        {(counts) => (
+        {({isIndexing}) => (
           <>
-            {citedBooks ? (
+            {isIndexing && <Notice message={t('scripture.counting')} />}
+            {coverage.all > 0 && (
               <>
-                <BodyText>
-                  {t('scripture.coverage', {count: citedBooks})}
-                </BodyText>
+                <BodyText>{t('scripture.coverage', coverage)}</BodyText>
+                <CheckRow
+                  role="switch"
+                  label={t('scripture.mainOnly')}
+                  checked={mainOnly}
+                  onChange={setMainOnly}
+                  testID="scripture.mainOnly"
+                />
                 <WrapRow>
                   <Tag
                     label={t('scripture.allBooks')}
@@ -38,7 +54,8 @@ export default function Scripture() {
                   />
                 </WrapRow>
               </>
-            ) : (
+            )}
+            {!coverage.all && !isIndexing && (
               <Notice message={t('scripture.empty')} />
             )}
             {testaments.map(({name, books}, index) => (

@@ -8,12 +8,17 @@ import {chapterName} from '../../logic/scripture/reference.js';
 import {t} from '../../logic/wording/index.js';
 import {useScriptureBook} from './useScriptureBook.js';
 
+// Joel has a fourth chapter only in the Hebrew numbering, so it shows once it is used.
+const chapterNumbers = ({verses, highest}, counts) =>
+  highest
+    .map((_, index) => index + 1)
+    .filter((chapter) => chapter <= verses.length || counts[chapter]);
+
 export default function ScriptureBook(props) {
   const {route} = props;
   const {book, query, openChapter, openSermons} = useScriptureBook(
     route.params,
   );
-  const chapterNumbers = book.verses.map((_, index) => index + 1);
   return (
     <Page title={book.name} testID="scriptureBook">
       <QueryState query={query}>
@@ -22,13 +27,14 @@ export default function ScriptureBook(props) {
             <PassageSermons
               passage={book.name}
               count={sermons}
+              mainOnly={route.params.mainOnly}
               heading={t('scripture.chapters')}
               onPress={openSermons}
               testID="scriptureBook.all"
             />
             {sermons > 0 && (
               <TileGrid leastWidth={72} firstRows={8}>
-                {chapterNumbers.map((chapter) => (
+                {chapterNumbers(book, chapters).map((chapter) => (
                   <CountTile
                     key={chapter}
                     label={String(chapter)}

@@ -19,6 +19,7 @@ export default function ScriptureChapter(props) {
         {({sermons, references}) => (
           <FlatList
             data={references}
+            keyExtractor={({reference}) => reference.label}
             initialNumToRender={14}
             contentContainerStyle={pageContent}
             ListHeaderComponentStyle={styles.top}
@@ -26,6 +27,7 @@ export default function ScriptureChapter(props) {
               <PassageSermons
                 passage={title}
                 count={sermons}
+                mainOnly={route.params.mainOnly}
                 heading={t('scripture.references')}
                 onPress={openSermons}
                 testID="scriptureChapter.all"

@@ -1,19 +1,20 @@
 import {useNavigation} from '@react-navigation/native';
 import {listChapterCitations} from '../../data/database/scriptureIndex.js';
 import {useLibraryQuery} from '../../data/store/libraryQueries.js';
-import {groupCitations} from '../../logic/scripture/groupCitations.js';
 import {withLabel} from '../../logic/scripture/reference.js';
 
-export function useScriptureChapter({bookCode, chapter}) {
+export function useScriptureChapter({bookCode, chapter, mainOnly}) {
   const navigation = useNavigation();
   const whole = withLabel({book_code: bookCode, chapter});
   const query = useLibraryQuery({
-    key: ['scripture', bookCode, chapter],
-    read: async (db) =>
-      groupCitations(await listChapterCitations(db, bookCode, chapter)),
+    key: ['scripture', bookCode, chapter, {mainOnly}],
+    read: (db) => listChapterCitations(db, bookCode, chapter, mainOnly),
   });
   const openList = ({label}, filters) =>
-    navigation.push('SermonList', {title: label, filters});
+    navigation.push('SermonList', {
+      title: label,
+      filters: {...filters, mainOnly},
+    });
   return {
     title: whole.label,
     query,

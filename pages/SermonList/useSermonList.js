@@ -1,7 +1,21 @@
-import {useOpenSermon} from '../shared/useOpenSermon.js';
 import {useSermonSearch} from '../../data/store/useSermonSearch.js';
+import {isSplitReading} from '../../logic/scripture/readings.js';
+import {useOpenSermon} from '../shared/useOpenSermon.js';
 
-export const useSermonList = (filters) => ({
-  search: useSermonSearch({filters}),
-  openSermon: useOpenSermon(),
-});
+// A filter holds one unbroken span, so other references are searched for by label.
+function toSearch(filters) {
+  const {reference} = filters;
+  if (reference && !reference.book_code) {
+    return {query: `"${reference.label}"`};
+  }
+  return reference && isSplitReading(reference)
+    ? {query: reference.label}
+    : {filters};
+}
+
+export function useSermonList(filters) {
+  return {
+    search: useSermonSearch(toSearch(filters)),
+    openSermon: useOpenSermon(),
+  };
+}

@@ -7,8 +7,10 @@ import {
 import {findRelatedSermons} from '../../../data/database/studyHelp.js';
 import {putSermon} from '../../../jest/ministry.js';
 import {openTestLibrary} from '../../../jest/sqlite.js';
-import {groupCitations} from '../../../logic/scripture/groupCitations.js';
-import {parseReferences} from '../../../logic/scripture/index.js';
+import {
+  parseReadings,
+  parseReferences,
+} from '../../../logic/scripture/index.js';
 
 let db;
 beforeEach(async () => {
@@ -20,9 +22,12 @@ const put = (title, scripture, fields) =>
   putSermon(db, {title, scripture, ...fields});
 const remove = (table, ids) => db.write((tx) => deleteRows(tx, table, ids));
 
-async function referencesIn(bookCode, chapter) {
-  const {sermons, references} = groupCitations(
-    await listChapterCitations(db, bookCode, chapter),
+async function referencesIn(bookCode, chapter, mainOnly) {
+  const {sermons, references} = await listChapterCitations(
+    db,
+    bookCode,
+    chapter,
+    mainOnly,
   );
   return [sermons, references.map((row) => [row.reference.label, row.sermons])];
 }
@@ -32,7 +37,11 @@ describe('the Scripture tab', () => {
     await put('Love', '1 Cor 12:31–14:1; 13:4; 13:13');
     await put('Gifts', '1 Cor 13:4; Rom 12; Tobit 4', {status: 'archived'});
     await put('Whole', 'Ruth');
-    expect(await countSermonsByBook(db)).toEqual({'1CO': 2, ROM: 1, RUT: 1});
+    expect((await countSermonsByBook(db)).all).toEqual({
+      '1CO': 2,
+      ROM: 1,
+      RUT: 1,
+    });
     expect(await countSermonsByChapter(db, '1CO')).toEqual({
       sermons: 2,
       chapters: {12: 1, 13: 2, 14: 1},
@@ -60,6 +69,39 @@ describe('the Scripture tab', () => {
     expect(await referencesIn('PSA', 23)).toEqual([2, [['Psalm 23', 2]]]);
   });
 
+  test('main passages are counted apart, and a split reading counts whole', async () => {
+    await put('Lost', '', {
+      references: parseReadings('Luke 14:25-27; 15:11-32; Matt 18:12'),
+    });
+    await put('Sheep', 'Rom 88; Matt 18:12-14; Luke 15:4');
+    await put('Psalm 23', 'Sir 2:1');
+    expect(await countSermonsByBook(db)).toEqual({
+      all: {LUK: 2, MAT: 2},
+      main: {LUK: 1, MAT: 1},
+      isIndexing: false,
+    });
+    expect(await countSermonsByChapter(db, 'LUK', true)).toEqual({
+      sermons: 1,
+      chapters: {14: 1, 15: 1},
+    });
+    expect(await referencesIn('LUK', 15, true)).toEqual([
+      1,
+      [['Luke 15:11-32', 1]],
+    ]);
+  });
+
+  test('a whole chapter or book takes in the verses of the Hebrew numbering', async () => {
+    await put('Whole', 'Joel');
+    await put('Valley', 'Joel 4:12-21');
+    expect(await referencesIn('JOL', 4)).toEqual([
+      2,
+      [
+        ['Joel', 1],
+        ['Joel 4:12-21', 1],
+      ],
+    ]);
+  });
+
   test('deleted sermons and removed references do not count', async () => {
     await remove('sermons', [await put('Deleted', 'John 3:16; Mark 1-2')]);
     await put('Edited', 'John 3:17; John 4');
@@ -67,7 +109,7 @@ describe('the Scripture tab', () => {
       'SELECT id FROM scripture_refs WHERE verse_start = 17',
     );
     await remove('scripture_refs', [id]);
-    expect(await countSermonsByBook(db)).toEqual({JHN: 1});
+    expect((await countSermonsByBook(db)).all).toEqual({JHN: 1});
     expect(await countSermonsByChapter(db, 'JHN')).toEqual({
       sermons: 1,
       chapters: {4: 1},
@@ -101,12 +143,24 @@ describe('Study Help', () => {
       sermonId,
       themes: ['GRACE'],
     });
-    expect(
-      rows.map(({title, passages, themes}) => [title, passages, themes]),
-    ).toEqual([
+    expect(rows.map(({title, on, themes}) => [title, on, themes])).toEqual([
       ['Both', ['John 3'], ['Grace']],
       ['Across chapters', ['John 2:23–3:16'], []],
       ['Theme only', [], ['Grace']],
+    ]);
+  });
+
+  test('sermons on the main passage come first, and those that only mention it last', async () => {
+    await put('Mentions all', 'Mark 1; Luke 15:4; Luke 15:11; Psalm 23');
+    await put('On a mention', 'Psalm 23:1');
+    await put('On the text', 'Luke 15:11-32');
+    const {rows} = await related('Luke 15; Psalm 23');
+    expect(
+      rows.map(({title, on, passages}) => [title, on, passages.length]),
+    ).toEqual([
+      ['On the text', ['Luke 15:11-32'], 0],
+      ['On a mention', ['Psalm 23:1'], 0],
+      ['Mentions all', [], 3],
     ]);
   });
 
