@@ -39,7 +39,7 @@ function PickerField(props) {
           accessibilityValue: {text: chosen?.label ?? placeholder},
         }}
         Icon={Arrow}
-        style={styles}
+        style={chosen ? styles : emptyStyles}
       />
     </FieldFrame>
   );
@@ -69,3 +69,6 @@ const styles = StyleSheet.create({
     top: 0,
   },
 });
+
+// In a browser the library leaves out its placeholder style.
+const emptyStyles = {...styles, inputWeb: [styles.inputWeb, placeholderText]};

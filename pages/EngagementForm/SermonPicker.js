@@ -5,7 +5,7 @@ import SermonResults from '../../components/layout/SermonResults.js';
 import Popup from '../../components/popups/Popup.js';
 import {t} from '../../logic/wording/index.js';
 import {metrics} from '../../styles/metrics.js';
-import useSermonPicker from './useSermonPicker.js';
+import {useSermonPicker} from './useChurchAndSermon.js';
 
 export default function SermonPicker(props) {
   const {onChoose, onClose} = props;

@@ -1,21 +1,65 @@
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import {
   readSermonBrief,
   recallChurch,
 } from '../../data/database/churchMemory.js';
-import {listChurches} from '../../data/database/engagements.js';
+import {
+  listChurches,
+  readChurchCurrency,
+} from '../../data/database/engagements.js';
 import {useLibraryQuery} from '../../data/store/libraryQueries.js';
+import {useSermonSearch} from '../../data/store/useSermonSearch.js';
 import {
   matchingChurches,
   suggestChurches,
+  townOf,
 } from '../../logic/engagements/churches.js';
 import {
   describeLastVisit,
   describeRepeats,
 } from '../../logic/engagements/describeMemory.js';
 import {t} from '../../logic/wording/index.js';
-import useChurchDefaults from './useChurchDefaults.js';
+
+export function useSermonPicker() {
+  const [query, setQuery] = useState('');
+  return {query, setQuery, search: useSermonSearch({query})};
+}
+
+/**
+ * A known church, whether tapped or typed out, brings its town and its currency.
+ * A town that the user gave stays, and so does the currency of an amount.
+ */
+function useChurchDefaults(
+  {start, getValues, setValue},
+  {churches, church, places},
+) {
+  const opened = start.values;
+  const isChanged = church !== opened.church;
+
+  const offeredTown = useRef(start.saved ? '' : opened.location);
+  const town = isChanged
+    ? townOf(churches, church, opened.location)
+    : opened.location;
+  useEffect(() => {
+    if (getValues('location') === offeredTown.current) {
+      offeredTown.current = town;
+      setValue('location', town);
+    }
+  }, [getValues, setValue, town]);
+
+  const place = isChanged && places.length === 1 ? places[0] : null;
+  const {data: currency} = useLibraryQuery({
+    key: ['churchCurrency', place],
+    read: (db) => readChurchCurrency(db, place),
+    enabled: Boolean(place),
+  });
+  useEffect(() => {
+    if (currency && !getValues('amount')) {
+      setValue('currency', currency);
+    }
+  }, [currency, getValues, setValue]);
+}
 
 export default function useChurchAndSermon(form) {
   const {control, setValue, start} = form;

@@ -11,6 +11,7 @@ import {
   useLibraryMutation,
   useLibraryQuery,
 } from '../../data/store/libraryQueries.js';
+import {useSnackbar} from '../../data/store/useSnackbar.js';
 import {useKeptTyping} from '../shared/useKeptTyping.js';
 import {useLeaveGuard} from '../shared/useLeaveGuard.js';
 import {
@@ -36,6 +37,7 @@ async function store(db, {saved, values: opened, decimalSeparator}, values) {
 
 export default function useOpenForm(start) {
   const navigation = useNavigation();
+  const showSnackbar = useSnackbar();
   const form = useForm({defaultValues: start.values});
   const {control, handleSubmit, getValues, setValue, formState} = form;
   useKeptTyping(form);
@@ -45,10 +47,14 @@ export default function useOpenForm(start) {
   const write = useRef(null);
   const saving = useLibraryMutation(
     (db, values) => (write.current ??= store(db, start, values)),
-    {onError: () => (write.current = null)},
+    {
+      onSuccess: () => showSnackbar(t('engagements.form.saved')),
+      onError: () => (write.current = null),
+    },
   );
-  const deleting = useLibraryMutation((db) =>
-    deleteEngagement(db, start.saved.id),
+  const deleting = useLibraryMutation(
+    (db) => deleteEngagement(db, start.saved.id),
+    {onSuccess: () => showSnackbar(t('engagements.form.deleted'))},
   );
   const isFinished = saving.isSuccess || deleting.isSuccess;
   const discardQuestion = useLeaveGuard(formState.isDirty && !isFinished);

@@ -1,8 +1,117 @@
+import {
+  StatusBar,
+  StyleSheet,
+  Text,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import ActionButton from '../../components/buttons/ActionButton.js';
 import Page from '../../components/layout/Page.js';
 import QueryState from '../../components/layout/QueryState.js';
+import Heading from '../../components/text/Heading.js';
+import TextLimit from '../../components/text/TextLimit.js';
+import {mainPassage} from '../../logic/sermons/mainPassage.js';
 import {t} from '../../logic/wording/index.js';
-import Lectern from './Lectern.js';
-import {usePulpit} from './usePulpit.js';
+import {textLimits} from '../../styles/metrics.js';
+import {palette} from '../../styles/palette.js';
+import GoToPopup from './GoToPopup.js';
+import LecternBars from './LecternBars.js';
+import ScriptReader from './ScriptReader.js';
+import {useLectern, usePulpit} from './usePulpit.js';
+
+const LIGHT = {
+  page: palette.mist,
+  words: palette.ink,
+  accent: palette.deepPine,
+};
+const DARK = {
+  page: palette.night,
+  words: palette.seafoam,
+  accent: palette.sage,
+};
+
+// By this mark, web/page.css darkens the margins of a wide window too.
+const NIGHT_MARK = {night: ''};
+
+function Lectern(props) {
+  const {sermonId, pulpit} = props;
+  const {title, references} = pulpit.sermon;
+  const lectern = useLectern(sermonId, pulpit);
+  const {source, text, size, isDark} = lectern;
+  const {width, fontScale} = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const colors = isDark ? DARK : LIGHT;
+  const passage = text
+    ? mainPassage(references)?.label
+    : t('pulpit.nothingToRead');
+
+  return (
+    <View
+      testID="pulpit"
+      dataSet={isDark ? NIGHT_MARK : undefined}
+      style={[
+        styles.page,
+        {
+          backgroundColor: colors.page,
+          paddingTop: insets.top,
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {/* The pulpit has its own sizes, up to a few words a line. */}
+      <TextLimit value={textLimits.tight}>
+        <LecternBars lectern={lectern} colors={colors}>
+          <ScriptReader
+            // Anything that reflows the text lays it out afresh around the same place.
+            key={[source, size, width, fontScale, lectern.jumps].join()}
+            text={text}
+            offset={lectern.offset}
+            size={size}
+            colors={colors}
+            onPlace={lectern.markPlace}
+            onJump={lectern.jumpTo}
+            opening={
+              <>
+                <Heading
+                  aria-level={1}
+                  style={{color: colors.words, fontSize: size * 1.3}}
+                >
+                  {title}
+                </Heading>
+                {passage && (
+                  <Text
+                    maxFontSizeMultiplier={textLimits.tight}
+                    style={{color: colors.accent, fontSize: size * 0.85}}
+                  >
+                    {passage}
+                  </Text>
+                )}
+              </>
+            }
+            ending={
+              <ActionButton
+                icon="calendar-check"
+                label={t('pulpit.log')}
+                onPress={lectern.logPreaching}
+              />
+            }
+          />
+        </LecternBars>
+      </TextLimit>
+      {lectern.isAskingWhere && (
+        <GoToPopup
+          text={text}
+          onJump={lectern.jumpTo}
+          onClose={lectern.stayHere}
+        />
+      )}
+    </View>
+  );
+}
 
 export default function Pulpit(props) {
   const {sermonId} = props.route.params;
@@ -16,3 +125,7 @@ export default function Pulpit(props) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  page: {flex: 1},
+});

@@ -1,16 +1,48 @@
 import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
 import {StyleSheet, TextInput, View} from 'react-native';
 import IconAction from '../../components/buttons/IconAction.js';
 import {
   INPUT_PART_SIZE,
   longInputRef,
 } from '../../components/device/longInput.js';
+import WrapRow from '../../components/layout/WrapRow.js';
 import BodyText from '../../components/text/BodyText.js';
+import TextLength from '../../components/text/TextLength.js';
+import TextLimit from '../../components/text/TextLimit.js';
+import {textProblem} from '../../logic/contract/textRules.js';
 import {cutPart} from '../../logic/manuscript/sections.js';
 import {t} from '../../logic/wording/index.js';
-import {fontSizes} from '../../styles/metrics.js';
+import {fontSizes, textLimits} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
-import WriterStatus from './WriterStatus.js';
+
+function WriterStatus(props) {
+  const {control, isKept} = props;
+  const text = useWatch({control, name: 'manuscript'});
+  const problem = textProblem('sermons', 'manuscript', text);
+  return (
+    <WrapRow style={styles.status}>
+      <TextLimit value={textLimits.pinned}>
+        {problem ? (
+          <BodyText small role="alert" tone="error" style={styles.words}>
+            {problem}
+          </BodyText>
+        ) : (
+          <TextLength
+            testID="sermonEditor.length"
+            text={text}
+            style={styles.words}
+          />
+        )}
+        {isKept && (
+          <BodyText small tone="accent">
+            {t('sermonEditor.draft.kept')}
+          </BodyText>
+        )}
+      </TextLimit>
+    </WrapRow>
+  );
+}
 
 /** The full-screen manuscript. The input keeps its own text, so a keystroke renders nothing here. */
 export default function ManuscriptWriter(props) {
@@ -80,6 +112,12 @@ export default function ManuscriptWriter(props) {
 }
 
 const styles = StyleSheet.create({
+  status: {
+    justifyContent: 'space-between',
+    paddingHorizontal: 16,
+    paddingVertical: 6,
+  },
+  words: {flexShrink: 1},
   writer: {flex: 1},
   pager: {alignItems: 'center', flexDirection: 'row'},
   place: {flex: 1, textAlign: 'center'},

@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {lazy, Suspense, useDeferredValue, useMemo, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import IconAction from '../../components/buttons/IconAction.js';
 import WrapRow from '../../components/layout/WrapRow.js';
@@ -8,10 +8,17 @@ import {t} from '../../logic/wording/index.js';
 import {metrics} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
 import FigureCard from './FigureCard.js';
-import LazyYearChart from './LazyYearChart.js';
 
 const CHART_HEIGHT = 190;
 const NARROWEST_YEAR = 54;
+
+const YearChart = lazy(() => import('./YearChart.js'));
+
+function LazyYearChart(props) {
+  // Deferred, so that neither the cards wait for the chart nor the chart for a fallback.
+  const isWanted = useDeferredValue(true, false);
+  return <Suspense>{isWanted && <YearChart {...props} />}</Suspense>;
+}
 // The page's and the card's padding: a first guess at the width, until it is measured.
 const MARGINS = 48;
 const COLORS = {preached: palette.pine, unpreached: palette.sage};
