@@ -1,18 +1,13 @@
 import {AppError} from '../../logic/contract/AppError.js';
-import {megabytes} from '../../logic/contract/limits.js';
 import {FIELD_NAMES, TABLES, traitsOf} from '../../logic/contract/tables.js';
 import {t} from '../../logic/wording/index.js';
 import {overrule, settle} from './conflictRule.js';
 import {draftVersions, versionsSince} from './keepVersions.js';
 import {entryOf} from './ledger.js';
 import {extend} from './lineage.js';
+import {refuseOverQuota} from './quota.js';
 import {readWrite} from './readWrite.js';
 import {claimSlug} from './slugs.js';
-
-// A delete or a withdrawal may carry unsent text with it, so it gets room past the quota.
-const GRACE_BYTES = 64 * 1024 * 1024;
-// What setting deleted_at, and noting when, adds to a row.
-const DELETE_BYTES = 256;
 
 function takesDown({table, row, changed}, held) {
   const flag = traitsOf(table).publicFlag;
@@ -21,18 +16,6 @@ function takesDown({table, row, changed}, held) {
     (row.deleted_at && sets('deleted_at')) ||
     (held?.row[flag] && row[flag] === false && sets(flag)),
   );
-}
-
-function refuseOverQuota({ledger, quotaBytes}, change, held, growth) {
-  const isTakingDown = takesDown(change, held);
-  const isFree = growth <= (isTakingDown && held ? DELETE_BYTES : 0);
-  const room = quotaBytes + (isTakingDown ? GRACE_BYTES : 0);
-  if (!isFree && ledger.bytesUsed() + growth > room) {
-    throw new AppError(
-      'quota_exceeded',
-      t('sync.overQuota', {limit: megabytes(quotaBytes)}),
-    );
-  }
 }
 
 /** Whether the device's row is now the server's, but for its time. */
@@ -112,11 +95,12 @@ async function applyWrite(push, change, held) {
   }
   const entry = next ? entryOf(table, next) : held;
   const added = versions.filter(({isNew}) => isNew);
-  const growth = added.reduce(
-    (total, {bytes}) => total + bytes,
-    entry.bytes - (held?.bytes ?? 0),
-  );
-  refuseOverQuota(push, change, held, growth);
+  refuseOverQuota(push, {
+    held,
+    entry,
+    added,
+    isTakingDown: takesDown(change, held),
+  });
   if (next && table === 'public_profiles') {
     await claimSlug(trx, ownerId, row);
   }

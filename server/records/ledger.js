@@ -3,6 +3,7 @@ import {traitsOf} from '../../logic/contract/tables.js';
 import {inBatches} from '../database/inSteps.js';
 import {updatePublished} from './publishedSermons.js';
 import {describeEdits} from './lineage.js';
+import {costOf} from './quota.js';
 
 const DAYS_KEPT_MS = LIMITS.daysBeforePurge * 24 * 60 * 60 * 1000;
 const KEY = ['owner_id', 'row_id', 'table_name'];
@@ -28,7 +29,8 @@ export function entryOf(table, {row, lineage, purged}) {
   const edits = purged ? undefined : describeEdits(table, {row, lineage});
   const change_json = JSON.stringify({table, row, edits, purged});
   const bytes = Buffer.byteLength(change_json);
-  return {table, row, edits, lineage, purged, change_json, bytes};
+  const lineage_json = JSON.stringify(lineage);
+  return {table, row, edits, lineage, purged, change_json, lineage_json, bytes};
 }
 
 const fromRecord = ({table_name, bytes, lineage, change_json}) => ({
@@ -36,6 +38,7 @@ const fromRecord = ({table_name, bytes, lineage, change_json}) => ({
   table: table_name,
   bytes,
   lineage: JSON.parse(lineage),
+  lineage_json: lineage,
 });
 
 /**
@@ -55,7 +58,7 @@ export async function openLedger(trx, ownerId, now) {
   const purgeAt = now + DAYS_KEPT_MS;
 
   const toRecord = (
-    {table, row, purged, lineage, bytes, change_json},
+    {table, row, purged, lineage_json, bytes, change_json},
     stamp,
   ) => ({
     owner_id: ownerId,
@@ -69,7 +72,7 @@ export async function openLedger(trx, ownerId, now) {
     sermon_id: row[traitsOf(table).partOf?.[1] ?? 'sermon_id'] ?? null,
     file_key: row.storage_key ?? row.photo_key ?? null,
     is_public: row[traitsOf(table).publicFlag] && !row.deleted_at ? 1 : null,
-    lineage: JSON.stringify(lineage),
+    lineage: lineage_json,
     change_json,
   });
 
@@ -93,7 +96,7 @@ export async function openLedger(trx, ownerId, now) {
     get: (table, id) => entries.get(keyOf(table, id)),
     put(entry) {
       const key = keyOf(entry.table, entry.row.id);
-      totals.bytes += entry.bytes - (entries.get(key)?.bytes ?? 0);
+      totals.bytes += costOf(entry) - costOf(entries.get(key));
       const {before} = writes.get(key) ?? {before: entries.get(key)?.row};
       writes.set(key, {table: entry.table, before, after: entry.row});
       entries.set(key, entry);
