@@ -26,6 +26,8 @@ function TextField(props) {
         aria-label={label}
         aria-invalid={Boolean(error)}
         error={Boolean(error)}
+        // Android would send a long text to the autofill service at each key.
+        importantForAutofill={inputProps.multiline ? 'no' : undefined}
         returnKeyType={inputProps.multiline ? undefined : 'done'}
         maxFontSizeMultiplier={NO_LIMIT}
         outlineColor={palette.pine}

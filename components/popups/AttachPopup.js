@@ -14,7 +14,7 @@ export default function AttachPopup(props) {
   const [isChoosing, setIsChoosing] = useState(false);
   const limit = megabytes(LIMITS.attachmentBytes);
 
-  // iOS shows the picker on top of this popup, and would close both together.
+  // It stays open until the files are copied, so that no second picker can be asked for.
   async function choose(kind) {
     setIsChoosing(true);
     await onChoose(kind);
