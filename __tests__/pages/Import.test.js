@@ -5,6 +5,7 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
+import {readBatch} from '../../data/database/imports/entries.js';
 import {
   fill,
   launchApp,
@@ -140,7 +141,9 @@ test('a ZIP is reviewed, corrected, kept over a restart, imported and undone', a
     '.DS_Store': 'x',
   });
   await pick({'all.zip': zip});
+  await press('See why');
   await screen.findByText(/^e\.wpd: This format cannot be read/);
+  await press('Close');
   expect(screen.getByText('Same as a.txt')).toBeOnTheScreen();
   await press('Choose encoding');
   await press('Use this encoding');
@@ -159,13 +162,18 @@ test('a ZIP is reviewed, corrected, kept over a restart, imported and undone', a
   await press('Save');
   await screen.findByText('Romans 5:5 · No date');
 
-  await launchApp(phone);
-  await openImport();
   await press('Record as past engagements', 'checkbox');
   await press('Import 3 sermons');
   await screen.findByText('Church is required');
   await fill('Church', 'Hill Chapel');
   await press('4 Mar 2019', 'radio');
+  await waitFor(async () =>
+    expect(Object.values((await readBatch(library().db)).dateOrders)).toEqual([
+      'monthFirst',
+    ]),
+  );
+  await launchApp(phone);
+  await openImport();
   await press('Import 3 sermons');
   await screen.findByText('3 sermons imported');
   expect((await live('sermons')).map(({title}) => title)).toEqual([
@@ -179,7 +187,7 @@ test('a ZIP is reviewed, corrected, kept over a restart, imported and undone', a
   await press('Undo this import');
   await screen.findByText(/^3 sermons will move to Recently deleted/);
   await press('Undo import');
-  await screen.findByText('3 sermons were removed.');
+  await screen.findByText('3 sermons were removed. 1 engagement was removed.');
   expect([await live('sermons'), await live('engagements')]).toEqual([[], []]);
 });
 
@@ -191,4 +199,32 @@ test('a list can be discarded', async () => {
   await press('Discard list');
   await screen.findByRole('button', {name: 'Choose files'});
   expect(await live('sermons')).toEqual([]);
+});
+
+test('a row shows what will be stored and offers both dates, and originals are attached', async () => {
+  await press('Keep the originals', 'checkbox');
+  await pick({
+    'all.zip': makeZip({
+      'Elijah/2019-04-21.txt':
+        'Ravens\nDate: 6 April 2014\nChurch: Bethel\nThemes: rest',
+      'Elijah/fire.md': '# Fire',
+    }),
+  });
+  await press('21 Apr 2019');
+  await screen.findByText('No passage · 21 Apr 2019');
+  await press('Use folder names as series', 'checkbox');
+  const row = within(screen.getAllByTestId('import.entry')[0]);
+  for (const shown of ['Bethel', 'Elijah', 'rest']) {
+    expect(await row.findByText(shown)).toBeOnTheScreen();
+  }
+  await press('Import 2 sermons');
+  await screen.findByText('2 sermons imported');
+  expect(await live('engagements')).toMatchObject([{church: 'Bethel'}]);
+  expect(await live('sermons')).toMatchObject([
+    {series: 'Elijah'},
+    {series: 'Elijah'},
+  ]);
+  expect(await live('attachments')).toMatchObject([
+    {file_name: '2019-04-21.txt', mime: 'text/plain'},
+  ]);
 });

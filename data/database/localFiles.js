@@ -24,9 +24,14 @@ export const recordNewFile = (db, file) =>
 export const recordDownloadedFile = (db, file) =>
   insert(db, file, 'uploaded', 0);
 
+/** Keeps these files until the time `until`, whether or not a row names them. */
+export const holdFiles = (tx, keys, until) =>
+  tx.run(
+    sql`UPDATE local_files SET held_until = ${until} WHERE storage_key IN ${listed(keys)}`,
+  );
+
 /** From now on the file is kept only while a row names it. */
-export const endHold = (tx, key) =>
-  tx.run(sql`UPDATE local_files SET held_until = 0 WHERE storage_key = ${key}`);
+export const endHold = (tx, key) => holdFiles(tx, [key], 0);
 
 export const forgetFile = (db, key) =>
   db.write((tx) =>

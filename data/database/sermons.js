@@ -98,9 +98,11 @@ const withStatusBefore = (fields, {status}) =>
     : fields;
 
 async function changeRow(tx, row, {base, values}) {
-  const before = {...toStoredText(base), status: base.status};
-  const after = {...toStoredText(values), status: values.status};
-  const now = {...toStoredText(toFormValues(row)), status: row.status};
+  const [before, after, now] = [base, values, toFormValues(row)].map((one) => ({
+    ...toStoredText(one),
+    status: one.status,
+    created_at: one.created_at ?? row.created_at,
+  }));
   const changed = Object.keys(after).filter(
     (name) => after[name] !== before[name] && after[name] !== now[name],
   );

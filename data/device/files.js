@@ -1,4 +1,4 @@
-import {fromBase64} from '@exodus/bytes/base64.js';
+import {fromBase64, toBase64} from '@exodus/bytes/base64.js';
 import RNFS from 'react-native-fs';
 import {newId} from '../../logic/contract/ids.js';
 import {
@@ -32,6 +32,18 @@ export async function readPickedBytes(
   } catch {
     throw unreadableFile(picked);
   }
+}
+
+/** Makes a picked file of bytes that are in memory, such as those of a file in a ZIP. */
+export async function pickedFromBytes({name, bytes}) {
+  const picked = {name, size: bytes.length, path: cachePath(`file-${newId()}`)};
+  try {
+    await RNFS.appendFile(picked.path, toBase64(bytes), 'base64');
+  } catch (error) {
+    await releasePicked(picked);
+    throwWriteFailure(error);
+  }
+  return picked;
 }
 
 /** Deletes the temporary copy. Never rejects: the system clears the cache in time. */

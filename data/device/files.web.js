@@ -14,6 +14,12 @@ export async function readPickedBytes(
   }
 }
 
+export const pickedFromBytes = async ({name, bytes}) => ({
+  name,
+  size: bytes.length,
+  blob: new Blob([bytes]),
+});
+
 /** The browser made no copy. */
 export async function releasePicked() {}
 

@@ -10,8 +10,8 @@ import {readBlankDraft, readDraft} from '../database/drafts.js';
 import {readSermon} from '../database/sermons.js';
 import {rescueDrafts} from './rescueDrafts.js';
 
-const startNew = (origin, sermon) => ({
-  id: newId(),
+const startNew = (origin, sermon, id = newId()) => ({
+  id,
   origin,
   base: toFormValues(),
   values: toFormValues(sermon),
@@ -45,7 +45,7 @@ async function resume(db, id, known) {
  * it never replaces one that is waiting.
  */
 export async function openDraft(db, request) {
-  const {sermonId, prefill, copyOf, draftId, startsOver} = request;
+  const {sermonId, prefill, prefillId, copyOf, draftId, startsOver} = request;
   await rescueDrafts(db);
   const begun = draftId && (await readDraft(db, draftId));
   if (begun) {
@@ -53,7 +53,7 @@ export async function openDraft(db, request) {
   }
   if (prefill) {
     // Pasted text may exist nowhere else, so it is a draft before the first keystroke.
-    return {...startNew('prefilled', prefill), keepsAtOnce: true};
+    return {...startNew('prefilled', prefill, prefillId), keepsAtOnce: true};
   }
   if (copyOf) {
     return startNew('prefilled', revisionOf(await readSermon(db, copyOf)));

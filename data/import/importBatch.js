@@ -1,9 +1,13 @@
 import {newId} from '../../logic/contract/ids.js';
-import {recordsFor} from '../../logic/import/batchEntries.js';
+import {recordsFor, repeatNotes} from '../../logic/import/batchEntries.js';
 import {addSermons} from '../database/addSermons.js';
 import {addRows} from '../database/edits.js';
 import {listChurches} from '../database/engagements.js';
-import {keepFingerprints, markCopies} from '../database/imports/copies.js';
+import {
+  findByFingerprints,
+  keepFingerprints,
+  markCopies,
+} from '../database/imports/copies.js';
 import {
   discardBatch,
   keepBatch,
@@ -12,31 +16,81 @@ import {
   summariseEntries,
 } from '../database/imports/entries.js';
 import {recordImported} from '../database/imports/history.js';
-import {STEP} from './stepSize.js';
+import {holdFiles} from '../database/localFiles.js';
+import {STEP} from './stageFiles.js';
+
+/**
+ * Each entry's `{entry, sermon, engagement, isNew}`. A repeat takes the sermon that
+ * has its text; if that was left out, the repeat becomes it.
+ */
+async function planStep(tx, entries, batch, churches) {
+  const repeats = entries.filter(({is_repeat}) => is_repeat);
+  const sermons = await findByFingerprints(
+    tx,
+    repeats.map(({fingerprint}) => fingerprint),
+  );
+  const now = tx.now();
+  return entries.flatMap((entry) => {
+    const {sermon, engagement} = recordsFor(entry, batch, {now, churches});
+    const same = sermons.get(entry.fingerprint);
+    if (entry.is_repeat && same) {
+      const notes = repeatNotes(entry, same);
+      return engagement
+        ? {entry, sermon: same, engagement: {...engagement, notes}}
+        : [];
+    }
+    sermons.set(entry.fingerprint, same ?? sermon);
+    return {entry, sermon, engagement, isNew: true};
+  });
+}
 
 // A sermon, its links and the removal of its entry share one transaction, so an
 // interrupted import leaves whole sermons and can go on from where it stopped.
 async function importStep(tx, batch, {after, churches}) {
   const entries = await nextEntries(tx, 'ticked', {after, most: STEP});
-  const records = entries.map((entry) =>
-    recordsFor(entry, batch, {now: tx.now(), churches}),
-  );
-  const ids = await addSermons(
+  const plans = await planStep(tx, entries, batch, churches);
+  const added = plans.filter(({isNew}) => isNew);
+  const sermonIds = await addSermons(
     tx,
-    records.map(({sermon}) => sermon),
+    added.map(({sermon}) => sermon),
   );
-  const engagements = records.flatMap(({engagement}, index) =>
-    engagement ? {...engagement, id: newId(), sermon_id: ids[index]} : [],
+  added.forEach(({sermon}, index) => (sermon.id = sermonIds[index]));
+  const rows = {engagements: [], imported_files: [], attachments: []};
+  for (const {entry, sermon, engagement, isNew} of plans) {
+    const {fingerprint, preaching, original} = entry;
+    // A file's record shares its engagement's id, and goes if Undo removes that.
+    const own = {id: newId(), sermon_id: sermon.id};
+    rows.imported_files.push({...own, fingerprint, preaching});
+    if (engagement) {
+      rows.engagements.push({...engagement, ...own});
+    }
+    if (original && isNew) {
+      const created_at = new Date(tx.now()).toISOString();
+      rows.attachments.push({...original, ...own, id: newId(), created_at});
+    }
+  }
+  for (const [table, tableRows] of Object.entries(rows)) {
+    await addRows(tx, table, tableRows);
+  }
+  await holdFiles(
+    tx,
+    entries.flatMap(({original}) => original?.storage_key ?? []),
+    0,
   );
-  await addRows(tx, 'engagements', engagements);
   await keepFingerprints(
     tx,
-    entries.map(({fingerprint}, index) => [ids[index], fingerprint]),
+    added.map(({sermon, entry}) => [sermon.id, entry.fingerprint]),
   );
-  await recordImported(tx, batch.id, ids);
+  const engagementIds = rows.engagements.map(({id}) => id);
+  await recordImported(tx, batch.id, {sermonIds, engagementIds});
   const numbers = entries.map(({number}) => number);
   await removeEntries(tx, numbers);
-  return {numbers, engagementCount: engagements.length};
+  return {
+    numbers,
+    used: plans.length,
+    sermons: sermonIds.length,
+    engagements: engagementIds.length,
+  };
 }
 
 /**
@@ -49,10 +103,11 @@ export async function importBatch(db, batch, {signal, onProgress} = {}) {
   // Sync may have brought some of these sermons while the batch waited.
   await markCopies(db);
   const {ticked, total} = await summariseEntries(db);
-  const result = {sermons: 0, engagements: 0, leftOut: total - ticked};
+  const result = {sermons: 0, engagements: 0, leftOut: total};
   const churches = await listChurches(db);
   let after;
-  while (result.sermons < ticked) {
+  let done = 0;
+  while (done < ticked) {
     if (signal?.aborted) {
       return {...result, isWhole: false};
     }
@@ -63,9 +118,11 @@ export async function importBatch(db, batch, {signal, onProgress} = {}) {
       break;
     }
     after = step.numbers[step.numbers.length - 1];
-    result.sermons += step.numbers.length;
-    result.engagements += step.engagementCount;
-    onProgress?.({done: result.sermons, total: ticked});
+    done += step.numbers.length;
+    result.sermons += step.sermons;
+    result.engagements += step.engagements;
+    result.leftOut -= step.used;
+    onProgress?.({done, total: ticked});
   }
   await discardBatch(db);
   return {...result, isWhole: true};

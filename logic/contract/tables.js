@@ -93,6 +93,11 @@ export const TABLES = {
     {sermon_id: id, theme_id: id},
     {partOf: OF_SERMON, isListed: true},
   ),
+  // A file that a sermon came from, so that no device imports it twice.
+  imported_files: synced(
+    {sermon_id: id, fingerprint: filledText(32), preaching: text(32)},
+    {partOf: OF_SERMON},
+  ),
   scripture_refs: synced(
     {
       sermon_id: id,

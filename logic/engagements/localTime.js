@@ -72,3 +72,9 @@ export function startFromClock({date, time}, offset) {
 /** Whether this device's clock differs from the one where it took place. */
 export const isInOtherTimeZone = ({starts_at, utc_offset_minutes}) =>
   startAt(starts_at).utc_offset_minutes !== utc_offset_minutes;
+
+/** Any instant, as 'YYYY-MM-DD' on this device. */
+export const dayOf = (instant) => moment(instant).format(DATE_FIELD);
+
+/** The start for a day with no time: noon keeps it on that day in most time zones. */
+export const noonOn = (date) => startFromClock({date, time: '12:00'});

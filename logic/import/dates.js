@@ -118,7 +118,7 @@ export function findDate(text, {isFileName = false} = {}) {
       const {0: written, index, groups} = match;
       const weekday = groups.weekday?.slice(0, 3).toLowerCase();
       return narrowDate(
-        {written, index, readings: Object.fromEntries(readings)},
+        {written, index, isFileName, readings: Object.fromEntries(readings)},
         (date) => WEEKDAYS[new Date(date).getUTCDay()] === weekday,
       );
     }

@@ -1,6 +1,7 @@
 // Shorter than this, two manuscripts can be alike and still be different sermons.
 const SHORTEST_TELLING_TEXT = 200;
 
+const MARKS = /[*_#>\\]+/g;
 const FNV_PRIME = 0x01000193;
 
 /* eslint-disable no-bitwise */
@@ -20,10 +21,21 @@ function hashLetters(text) {
 }
 /* eslint-enable no-bitwise */
 
-/** Equal for two copies of a sermon, whatever their spacing, line breaks or titles. */
-export const fingerprint = ({title, manuscript}) =>
-  hashLetters(
-    manuscript.length < SHORTEST_TELLING_TEXT
-      ? title.toLowerCase() + manuscript
-      : manuscript,
+/** Equal for two copies of a sermon, whatever their spacing, line breaks, emphasis or titles. */
+export function fingerprint({title, manuscript}) {
+  const words = manuscript.replace(MARKS, '');
+  return hashLetters(
+    words.length < SHORTEST_TELLING_TEXT ? title.toLowerCase() + words : words,
   );
+}
+
+/** With its fingerprint, this tells a file from any other: when and where it says that it was preached. */
+export const preachingKey = ({date, unclearDate, church}) =>
+  hashLetters(`${date ?? unclearDate?.written ?? ''}|${church ?? ''}`);
+
+const lettersOf = (text) => text.replace(MARKS, '').replace(/\s+/g, '');
+
+/** Whether `manuscript` holds the whole of `text`, which is long enough to tell. */
+export const holdsText = (manuscript, text) =>
+  text.length >= SHORTEST_TELLING_TEXT &&
+  lettersOf(manuscript).includes(lettersOf(text));

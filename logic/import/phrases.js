@@ -1,6 +1,5 @@
-import {formatDate} from '../engagements/localTime.js';
+import {formatDate, noonOn} from '../engagements/localTime.js';
 import {t} from '../wording/index.js';
-import {noonOn} from './sermonFields.js';
 
 /** The sentences that are there, as one text, or null if none is. */
 export const sentences = (...parts) => parts.filter(Boolean).join(' ') || null;

@@ -1,13 +1,10 @@
-import {startFromClock} from '../engagements/localTime.js';
+import {noonOn} from '../engagements/localTime.js';
 
 /** The answer that leaves dates of uncertain order out. */
 export const NO_DATE_ORDER = 'none';
 
-/** A file gives a day and no time; noon keeps it on that day in most time zones. */
-export const noonOn = (date) => startFromClock({date, time: '12:00'});
-
-export const settledDate = (date, unclearDate, dateOrder) =>
-  date ?? unclearDate?.readings[dateOrder] ?? null;
+export const settledDate = (date, unclearDate, dateOrders) =>
+  date ?? unclearDate?.readings[dateOrders?.[unclearDate.pattern]] ?? null;
 
 /** A proposed sermon under the library's own field names, as the Editor and addSermons take it. */
 export const sermonFields = (proposal) => ({

@@ -9,13 +9,13 @@ import {NO_DATE_ORDER} from '../../logic/import/sermonFields.js';
 import {t} from '../../logic/wording/index.js';
 import {metrics} from '../../styles/metrics.js';
 
-/** Asks how to read a date such as 03/04/2019, for a form's `dateOrder`. */
+/** Asks how to read a date such as 03/04/2019, for a form's `dateOrders`. */
 export default function DateOrderQuestion(props) {
   const {control, unclearDate, hint} = props;
-  const {written, readings} = unclearDate;
+  const {written, pattern, readings} = unclearDate;
   const {field, fieldState} = useController({
     control,
-    name: 'dateOrder',
+    name: `dateOrders.${pattern}`,
     rules: {required: t('importing.dates.unanswered', {written})},
   });
   const question = t('importing.dates.question', {written});

@@ -18,10 +18,9 @@ export default function EntryPopup(props) {
   const [isAsking, setAsking] = useState(false);
   const {control, handleSubmit, formState} = useForm({
     defaultValues: Object.fromEntries(
-      ['title', 'passage', 'date', 'church', 'location'].map((name) => [
-        name,
-        entry[name] ?? '',
-      ]),
+      ['title', 'passage', 'date', 'series', 'church', 'location'].map(
+        (name) => [name, entry[name] ?? ''],
+      ),
     ),
   });
   const date = useController({
@@ -31,7 +30,13 @@ export default function EntryPopup(props) {
       validate: (day) => !day || isDate(day) || t('importing.entry.badDate'),
     },
   });
-  const returnKey = useReturnKeys(['title', 'passage', 'church', 'location']);
+  const returnKey = useReturnKeys([
+    'title',
+    'passage',
+    'series',
+    'church',
+    'location',
+  ]);
   const {isDirty} = formState;
   const save = (typed) =>
     saving.mutate({number: entry.number, typed}, {onSuccess: onClose});
@@ -80,11 +85,18 @@ export default function EntryPopup(props) {
         onChange={date.field.onChange}
         error={date.fieldState.error?.message}
       />
+      <FormField
+        control={control}
+        name="series"
+        {...returnKey('series')}
+        label={t('common.fields.series')}
+        rules={textRules('sermons', 'series')}
+      />
       <ChurchFields
         returnKey={returnKey}
         control={control}
         hint={t('importing.entry.churchHint')}
-        isNeeded={({location}) => location.trim() !== ''}
+        isNeeded={({location}) => !entry.location && location.trim() !== ''}
       />
       <Notice tone="error" message={saving.error?.message} />
     </Popup>

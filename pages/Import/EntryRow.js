@@ -1,40 +1,39 @@
 import {memo} from 'react';
 import IconAction from '../../components/buttons/IconAction.js';
-import Notice from '../../components/cards/Notice.js';
 import BodyText from '../../components/text/BodyText.js';
-import {withFileName} from '../../logic/import/importError.js';
+import {placeName} from '../../logic/engagements/churches.js';
+import {settleEntry} from '../../logic/import/batchEntries.js';
 import {formatDay} from '../../logic/import/phrases.js';
-import {settledDate} from '../../logic/import/sermonFields.js';
 import {t} from '../../logic/wording/index.js';
-import TickCard from './TickCard.js';
+import Findings, {Alternatives} from './Findings.js';
+import {TickCard} from './TickList.js';
 
-function dateText({date, unclear_date}, dateOrder) {
-  const settled = settledDate(date, unclear_date, dateOrder);
-  if (settled) {
-    return formatDay(settled);
+function dateText({unclear_date: unclear}, date, {dateOrders}) {
+  if (date) {
+    return formatDay(date);
   }
-  return unclear_date && !dateOrder
-    ? t('importing.entry.unclearDate', {written: unclear_date.written})
+  return unclear && !dateOrders[unclear.pattern]
+    ? t('importing.entry.unclearDate', {written: unclear.written})
     : t('importing.entry.noDate');
 }
 
-function EntryRow(props) {
-  const {entry, dateOrder, onTick, onCorrect} = props;
-  const {file_name, title, passage, church, note, copy_of} = entry;
-  if (entry.problem_code) {
-    const {message} = withFileName({message: note}, file_name);
-    return <Notice tone="error" message={message} testID="import.failure" />;
+function copyText({copy_of: name, is_repeat}, place) {
+  const source = name ? 'ofFile' : 'inLibrary';
+  if (!is_repeat) {
+    return t(`importing.entry.copy.${source}`, {name});
   }
+  const same = t(`importing.entry.repeat.${source}`, {name});
+  return `${same} ${t(`importing.entry.repeat.${place ? 'recorded' : 'unrecorded'}`)}`;
+}
+
+function EntryRow(props) {
+  const {entry, answers, onTick, onCorrect, onChoose} = props;
+  const {file_name, title, passage, note, is_repeat} = entry;
+  const {date, series, place} = settleEntry(entry, answers, Date.now());
   return (
     <TickCard
       label={title}
-      detail={[
-        passage ?? t('importing.entry.noPassage'),
-        dateText(entry, dateOrder),
-        church,
-      ]
-        .filter(Boolean)
-        .join(' · ')}
+      detail={`${passage ?? t('importing.entry.noPassage')} · ${dateText(entry, date, answers)}`}
       checked={entry.is_ticked}
       onChange={(isTicked) => onTick(entry, isTicked)}
       testID="import.entry"
@@ -46,20 +45,30 @@ function EntryRow(props) {
         />
       }
     >
+      <Findings
+        place={place ? placeName(place) : entry.church}
+        occasion={entry.occasion}
+        {...(!is_repeat && {series, themes: entry.themes})}
+      />
       <BodyText small tone="quiet">
         {file_name}
       </BodyText>
-      {copy_of !== null && (
+      {entry.copy_of !== null && (
         <BodyText small bold tone="accent">
-          {t(`importing.entry.${copy_of ? 'copyOf' : 'inLibrary'}`, {
-            name: copy_of,
-          })}
+          {copyText(entry, place)}
         </BodyText>
       )}
       {note !== null && (
         <BodyText small tone="accent">
           {note}
         </BodyText>
+      )}
+      {entry.is_ticked && (
+        <Alternatives
+          chosen={entry}
+          alternatives={entry.alternatives}
+          onChoose={(typed) => onChoose({number: entry.number, typed})}
+        />
       )}
     </TickCard>
   );

@@ -2,12 +2,56 @@ import {StyleSheet} from 'react-native';
 import ActionButton from '../../components/buttons/ActionButton.js';
 import Card from '../../components/cards/Card.js';
 import Notice from '../../components/cards/Notice.js';
+import CheckRow from '../../components/inputs/CheckRow.js';
 import TextField from '../../components/inputs/TextField.js';
 import Page from '../../components/layout/Page.js';
 import QueryState from '../../components/layout/QueryState.js';
+import WrapRow from '../../components/layout/WrapRow.js';
 import BodyText from '../../components/text/BodyText.js';
+import {formatDate} from '../../logic/engagements/localTime.js';
+import {counted, sentences} from '../../logic/import/phrases.js';
 import {t} from '../../logic/wording/index.js';
-import EarlierImports from './EarlierImports.js';
+
+function EarlierImports(props) {
+  const {imports, outcome, problem, ask} = props.undo;
+  return (
+    <>
+      <Notice tone="error" message={problem} />
+      {outcome && (
+        <Notice
+          message={sentences(
+            counted('undo.removed', outcome.removed),
+            counted('undo.removedEngagements', outcome.engagements),
+            counted('undo.kept', outcome.kept),
+          )}
+        />
+      )}
+      {imports.length > 0 && (
+        <Card title={t('importing.undo.heading')} testID="import.earlier">
+          {imports.map(({id, sermons, engagements, imported_at}) => {
+            const date = formatDate(imported_at);
+            const added =
+              counted('sermons', sermons) ??
+              counted('engagements', engagements);
+            const what = `${added}, ${date}`;
+            return (
+              <WrapRow key={id} style={styles.row}>
+                <BodyText style={styles.words}>{what}</BodyText>
+                <ActionButton
+                  small
+                  kind="secondary"
+                  label={t('importing.undo.action')}
+                  name={t('importing.undo.actionFor', {what})}
+                  onPress={() => ask(id)}
+                />
+              </WrapRow>
+            );
+          })}
+        </Card>
+      )}
+    </>
+  );
+}
 
 export default function StartStep(props) {
   const {start, undo} = props;
@@ -20,6 +64,12 @@ export default function StartStep(props) {
               <BodyText small tone="quiet">
                 {t('importing.start.filesHint')}
               </BodyText>
+              <CheckRow
+                label={t('importing.start.keepOriginals')}
+                detail={t('importing.start.keepOriginalsHint')}
+                checked={start.keepsOriginals}
+                onChange={start.setKeepsOriginals}
+              />
               <ActionButton
                 icon="folder-open-outline"
                 label={t('importing.start.pick')}
@@ -55,4 +105,8 @@ export default function StartStep(props) {
   );
 }
 
-const styles = StyleSheet.create({pasted: {height: 150}});
+const styles = StyleSheet.create({
+  pasted: {height: 150},
+  row: {justifyContent: 'space-between'},
+  words: {maxWidth: '100%'},
+});

@@ -1,17 +1,78 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
+import {keepOriginal} from '../../data/attachments/keepOriginal.js';
+import {readBatch} from '../../data/database/imports/entries.js';
 import {pickDocuments} from '../../data/device/documentPicker.js';
 import {readPickedBytes, releasePicked} from '../../data/device/files.js';
-import {useLeaveGuard} from '../shared/useLeaveGuard.js';
+import {importBatch} from '../../data/import/importBatch.js';
+import {stageFiles} from '../../data/import/stageFiles.js';
+import {useLibrary} from '../../data/store/LibraryContext.js';
+import {useLibraryQuery} from '../../data/store/libraryQueries.js';
 import {isZip} from '../../logic/import/fileKinds.js';
 import {withFileName} from '../../logic/import/importError.js';
 import {listFiles} from '../../logic/import/listFiles.js';
 import {t} from '../../logic/wording/index.js';
-import useBatch from './useBatch.js';
-import useReview from './useReview.js';
-import useSingleSermon from './useSingleSermon.js';
-import useUndo from './useUndo.js';
+import {useLeaveGuard} from '../shared/useLeaveGuard.js';
+import {useSingleSermon} from './useSingleSermon.js';
+import {useUndo} from './useUndo.js';
+
+const PROGRESS_INTERVAL_MS = 100;
+
+/** The two long jobs of a batch: reading its files, and importing them. */
+function useBatch(keepsOriginals) {
+  const {db} = useLibrary();
+  const [progress, setProgress] = useState(null);
+  const [result, setResult] = useState(null);
+  const running = useRef(null);
+  const query = useLibraryQuery({
+    key: ['importBatch'],
+    read: readBatch,
+    enabled: !progress,
+  });
+
+  useEffect(() => () => running.current?.abort(), []);
+
+  async function run(job, total, work) {
+    running.current = new AbortController();
+    setResult(null);
+    setProgress({job, done: 0, total});
+    let shownAt = Date.now();
+    function onProgress(counts) {
+      const isLast = counts.done === counts.total;
+      if (isLast || Date.now() - shownAt >= PROGRESS_INTERVAL_MS) {
+        shownAt = Date.now();
+        setProgress({job, ...counts});
+      }
+    }
+    try {
+      await work({signal: running.current.signal, onProgress});
+    } finally {
+      await query.refetch();
+      setProgress(null);
+    }
+  }
+
+  return {
+    query,
+    waiting: query.data,
+    progress,
+    result,
+    read: (files) =>
+      run('reading', files.length, (options) =>
+        stageFiles(db, files, {
+          ...options,
+          keepOriginal: keepsOriginals ? keepOriginal : undefined,
+        }),
+      ),
+    add: (batch, total) =>
+      run('importing', total, async (options) =>
+        setResult({id: batch.id, ...(await importBatch(db, batch, options))}),
+      ),
+    stop: () => running.current.abort(),
+    clearResult: () => setResult(null),
+  };
+}
 
 const asSource = (picked) => ({
   name: picked.name,
@@ -32,12 +93,12 @@ function currentStep(batch, single) {
   return single.proposal ? 'proposal' : 'start';
 }
 
-export default function useImport() {
+export function useImport() {
   const navigation = useNavigation();
   const [pasted, setPasted] = useState('');
-  const single = useSingleSermon();
-  const batch = useBatch();
-  const review = useReview(batch);
+  const [keepsOriginals, setKeepsOriginals] = useState(false);
+  const batch = useBatch(keepsOriginals);
+  const single = useSingleSermon({keepsOriginals, onRepeat: batch.read});
   const step = currentStep(batch, single);
   const undo = useUndo({
     enabled: step === 'start',
@@ -77,25 +138,21 @@ export default function useImport() {
   usePreventRemove(Boolean(goBack), ({data: {action}}) =>
     action.type === 'REPLACE' ? navigation.dispatch(action) : goBack(),
   );
-  const {church, location} = review.form.formState.dirtyFields;
-  const hasTypedPlace = step === 'review' && Boolean(church || location);
-  const leaving = useLeaveGuard(
-    hasTypedPlace || (!goBack && pasted.trim() !== ''),
-  );
+  const leaving = useLeaveGuard(!goBack && pasted.trim() !== '');
 
   return {
     step,
     single,
     batch,
-    review,
     undo,
-    encoding: single.encoding ?? review.encoding,
     close: navigation.goBack,
     leaving,
     start: {
       query: batch.query,
       // A browser opens its picker only straight from the tap.
       pick: () => picking.mutate(pickDocuments({purpose: 'import'})),
+      keepsOriginals,
+      setKeepsOriginals,
       isPicking: picking.isPending,
       pickProblem: picking.error?.message,
       pasted,

@@ -1,10 +1,13 @@
 import {useMutation} from '@tanstack/react-query';
-import {useCallback, useState} from 'react';
-import {useForm} from 'react-hook-form';
+import {useCallback, useEffect, useMemo, useState} from 'react';
+import {useForm, useWatch} from 'react-hook-form';
+import {markCopies} from '../../data/database/imports/copies.js';
 import {
   changeEntry,
   discardBatch,
+  keepAnswers,
   listEntries,
+  listFailures,
   summariseEntries,
   tickAll,
 } from '../../data/database/imports/entries.js';
@@ -14,53 +17,66 @@ import {
   useLibraryPages,
   useLibraryQuery,
 } from '../../data/store/libraryQueries.js';
-import {correctedEntry} from '../../logic/import/batchEntries.js';
+import {correctedEntry, noAnswers} from '../../logic/import/batchEntries.js';
 
 /** The review list of a batch that has been read, and the answers that it needs. */
-export default function useReview({waiting, progress, result, add}) {
+export function useReview({waiting, result, add}) {
   const [samples, setSamples] = useState(null);
-  const options = {
-    enabled: Boolean(waiting) && !progress,
-  };
+  const [showsFailures, setShowsFailures] = useState(false);
   const entries = useLibraryPages({
-    ...options,
-    key: ['importEntries', waiting?.id],
+    key: ['importEntries', waiting.id],
     read: listEntries,
   });
-  const summary = useLibraryQuery({
-    ...options,
-    key: ['importSummary', waiting?.id],
-    read: summariseEntries,
+  const failures = useLibraryPages({
+    key: ['importFailures', waiting.id],
+    read: listFailures,
+    enabled: showsFailures,
   });
-  const form = useForm({
-    values: {
-      id: waiting?.id,
-      dateOrder: waiting?.dateOrder ?? '',
-      isRecorded: Boolean(waiting?.church),
-      church: waiting?.church ?? '',
-      location: waiting?.location ?? '',
-    },
+  const summary = useLibraryQuery({
+    key: ['importSummary', waiting.id],
+    read: summariseEntries,
   });
 
   const editing = useLibraryMutation((db, edit) => edit(db));
   const {mutate: edit} = editing;
-  const correcting = useLibraryMutation((db, {number, typed}) =>
-    changeEntry(db, number, (entry) => correctedEntry(entry, typed)),
+  const form = useForm({defaultValues: {...noAnswers(), ...waiting}});
+  useEffect(
+    () =>
+      form.watch((values) => edit((db) => keepAnswers(db, values))).unsubscribe,
+    [form, edit],
   );
+  const given = useWatch({control: form.control});
+  const isOffered = summary.data?.ownChurches + summary.data?.repeats > 0;
+  const answers = useMemo(
+    () => ({...given, isRecorded: given.isRecorded ?? isOffered}),
+    [given, isOffered],
+  );
+
+  const correcting = useLibraryMutation(async (db, {number, typed}) => {
+    await changeEntry(db, number, (entry) => correctedEntry(entry, typed));
+    // Another date or church can make a copy a repeat.
+    await markCopies(db);
+  });
   const decoding = useLibraryMutation(applyEncoding, {
     onSuccess: () => setSamples(null),
   });
   const adding = useMutation({
-    mutationFn: ({isRecorded, church, ...answers}) =>
-      add({...answers, church: isRecorded ? church : ''}, summary.data.ticked),
+    mutationFn: () => add(answers, summary.data.ticked),
   });
 
   return {
     entries,
     summary,
     form,
+    answers,
+    failures: {...failures, isShown: showsFailures, show: setShowsFailures},
     addedCount: result?.sermons,
-    problem: (editing.error ?? adding.error)?.message,
+    problem: (
+      editing.error ??
+      correcting.error ??
+      adding.error ??
+      entries.error
+    )?.message,
     tick: useCallback(
       ({number}, is_ticked) =>
         edit((db) => changeEntry(db, number, () => ({is_ticked}))),
@@ -69,7 +85,7 @@ export default function useReview({waiting, progress, result, add}) {
     tickAll: (isTicked) => edit((db) => tickAll(db, isTicked)),
     correcting,
     discard: () => edit(discardBatch),
-    confirm: adding.mutate,
+    confirm: () => adding.mutate(),
     askEncoding: () =>
       edit(async (db) => setSamples(await sampleUndecoded(db))),
     encoding: samples && {

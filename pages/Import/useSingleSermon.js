@@ -1,16 +1,23 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
-import {isInLibrary} from '../../data/database/imports/copies.js';
+import {keepOriginal} from '../../data/attachments/keepOriginal.js';
+import {addAttachment} from '../../data/database/attachments.js';
+import {
+  compareWithLibrary,
+  recordImportedFile,
+} from '../../data/database/imports/copies.js';
 import {useLibrary} from '../../data/store/LibraryContext.js';
+import {newId} from '../../logic/contract/ids.js';
+import {entryFor} from '../../logic/import/batchEntries.js';
+import {withPrimary} from '../../logic/import/clues/chooseReferences.js';
 import {readSermonFile, readSermonText} from '../../logic/import/index.js';
 import {readListedFile} from '../../logic/import/listFiles.js';
-import {withPrimary} from '../../logic/import/clues/chooseReferences.js';
 import {sermonFields, settledDate} from '../../logic/import/sermonFields.js';
 import {surroundingWords} from '../../logic/import/surroundingWords.js';
 
-/** One pasted or picked sermon, from its proposal to the Editor. */
-export default function useSingleSermon() {
+/** One pasted or picked sermon, from its proposal to the Editor. A file that repeats a sermon goes to `onRepeat`. */
+export function useSingleSermon({keepsOriginals, onRepeat}) {
   const navigation = useNavigation();
   const {db} = useLibrary();
   const [proposal, setProposal] = useState(null);
@@ -18,18 +25,22 @@ export default function useSingleSermon() {
   const [isAsking, setIsAsking] = useState(false);
   const [undecoded, setUndecoded] = useState(null);
 
-  async function propose(sermon) {
-    setProposal({
-      ...sermon,
-      words: surroundingWords(sermon),
-      isCopy: await isInLibrary(db, sermon),
-    });
+  async function propose(sermon, file) {
+    const entry = entryFor(sermon);
+    const {copy_of, is_repeat} = await compareWithLibrary(db, entry);
+    if (is_repeat && file) {
+      const {name, bytes} = file;
+      await onRepeat([{name, size: bytes.length, read: () => bytes}]);
+    } else {
+      const words = surroundingWords(sermon);
+      setProposal({...sermon, entry, file, words, isCopy: copy_of !== null});
+    }
   }
 
   async function readFile(listed) {
     const file = {name: listed.name, bytes: await readListedFile(listed)};
     try {
-      await propose(await readSermonFile(file));
+      await propose(await readSermonFile(file), file);
     } catch (error) {
       if (error.code !== 'encoding_unknown') {
         throw error;
@@ -40,22 +51,35 @@ export default function useSingleSermon() {
 
   const decoding = useMutation({
     async mutationFn(encoding) {
-      await propose(await readSermonFile({...undecoded, encoding}));
+      await propose(await readSermonFile({...undecoded, encoding}), undecoded);
       setUndecoded(null);
     },
   });
 
-  function confirm({title, dateOrder, unticked, main}) {
-    const {references, date, unclearDate} = proposal;
-    const linked = references.filter((reference) => !unticked.has(reference));
-    const prefill = sermonFields({
-      ...proposal,
-      title,
-      date: settledDate(date, unclearDate, dateOrder),
-      references: withPrimary(linked, main),
-    });
-    navigation.replace('SermonEditor', {prefill});
-  }
+  const confirming = useMutation({
+    async mutationFn({title, date, dateOrders, unticked, main}) {
+      const {references, unclearDate, entry, file} = proposal;
+      const linked = references.filter(({label}) => !unticked.has(label));
+      const prefill = sermonFields({
+        ...proposal,
+        title,
+        date: settledDate(date || null, unclearDate, dateOrders),
+        references: withPrimary(
+          linked,
+          linked.find(({label}) => label === main),
+        ),
+      });
+      const prefillId = newId();
+      const original = file && keepsOriginals && (await keepOriginal(db, file));
+      if (original) {
+        await addAttachment(db, prefillId, original);
+      }
+      if (file) {
+        await recordImportedFile(db, prefillId, entry);
+      }
+      navigation.replace('SermonEditor', {prefill, prefillId});
+    },
+  });
 
   function clear() {
     setIsAsking(false);
@@ -66,7 +90,7 @@ export default function useSingleSermon() {
     proposal,
     readFile,
     readText: (text) => propose(readSermonText(text)),
-    confirm,
+    confirming,
     setIsEdited,
     goBack: isEdited ? () => setIsAsking(true) : clear,
     leaving: {

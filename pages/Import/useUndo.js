@@ -10,7 +10,7 @@ import {
 } from '../../data/store/libraryQueries.js';
 
 /** The earlier imports, and undoing one after a question. */
-export default function useUndo({enabled, onUndone}) {
+export function useUndo({enabled, onUndone}) {
   const [question, setQuestion] = useState(null);
   const imports = useLibraryQuery({
     key: ['imports'],

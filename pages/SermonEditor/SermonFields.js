@@ -1,6 +1,7 @@
 import memoize from 'lodash.memoize';
-import {memo} from 'react';
+import {memo, useState} from 'react';
 import {Controller} from 'react-hook-form';
+import DateTimeField from '../../components/device/DateTimeField.js';
 import FormField from '../../components/inputs/FormField.js';
 import OccasionField from '../../components/inputs/OccasionField.js';
 import PickerField from '../../components/inputs/PickerField.js';
@@ -9,6 +10,7 @@ import TypeAheadField from '../../components/inputs/TypeAheadField.js';
 import {useReturnKeys} from '../../components/inputs/useReturnKeys.js';
 import BelowTheFold from '../../components/layout/BelowTheFold.js';
 import {textRules} from '../../logic/contract/textRules.js';
+import {dayOf, isDate, noonOn} from '../../logic/engagements/localTime.js';
 import {LIST_RULES} from '../../logic/sermons/settleValues.js';
 import {t} from '../../logic/wording/index.js';
 import ManuscriptCard from './ManuscriptCard.js';
@@ -22,6 +24,27 @@ const statusOptions = memoize((current) =>
     label: t(`common.status.${value}`),
   })),
 );
+
+function CreatedField(props) {
+  const {value, onChange, testID} = props;
+  // A browser's field is no date while it is half typed.
+  const [typed, setTyped] = useState(null);
+  return (
+    <DateTimeField
+      mode="date"
+      label={t('sermonEditor.created')}
+      hint={t('sermonEditor.createdHint')}
+      value={typed ?? dayOf(value ?? Date.now())}
+      onChange={(day) => {
+        setTyped(isDate(day) ? null : day);
+        if (isDate(day)) {
+          onChange(noonOn(day).starts_at);
+        }
+      }}
+      testID={testID}
+    />
+  );
+}
 
 function SermonFields(props) {
   const {control, choices, manuscript} = props;
@@ -91,6 +114,9 @@ function SermonFields(props) {
             hint={t('sermonEditor.statusHint')}
             options={statusOptions(field.value)}
           />
+        ))}
+        {controlled('created_at', undefined, ({value, onChange, testID}) => (
+          <CreatedField {...{value, onChange, testID}} />
         ))}
         <FormField
           {...text('notes')}

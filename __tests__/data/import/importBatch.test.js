@@ -1,8 +1,10 @@
 import {addSermons} from '../../../data/database/addSermons.js';
+import {writeDraft} from '../../../data/database/drafts.js';
 import {addRows, deleteRows, saveRows} from '../../../data/database/edits.js';
 import {
   changeEntry,
   listEntries,
+  listFailures,
   readBatch,
   summariseEntries,
 } from '../../../data/database/imports/entries.js';
@@ -12,9 +14,14 @@ import {
   undoImport,
 } from '../../../data/database/imports/history.js';
 import {openLibrary} from '../../../data/database/openLibrary.js';
+import {restoreSermon} from '../../../data/database/recentlyDeleted.js';
+import {markCopies} from '../../../data/database/imports/copies.js';
 import {importBatch} from '../../../data/import/importBatch.js';
-import {applyEncoding, stageFiles} from '../../../data/import/stageFiles.js';
-import {STEP} from '../../../data/import/stepSize.js';
+import {
+  applyEncoding,
+  stageFiles,
+  STEP,
+} from '../../../data/import/stageFiles.js';
 import {
   makeDocx,
   makeSource,
@@ -22,7 +29,7 @@ import {
 } from '../../../jest/importFiles.js';
 import {putEngagement} from '../../../jest/ministry.js';
 import {openNodeConnection, openTestLibrary} from '../../../jest/sqlite.js';
-import {localDateAndTime} from '../../../logic/engagements/localTime.js';
+import {dayOf, localDateAndTime} from '../../../logic/engagements/localTime.js';
 import {correctedEntry} from '../../../logic/import/batchEntries.js';
 import {listFiles} from '../../../logic/import/listFiles.js';
 
@@ -70,10 +77,12 @@ test('bad files are named with their cause, and stop nothing', async () => {
     unopened,
   ];
   await stageFiles(db, await listFiles(sources));
-  expect((await listEntries(db)).rows).toMatchObject([
+  expect((await listFailures(db)).rows).toMatchObject([
     {file_name: 'b.doc', note: expect.stringMatching(/\.docx/)},
     {file_name: 'c.zip', note: expect.stringMatching(/ZIP is damaged/)},
     {file_name: 'cloud.txt', note: expect.stringMatching(/could not open/)},
+  ]);
+  expect((await listEntries(db)).rows).toMatchObject([
     {title: 'Grace', passage: 'John 3:16', is_ticked: true},
   ]);
   expect(await titles()).toEqual([]);
@@ -171,7 +180,7 @@ test('dates become created dates, and past ones engagements at the given church'
   };
   await changeEntry(db, 1, (entry) => correctedEntry(entry, typed));
   await confirm({
-    dateOrder: 'monthFirst',
+    dateOrders: {'nn/nn/nnnn': 'monthFirst'},
     church: 'Hill Chapel',
     location: 'Leeds',
   });
@@ -246,9 +255,13 @@ describe('interruptions', () => {
     });
     await confirm();
     expect(new Set(await titles()).size).toBe(COUNT);
-    const [{id, count}] = await listImports(db);
-    expect(count).toBe(COUNT);
-    expect(await undoImport(db, id)).toEqual({removed: COUNT, kept: 0});
+    const [{id, sermons}] = await listImports(db);
+    expect(sermons).toBe(COUNT);
+    expect(await undoImport(db, id)).toEqual({
+      removed: COUNT,
+      engagements: 0,
+      kept: 0,
+    });
   });
 
   test('a full disk leaves whole sermons only', async () => {
@@ -294,9 +307,195 @@ test('undo removes the import and its engagements, but keeps every sermon change
     await saveRows(tx, 'engagements', [{id: engagement.id, paid: true}]);
   });
 
-  expect(await previewUndo(db, id)).toEqual({removed: 1, kept: 4});
-  expect(await undoImport(db, id)).toEqual({removed: 1, kept: 4});
+  expect(await previewUndo(db, id)).toEqual({
+    removed: 1,
+    engagements: 1,
+    kept: 4,
+  });
+  expect(await undoImport(db, id)).toEqual({
+    removed: 1,
+    engagements: 1,
+    kept: 4,
+  });
   expect(await titles()).toEqual(['Older', ...names.slice(1)]);
   expect(await live('engagements')).toHaveLength(5);
   expect(await listImports(db)).toEqual([]);
+});
+
+test('those that need a look come first, and a readme waits unticked', async () => {
+  const entries = await stage({
+    'a.txt': sermonText('Plain'),
+    'b 2019-04-21.txt': sermonText('Doubtful', 'Date: 6 April 2014'),
+    'README.md': '# My sermons',
+  });
+  expect(entries).toMatchObject([
+    {title: 'Doubtful', date: '2014-04-06', alternatives: {date: '2019-04-21'}},
+    {title: 'Plain'},
+    {file_name: 'README.md', is_ticked: false},
+  ]);
+  await changeEntry(db, 1, (entry) =>
+    correctedEntry(entry, {date: '2019-04-21'}),
+  );
+  expect((await listEntries(db)).rows[0]).toMatchObject({
+    date: '2019-04-21',
+    alternatives: null,
+  });
+});
+
+test('each way of writing a date gets its own answer, and chosen folders become series', async () => {
+  await stage({
+    'Elijah/a.txt': sermonText('Ravens', 'Date: 03/04/2019'),
+    'Funerals/190305.txt': sermonText('Home'),
+  });
+  const {dateQuestions, folders} = await summariseEntries(db);
+  expect(folders.map(({name}) => name)).toEqual(['Elijah', 'Funerals']);
+  const patternOf = (written) =>
+    dateQuestions.find((one) => one.written === written).pattern;
+  await confirm({
+    seriesFolders: ['Elijah'],
+    dateOrders: {
+      [patternOf('03/04/2019')]: 'dayFirst',
+      [patternOf('190305')]: 'yearFirst',
+    },
+  });
+  expect(
+    (await live('sermons')).map((one) => [one.series, dayOf(one.created_at)]),
+  ).toEqual([
+    ['Elijah', '2019-04-03'],
+    [null, '2019-03-05'],
+  ]);
+});
+
+describe('the same text preached again', () => {
+  const preached = (date, church) =>
+    sermonText('Grace', `Date: ${date}${church ? `\nChurch: ${church}` : ''}`);
+  const preachings = async () =>
+    (await live('engagements')).map(
+      (one) => `${localDateAndTime(one).date} ${one.church}`,
+    );
+  const FILES = {
+    'a.txt': preached('2014-04-06', 'Bethel'),
+    'b.txt': preached('2014-04-06', 'Zion'),
+    'c.txt': preached('2016-05-01'),
+    'd.txt': preached('2016-05-01'),
+  };
+
+  test('is one sermon with an engagement for each day and church', async () => {
+    await stage(FILES);
+    expect(await summariseEntries(db)).toMatchObject({
+      sermons: 1,
+      repeats: 2,
+      copies: 1,
+    });
+    expect(await confirm({church: 'Hill Chapel'})).toMatchObject({
+      sermons: 1,
+      engagements: 3,
+      leftOut: 1,
+    });
+    expect(await preachings()).toEqual([
+      '2014-04-06 Bethel',
+      '2014-04-06 Zion',
+      '2016-05-01 Hill Chapel',
+    ]);
+    await stage(FILES);
+    expect((await summariseEntries(db)).ticked).toBe(0);
+  });
+
+  test('becomes the sermon if the first is left out', async () => {
+    await stage(FILES);
+    await changeEntry(db, 0, () => ({is_ticked: false}));
+    expect((await summariseEntries(db)).sermons).toBe(1);
+    expect(await confirm({church: 'Hill Chapel'})).toMatchObject({
+      sermons: 1,
+      engagements: 2,
+    });
+  });
+
+  test('is a copy no longer once its date is corrected, and is still known afterwards', async () => {
+    await stage(FILES);
+    await changeEntry(db, 3, (entry) =>
+      correctedEntry(entry, {date: '2017-01-01'}),
+    );
+    await markCopies(db);
+    expect((await confirm({church: 'Hill Chapel'})).engagements).toBe(4);
+    await stage(FILES);
+    expect((await summariseEntries(db)).ticked).toBe(0);
+  });
+
+  test('joins a sermon from an earlier import, which its Undo leaves alone', async () => {
+    await stage({'a.txt': FILES['a.txt']});
+    await confirm();
+    const later = {'b.txt': FILES['b.txt'].replace('Grace', 'Enough')};
+    await stage(later);
+    await confirm();
+    expect((await live('engagements'))[1]).toMatchObject({
+      church: 'Zion',
+      notes: 'Enough',
+    });
+    const [{id}] = await listImports(db);
+    expect(await undoImport(db, id)).toEqual({
+      removed: 0,
+      engagements: 1,
+      kept: 0,
+    });
+    expect([await titles(), await preachings()]).toEqual([
+      ['Grace'],
+      ['2014-04-06 Bethel'],
+    ]);
+    expect(await stage(later)).toMatchObject([{is_ticked: true, is_repeat: 1}]);
+  });
+});
+
+test('a sermon that holds the text under its old heading is not imported again', async () => {
+  const manuscript = `Preacher: A. Visitor\n\n${bodyOf('Grace')}`;
+  await db.write((tx) => addSermons(tx, [{title: 'Grace', manuscript}]));
+  expect(await stage({'a.txt': `Grace\n${manuscript}`})).toMatchObject([
+    {copy_of: '', is_ticked: false},
+  ]);
+});
+
+describe('undo', () => {
+  async function importThree() {
+    await db.write((tx) => addSermons(tx, [{title: 'Older', themes: ['Old']}]));
+    await stage({
+      'a.txt': sermonText('One', 'Themes: Old, Rest'),
+      'b.txt': sermonText('Two', 'Themes: Hope'),
+      'c.txt': sermonText('Three'),
+    });
+    const {id} = await readBatch(db);
+    await confirm();
+    return {id, sermons: (await live('sermons')).slice(1)};
+  }
+  const themes = async () => (await live('themes')).map(({name}) => name);
+
+  test('keeps a sermon with a draft, and leaves no unused theme until its sermon is restored', async () => {
+    const {id, sermons} = await importThree();
+    await writeDraft(db, {
+      id: sermons[1].id,
+      origin: 'saved',
+      title: 'Two',
+      typed: {notes: 'x'},
+      base: {notes: ''},
+    });
+    expect(await undoImport(db, id)).toMatchObject({removed: 2, kept: 1});
+    expect(await themes()).toEqual(['Old', 'Hope']);
+    await restoreSermon(db, sermons[0].id);
+    expect(await themes()).toEqual(['Old', 'Rest', 'Hope']);
+  });
+
+  test('goes by what a sermon holds, whatever the clock did', async () => {
+    const {id, sermons} = await importThree();
+    const manuscript = sermons[0].manuscript.replace('One', 'Won');
+    await db.write(async (tx) => {
+      await saveRows(tx, 'sermons', [{id: sermons[0].id, manuscript}]);
+      // As when the server brings a fast clock's times back to its own.
+      for (const table of ['sermons', 'scripture_refs', 'sermon_themes']) {
+        await tx.run(
+          `UPDATE ${table} SET updated_at = '2020-01-01T00:00:00.000Z'`,
+        );
+      }
+    });
+    expect(await undoImport(db, id)).toMatchObject({removed: 2, kept: 1});
+    expect(await titles()).toEqual(['Older', 'One']);
+  });
 });

@@ -2,6 +2,7 @@ import local from './002/local.js';
 import records from './002/records.js';
 import search from './002/search.js';
 import scripture from './003/scripture.js';
+import imports from './003/imports.js';
 import rankedSearch from './003/search.js';
 import sync from './003/sync.js';
 
@@ -10,5 +11,5 @@ export const MIGRATIONS = [
   // The first version that was released is 2.
   [],
   [...records, ...search, ...local],
-  [...sync, ...rankedSearch, ...scripture],
+  [...sync, ...rankedSearch, ...scripture, ...imports],
 ];

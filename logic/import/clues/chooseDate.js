@@ -2,11 +2,13 @@ import {rank, rivalOf} from './weigh.js';
 
 const agree = (one, other) => one === other;
 
-// An answer about "03/04/2019" says nothing about "190305".
-const patternOf = ({written}) =>
+// An answer about "03/04/2019" says nothing about "190305". A pattern names a form's field, so it has no dot.
+const patternOf = ({written, isFileName}) =>
+  (isFileName ? 'name ' : '') +
   written
-    .replace(/^\D+|\s\d+:.*$/g, '')
-    .replace(/\d+/g, (digits) => '0'.repeat(Math.max(2, digits.length)));
+    .replace(/^\D+|,?\s(?:at )?\d+:.*$/g, '')
+    .replace(/\d+/g, (digits) => 'n'.repeat(Math.max(2, digits.length)))
+    .replace(/\./g, '_');
 
 /**
  * `{date, unclearDate, otherDate}` from the clues. `unclearDate` is `{written,

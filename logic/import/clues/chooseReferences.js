@@ -2,7 +2,7 @@ import {LIMITS} from '../../contract/limits.js';
 import {
   addReferences,
   bookByCode,
-  findReferences,
+  findReadings,
   parseReferences,
   referencesOverlap,
 } from '../../scripture/index.js';
@@ -32,7 +32,8 @@ const ADDRESS_BEFORE = /(?:\/\/|\]\(|www\.)\S*$/;
 const ADDRESS_AFTER = /^\S*\.(?:jpe?g|png|gif|webp|svg|mp[34]|pdf|html?)\b/i;
 
 export const withPrimary = (references, primary) => {
-  const main = primary ?? references.find(({book_code}) => book_code);
+  const main =
+    primary ?? references.find(({book_code}) => book_code) ?? references[0];
   return references.map((reference) => ({
     ...reference,
     is_primary: reference === main,
@@ -52,7 +53,7 @@ function citedIn(text) {
       ADDRESS_BEFORE.test(before(text, found, 200)) ||
       ADDRESS_AFTER.test(after(text, found, 100))
     );
-  return text ? findReferences(text).filter(isCited) : [];
+  return text ? findReadings(text).filter(isCited) : [];
 }
 
 const inOneChapter = (one, other) =>
@@ -156,6 +157,7 @@ export function chooseReferences({passages, unreadText}, body, notes) {
     [
       ...leading.filter(({book_code}) => !book_code),
       ...(main ? [main] : []),
+      ...[...named, ...found].filter(({label}) => label === main?.label),
       ...named,
       ...found.filter((one) => one !== best?.value),
       ...citedIn(notes),

@@ -1,5 +1,9 @@
 import {isLongerThan, LIMITS} from '../../contract/limits.js';
-import {findReferences, parseReferences} from '../../scripture/index.js';
+import {
+  findReadings,
+  isOutsideCanon,
+  parseReadings,
+} from '../../scripture/index.js';
 import {findDate, isOnlyDate} from '../dates.js';
 import {churchIn, kindOf} from './partKinds.js';
 import {shortTitle} from './plainLine.js';
@@ -70,6 +74,7 @@ export function addTitle(facts, source, text, split = splitLine(text)) {
   return clue;
 }
 
+const isReadable = (one) => one.book_code || isOutsideCanon(one);
 const fits = (text, limit = LIMITS.shortText) => !isLongerThan(text, limit);
 
 // Each taker records a field, and returns the parts of it that the sermon may lack.
@@ -110,14 +115,14 @@ function takeDate(facts, field, text, {isFrontMatter}) {
 }
 
 function takeReferences(facts, field, text) {
-  const typed = parseReferences(text);
-  const parsed = typed.filter(({book_code}) => book_code);
-  const found = parsed.length < typed.length ? findReferences(text) : parsed;
+  const typed = parseReadings(text);
+  const parsed = typed.filter(isReadable);
+  const found = parsed.length < typed.length ? findReadings(text) : parsed;
   const kept = found.length ? found : parsed;
   addPassages(facts, field === 'text' ? 'label' : field, kept);
   if (field === 'text') {
     facts.unreadText ??= typed.find(
-      ({book_code, label}) => !book_code && /\d/.test(label),
+      (one) => !isReadable(one) && /\d/.test(one.label),
     );
   }
   const isWhole = kept.length > 0 && kept.length === typed.length;
@@ -146,8 +151,8 @@ function takeThemes(facts, field, text, {values}) {
 
 // A field of any name may hold the passage: "subtitle: 1 Kings 3".
 function takeOther(facts, field, text) {
-  const typed = text.length < 80 && /\d/.test(text) && parseReferences(text);
-  if (typed && typed.every(({book_code}) => book_code)) {
+  const typed = text.length < 80 && /\d/.test(text) && parseReadings(text);
+  if (typed && typed.every(isReadable)) {
     addPassages(facts, 'otherField', typed);
   } else if (field === 'person' && kindOf(text) === 'church') {
     facts.namedChurch ??= text;

@@ -1,4 +1,4 @@
-import {findReferences} from '../../scripture/index.js';
+import {findReadings} from '../../scripture/index.js';
 import {findDate} from '../dates.js';
 import {kindOf} from './partKinds.js';
 
@@ -37,7 +37,7 @@ function datesAndPassages(text, found, isFileName) {
     end: found.index + found.written.length,
   };
   const undated = date ? blankOut(text, date) : text;
-  const passages = (/\d/.test(undated) ? findReferences(undated) : []).map(
+  const passages = (/\d/.test(undated) ? findReadings(undated) : []).map(
     (reference) => ({
       kind: 'passage',
       reference,
