@@ -62,7 +62,9 @@ test('a ZIP imports, is searchable, reaches a second device, and adds nothing a 
   }
   const {page, account} = await openImport();
   await pickZip(page, files);
+  await press(page, 'See why');
   await see(page, /^Old\/advent\.doc: .*save it as \.docx/);
+  await press(page, 'Close');
   await press(page, 'Choose encoding');
   await press(page, 'Use this encoding');
   await press(page, 'Import 122 sermons');

@@ -1,5 +1,6 @@
 import {saveRows} from './edits.js';
 import {sql} from './sql.js';
+import {restoreThemes} from './themes.js';
 
 const PAGE_SIZE = 50;
 
@@ -14,4 +15,7 @@ export async function listRecentlyDeleted(db, after) {
 }
 
 export const restoreSermon = (db, id) =>
-  db.write((tx) => saveRows(tx, 'sermons', [{id, deleted_at: null}]));
+  db.write(async (tx) => {
+    await saveRows(tx, 'sermons', [{id, deleted_at: null}]);
+    await restoreThemes(tx, id);
+  });

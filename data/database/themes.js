@@ -52,3 +52,12 @@ export async function changeThemes(tx, sermonId, {base, edited}) {
     })),
   );
 }
+
+/** Brings back a restored sermon's themes, which undoing its import may have deleted. */
+export async function restoreThemes(tx, sermonId) {
+  const themes = await tx.all(
+    sql`SELECT id, NULL AS deleted_at FROM themes WHERE deleted_at IS NOT NULL AND id IN (
+       SELECT theme_id FROM sermon_themes WHERE sermon_id = ${sermonId} AND deleted_at IS NULL)`,
+  );
+  await saveRows(tx, 'themes', themes);
+}
