@@ -1,3 +1,6 @@
+import {sendJson} from '../data/api/sendJson.js';
+import {newAccount} from '../jest/server.js';
+import {openDevice} from '../jest/syncDevice.js';
 import {
   createSermon,
   field,
@@ -5,6 +8,8 @@ import {
   openTab,
   press,
   see,
+  shown,
+  signIn,
   signUp,
 } from './support/actions.js';
 import {withBrowser} from './support/browser.js';
@@ -78,4 +83,46 @@ test("words are found in any script on the browser's SQLite, and a filter is a r
   await expectTitles(page, ['Plain']);
   await press(page, 'Remove Book: Psalms');
   await expectTitles(page, ['Many Tongues', 'Plain']);
+});
+
+test('a hit opens with its match in view, however far down a long sermon', async () => {
+  const {url} = world.server;
+  const details = newAccount();
+  const account = await sendJson(`${url}/auth/signup`, {
+    method: 'POST',
+    body: details,
+  });
+  const desk = await openDevice({server: {url}, account});
+  const filler = (count) =>
+    `${'The tide came in and went out. '.repeat(20)}\n\n`.repeat(count);
+  await desk.addSermon({
+    title: 'Keeper',
+    outline: `${filler(4)}First lighthouse`,
+    manuscript: `${filler(15)}Second lighthouse. ${filler(400)}Third lighthouse.\n\n${filler(9)}`,
+  });
+  await desk.sync();
+  await desk.close();
+  const page = await world.openDevice();
+  await signIn(page, details);
+  await fill(page, 'Search', 'lighthouse');
+  await see(page, /^Outline:/);
+  await press(page, /^Keeper/);
+
+  for (const [index, words] of ['First', 'Second', 'Third'].entries()) {
+    await see(page, `Match ${index + 1} of 3`);
+    await page.waitForFunction((before) => {
+      const match = document.querySelector('[data-testid="currentMatch"]');
+      const {left, top} = match?.getBoundingClientRect() ?? {};
+      return (
+        match?.parentElement.textContent.includes(`${before} lighthouse`) &&
+        document.elementFromPoint(left + 4, top + 4) === match
+      );
+    }, words);
+    if (words !== 'Third') {
+      await press(page, 'Next match');
+    }
+  }
+  await press(page, 'Show the beginning');
+  await see(page, '3 matches');
+  expect(await shown(page, 'Show the beginning').count()).toBe(0);
 });

@@ -95,3 +95,86 @@ test('a library that is all archived says so, and pulling down syncs', async () 
   expect(syncs).toHaveBeenCalled();
   expect(await screen.findByText(/^Synced/)).toBeOnTheScreen();
 });
+
+test('a search is counted and sorted, and a misspelt one is offered the nearest word', async () => {
+  await signUp();
+  const booked = {starts_at: '2099-03-01T10:00:00.000Z', church: 'Bethel'};
+  await add([
+    {title: 'Resurrection', passages: 'Rev 1', engagements: [booked]},
+    {title: 'Dawn', passages: 'Gen 1', manuscript: 'The resurrection came.'},
+    {title: 'Another'},
+  ]);
+  await fill('Search', 'resurection');
+  await press('Did you mean “resurrection”?');
+  await expectTitles(['Resurrection', 'Dawn']);
+  expect(textsOf('library.count')).toEqual(['2 sermons']);
+  expect(textsOf('library.row.nextBooking')).toEqual([
+    'Next: 1 Mar 2099, Bethel',
+  ]);
+
+  await press('Sort by: Best match');
+  await press('Bible order');
+  await expectTitles(['Dawn', 'Resurrection']);
+  await press('Clear search');
+  await expectTitles(['Dawn', 'Resurrection', 'Another']);
+});
+
+test('a filter with many values is typed, and a row shows one line of themes', async () => {
+  await signUp();
+  const many = Array.from({length: 20}, (_, n) => `Parable ${n + 10}`);
+  await add([
+    {title: 'Stories', themes: many},
+    {title: 'Gift', themes: ['Amazing grace']},
+  ]);
+  expect(await screen.findByText('+18')).toBeOnTheScreen();
+  await press('Filters');
+  await fill('Theme', 'zebra');
+  expect(
+    screen.getByText('Your library has none like that.'),
+  ).toBeOnTheScreen();
+  await fill('Theme', 'grace');
+  await press('Use Amazing grace');
+  await press('Clear filters');
+  expect(screen.getByLabelText('Theme')).toHaveDisplayValue('');
+  await fill('Theme', 'PARABLE 12');
+  await press('Show sermons');
+  await expectTitles(['Stories']);
+});
+
+test('saving a sermon that the search hides says that it was saved', async () => {
+  await signUp();
+  await add([{title: 'Hope'}]);
+  await fill('Search', 'hope');
+  await screen.findByText('1 sermon');
+  await createSermon('Grace Enough', '2 Cor 12:9');
+  expect(
+    await screen.findByText('“Grace Enough” was saved.'),
+  ).toBeOnTheScreen();
+  await expectTitles(['Hope']);
+});
+
+test('a hit opens at its match, and steps through the notes and the manuscript', async () => {
+  await signUp();
+  await add([
+    {
+      title: 'Keeper',
+      notes: 'Bring the *light*house photograph.',
+      manuscript: `The Lighthouses of old. ${'Of the sea. '.repeat(30)}\n\nOne LIGHTHOUSE.`,
+    },
+  ]);
+  await fill('Search', 'the lighthouse');
+  await screen.findByText('1 sermon');
+  await press(/^Keeper/);
+  const expectMatch = async (number, text) => {
+    await screen.findByText(`Match ${number} of 3`);
+    expect(textsOf('currentMatch').join('')).toBe(text);
+  };
+  await expectMatch(1, 'lighthouse');
+  await press('Next match');
+  await expectMatch(2, 'Lighthouses');
+  await press('Previous match');
+  await press('Previous match');
+  await expectMatch(3, 'LIGHTHOUSE');
+  await press('Hide matches');
+  expect([...textsOf('match'), ...textsOf('currentMatch')]).toEqual([]);
+});

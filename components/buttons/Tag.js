@@ -21,6 +21,7 @@ export default function Tag(props) {
     pressName = name,
     icon,
     selected,
+    oneLine,
     onPress,
     onRemove,
     testID,
@@ -28,7 +29,13 @@ export default function Tag(props) {
   // Lists show many of these, so the plainest kind is a single piece of text.
   if (!icon && !selected && !onPress && !onRemove) {
     return (
-      <BodyText small tone="accent" testID={testID} style={styles.plain}>
+      <BodyText
+        small
+        tone="accent"
+        testID={testID}
+        numberOfLines={oneLine ? 1 : undefined}
+        style={[styles.plain, oneLine && styles.label]}
+      >
         {label}
       </BodyText>
     );

@@ -1,17 +1,27 @@
 import {memo} from 'react';
-import {StyleSheet, Text} from 'react-native';
+import {StyleSheet, Text, View} from 'react-native';
 import {
   formatDate,
   formatEngagementDate,
 } from '../../logic/engagements/localTime.js';
 import {t} from '../../logic/wording/index.js';
 import Tag from '../buttons/Tag.js';
-import WrapRow from '../layout/WrapRow.js';
 import BodyText from '../text/BodyText.js';
 import Highlighted from '../text/Highlighted.js';
 import Card from './Card.js';
 
-const MOST_THEMES = 4;
+// About what one line holds on a phone, with each chip's padding counted as letters.
+const LINE_LENGTH = 38;
+const CHIP_PADDING = 3;
+
+/** The first themes, as many as fit on a line, and always one. */
+function themesThatFit(themes, room) {
+  let used = 0;
+  return themes.filter((theme, index) => {
+    used += theme.length + CHIP_PADDING;
+    return index === 0 || used <= room;
+  });
+}
 
 function historyOf({status, timesPreached, lastPreached, created_at}) {
   const words = lastPreached
@@ -29,8 +39,9 @@ function historyOf({status, timesPreached, lastPreached, created_at}) {
 /** A row of `findSermons`, which is handed to `onPress`. */
 function SermonRow(props) {
   const {sermon, onPress, style, testID = 'sermonRow'} = props;
-  const {title, passage, themes, status, match} = sermon;
+  const {title, passage, themes, status, nextBooking, match} = sermon;
   const isArchived = status === 'archived';
+  const shown = themesThatFit(themes, LINE_LENGTH / (isArchived ? 2 : 1));
   const marked = (parts) =>
     parts && <Highlighted parts={parts} testID={`${testID}.match`} />;
 
@@ -55,25 +66,33 @@ function SermonRow(props) {
         </BodyText>
       ))}
       {(isArchived || themes.length > 0) && (
-        <WrapRow style={styles.tags}>
+        <View style={styles.tags}>
           {isArchived && (
             <Tag icon="archive-outline" label={t('common.status.archived')} />
           )}
-          {themes.slice(0, MOST_THEMES).map((theme) => (
-            <Tag key={theme} label={theme} />
+          {shown.map((theme) => (
+            <Tag oneLine key={theme} label={theme} />
           ))}
-          {themes.length > MOST_THEMES && (
+          {themes.length > shown.length && (
             <Tag
               label={t('library.moreThemes', {
-                count: themes.length - MOST_THEMES,
+                count: themes.length - shown.length,
               })}
             />
           )}
-        </WrapRow>
+        </View>
       )}
       <BodyText small tone="quiet">
         {historyOf(sermon)}
       </BodyText>
+      {nextBooking && (
+        <BodyText small tone="accent" testID={`${testID}.nextBooking`}>
+          {t('library.nextBooking', {
+            date: formatEngagementDate(nextBooking),
+            church: nextBooking.church,
+          })}
+        </BodyText>
+      )}
     </Card>
   );
 }
@@ -83,5 +102,5 @@ export default memo(SermonRow);
 const styles = StyleSheet.create({
   card: {gap: 2, paddingVertical: 12},
   field: {fontStyle: 'italic'},
-  tags: {marginVertical: 4},
+  tags: {alignItems: 'center', flexDirection: 'row', gap: 6, marginVertical: 4},
 });

@@ -7,7 +7,8 @@ const GROWTH = 4;
 /** Shows the `first` few of `items` through `children(item, index)`, and more on request. */
 export default function Gradually(props) {
   const {items, first, name, children} = props;
-  const [count, setCount] = useState(first);
+  const [asked, setCount] = useState(0);
+  const count = Math.max(first, asked);
   return (
     <>
       {items.slice(0, count).map(children)}

@@ -1,12 +1,16 @@
 import {StyleSheet, Text} from 'react-native';
 import {palette} from '../../styles/palette.js';
 
-/** The `[{text, isMatch}]` of a search result. Goes inside a Text. */
+/** The `parts` that logic/search/highlight.js cuts, with match number `current` set apart. Goes inside a Text. */
 export default function Highlighted(props) {
-  const {parts, testID} = props;
-  return parts.map(({text, isMatch}, index) =>
+  const {parts, current = -1, testID} = props;
+  return parts.map(({text, isMatch, match}, index) =>
     isMatch ? (
-      <Text key={index} testID={testID} style={styles.match}>
+      <Text
+        key={index}
+        testID={match === current ? 'currentMatch' : testID}
+        style={[styles.match, match === current && styles.current]}
+      >
         {text}
       </Text>
     ) : (
@@ -21,4 +25,5 @@ const styles = StyleSheet.create({
     color: palette.ink,
     fontWeight: '700',
   },
+  current: {backgroundColor: palette.pine, color: palette.mist},
 });

@@ -1,8 +1,10 @@
-import {memo, useContext, useMemo} from 'react';
+import {memo, useContext, useMemo, useRef} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import {readBlocks} from '../../logic/manuscript/readBlocks.js';
+import {findMatches, splitAtMatches} from '../../logic/search/highlight.js';
 import {fontSizes} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
+import Highlighted from './Highlighted.js';
 import TextLimit from './TextLimit.js';
 
 const HEADING_SCALES = [1.3, 1.18, 1.06];
@@ -10,19 +12,67 @@ const DEEPEST_INDENT = 12;
 const INDENT_PER_SPACE = 0.35;
 const LARGEST_INDENTED_SIZE = 28;
 
-const spanOf = ({text, isBold, isItalic}, index) =>
-  isBold || isItalic ? (
+const textOf = ({spans = []}) => spans.map(({text}) => text).join('');
+
+/**
+ * Gives each span its highlighted `parts`, and the block that holds match number
+ * `current` its `currentAt`, from 0 to 1. A match may run across spans and blocks.
+ */
+function markBlocks(blocks, pattern, current) {
+  const whole = blocks.map(textOf).join('\n');
+  const matches = findMatches(whole, pattern);
+  const place = matches[Math.min(current, matches.length - 1)]?.start;
+  let at = -1;
+  return blocks.map((block) => {
+    at += 1;
+    const start = at;
+    const spans = block.spans?.map((span) => {
+      at += span.text.length;
+      const parts = splitAtMatches(whole, matches, at - span.text.length, at);
+      return {...span, parts};
+    });
+    const currentAt = (place - start) / (at - start);
+    return {
+      ...block,
+      spans,
+      ...(currentAt >= 0 && currentAt < 1 && {currentAt}),
+    };
+  });
+}
+
+function spanOf({text, parts, isBold, isItalic}, index, current) {
+  const content = parts ? (
+    <Highlighted key={index} parts={parts} current={current} testID="match" />
+  ) : (
+    text
+  );
+  return isBold || isItalic ? (
     <Text
       key={index}
       style={[isBold && styles.bold, isItalic && styles.italic]}
     >
-      {text}
+      {content}
     </Text>
   ) : (
-    text
+    content
   );
+}
 
-function blockOf(block, key, {size, color, accent, selectable, limit}) {
+// A phone cannot measure words inside a Text, so this stands at about their height.
+function Place({share, onReach}) {
+  const ref = useRef(null);
+  return (
+    <View
+      ref={ref}
+      collapsable={false}
+      onLayout={() => ref.current && onReach(ref.current)}
+      style={[styles.place, {top: `${share * 100}%`}]}
+    />
+  );
+}
+
+function blockOf(block, key, look) {
+  const {size, color, accent, selectable, limit, current} = look;
   const {kind, spans, marker, level, indent, isQuoted, isTight} = block;
   const isHeading = kind === 'heading';
   const fontSize = size * (isHeading ? (HEADING_SCALES[level - 1] ?? 1) : 1);
@@ -61,13 +111,24 @@ function blockOf(block, key, {size, color, accent, selectable, limit}) {
           isQuoted && styles.italic,
         ]}
       >
-        {spans.map(spanOf)}
+        {spans.map((span, index) => spanOf(span, index, current))}
       </Text>
+      {block.currentAt !== undefined && (
+        <Place
+          key={current}
+          share={block.currentAt}
+          onReach={look.onReachCurrent}
+        />
+      )}
     </View>
   );
 }
 
-/** One section of a sermon's plain text or Markdown. It loads nothing and links nowhere. */
+/**
+ * One section of a sermon's plain text or Markdown. It loads nothing and links nowhere.
+ * Matches of `pattern` are highlighted, and `onReachCurrent` is handed a view at match
+ * number `current` once that is laid out.
+ */
 export default memo(function RichText(props) {
   const {
     text,
@@ -75,11 +136,23 @@ export default memo(function RichText(props) {
     color = palette.ink,
     accent = palette.pine,
     selectable,
+    pattern,
+    current,
+    onReachCurrent,
   } = props;
   const blocks = useMemo(() => readBlocks(text), [text]);
   const limit = useContext(TextLimit);
-  const look = {size, color, accent, selectable, limit};
-  return <View>{blocks.map((block, key) => blockOf(block, key, look))}</View>;
+  const look = {
+    size,
+    color,
+    accent,
+    selectable,
+    limit,
+    current,
+    onReachCurrent,
+  };
+  const marked = pattern ? markBlocks(blocks, pattern, current) : blocks;
+  return <View>{marked.map((block, key) => blockOf(block, key, look))}</View>;
 });
 
 const styles = StyleSheet.create({
@@ -89,5 +162,6 @@ const styles = StyleSheet.create({
   bold: {fontWeight: '700'},
   italic: {fontStyle: 'italic'},
   quoted: {borderLeftWidth: 3, paddingLeft: 12},
+  place: {height: 1, position: 'absolute', width: 1},
   rule: {borderTopWidth: 1},
 });

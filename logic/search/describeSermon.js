@@ -1,6 +1,6 @@
 import {churchKey} from '../engagements/churchKey.js';
 import {findReferences, referenceSpan} from '../scripture/index.js';
-import {mainPassage} from '../sermons/mainPassage.js';
+import {mainParts} from '../sermons/mainPassage.js';
 import {hasBegunBy, shownStatus} from '../sermons/status.js';
 import {facetKey} from './foldText.js';
 import {fieldForm} from './searchForms.js';
@@ -15,11 +15,11 @@ export const isHeading = ({name}) => name === 'title' || name === 'passage';
  * with its `themes`, `references` and `engagements`.
  */
 export function shortFields(sermon) {
-  const main = mainPassage(sermon.references);
+  const main = mainParts(sermon.references);
   return [
     ['title', sermon.title],
     ...sermon.references.map((reference) => [
-      reference.label === main.label ? 'passage' : 'reference',
+      main.includes(reference) ? 'passage' : 'reference',
       reference.label,
       reference,
     ]),

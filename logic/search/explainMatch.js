@@ -4,12 +4,20 @@ import {
   localDateAndTime,
   startAt,
 } from '../engagements/localTime.js';
+import {splitSections} from '../manuscript/sections.js';
 import {referencesOverlap} from '../scripture/index.js';
 import {isHeading, referencesIn, shortFields} from './describeSermon.js';
-import {fieldPattern, highlight, snippet, textPattern} from './highlight.js';
+import {
+  fieldPattern,
+  findMatches,
+  highlight,
+  snippet,
+  textPattern,
+} from './highlight.js';
 import {fieldForm} from './searchForms.js';
 
-export const LONG_FIELDS = ['manuscript', 'outline', 'notes'];
+// In the order that a sermon's page shows them.
+const LONG_FIELDS = ['outline', 'notes', 'manuscript'];
 
 const whole = (text) => [{text, isMatch: true}];
 
@@ -48,10 +56,17 @@ function fieldsShowing(term, fields) {
 
 /**
  * Why a sermon matched: `title` and `passage` highlighted (or null), `reasons` as
- * `[{field, parts}]` for other short fields, and the terms found only `inText`.
+ * `[{field, parts}]` for other short fields, the terms found only `inText`, and
+ * those that it `mentions` by a reference other than its main passage.
  */
 export function explainMatch(sermon, terms, isPreached) {
-  const match = {title: null, passage: null, reasons: [], inText: []};
+  const match = {
+    title: null,
+    passage: null,
+    reasons: [],
+    inText: [],
+    mentions: [],
+  };
   const fields = shortFields(sermon);
   const pattern = fieldPattern(terms);
   const explained = new Set();
@@ -60,6 +75,8 @@ export function explainMatch(sermon, terms, isPreached) {
     const showing = date ? [date] : fieldsShowing(term, fields);
     if (!showing.length && term.phrases.length) {
       match.inText.push(term);
+    } else if (showing[0]?.name === 'reference') {
+      match.mentions.push(term);
     }
     for (const field of showing) {
       const {name, text} = field;
@@ -83,10 +100,47 @@ export function explainMatch(sermon, terms, isPreached) {
 export function explainText(texts, term, terms) {
   const [sought, shown] = [[term], terms].map(textPattern);
   for (const field of LONG_FIELDS) {
-    const parts = snippet(texts[field], sought, shown);
-    if (parts) {
-      return {field, parts};
+    // Folding stops at the section that has it. A phrase may also run from one to the next.
+    const sections = splitSections(texts[field]).map(({text}) => text);
+    for (const text of [...sections, texts[field]]) {
+      const parts = snippet(text, sought, shown);
+      if (parts) {
+        return {field, parts};
+      }
     }
   }
   return null;
+}
+
+// A section at a time, since placing a match costs the length of the text that it is in.
+const matchesIn = (texts, pattern) =>
+  LONG_FIELDS.flatMap((field) =>
+    splitSections(texts[field]).flatMap((section) =>
+      findMatches(section.text, pattern).map(({start}) => ({
+        field,
+        start: section.start + start,
+      })),
+    ),
+  );
+
+/**
+ * The `matches` to step through in a sermon's long texts, the `pattern` that marks them,
+ * and the index of the `first` to show. A term far commoner than the rest, such as the
+ * "of" in "son of man", is left out.
+ */
+export function findInSermon(texts, terms) {
+  const found = terms
+    .map((term) => ({term, matches: matchesIn(texts, textPattern([term]))}))
+    .filter(({matches}) => matches.length);
+  const fewest = Math.min(...found.map(({matches}) => matches.length));
+  const kept = found.filter(
+    ({matches}, index) => !index || matches.length <= 5 * fewest + 5,
+  );
+  const pattern = textPattern(kept.map(({term}) => term));
+  const matches = matchesIn(texts, pattern);
+  const {field, start} = found[0]?.matches[0] ?? {};
+  const first = matches.findIndex(
+    (match) => match.field === field && match.start >= start,
+  );
+  return {pattern, matches, first: Math.max(0, first)};
 }

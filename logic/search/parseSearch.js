@@ -12,13 +12,22 @@ import {fieldForm, hasUnspacedScript, splitWords} from './searchForms.js';
 // A filter by passage is a term too, whose reference `isLinked`, and may have to be
 // the main passage (`isMain`) or just those verses (`isExact`).
 
+export const SORTS = [
+  'best',
+  'lastPreached',
+  'longestUnpreached',
+  'created',
+  'title',
+  'bible',
+];
+
 const QUOTATION_MARKS = /["“”„«»「」]/;
 // "grace/law" is two terms, but "9/11", "Q&A" and "self-control" are one each.
 const BETWEEN_TERMS = /[\s,;，、—]+|[/+&|](?=\p{L}{3})/u;
 const EDGE_SYMBOLS = /^[^\p{L}\p{N}\p{M}]+|[^\p{L}\p{N}\p{M}]+$/gu;
 const BOOK_IN_LABEL = /^.\D*/;
-// Where "gods" and "dont" lack an apostrophe.
-const CONTRACTION = /(?<=[a-z]{2})s\b|(?<=[a-z]n)t\b/g;
+// As in "gods" and "dont".
+const MISSING_APOSTROPHE = /(?<=[a-z]{2})s\b|(?<=[a-z]n)t\b/g;
 const MOST_CONTRACTIONS = 3;
 const SAINT = /\b(?:st|saint)\b\.?/i;
 const SAINTS_NAME = new RegExp(`${SAINT.source} (\\S+)`);
@@ -45,7 +54,7 @@ function wordTerm(typed, isWhole = false) {
   const text = folded.replace(EDGE_SYMBOLS, '');
   const last = splitWords(text).pop() ?? '';
   const isPrefix = !isWhole && isLongEnough(last) && !hasUnspacedScript(last);
-  const contractions = [...text.matchAll(CONTRACTION)]
+  const contractions = [...text.matchAll(MISSING_APOSTROPHE)]
     .slice(0, MOST_CONTRACTIONS)
     .map(({index}) => ({
       text: `${text.slice(0, index)}'${text.slice(index)}`,

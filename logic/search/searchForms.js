@@ -44,6 +44,12 @@ const BREAK_IN_WORD = new RegExp(
   'g',
 );
 
+// "God's" is one word to the index, and a rare one, so it is quick to look for beside "gods".
+const CONTRACTION = new RegExp(
+  `['\`‘’‛](?<=${LETTER}.)(?=s\\b|(?<=n.)t\\b)`,
+  'gi',
+);
+
 const BETWEEN_WORDS = /[^\p{L}\p{N}\p{M}]+/gu;
 
 export const hasUnspacedScript = (text) => HAS_UNSPACED.test(text);
@@ -51,7 +57,9 @@ export const splitWords = (folded) =>
   folded.split(BETWEEN_WORDS).filter(Boolean);
 
 function foldRun(run) {
-  const words = foldText(run).replace(BETWEEN_WORDS, ' ');
+  const words = foldText(run).replace(BETWEEN_WORDS, (gap) =>
+    gap === "'" ? gap : ' ',
+  );
   return hasUnspacedScript(words)
     ? words
         .replace(UNSPACED_GAP, `$1${GAP_TOKEN}`)
@@ -60,7 +68,8 @@ function foldRun(run) {
 }
 
 // Only the stretches that SQLite would fold differently are folded here.
-const textForm = (text) => text.replace(RUN_TO_FOLD, foldRun);
+const textForm = (text) =>
+  text.replace(RUN_TO_FOLD, foldRun).replace(CONTRACTION, GAP_TOKEN);
 const markLetters = (text) => text.replace(LETTER_OF_JOHN, `$& ${GAP_TOKEN} `);
 
 /**
@@ -78,8 +87,13 @@ export function indexedText(text) {
 export function textQuery(phrases) {
   const quoted = phrases.flatMap(({text, isPrefix}) => {
     const form = textForm(text).replace(/"/g, ' ');
-    return [form, markLetters(form)].map(
-      (each) => `"${each}"${isPrefix ? '*' : ''}`,
+    const forms = [form, markLetters(form)];
+    if (isPrefix) {
+      return forms.map((each) => `"${each}"*`);
+    }
+    // "the Lord" is also in "the Lord's day".
+    return [...forms, /\D$/.test(form) ? `${form}${GAP_TOKEN}s` : form].map(
+      (each) => `"${each}"`,
     );
   });
   return [...new Set(quoted)].join(' OR ');

@@ -1,37 +1,18 @@
 import {StyleSheet} from 'react-native';
 import ActionButton from '../../components/buttons/ActionButton.js';
 import DateTimeField from '../../components/device/DateTimeField.js';
-import PickerField from '../../components/inputs/PickerField.js';
 import QueryState from '../../components/layout/QueryState.js';
 import WrapRow from '../../components/layout/WrapRow.js';
 import Popup from '../../components/popups/Popup.js';
-import {choicesByKey, LIST_FILTERS} from '../../logic/search/filterOptions.js';
 import {t} from '../../logic/wording/index.js';
+import FilterField from './FilterField.js';
+import {LIST_FILTERS} from './filterOptions.js';
 
 /** Each choice applies at once, so closing the sheet loses nothing. */
 export default function FilterSheet(props) {
   const {filters, testID} = props;
   const {values, change} = filters;
   const isBackwards = values.from > values.to;
-
-  function listField(filter, choices) {
-    const {name, keyOf, labelOf} = filter;
-    const offered = choicesByKey(filter, choices, values[name]);
-    return (
-      <PickerField
-        key={name}
-        testID={`${testID}.${name}`}
-        label={t(`library.filters.${name}`)}
-        placeholder={t('library.filters.any')}
-        value={values[name] && keyOf(values[name])}
-        options={[...offered].map(([value, choice]) => ({
-          value,
-          label: labelOf(choice),
-        }))}
-        onChange={(key) => change({[name]: offered.get(key)})}
-      />
-    );
-  }
 
   const dateField = (name, error) => (
     <DateTimeField
@@ -69,7 +50,16 @@ export default function FilterSheet(props) {
       <QueryState query={filters.choices}>
         {(choices) => (
           <>
-            {LIST_FILTERS.map((filter) => listField(filter, choices))}
+            {LIST_FILTERS.map((filter) => (
+              <FilterField
+                key={filter.name}
+                filter={filter}
+                choices={choices}
+                value={values[filter.name]}
+                onChange={change}
+                testID={`${testID}.${filter.name}`}
+              />
+            ))}
             {dateField('from')}
             {dateField('to', isBackwards && t('library.filters.backwards'))}
           </>

@@ -7,16 +7,16 @@ import Page from '../../components/layout/Page.js';
 import SermonResults from '../../components/layout/SermonResults.js';
 import {t} from '../../logic/wording/index.js';
 import {metrics} from '../../styles/metrics.js';
-import FilterChips from './FilterChips.js';
 import FilterSheet from './FilterSheet.js';
 import NoSermons from './NoSermons.js';
+import ResultsHeader, {SortPopup} from './ResultsHeader.js';
 import SearchBar from './SearchBar.js';
 import {useLibraryTab} from './useLibraryTab.js';
 
 const AddActions = memo(({onImport, onWrite}) => (
   <>
     <IconAction
-      icon="tray-arrow-down"
+      icon="file-import-outline"
       label={t('library.import')}
       onPress={onImport}
     />
@@ -34,20 +34,17 @@ export default function Library() {
       onWrite={library.writeSermon}
     />
   );
-  const header = filters.isAnySet ? (
-    <FilterChips
-      values={filters.values}
-      onChange={filters.change}
-      testID="library.chips"
-    />
-  ) : (
-    library.drafts.length > 0 && (
-      <DraftList
-        drafts={library.drafts}
-        onOpen={library.openDraft}
-        testID="library.drafts"
-      />
-    )
+  const header = (
+    <>
+      {library.drafts.length > 0 && (
+        <DraftList
+          drafts={library.drafts}
+          onOpen={library.openDraft}
+          testID="library.drafts"
+        />
+      )}
+      <ResultsHeader library={library} />
+    </>
   );
 
   return (
@@ -81,6 +78,7 @@ export default function Library() {
         }
         testID="library"
       />
+      {library.sort.isOpen && <SortPopup library={library} />}
       {filters.isOpen && (
         <FilterSheet filters={filters} testID="library.filters" />
       )}

@@ -46,7 +46,7 @@ export default function NoSermons(props) {
       />
       <ActionButton
         kind="secondary"
-        icon="tray-arrow-down"
+        icon="file-import-outline"
         label={t('library.import')}
         onPress={library.importSermons}
       />

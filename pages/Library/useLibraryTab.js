@@ -1,13 +1,30 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useEffect, useRef, useState} from 'react';
+import {suggestQuery} from '../../data/database/search/findSermons.js';
 import {useDrafts} from '../../data/drafts/useDrafts.js';
 import {useLibrary} from '../../data/store/LibraryContext.js';
+import {useLibraryQuery} from '../../data/store/libraryQueries.js';
 import {useOpenSermon} from '../shared/useOpenSermon.js';
 import {useSermonSearch} from '../../data/store/useSermonSearch.js';
 import {useSyncStatus} from '../../data/store/useSyncStatus.js';
 import {useFilters} from './useFilters.js';
 
 const ARCHIVED = {status: 'archived'};
+
+function useSort() {
+  const [value, setValue] = useState('best');
+  const [isOpen, setOpen] = useState(false);
+  return {
+    value,
+    isOpen,
+    open: () => setOpen(true),
+    close: () => setOpen(false),
+    choose(sort) {
+      setValue(sort);
+      setOpen(false);
+    },
+  };
+}
 
 export function useLibraryTab() {
   const navigation = useNavigation();
@@ -17,14 +34,24 @@ export function useLibraryTab() {
   const [isPulling, setPulling] = useState(false);
   const drafts = useDrafts();
   const filters = useFilters();
-  const search = useSermonSearch({query, filters: filters.values});
+  const sort = useSort();
+  const asked = {query, filters: filters.values, sort: sort.value};
+  const search = useSermonSearch(asked);
+  const hasNoHits = search.count === 0;
+  const {data: suggestion} = useLibraryQuery({
+    key: ['suggestedQuery', asked],
+    read: (db) => suggestQuery(db, asked),
+    enabled: hasNoHits,
+  });
+  // A new sermon is otherwise seen arriving at the top.
+  const saysSaved = search.isSearch || sort.value !== 'best';
   const isEmpty = search.data?.length === 0 && !search.isSearch;
   const archived = useSermonSearch({filters: ARCHIVED, enabled: isEmpty});
 
   const listRef = useRef(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
-  }, [query, filters.values]);
+  }, [query, filters.values, sort.value]);
 
   const pullToSync = useCallback(async () => {
     setPulling(true);
@@ -36,7 +63,9 @@ export function useLibraryTab() {
     query,
     setQuery,
     filters,
+    sort,
     search,
+    suggestion: hasNoHits && suggestion,
     listRef,
     drafts: search.isSearch ? [] : drafts,
     isEmpty,
@@ -48,8 +77,8 @@ export function useLibraryTab() {
     showArchived: () => filters.change(ARCHIVED),
     openDraft: (sermonId) => navigation.navigate('SermonEditor', {sermonId}),
     writeSermon: useCallback(
-      () => navigation.navigate('SermonEditor', {}),
-      [navigation],
+      () => navigation.navigate('SermonEditor', {saysSaved}),
+      [navigation, saysSaved],
     ),
     importSermons: useCallback(
       () => navigation.navigate('Import'),

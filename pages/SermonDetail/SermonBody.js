@@ -1,9 +1,11 @@
 import {FlatList, StyleSheet, View} from 'react-native';
+import ActionButton from '../../components/buttons/ActionButton.js';
 import AttachmentPanel from '../../components/cards/AttachmentPanel.js';
 import BodyText from '../../components/text/BodyText.js';
 import Heading from '../../components/text/Heading.js';
 import RichText from '../../components/text/RichText.js';
 import TextLength from '../../components/text/TextLength.js';
+import {sectionIndexAt} from '../../logic/manuscript/sections.js';
 import {t} from '../../logic/wording/index.js';
 import {metrics} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
@@ -15,23 +17,35 @@ import SermonHeading from './SermonHeading.js';
 import TextCard from './TextCard.js';
 
 const keyOf = ({start}) => String(start);
-const renderSection = ({item}) => (
-  <View style={styles.paper}>
-    <RichText selectable text={item.text} />
-  </View>
-);
+// A list can scroll only to what it has laid out. So with matches to step through, it
+// lays out this many sections, a long sermon's worth, and starts with the match's batch.
+const BATCH = 20;
 
 /** The manuscript comes last, as the list's rows, so that only what is near the screen is laid out. */
 export default function SermonBody(props) {
   const {detail, page} = props;
   const {outline, notes, manuscript} = detail.sermon;
+  const {sections, matches} = page;
+  const atMatch = sectionIndexAt(sections, matches.offsetIn('manuscript'));
+  const skipped = atMatch - (atMatch % BATCH);
+  const renderSection = ({item}) => (
+    <View style={styles.paper}>
+      <RichText
+        selectable
+        text={item.text}
+        {...matches.marksIn('manuscript', item)}
+      />
+    </View>
+  );
   return (
     <FlatList
+      key={skipped}
+      ref={matches.listRef}
       testID="sermonDetail.body"
-      data={page.sections}
+      data={sections.slice(skipped)}
       keyExtractor={keyOf}
       renderItem={renderSection}
-      initialNumToRender={1}
+      initialNumToRender={matches.hasAny ? BATCH : 1}
       maxToRenderPerBatch={2}
       windowSize={9}
       // Android loses a selection in text that it clips.
@@ -44,8 +58,18 @@ export default function SermonBody(props) {
           <SermonHeading detail={detail} open={page.open} />
           <SermonActions detail={detail} page={page} />
           <SermonFacts sermon={detail.sermon} open={page.open} />
-          <TextCard title={t('common.fields.outline')} text={outline} />
-          <TextCard title={t('sermonDetail.privateNotes')} text={notes} />
+          <TextCard
+            title={t('common.fields.outline')}
+            field="outline"
+            text={outline}
+            matches={matches}
+          />
+          <TextCard
+            title={t('sermonDetail.privateNotes')}
+            field="notes"
+            text={notes}
+            matches={matches}
+          />
           <AttachmentPanel
             attachments={page.attachments}
             testID="sermonDetail.attachments"
@@ -57,6 +81,13 @@ export default function SermonBody(props) {
               <TextLength text={manuscript} />
             ) : (
               <BodyText tone="quiet">{t('sermonDetail.noManuscript')}</BodyText>
+            )}
+            {skipped > 0 && (
+              <ActionButton
+                kind="plain"
+                label={t('sermonDetail.showBeginning')}
+                onPress={matches.leaveMatch}
+              />
             )}
           </View>
         </>

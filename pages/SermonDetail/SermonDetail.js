@@ -1,6 +1,7 @@
 import ActionButton from '../../components/buttons/ActionButton.js';
 import IconAction from '../../components/buttons/IconAction.js';
 import EmptyState from '../../components/layout/EmptyState.js';
+import FindBar from '../../components/layout/FindBar.js';
 import Page from '../../components/layout/Page.js';
 import QueryState from '../../components/layout/QueryState.js';
 import ConfirmPopup from '../../components/popups/ConfirmPopup.js';
@@ -12,8 +13,8 @@ import {useSermonDetail} from './useSermonDetail.js';
 const days = LIMITS.daysBeforePurge;
 
 export default function SermonDetail(props) {
-  const {sermonId} = props.route.params;
-  const page = useSermonDetail(sermonId);
+  const {sermonId, terms} = props.route.params;
+  const page = useSermonDetail(sermonId, terms);
   const {query, open, deletion} = page;
   const sermon = query.data?.sermon;
   return (
@@ -21,6 +22,11 @@ export default function SermonDetail(props) {
       testID="sermonDetail"
       scroll={false}
       title={t('sermonDetail.title')}
+      footer={
+        page.matches.bar && (
+          <FindBar {...page.matches.bar} testID="sermonDetail.find" />
+        )
+      }
       actions={
         sermon && (
           <>

@@ -19,6 +19,7 @@ import {
 import {splitSections} from '../../logic/manuscript/sections.js';
 import {shownStatus} from '../../logic/sermons/status.js';
 import {shareSermon} from './shareSermon.js';
+import {useSermonMatches} from './useSermonMatches.js';
 
 async function readDetail(db, sermonId) {
   const [sermon, engagements, versions] = await Promise.all([
@@ -61,7 +62,7 @@ function linksFrom(navigation, sermonId) {
   };
 }
 
-export function useSermonDetail(sermonId) {
+export function useSermonDetail(sermonId, terms) {
   const navigation = useNavigation();
   const [isDeleting, setIsDeleting] = useState(false);
   const [shareProblem, setShareProblem] = useState(null);
@@ -83,6 +84,7 @@ export function useSermonDetail(sermonId) {
   return {
     query,
     sections: useMemo(() => splitSections(manuscript), [manuscript]),
+    matches: useSermonMatches(sermon, terms),
     hasDraft: useDrafts().some(({id}) => id === sermonId),
     uses24HourClock: readLocale().uses24HourClock,
     open,

@@ -1,3 +1,4 @@
+import {useRoute} from '@react-navigation/native';
 import {useEffect, useMemo, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useAttachments} from '../../data/attachments/useAttachments.js';
@@ -8,8 +9,10 @@ import {
   useLibraryMutation,
   useLibraryQuery,
 } from '../../data/store/libraryQueries.js';
+import {useSnackbar} from '../../data/store/useSnackbar.js';
 import {textRules} from '../../logic/contract/textRules.js';
 import {settleValues} from '../../logic/sermons/settleValues.js';
+import {t} from '../../logic/wording/index.js';
 import {useDraftKeeper} from './useDraftKeeper.js';
 import {useEditorChoices} from './useEditorChoices.js';
 import {useEditorExit} from './useEditorExit.js';
@@ -59,6 +62,8 @@ export function useEditorForm(opening) {
     [error, form, isWriting],
   );
 
+  const {saysSaved} = useRoute().params ?? {};
+  const showSnackbar = useSnackbar();
   const saving = useLibraryMutation(
     (db, values) =>
       draft.finish(() =>
@@ -66,8 +71,12 @@ export function useEditorForm(opening) {
       ),
     // Going back would show a revision's original, or a list with an old import far down it.
     {
-      onSuccess: () =>
-        origin === 'prefilled' ? exit.leaveFor(id) : exit.leave(),
+      onSuccess(_, {title}) {
+        if (saysSaved) {
+          showSnackbar(t('library.saved', {title: title.trim()}));
+        }
+        return origin === 'prefilled' ? exit.leaveFor(id) : exit.leave();
+      },
     },
   );
   const discarding = useLibraryMutation(

@@ -11,7 +11,7 @@ const MOST_TEXTS = 500;
 // Either way, since a clock can be put back.
 const movedByTime = (db) =>
   sql`SELECT number FROM sermon_list WHERE next_booking_at <= ${nowText(db)}
-    UNION ALL SELECT number FROM sermon_list WHERE listed_at > ${nowText(db)} AND times_preached > 0`;
+    UNION ALL SELECT number FROM sermon_list WHERE recency > julianday(${nowText(db)}) AND times_preached > 0`;
 
 /** Puts every stale sermon in its place. All in SQL, so thousands take a moment. */
 async function orderSermons(tx) {

@@ -27,6 +27,8 @@ const stepFor = ({terms, isSearch, sort}) => ({
   bytes: terms.some(({phrases}) => phrases.length) ? 250_000 : 0,
 });
 
+const isTooLong = (query = '') => isLongerThan(query, LIMITS.queryLength);
+
 const tooLong = (query) =>
   t('common.tooLong', {
     field: t('library.search'),
@@ -40,7 +42,7 @@ const tooLong = (query) =>
  * sermons, and `isIndexing` that some could not be searched yet.
  */
 export async function findSermons(db, {after, limit, ...asked} = {}) {
-  if (isLongerThan(asked.query ?? '', LIMITS.queryLength)) {
+  if (isTooLong(asked.query)) {
     return {
       rows: [],
       next: null,
@@ -51,17 +53,19 @@ export async function findSermons(db, {after, limit, ...asked} = {}) {
   const search = parseSearch(asked);
   const {terms, isSearch} = search;
   const start = after ?? 0;
-  const end =
-    start + (limit ?? (asked.query && !start ? FIRST_MATCHES : PAGE_SIZE));
+  const size = limit ?? (asked.query && !start ? FIRST_MATCHES : PAGE_SIZE);
   // Storage that cannot be written must not hide the sermons that are there.
   // keepIndexFresh meets the same error, and reports it.
   const isIndexing = await catchUp(db, stepFor(search)).catch(() => true);
   return db.read(async (reader) => {
-    const numbers = await rankSermons(reader, search, isSearch ? -1 : end + 1);
+    const {numbers, count} = await rankSermons(reader, search, {
+      start,
+      limit: size + 1,
+    });
     return {
-      rows: await readRows(reader, numbers.slice(start, end), terms),
-      next: numbers.length > end ? end : null,
-      count: isSearch ? numbers.length : null,
+      rows: await readRows(reader, numbers.slice(0, size), terms),
+      next: numbers.length > size ? start + size : null,
+      count: isSearch ? count : null,
       isSearch,
       isIndexing,
     };
@@ -73,9 +77,9 @@ export async function listMatchingIds(db, asked) {
   const search = parseSearch(asked);
   await indexPending(db, stepFor(search));
   return db.read(async (reader) => {
-    const numbers = JSON.stringify(await rankSermons(reader, search));
+    const {numbers} = await rankSermons(reader, search);
     const rows = await reader.all(
-      sql`SELECT s.id FROM json_each(${numbers}) CROSS JOIN sermons s ON number = value`,
+      sql`SELECT s.id FROM json_each(${JSON.stringify(numbers)}) CROSS JOIN sermons s ON number = value`,
     );
     return rows.map(({id}) => id);
   });
@@ -98,8 +102,8 @@ async function nearestWord(db, word) {
 export const suggestQuery = (db, {query, filters}) =>
   db.read(async (reader) => {
     const hasHits = async (asked) =>
-      (await rankSermons(reader, parseSearch(asked), 1)).length > 0;
-    const words = query.match(CORRECTABLE_WORD) ?? [];
+      (await rankSermons(reader, parseSearch(asked), {limit: 1})).count > 0;
+    const words = (!isTooLong(query) && query.match(CORRECTABLE_WORD)) || [];
     const nearest = new Map();
     for (const word of words.slice(0, MOST_CORRECTABLE_WORDS)) {
       if (!(await hasHits({query: word}))) {

@@ -6,22 +6,19 @@ import {
   spanInBook,
 } from '../../../logic/search/describeSermon.js';
 import {textQuery} from '../../../logic/search/searchForms.js';
-import {allOf, anyOf, joinPieces, raw, sql} from '../sql.js';
+import {allOf, anyOf, raw, sql} from '../sql.js';
 
 // Every condition here is on a row of `sermon_list`.
 
 const FACETS = ['theme', 'occasion', 'location', 'series', 'status'];
-const RANK = {place: raw(0), heading: raw(1), field: raw(2), text: raw(3)};
 
-const NEWEST = sql`listed_at DESC, number DESC`;
-const ORDERS = {
-  best: NEWEST,
-  lastPreached: sql`times_preached = 0, ${NEWEST}`,
-  longestUnpreached: sql`listed_at, number`,
-  created: sql`created_at DESC, number DESC`,
-  title: sql`title_order NULLS LAST, ${NEWEST}`,
-  bible: sql`instr(${BOOKS.map(({code}) => code).join()}, main_book) NULLS LAST,
-    main_verse, ${NEWEST}`,
+// Smallest first. Among equals the most recent comes first.
+const SORT_KEYS = {
+  lastPreached: sql`times_preached = 0`,
+  longestUnpreached: sql`recency`,
+  created: sql`-julianday(created_at)`,
+  title: sql`coalesce(title_order, words)`,
+  bible: sql`coalesce(instr(${BOOKS.map(({code}) => code).join()}, main_book) * 1e6 + main_verse, 1e9)`,
 };
 
 const onThisDevice = (date, time) => startFromClock({date, time}).starts_at;
@@ -67,8 +64,9 @@ function citing({references, isExact, isLinked}, onlyHeading) {
   );
 }
 
+// GLOB is quicker than instr, and fieldForm leaves none of its wildcards in a needle.
 const holding = (column, needles) =>
-  needles.map((needle) => sql`instr(${raw(column)}, ${needle})`);
+  needles.map((needle) => sql`${raw(column)} GLOB '*' || ${needle} || '*'`);
 
 const inHeading = (term) =>
   anyOf([...holding('heading', term.needles), citing(term, true)]);
@@ -80,18 +78,34 @@ const inFields = (term) =>
     term.dates && withinDates(term.dates),
   ]);
 
-const inText = ({phrases}) =>
-  phrases.length > 0 &&
-  sql`number IN (SELECT rowid FROM sermon_text(${textQuery(phrases)}))`;
+const textHits = ({phrases}) => sql`sermon_text(${textQuery(phrases)})`;
 
-// With several terms, the weakest decides.
+const anywhere = (term) =>
+  term.isMain
+    ? inHeading(term)
+    : anyOf([
+        inFields(term),
+        term.phrases.length > 0 &&
+          sql`number IN (SELECT rowid FROM ${textHits(term)})`,
+      ]);
+
+/** The rows that have a term, and whether `in_fields`. Following its hits beats testing every row against them. */
+function rowsHaving(term) {
+  if (!term?.phrases.length) {
+    return sql`SELECT *, 1 AS in_fields FROM sermon_list WHERE ${term ? anywhere(term) : 1}`;
+  }
+  return sql`SELECT *, 1 AS in_fields FROM sermon_list WHERE ${inFields(term)}
+    UNION ALL SELECT sermon_list.*, 0 FROM ${textHits(term)} hit
+    CROSS JOIN sermon_list ON number = hit.rowid WHERE ${inFields(term)} IS NOT TRUE`;
+}
+
+// A saint's church, then headings, other short fields and long text. The weakest term decides.
 const rankOf = ({terms, saints}) =>
-  sql`CASE WHEN ${anyOf(holding('places', saints))} THEN ${RANK.place}
-    WHEN ${allOf(terms.map(inFields))}
-    THEN iif(${allOf(terms.map(inHeading))}, ${RANK.heading}, ${RANK.field})
-    ELSE ${RANK.text} END`;
+  sql`CASE WHEN ${anyOf(holding('places', saints))} THEN 0
+    WHEN in_fields AND ${allOf(terms.slice(1).map(inFields))}
+    THEN iif(${allOf(terms.map(inHeading))}, 1, 2) ELSE 3 END`;
 
-function conditionsOf({terms, filters, isSearch}) {
+function passing({filters, isSearch}) {
   const {from, to, notPreachedAt} = filters;
   return allOf([
     !isSearch && sql`NOT is_archived`,
@@ -101,27 +115,27 @@ function conditionsOf({terms, filters, isSearch}) {
     ),
     notPreachedAt && sql`NOT instr(facets, ${churchFacet(notPreachedAt)})`,
     (from || to) && withinDates({from, to}),
-    ...terms.map((term) =>
-      term.isMain ? inHeading(term) : anyOf([inText(term), inFields(term)]),
-    ),
   ]);
 }
 
 /**
- * The numbers of the sermons that match a search, in its order, up to `most`.
- * The list is stored newest first, so the best matches need no sorting: one pass
- * deals them out by rank.
+ * `{numbers, count}`: a stretch of the sermons that match a search, in its order, and how
+ * many match in all. The plain Library is not counted, so its first page reads no more.
  */
-export async function rankSermons(db, search, most = -1) {
-  const isRanked = search.sort === 'best' && search.terms.length > 0;
-  const groups = Object.values(RANK).map(
-    (rank) => sql`json_group_array(number) FILTER (WHERE rank = ${rank})`,
+export async function rankSermons(db, search, {start = 0, limit = -1} = {}) {
+  const [rarest, ...others] = search.terms;
+  const key = SORT_KEYS[search.sort] ?? (rarest && rankOf(search));
+  const rows = await db.all(
+    sql`WITH matches AS ${raw(search.isSearch ? 'MATERIALIZED' : '')}
+      (SELECT number, recency, ${key ?? 0} AS sort_key
+       FROM (${rowsHaving(rarest)})
+       WHERE ${passing(search)} AND ${allOf(others.map(anywhere))})
+     SELECT number, ${search.isSearch ? sql`(SELECT count(*) FROM matches)` : null} AS count
+     FROM matches ORDER BY ${raw(key ? 'sort_key,' : '')} recency DESC, number DESC
+     LIMIT ${limit} OFFSET ${start}`,
   );
-  const {ranked} = await db.get(
-    sql`SELECT json_array(${joinPieces(groups)}) AS ranked FROM
-      (SELECT number, ${isRanked ? rankOf(search) : RANK.text} AS rank
-       FROM sermon_list WHERE ${conditionsOf(search)}
-       ORDER BY ${ORDERS[search.sort]} LIMIT ${most})`,
-  );
-  return [].concat(...JSON.parse(ranked));
+  return {
+    numbers: rows.map(({number}) => number),
+    count: rows.length ? rows[0].count : 0,
+  };
 }

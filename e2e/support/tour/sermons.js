@@ -13,8 +13,15 @@ export async function reading({page, server, stop}) {
   await fill(page, 'Search', 'scroll');
   await see(page, /^Manuscript:/);
   await stop('search');
-  await fill(page, 'Search', 'zebra');
-  await see(page, 'No sermons match');
+  await press(page, LONG_ROW);
+  await see(page, 'Match 1 of 12');
+  await stop('a sermon, at a match');
+  await press(page, 'Back');
+  await press(page, 'Sort by: Best match');
+  await stop('sorts');
+  await press(page, 'Close');
+  await fill(page, 'Search', 'providance');
+  await see(page, /^Did you mean/);
   await stop('search, empty');
   await fill(page, 'Search', '');
   await press(page, 'Filters');

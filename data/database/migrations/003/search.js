@@ -33,14 +33,16 @@ export default [
   'DROP TABLE sermon_trigrams',
   'DROP TABLE stale_texts',
 
-  // One row a live sermon, stored in the Library's order. stale_since is set until
-  // the columns from `words` to `main_verse` are up to date.
-  `CREATE TABLE sermon_list (listed_at TEXT NOT NULL, number INTEGER NOT NULL UNIQUE,
+  // One row a live sermon. It is listed_at its last preaching, or else its creation;
+  // recency is the same as a number, which sorts sooner. stale_since is set until the
+  // columns from `words` to `main_verse` are up to date.
+  `CREATE TABLE sermon_list (number INTEGER PRIMARY KEY,
+    recency REAL AS (julianday(listed_at)) STORED,
     words TEXT, heading TEXT, places TEXT, facets TEXT,
     title_order TEXT, main_book TEXT, main_verse INTEGER,
-    created_at TEXT NOT NULL, is_archived INTEGER NOT NULL,
-    times_preached INTEGER NOT NULL DEFAULT 0, next_booking_at TEXT, stale_since TEXT,
-    PRIMARY KEY (listed_at, number)) WITHOUT ROWID`,
+    listed_at TEXT NOT NULL, created_at TEXT NOT NULL, is_archived INTEGER NOT NULL,
+    times_preached INTEGER NOT NULL DEFAULT 0, next_booking_at TEXT, stale_since TEXT)`,
+  'CREATE INDEX sermon_list_in_order ON sermon_list (recency)',
   `CREATE INDEX sermon_list_by_booking ON sermon_list (next_booking_at)
     WHERE next_booking_at IS NOT NULL`,
   'CREATE INDEX sermon_list_stale ON sermon_list (stale_since) WHERE stale_since IS NOT NULL',

@@ -1,10 +1,10 @@
-import {TABLES} from '../contract/tables.js';
-import {placeName} from '../engagements/churches.js';
-import {churchKey} from '../engagements/churchKey.js';
-import {formatDate} from '../engagements/localTime.js';
-import {bookByCode, BOOKS} from '../scripture/index.js';
-import {t} from '../wording/index.js';
-import {facetKey} from './foldText.js';
+import {TABLES} from '../../logic/contract/tables.js';
+import {placeName} from '../../logic/engagements/churches.js';
+import {churchKey} from '../../logic/engagements/churchKey.js';
+import {formatDate} from '../../logic/engagements/localTime.js';
+import {bookByCode, BOOKS} from '../../logic/scripture/index.js';
+import {t} from '../../logic/wording/index.js';
+import {facetKey} from '../../logic/search/foldText.js';
 
 const named = (name) => ({
   name,
@@ -18,6 +18,7 @@ export const LIST_FILTERS = [
   named('theme'),
   {
     ...named('book'),
+    isFixed: true,
     choicesIn: () => BOOKS.map(({code}) => code),
     labelOf: (code) => bookByCode(code).name,
   },
