@@ -27,7 +27,6 @@ import {palette} from './styles/palette.js';
 import {paperTheme} from './styles/theme.js';
 
 const paperSettings = {icon: (props) => <Icon {...props} />};
-const PHASES = {open: Navigation, signedOut: Welcome};
 
 function Overlays(props) {
   const [snackbar, showSnackbar] = useSnackbarState();
@@ -43,17 +42,19 @@ function Overlays(props) {
 function CurrentPhase() {
   const accounts = useAccounts();
   const phase = useSelector(({session}) => session.phase);
+  const library = useSelector(({session}) =>
+    session.phase === 'open' ? accounts.library() : null,
+  );
   useEffect(() => {
     accounts.resume();
   }, [accounts]);
 
-  const isOpen = phase === 'open';
-  const Screen = PHASES[phase] ?? Launch;
+  const Outside = phase === 'signedOut' ? Welcome : Launch;
   return (
-    <LibraryContext value={isOpen ? accounts.library() : null}>
-      {/* The key keeps an Undo from outliving its account. */}
-      <Overlays key={isOpen}>
-        <Screen />
+    <LibraryContext value={library}>
+      {/* The key keeps a screen or an Undo from outliving its library. */}
+      <Overlays key={library?.openedAt}>
+        {library ? <Navigation /> : <Outside />}
       </Overlays>
     </LibraryContext>
   );

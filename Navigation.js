@@ -8,6 +8,7 @@ import TabBar from './components/layout/TabBar.js';
 import {reportError} from './data/device/crashReports.js';
 import {rereadStaleQueries} from './data/store/queryClient.js';
 import {t} from './logic/wording/index.js';
+import Account from './pages/Account/Account.js';
 import ChurchHistory from './pages/ChurchHistory/ChurchHistory.js';
 import DeleteAccount from './pages/DeleteAccount/DeleteAccount.js';
 import EngagementForm from './pages/EngagementForm/EngagementForm.js';
@@ -15,6 +16,7 @@ import Engagements from './pages/Engagements/Engagements.js';
 import Export from './pages/Export/Export.js';
 import Import from './pages/Import/Import.js';
 import Library from './pages/Library/Library.js';
+import LostAccount from './pages/LostAccount/LostAccount.js';
 import ProfilePreview from './pages/ProfilePreview/ProfilePreview.js';
 import PublicProfile from './pages/PublicProfile/PublicProfile.js';
 import Pulpit from './pages/Pulpit/Pulpit.js';
@@ -52,6 +54,8 @@ const PAGES_IN_TABS = {
   Export,
   PublicProfile,
   ProfilePreview,
+  Account,
+  LostAccount,
   DeleteAccount,
 };
 

@@ -9,6 +9,7 @@ import {
   readyForOffline,
   see,
   signIn,
+  signOut,
   signUp,
   syncNow,
 } from './support/actions.js';
@@ -115,8 +116,7 @@ test('a document of 25 MB reaches a second device, and signing out leaves no cop
   await see(tablet, 'Not downloaded yet');
   expect((await download(tablet, 'Collected.pdf')).equals(bytes)).toBe(true);
   expect(await keptFileCount(tablet)).toBe(1);
-  await openTab(tablet, 'Settings');
-  await press(tablet, 'Sign out');
+  await signOut(tablet);
   await control(tablet, 'Sign in').waitFor();
   expect(await keptFileCount(tablet)).toBe(0);
 });
@@ -126,8 +126,7 @@ test('more accounts can take turns in one browser than it has database files', a
   for (let turn = 0; turn < 7; turn += 1) {
     await signUp(page);
     await see(page, 'No sermons yet');
-    await openTab(page, 'Settings');
-    await press(page, 'Sign out');
+    await signOut(page);
   }
   await control(page, 'Sign in').waitFor();
   expect(await page.getByRole('alert').count()).toBe(0);

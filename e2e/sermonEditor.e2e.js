@@ -57,8 +57,7 @@ test('signing out erases the drafts that the browser stashed', async () => {
   );
   await openTab(page, 'Settings');
   expect(await stashedDrafts(page)).toHaveLength(1);
-  await press(page, 'Sign out');
-  await see(page, 'Welcome back');
+  await signOut(page);
   await page.waitForFunction(() =>
     Object.values(localStorage).every((value) => !value.includes('Grace')),
   );

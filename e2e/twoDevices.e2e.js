@@ -2,11 +2,11 @@ import {
   control,
   createSermon,
   fill,
-  openTab,
   press,
   readyForOffline,
   see,
   signIn,
+  signOut,
   signUp,
   syncNow,
 } from './support/actions.js';
@@ -118,14 +118,10 @@ test('after a sign-out the next person finds an empty library', async () => {
   const account = await signUp(page);
   await createSermon(page, 'Mine Alone');
   await syncNow(page);
-  const signOut = async () => {
-    await openTab(page, 'Settings');
-    await press(page, 'Sign out');
-  };
-  await signOut();
+  await signOut(page);
   await signUp(page);
   await see(page, 'No sermons yet');
-  await signOut();
+  await signOut(page);
   await signIn(page, account);
   await see(page, 'Mine Alone');
 });

@@ -6,7 +6,9 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import App from '../App.js';
+import {refreshToken} from '../data/account/tokens.js';
 import {createRuntime} from '../data/createRuntime.js';
+import {httpClient} from './httpClient.js';
 import {createPhone, currentPhone, switchPhone} from './phone.js';
 import {newAccount, startServerProcess} from './server.js';
 
@@ -33,11 +35,16 @@ export async function quitApp() {
 }
 
 /** Starts the app afresh on `phone`, quitting it wherever it was running. */
-export async function launchApp(phone = currentPhone()) {
+export async function startApp(phone = currentPhone()) {
   await quitApp();
   switchPhone(phone);
   const runtime = createRuntime();
   running = {runtime, view: render(<App runtime={runtime} />)};
+}
+
+/** The same, and waits for the first screen. */
+export async function launchApp(phone) {
+  await startApp(phone);
   await waitFor(() =>
     expect(screen.queryByTestId('launch')).not.toBeOnTheScreen(),
   );
@@ -99,4 +106,37 @@ export async function createSermon(title, scripture) {
   }
   await press('Save');
   await screen.findByRole('tab', {name: 'Library'});
+}
+
+/** Starts the app on `phone` with signal, and waits for its sync. */
+export async function comeOnline(phone) {
+  phone.setOnline(true);
+  await launchApp(phone);
+  await syncNow();
+}
+
+/** Signs out of a library that has nothing unsent. */
+export async function signOut() {
+  await openTab('Settings');
+  await press('Sign out');
+  await press('Sign out and clear');
+  await screen.findByText('Welcome back');
+}
+
+/** Quits the app, and has the server sign its phone out. */
+export async function signOutElsewhere() {
+  await quitApp();
+  await httpClient(server.url).call('POST', '/auth/signout', {
+    refresh_token: await refreshToken.read(),
+  });
+}
+
+/** Lets `answer(url, request)` reply in the server's place, unless it gives nothing. */
+export function intercept(answer) {
+  const send = global.fetch;
+  return jest
+    .spyOn(global, 'fetch')
+    .mockImplementation(
+      async (url, request) => answer(url, request) || send(url, request),
+    );
 }

@@ -1,4 +1,10 @@
-import {mkdirSync, mkdtempSync, rmSync} from 'node:fs';
+import {
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {PhoneRequest} from './PhoneRequest.js';
@@ -83,3 +89,10 @@ jest.mock('../data/device/serverAddress.js', () => ({
   CAN_CHANGE_SERVER: true,
   ALLOWS_PLAIN_HTTP: true,
 }));
+
+/** All that a phone has written to its files and its settings, as text. */
+export const storedBytes = (phone) =>
+  readdirSync(phone.folder, {recursive: true, withFileTypes: true})
+    .filter((entry) => entry.isFile())
+    .map((entry) => readFileSync(join(entry.parentPath, entry.name), 'latin1'))
+    .join() + [...phone.asyncStorage.values()].join();

@@ -52,3 +52,15 @@ export const displayNameProblem = (name) =>
   name.trim()
     ? textProblem('public_profiles', 'display_name', name)
     : required(t('common.fields.display_name'));
+
+const ruleFrom = (problemOf) => ({
+  validate: (value) => problemOf(value) ?? true,
+});
+
+/** The rules of the account forms' fields, as react-hook-form takes them. */
+export const ACCOUNT_RULES = {
+  email: ruleFrom(emailProblem),
+  password: ruleFrom((password) => passwordProblem(password, false)),
+  newPassword: ruleFrom((password) => passwordProblem(password, true)),
+  display_name: ruleFrom(displayNameProblem),
+};

@@ -1,16 +1,17 @@
 import {formatMoment} from './engagements/localTime.js';
 import {formatCount, t} from './wording/index.js';
 
+const MOST_FILES_NAMED = 5;
+
 const counted = (key, count) =>
   count > 0 && t(key, {count, number: formatCount(count)});
 
-function reasonOf({isOnline, problem}) {
-  return isOnline ? problem?.message : t('settings.sync.offline');
-}
+const reasonOf = ({isOnline, problem}) =>
+  isOnline ? problem?.message : t('settings.sync.offline');
 
 /**
  * Puts the sync state into words: `{state, title, detail, progress, lastSynced,
- * rejected}`, where `state` is 'syncing', 'synced' or 'unsynced'.
+ * rejected, hasPulled, isStalled}`, where `state` is 'syncing', 'synced' or 'unsynced'.
  */
 export function describeSync(sync, uses24HourClock) {
   const {phase, done, total, count, rejected, waitingUploads, lastSyncedAt} =
@@ -27,9 +28,12 @@ export function describeSync(sync, uses24HourClock) {
     progress,
     lastSynced,
     rejected,
+    hasPulled: Boolean(lastSyncedAt),
+    isStalled: sync.problem?.code === 'timed_out',
   });
 
-  if (phase === 'syncing') {
+  // After a failure, another try is no news until the server answers it.
+  if (phase === 'syncing' && !sync.problem) {
     return total > 0
       ? status(
           'syncing',
@@ -51,3 +55,19 @@ export function describeSync(sync, uses24HourClock) {
     ? status('unsynced', shortfalls.join(' '))
     : status('synced', '');
 }
+
+/** A line for each of the first files that could not be uploaded, with its sermon and the cause. */
+export const describeFailedUploads = (files) =>
+  [
+    ...files.slice(0, MOST_FILES_NAMED).map(({file_name, title, problem}) => {
+      const kind = title ? 'ofSermon' : file_name ? 'ofDraft' : 'photo';
+      return t(`settings.sync.failedUpload.${kind}`, {
+        name: file_name,
+        title,
+        cause: problem,
+      });
+    }),
+    counted('settings.sync.moreFailed', files.length - MOST_FILES_NAMED),
+  ]
+    .filter(Boolean)
+    .join('\n');

@@ -63,7 +63,6 @@ export default defineConfig({
         find: /^(react-native|expo)-linear-gradient$/,
         replacement: 'react-native-web-linear-gradient',
       },
-      {find: /sqlite3\.wasm$/, replacement: 'sqlite3.wasm?url'},
     ],
   },
   oxc: false,

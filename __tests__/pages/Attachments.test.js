@@ -3,6 +3,7 @@ import {Linking, TurboModuleRegistry} from 'react-native';
 import {startCrashReports} from '../../data/device/crashReports.js';
 import {
   fill,
+  intercept,
   launchApp,
   library,
   press,
@@ -24,16 +25,6 @@ async function startSermon(title) {
 async function attach(choice) {
   await press('Attach');
   await press(new RegExp(`^${choice},`));
-}
-
-/** Lets `answer(url, request)` reply in the server's place, unless it gives nothing. */
-function intercept(answer) {
-  const send = global.fetch;
-  return jest
-    .spyOn(global, 'fetch')
-    .mockImplementation(
-      async (url, request) => answer(url, request) || send(url, request),
-    );
 }
 
 test('acceptance check 6: Offline flyer', async () => {

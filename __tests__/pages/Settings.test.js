@@ -1,5 +1,3 @@
-import {readdirSync, readFileSync} from 'node:fs';
-import {join} from 'node:path';
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {refreshToken} from '../../data/account/tokens.js';
 import {addSermons} from '../../data/database/addSermons.js';
@@ -14,12 +12,13 @@ import {
   press,
   quitApp,
   signIn,
+  signOut,
   signUp,
   submitAccount,
   syncNow,
   withRealServer,
 } from '../../jest/app.js';
-import {directFetch} from '../../jest/phone.js';
+import {directFetch, storedBytes} from '../../jest/phone.js';
 import {newAccount, startServerProcess} from '../../jest/server.js';
 
 const server = withRealServer();
@@ -32,11 +31,6 @@ const post = (path, body) =>
   });
 const addSermon = (sermon) =>
   act(() => library().db.write((tx) => addSermons(tx, [sermon])));
-const storedBytes = (phone) =>
-  readdirSync(phone.folder, {recursive: true, withFileTypes: true})
-    .filter((entry) => entry.isFile())
-    .map((entry) => readFileSync(join(entry.parentPath, entry.name), 'latin1'))
-    .join() + [...phone.asyncStorage.values()].join();
 
 test('says what is waiting without signal, and syncs by itself on reconnect and after a save', async () => {
   const {phone} = await signUp();
@@ -113,15 +107,23 @@ test('signing out warns about unsent work, then clears the device and revokes th
   );
 });
 
+test('signing out asks first, even with nothing unsent', async () => {
+  await signUp();
+  await openTab('Settings');
+  await press('Sign out');
+  await screen.findByText(/^Everything is synced/);
+  await press('Stay signed in');
+  await openTab('Library');
+  expect(await screen.findByText('No sermons yet')).toBeOnTheScreen();
+});
+
 test('a sign-out reaches its server although an earlier server has gone for good', async () => {
   const {account} = await signUp();
-  const signOut = async () => {
-    await openTab('Settings');
-    await press('Sign out');
-    await screen.findByText('Welcome back');
+  const leaveServer = async () => {
+    await signOut();
     await press('Change server');
   };
-  await signOut();
+  await leaveServer();
   const gone = await startServerProcess();
   try {
     await fill('Server address', gone.url);
@@ -131,12 +133,12 @@ test('a sign-out reaches its server although an earlier server has gone for good
   } finally {
     await gone.close();
   }
-  await signOut();
+  await leaveServer();
   await fill('Server address', server().url);
   await submitAccount(account, 'Sign in');
   const token = await refreshToken.read();
 
-  await signOut();
+  await leaveServer();
   await waitFor(async () =>
     expect(await readSecret('retired-tokens')).not.toContain(token),
   );
@@ -161,10 +163,8 @@ test('a refused device returns to Welcome, and its unsent work waits for the sam
   await fill('Display name', 'Someone else');
   await submitAccount(newAccount(), 'Create account');
   expect(await screen.findByText('No sermons yet')).toBeOnTheScreen();
-  await openTab('Settings');
-  await press('Sign out');
+  await signOut();
 
-  await screen.findByText('Welcome back');
   await submitAccount(account, 'Sign in');
   await signIn(account);
   expect(await screen.findByText('Saturday night')).toBeOnTheScreen();

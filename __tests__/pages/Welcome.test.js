@@ -5,6 +5,7 @@ import {
   launchNewPhone,
   press,
   signIn,
+  signOut,
   signUp,
   submitAccount,
   withRealServer,
@@ -69,4 +70,13 @@ test('answers a reset request the same way for any address', async () => {
   expect(
     await screen.findByText(/If that address has an account/),
   ).toBeOnTheScreen();
+});
+
+test('only a device that has been signed in says "Welcome back"', async () => {
+  await launchNewPhone();
+  await screen.findByText('Welcome');
+  expect(screen.queryByText('Welcome back')).not.toBeOnTheScreen();
+  await signUp();
+  await signOut();
+  expect(screen.getByText('Welcome back')).toBeOnTheScreen();
 });

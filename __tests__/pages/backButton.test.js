@@ -62,7 +62,7 @@ test('on Welcome it returns to signing in, and only then leaves the app', async 
   await press('Sign up');
   await fill('E-mail', 'ruth@example.org');
   await pressBack();
-  await see('Welcome back');
+  await see('Welcome');
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(
     'ruth@example.org',
   );

@@ -90,5 +90,5 @@ test('Welcome, which has no navigator, can be tried again too', async () => {
   await screen.findByText(FAILED);
   fault.mockRestore();
   await press('Try again');
-  expect(await screen.findByText('Welcome back')).toBeOnTheScreen();
+  expect(await screen.findByText('Welcome')).toBeOnTheScreen();
 });

@@ -28,13 +28,13 @@ export function scheduleSync({
     (state) => state !== 'inactive' && syncNow(),
   );
   const stopWatching = watchConnection(serverUrl, (isNowOnline) => {
-    onConnection(isNowOnline);
+    onConnection?.(isNowOnline);
     if (isNowOnline && !isOnline) {
       syncNow();
     }
     isOnline = isNowOnline;
   });
-  const stopBackground = scheduleBackgroundSync(syncInBackground);
+  const stopBackground = scheduleBackgroundSync(syncInBackground ?? syncNow);
   syncNow();
 
   return {

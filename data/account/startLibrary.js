@@ -1,44 +1,50 @@
 import {createApi} from '../api/createApi.js';
 import {createUploader} from '../attachments/createUploader.js';
 import {countWaitingUploads} from '../database/attachments.js';
+import {changeOwner} from '../database/changeOwner.js';
 import {openLibrary} from '../database/openLibrary.js';
 import {watchPassingDates} from '../database/preached.js';
 import {keepIndexFresh} from '../database/search/keepIndexFresh.js';
-import {storageError} from '../database/storageError.js';
 import {summariseOutbox} from '../database/sync/outbox.js';
 import {createLabelUpgrade} from '../database/upgradeLabels.js';
 import {reportError} from '../device/crashReports.js';
 import {readDeviceName} from '../device/deviceName.js';
-import {openConnection} from '../device/sqlite.js';
 import {transport} from '../device/transport.js';
 import {isScreenReading, rereadAfterChanges} from '../store/queryClient.js';
 import {syncChanged} from '../store/syncSlice.js';
 import {createSync} from '../sync/createSync.js';
 import {scheduleSync} from './scheduleSync.js';
+import {connectTo} from './storedLibraries.js';
 import {refreshToken} from './tokens.js';
-
-export const connectTo = (accountId) =>
-  openConnection(`library-${accountId}.sqlite`).catch((error) => {
-    throw storageError(error);
-  });
 
 /** Opens the signed-in account's library, and starts all that keeps it synced, indexed and shown. */
 export async function startLibrary({
   store,
   queryClient,
+  stored,
   accessToken,
+  onRenewed,
   onRefused,
 }) {
   const {account, serverUrl, deviceId} = store.getState().session;
   const db = await openLibrary({
-    connection: await connectTo(account.id),
+    connection: await connectTo(stored),
     ownerId: account.id,
+    libraryId: stored.id,
   });
   const device = {id: deviceId, name: await readDeviceName()};
   const api = createApi({
     serverUrl,
     accessToken,
-    refreshToken,
+    refreshToken: {
+      ...refreshToken,
+      // Without a token, the id alone still learns what has become of the account.
+      read: async () => (await refreshToken.read()) ?? account.id,
+    },
+    onRenewed(user) {
+      onRenewed(user);
+      uploader.resume();
+    },
     onRefused,
     transport,
   });
@@ -53,7 +59,13 @@ export async function startLibrary({
     ]);
     tellStatus({...outbox, waitingUploads});
   }
-  await recount();
+  try {
+    await changeOwner(db, stored.id);
+    await recount();
+  } catch (error) {
+    await db.close();
+    throw error;
+  }
 
   const uploader = createUploader({
     db,
@@ -112,5 +124,25 @@ export async function startLibrary({
     queryClient.clear();
   }
 
-  return {db, api, sync, uploader, account, device, syncInBackground, close};
+  /** When the user asks: failed uploads go again, and a request that hangs is given up. */
+  function syncByHand() {
+    uploader.start();
+    sync.giveUpIfStalled();
+    return sync.syncNow();
+  }
+
+  return {
+    db,
+    api,
+    sync,
+    uploader,
+    device,
+    openedAt: Date.now(),
+    syncByHand,
+    syncInBackground,
+    close,
+    get account() {
+      return store.getState().session.account ?? account;
+    },
+  };
 }

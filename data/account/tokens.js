@@ -9,6 +9,20 @@ export const refreshToken = {
   save: (token) => saveSecret(REFRESH_TOKEN, token),
 };
 
+/** A refresh token starts with its account's id. */
+export const readTokenAccountId = async () =>
+  (await refreshToken.read())?.split('.')[0];
+
+/** Why the server refuses an account's id alone, or null if it does not answer. */
+export const askAfterAccount = ({account, serverUrl}) =>
+  sendJson(`${serverUrl}/auth/refresh`, {
+    method: 'POST',
+    body: {refresh_token: account.id},
+  }).then(
+    () => null,
+    (error) => (error.status === 401 ? error : null),
+  );
+
 const readRetired = async () =>
   JSON.parse((await readSecret(RETIRED_TOKENS)) ?? '[]');
 

@@ -4,13 +4,14 @@ import {sendJson} from './sendJson.js';
 
 /**
  * The server's API for one signed-in account. `refreshToken` has async `read()`
- * and `save(token)`. `onRefused` is called when the server itself refuses the
+ * and `save(token)`. `onRenewed` gets the user after each refresh. `onRefused` is called when the server itself refuses the
  * refresh token, and never for a lack of signal.
  */
 export function createApi({
   serverUrl,
   accessToken,
   refreshToken,
+  onRenewed,
   onRefused,
   transport,
 }) {
@@ -28,14 +29,16 @@ export function createApi({
     try {
       const tokens = await sendJson(`${serverUrl}/auth/refresh`, {
         method: 'POST',
-        body: {refresh_token: (await refreshToken.read()) ?? 'none'},
+        body: {refresh_token: await refreshToken.read()},
         transport,
       });
       refuseIfClosed();
       await refreshToken.save(tokens.refresh_token);
       currentToken = tokens.access_token;
+      onRenewed?.(tokens.user);
     } catch (error) {
       if (error.status === 401 && !isClosed) {
+        currentToken = null;
         onRefused(error);
       }
       throw error;
@@ -67,7 +70,7 @@ export function createApi({
       if (error.status !== 401) {
         throw error;
       }
-      if (currentToken === triedToken) {
+      if (!currentToken || currentToken === triedToken) {
         await refresh();
       }
       return attempt(currentToken);

@@ -3,6 +3,12 @@ import {t} from '../../logic/wording/index.js';
 
 const TIMEOUT_MS = 30_000;
 
+/** The error for a status with which a proxy says that the server behind it is down, or else null. */
+export const serverAway = (status) =>
+  status >= 502 && status <= 504
+    ? new AppError('unreachable', t('common.serverAway'))
+    : null;
+
 function parseAnswer(text) {
   try {
     return text ? JSON.parse(text) : {};
@@ -13,13 +19,20 @@ function parseAnswer(text) {
 
 /**
  * One JSON request. Rejects with an AppError: the server's own `{code, message}`
- * with its `status`, or `unreachable`, `timed_out` or `bad_answer`.
+ * with its `status`, or `unreachable`, `timed_out` or `bad_answer`. Aborting
+ * `controller` ends its time early.
  */
 export async function sendJson(
   url,
-  {method = 'GET', body, headers, timeoutMs = TIMEOUT_MS, transport = fetch},
+  {
+    method = 'GET',
+    body,
+    headers,
+    timeoutMs = TIMEOUT_MS,
+    controller = new AbortController(),
+    transport = fetch,
+  },
 ) {
-  const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), timeoutMs);
   let response;
   let answer;
@@ -46,10 +59,14 @@ export async function sendJson(
   if (ok && answer) {
     return answer;
   }
+  if (answer?.code) {
+    throw new AppError(answer.code, answer.message, {status});
+  }
   // A Wi-Fi sign-in page or a proxy answers in its own words, and is no refusal.
-  throw answer?.code
-    ? new AppError(answer.code, answer.message, {status})
-    : new AppError('bad_answer', t('common.badAnswer', {status}), {
-        proxyStatus: status,
-      });
+  throw (
+    serverAway(status) ??
+    new AppError('bad_answer', t('common.badAnswer', {status}), {
+      proxyStatus: status,
+    })
+  );
 }

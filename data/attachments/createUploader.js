@@ -103,11 +103,17 @@ export function createUploader({db, api, onError = () => {}}) {
   }
 
   return {
-    /** Call at launch, when failed uploads get another chance. */
+    /** Call at launch, and whenever else failed uploads get another chance. */
     start() {
       stopWatching ??= db.onChange(wake);
       isRefused = false;
+      forgetRetries();
       return requeueFiles(db, ['failed']).then(wake, report);
+    },
+    /** The server accepts this device again. */
+    resume() {
+      isRefused = false;
+      return wake();
     },
     /** Resolves when nothing more can be sent for now. */
     idle: wake,

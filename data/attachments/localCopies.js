@@ -12,8 +12,8 @@ import {
 import {readPickedBytes, releasePicked} from '../device/files.js';
 import {keepPicked, removeKept} from '../device/keptFiles.js';
 
-/** How data/device names this account's copy of a file. */
-export const keptFile = ({ownerId}, key, mime) => ({ownerId, key, mime});
+/** How data/device names this library's copy of a file. */
+export const keptFile = ({libraryId}, key, mime) => ({libraryId, key, mime});
 
 export const readFirstBytes = (picked) =>
   readPickedBytes(picked, {length: SNIFF_BYTES});

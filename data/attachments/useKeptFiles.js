@@ -9,7 +9,7 @@ const askAgainAfter = (failures) => Math.min(30_000, 500 * 2 ** failures);
 
 /** As a query, so that two screens that want one file share one download. */
 export const copyQuery = (library, file) => ({
-  queryKey: ['keptFile', library.db.ownerId, file.storage_key],
+  queryKey: ['keptFile', library.db.libraryId, file.storage_key],
   queryFn: () => ensureCopy(library, file),
 });
 

@@ -53,3 +53,12 @@ export async function countWaitingUploads(db) {
   );
   return count;
 }
+
+/** The files that could not be uploaded. A draft's file has no `title`, and the profile's photo no `file_name`. */
+export const listFailedUploads = (db) =>
+  db.all(
+    `SELECT storage_key, file_name, problem, title
+     FROM (SELECT storage_key, problem FROM local_files WHERE upload_state = 'failed' AND ${IS_WAITING})
+     LEFT JOIN attachments USING (storage_key) LEFT JOIN sermons ON sermons.id = sermon_id
+     WHERE attachments.deleted_at IS NULL ORDER BY title, file_name`,
+  );

@@ -20,14 +20,15 @@ async function migrate(db, migrations) {
   });
 }
 
-/** One account's library on `connection`, migrated to the current version. */
+/** One account's library on `connection`, migrated to the current version. `libraryId` names its files. */
 export async function openLibrary({
   connection,
   ownerId,
+  libraryId = ownerId,
   now = () => Date.now(),
   migrations = MIGRATIONS,
 }) {
-  const db = queueConnection(connection, {ownerId, now});
+  const db = queueConnection(connection, {ownerId, libraryId, now});
   try {
     await migrate(db, migrations);
   } catch (error) {

@@ -3,6 +3,7 @@ import {readLocalValue, writeLocalValue} from './localValues.js';
 import {selectRows} from './rows.js';
 import {sql} from './sql.js';
 import {listRejected} from './sync/outbox.js';
+import {readSyncState} from './sync/syncState.js';
 
 const WITHDRAWN_VERSION = 'profile_withdrawn_after';
 
@@ -20,6 +21,9 @@ async function readVisibility(db, profile) {
   const unsent = await db.get(
     "SELECT base_updated_at FROM outbox WHERE table_name = 'public_profiles'",
   );
+  if (!profile?.enabled && !(await readSyncState(db)).lastSyncedAt) {
+    return 'unknown';
+  }
   if (!profile?.enabled) {
     const lastShown = await readLocalValue(db, WITHDRAWN_VERSION, '');
     return unsent?.base_updated_at && unsent.base_updated_at <= lastShown
@@ -45,7 +49,7 @@ export const readProfile = (db) =>
       )?.message,
       visibility: await readVisibility(reader, profile),
       published: await reader.all(
-        'SELECT id, title FROM sermons WHERE is_public AND deleted_at IS NULL ORDER BY title',
+        'SELECT id, title, status FROM sermons WHERE is_public AND deleted_at IS NULL ORDER BY title',
       ),
     };
   });

@@ -14,8 +14,17 @@ export async function listRecentlyDeleted(db, after) {
   return {rows, next: rows[PAGE_SIZE - 1] ?? null};
 }
 
+/** Resolves to 'private', 'public', or 'publicOnceShown' while the profile is off. */
 export const restoreSermon = (db, id) =>
   db.write(async (tx) => {
     await saveRows(tx, 'sermons', [{id, deleted_at: null}]);
     await restoreThemes(tx, id);
+    const {is_public, is_shown} = await tx.get(
+      sql`SELECT is_public, EXISTS (SELECT 1 FROM public_profiles WHERE enabled) AS is_shown
+       FROM sermons WHERE id = ${id}`,
+    );
+    if (!is_public) {
+      return 'private';
+    }
+    return is_shown ? 'public' : 'publicOnceShown';
   });

@@ -6,7 +6,7 @@ export function storageError(error) {
   if (error instanceof AppError) {
     return error;
   }
-  if (/full|quota|no space/i.test(error.message)) {
+  if (/full|quota|no space/i.test(`${error.name} ${error.message}`)) {
     return new AppError('storage_full', t('common.storageFull'));
   }
   const cause = error.message.split('Original error: ').pop();

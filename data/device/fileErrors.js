@@ -1,5 +1,6 @@
 import {AppError} from '../../logic/contract/AppError.js';
 import {t} from '../../logic/wording/index.js';
+import {serverAway} from '../api/sendJson.js';
 
 export const unreadableFile = ({name}) =>
   new AppError('unreadable_file', t('device.unreadable', {name}));
@@ -19,7 +20,8 @@ export function throwWriteFailure(error) {
 
 export const downloadFailure = (status) =>
   status
-    ? new AppError('download_failed', t('device.downloadFailed', {status}), {
+    ? (serverAway(status) ??
+      new AppError('download_failed', t('device.downloadFailed', {status}), {
         status,
-      })
+      }))
     : new AppError('unreachable', t('common.unreachable'));

@@ -5,16 +5,16 @@ import {t} from '../../logic/wording/index.js';
 import {throwWriteFailure} from './fileErrors.js';
 import {makeFolder, privatePath, removePath, toUri} from './folders.js';
 
-// A kept file is named by `{ownerId, key}`, never by what the user called it.
-const folderOf = (ownerId) =>
-  privatePath(`attachments/account-${encodeURIComponent(ownerId)}`);
-const pathOf = ({ownerId, key}) =>
-  `${folderOf(ownerId)}/file-${encodeURIComponent(key)}`;
+// A kept file is named by `{libraryId, key}`, never by what the user called it.
+const folderOf = (libraryId) =>
+  privatePath(`attachments/account-${encodeURIComponent(libraryId)}`);
+const pathOf = ({libraryId, key}) =>
+  `${folderOf(libraryId)}/file-${encodeURIComponent(key)}`;
 
 /** Moves a picked file out of the cache and into the app's own storage. */
 export async function keepPicked(picked, file) {
   try {
-    await makeFolder(folderOf(file.ownerId));
+    await makeFolder(folderOf(file.libraryId));
     // iOS refuses to move onto an existing file.
     await removePath(pathOf(file));
     await RNFS.moveFile(picked.path, pathOf(file));
@@ -44,4 +44,4 @@ export async function openKept({uri, name, mime}) {
 
 export const removeKept = (file) => removePath(pathOf(file));
 
-export const removeAllKept = (ownerId) => removePath(folderOf(ownerId));
+export const removeAllKept = (libraryId) => removePath(folderOf(libraryId));

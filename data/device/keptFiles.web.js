@@ -2,10 +2,10 @@ import {throwWriteFailure} from './fileErrors.js';
 import {saveAs} from './saveAs.web.js';
 
 // Cache Storage holds whole files on disk, in every browser, across reloads.
-const cacheName = (ownerId) => `attachments-${ownerId}`;
-const openCache = ({ownerId}) => caches.open(cacheName(ownerId));
-const entryOf = ({ownerId, key}) =>
-  `/kept/${ownerId}/${encodeURIComponent(key)}`;
+const cacheName = (libraryId) => `attachments-${libraryId}`;
+const openCache = ({libraryId}) => caches.open(cacheName(libraryId));
+const entryOf = ({libraryId, key}) =>
+  `/kept/${libraryId}/${encodeURIComponent(key)}`;
 const uris = new Map();
 
 function forgetUris(isForgotten) {
@@ -46,7 +46,7 @@ export async function removeKept(file) {
   await (await openCache(file)).delete(entryOf(file));
 }
 
-export async function removeAllKept(ownerId) {
-  forgetUris((entry) => entry.startsWith(entryOf({ownerId, key: ''})));
-  await caches.delete(cacheName(ownerId));
+export async function removeAllKept(libraryId) {
+  forgetUris((entry) => entry.startsWith(entryOf({libraryId, key: ''})));
+  await caches.delete(cacheName(libraryId));
 }

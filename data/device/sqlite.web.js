@@ -1,53 +1,77 @@
-import {openAsync} from '@op-engineering/op-sqlite';
-import {AppError} from '../../logic/contract/AppError.js';
 import {derivedId} from '../../logic/contract/ids.js';
-import {t} from '../../logic/wording/index.js';
 import {tuneConnection} from './tuneConnection.js';
 
-// In a browser op-sqlite has room for six files, logs included, and cannot
-// delete one. So databases share a few files: each is marked with the name that
-// it serves, and is free again once its tables are dropped.
-const FILES = ['library-1', 'library-2', 'library-3', 'library-4'];
+// After a reload, the old page's worker holds the files until its statement ends.
+const FILES_IN_USE = 'NoModificationAllowedError';
+const MOST_TRIES = 20;
+const BETWEEN_TRIES_MS = 250;
+
+const waiting = new Map();
+let lastId = 0;
+let worker = null;
+
+/** A worker that failed to start stays failed, so the next request gets a new one. */
+function dropWorker(error) {
+  worker.terminate();
+  worker = null;
+  waiting.forEach(({reject}) => reject(error));
+  waiting.clear();
+}
+
+function takeAnswer({data: {id, rows, error, hasFailedToStart}}) {
+  const failure = error && Object.assign(new Error(), error);
+  if (hasFailedToStart) {
+    dropWorker(failure);
+  } else if (failure) {
+    waiting.get(id).reject(failure);
+  } else {
+    waiting.get(id).resolve({rows});
+  }
+  waiting.delete(id);
+}
+
+function startWorker() {
+  const started = new Worker(
+    new URL('./sqliteWorker.web.js', import.meta.url),
+    {type: 'module'},
+  );
+  started.onmessage = takeAnswer;
+  started.onerror = ({message = 'SQLite did not load'}) =>
+    dropWorker(new Error(message));
+  return started;
+}
+
+const ask = (request) =>
+  new Promise((resolve, reject) => {
+    lastId += 1;
+    waiting.set(lastId, {resolve, reject});
+    worker ??= startWorker();
+    worker.postMessage({...request, id: lastId});
+  });
 
 const markFor = (name) =>
   Math.floor(parseInt(derivedId('database', name).slice(0, 8), 16) / 2);
 
-async function openFile(name) {
-  const database = await openAsync({name});
-  // Without shared memory, the write-ahead log needs this before the first read.
-  await database.execute('PRAGMA locking_mode = EXCLUSIVE');
-  return database;
-}
-
-async function openMarkedFile(mark) {
-  let freeFile;
-  for (const file of FILES) {
-    const database = await openFile(file);
-    const {rows} = await database.execute(
-      `SELECT application_id, (SELECT count(*) FROM sqlite_schema WHERE name NOT LIKE 'sqlite%') AS size
-       FROM pragma_application_id`,
-    );
-    if (rows[0].application_id === mark) {
-      return database;
+async function askAboutFile(action, name, tries = 1) {
+  try {
+    return await ask({action, name, mark: markFor(name)});
+  } catch (error) {
+    if (error.name !== FILES_IN_USE || tries === MOST_TRIES) {
+      throw error;
     }
-    await database.closeAsync();
-    freeFile ??= rows[0].size === 0 ? file : undefined;
+    await new Promise((resolve) => setTimeout(resolve, BETWEEN_TRIES_MS));
+    return askAboutFile(action, name, tries + 1);
   }
-  if (!freeFile) {
-    throw new AppError(
-      'too_many_libraries',
-      t('device.tooManyLibraries', {limit: FILES.length}),
-    );
-  }
-  const database = await openFile(freeFile);
-  // A browser charges for each write far more than for its size.
-  await database.execute('PRAGMA page_size = 32768');
-  await database.execute(`PRAGMA application_id = ${mark}`);
-  return database;
 }
 
 export async function openConnection(name) {
   // Asks the browser not to evict unsent work when the disk runs low.
   navigator.storage.persist?.().catch(() => {});
-  return tuneConnection(await openMarkedFile(markFor(name)));
+  await askAboutFile('open', name);
+  return tuneConnection({
+    execute: (sql, values) => ask({action: 'execute', name, sql, values}),
+    closeAsync: () => ask({action: 'close', name}),
+  });
 }
+
+export const removeDatabase = (name) => askAboutFile('remove', name);

@@ -5,6 +5,9 @@
  */
 export const transport = (url, {method, headers, body, signal}) =>
   new Promise((resolve, reject) => {
+    if (signal.aborted) {
+      throw new TypeError('Network request failed');
+    }
     const request = new XMLHttpRequest();
     request.onload = () => {
       const {status, responseText} = request;

@@ -5,14 +5,16 @@ export const sessionSlice = createSlice({
   initialState: {
     /** 'opening', 'signedOut', 'open' or 'failed'. */
     phase: 'opening',
-    /** Why the user is back on Welcome, or why the library did not open. */
+    /** Why the user is back on Welcome. */
     notice: null,
+    /** Why the library did not open: `{code, message}`. */
+    failure: null,
     account: null,
     lastEmail: '',
     serverUrl: null,
     deviceId: null,
-    /** Set while a sign-out clears the device, so that a crash cannot leave it half done. */
-    accountToErase: null,
+    /** See data/account/storedLibraries.js. */
+    libraries: [],
   },
   reducers: {
     sessionChanged: (state, {payload}) => ({...state, ...payload}),

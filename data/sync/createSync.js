@@ -8,7 +8,8 @@ import {pushAll} from './pushAll.js';
 
 // A server whose epoch never settles must not keep the device busy for ever.
 const MOST_ROUNDS = 5;
-const IS_EXPECTED = /^(unreachable|timed_out|signed_out|library_closed)$/;
+const IS_EXPECTED =
+  /^(unreachable|timed_out|signed_out|library_closed|account_unknown|storage_full)$/;
 
 // Engines that share a database take turns.
 const lastSyncOf = new WeakMap();
@@ -40,10 +41,14 @@ export function createSync({
     problem: null,
   };
   let waiting = null;
+  let controller = null;
   let isStopped = false;
 
   async function request(path, options) {
-    const answer = isStopped ? null : await api.request(path, options);
+    controller = new AbortController();
+    const answer = isStopped
+      ? null
+      : await api.request(path, {...options, controller});
     if (isStopped) {
       throw new AppError('signed_out', t('common.signedOut'));
     }
@@ -61,7 +66,7 @@ export function createSync({
     expect: (rows) => rows && publish({total: status.done + rows}),
     advance(rows) {
       const done = status.done + rows;
-      publish({done, total: Math.max(done, status.total)});
+      publish({done, total: Math.max(done, status.total), problem: null});
     },
   };
 
@@ -115,9 +120,16 @@ export function createSync({
       }
       return waiting;
     },
+    /** After a time-out the next request may wait for many minutes. This ends it. */
+    giveUpIfStalled() {
+      if (status.problem?.code === 'timed_out') {
+        controller?.abort();
+      }
+    },
     /** Sends nothing more, and drops any answer that is on its way. */
     stop() {
       isStopped = true;
+      controller?.abort();
     },
   };
 }

@@ -71,3 +71,12 @@ export async function chooseFile(page, button, name, buffer) {
   ]);
   await chooser.setFiles({name, buffer, mimeType: 'application/octet-stream'});
 }
+
+/** Signs out from the Settings tab, once nothing is unsent. */
+export async function signOut(page) {
+  await openTab(page, 'Settings');
+  await see(page, 'Synced');
+  await press(page, 'Sign out');
+  await press(page, 'Sign out and clear');
+  await see(page, 'Welcome back');
+}

@@ -5,7 +5,7 @@ import FormField from '../../components/inputs/FormField.js';
 import Page from '../../components/layout/Page.js';
 import BodyText from '../../components/text/BodyText.js';
 import {t} from '../../logic/wording/index.js';
-import useDeleteAccount from './useDeleteAccount.js';
+import {useDeleteAccount} from './useDeleteAccount.js';
 
 export default function DeleteAccount() {
   const {email, word, control, rules, submit, isBusy, error, openExport} =

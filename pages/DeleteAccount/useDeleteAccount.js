@@ -4,7 +4,7 @@ import {useForm} from 'react-hook-form';
 import {useAccounts, useLibrary} from '../../data/store/LibraryContext.js';
 import {t} from '../../logic/wording/index.js';
 
-export default function useDeleteAccount() {
+export function useDeleteAccount() {
   const navigation = useNavigation();
   const {deleteAccount} = useAccounts();
   const {account} = useLibrary();

@@ -8,6 +8,7 @@ import SermonResults from '../../components/layout/SermonResults.js';
 import {t} from '../../logic/wording/index.js';
 import {metrics} from '../../styles/metrics.js';
 import FilterSheet from './FilterSheet.js';
+import LibraryNotices from './LibraryNotices.js';
 import NoSermons from './NoSermons.js';
 import ResultsHeader, {SortPopup} from './ResultsHeader.js';
 import SearchBar from './SearchBar.js';
@@ -70,7 +71,13 @@ export default function Library() {
         onOpen={library.openSermon}
         refreshing={library.isPulling}
         onRefresh={library.pullToSync}
-        header={header}
+        header={
+          library.notices.isAny && !search.isSearch ? (
+            <LibraryNotices notices={library.notices}>{header}</LibraryNotices>
+          ) : (
+            header
+          )
+        }
         empty={
           search.problem ? null : (
             <NoSermons library={library} testID="library.empty" />

@@ -28,15 +28,14 @@ export default function NoSermons(props) {
     );
   }
 
-  const emptyHint =
-    syncStatus.state === 'syncing'
-      ? 'library.emptyWhileSyncing'
-      : 'library.emptyHint';
+  // Until the account has been read, nobody knows that it is empty.
+  const whyEmpty = syncStatus.hasPulled ? 'empty' : 'notPulled';
+  const words = `library.${hasArchived ? 'allArchived' : whyEmpty}`;
   return (
     <EmptyState
       icon="bookshelf"
-      title={t(hasArchived ? 'library.allArchived' : 'library.empty')}
-      hint={t(hasArchived ? 'library.allArchivedHint' : emptyHint)}
+      title={t(words)}
+      hint={t(`${words}Hint`)}
       testID={testID}
     >
       <ActionButton

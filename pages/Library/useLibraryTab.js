@@ -8,6 +8,7 @@ import {useOpenSermon} from '../shared/useOpenSermon.js';
 import {useSermonSearch} from '../../data/store/useSermonSearch.js';
 import {useSyncStatus} from '../../data/store/useSyncStatus.js';
 import {useFilters} from './useFilters.js';
+import {useLibraryNotices} from './useLibraryNotices.js';
 
 const ARCHIVED = {status: 'archived'};
 
@@ -28,7 +29,7 @@ function useSort() {
 
 export function useLibraryTab() {
   const navigation = useNavigation();
-  const {sync} = useLibrary();
+  const {syncByHand} = useLibrary();
   const syncStatus = useSyncStatus();
   const [query, setQuery] = useState('');
   const [isPulling, setPulling] = useState(false);
@@ -55,9 +56,9 @@ export function useLibraryTab() {
 
   const pullToSync = useCallback(async () => {
     setPulling(true);
-    await sync.syncNow();
+    await syncByHand();
     setPulling(false);
-  }, [sync]);
+  }, [syncByHand]);
 
   return {
     query,
@@ -71,6 +72,7 @@ export function useLibraryTab() {
     isEmpty,
     hasArchived: archived.data?.length > 0,
     syncStatus,
+    notices: useLibraryNotices(),
     isPulling,
     pullToSync,
     openSermon: useOpenSermon(),

@@ -1,5 +1,4 @@
 import ActionButton from '../../components/buttons/ActionButton.js';
-import Tag from '../../components/buttons/Tag.js';
 import Card from '../../components/cards/Card.js';
 import Notice from '../../components/cards/Notice.js';
 import CheckRow from '../../components/inputs/CheckRow.js';
@@ -7,14 +6,14 @@ import FormField from '../../components/inputs/FormField.js';
 import {useReturnKeys} from '../../components/inputs/useReturnKeys.js';
 import Page from '../../components/layout/Page.js';
 import QueryState from '../../components/layout/QueryState.js';
-import WrapRow from '../../components/layout/WrapRow.js';
 import DiscardPopup from '../../components/popups/DiscardPopup.js';
 import BodyText from '../../components/text/BodyText.js';
 import {t} from '../../logic/wording/index.js';
 import LinkCard from './LinkCard.js';
 import PhotoField from './PhotoField.js';
+import PublishedSermons from './PublishedSermons.js';
 import SermonChooser from './SermonChooser.js';
-import usePublicProfile from './usePublicProfile.js';
+import {usePublicProfile} from './usePublicProfile.js';
 
 const SETTLED = ['off', 'visible'];
 
@@ -71,29 +70,10 @@ export default function PublicProfile() {
           onPress={form.save}
         />
       </Card>
-      <Card title={t('profile.sermons')}>
-        {!published.length && (
-          <BodyText tone="quiet">{t('profile.noSermons')}</BodyText>
-        )}
-        <WrapRow>
-          {published.map(({id, title}) => (
-            <Tag
-              key={id}
-              label={title}
-              onRemove={() => chooser.publish({id, is_public: false})}
-            />
-          ))}
-        </WrapRow>
-        <Notice tone="error" message={chooser.error} />
-        <ActionButton
-          kind="secondary"
-          label={t('profile.choose')}
-          onPress={chooser.open}
-        />
-      </Card>
       {url && !refusal && (
         <LinkCard url={url} copying={copying} onPreview={preview} />
       )}
+      <PublishedSermons published={published} chooser={chooser} />
       <SermonChooser {...chooser} published={published} />
     </>
   );

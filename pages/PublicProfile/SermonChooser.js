@@ -11,8 +11,17 @@ import {t} from '../../logic/wording/index.js';
 import {metrics} from '../../styles/metrics.js';
 
 export default function SermonChooser(props) {
-  const {isOpen, close, query, setQuery, results, published, publish, error} =
-    props;
+  const {
+    isOpen,
+    close,
+    query,
+    setQuery,
+    results,
+    archived,
+    published,
+    publish,
+    error,
+  } = props;
   const publishedIds = new Set(published.map(({id}) => id));
   const footer = (
     <>
@@ -42,11 +51,13 @@ export default function SermonChooser(props) {
       <QueryState query={results}>
         {(sermons) => (
           <FlatList
-            data={sermons}
+            data={[...archived, ...sermons]}
             extraData={published}
-            renderItem={({item: {id, title}}) => (
+            renderItem={({item: {id, title, status}}) => (
               <CheckRow
-                label={title}
+                label={
+                  status === 'archived' ? t('profile.archived', {title}) : title
+                }
                 checked={publishedIds.has(id)}
                 onChange={(is_public) => publish({id, is_public})}
               />

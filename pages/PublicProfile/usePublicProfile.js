@@ -14,25 +14,30 @@ import {useSermonSearch} from '../../data/store/useSermonSearch.js';
 import {profileLink} from '../../logic/profileLink.js';
 import useProfileForm from './useProfileForm.js';
 
-function useSermonChooser() {
-  const [isOpen, setIsOpen] = useState(false);
+function useSermonChooser(published) {
+  // The Library's list leaves these out. They are noted on opening, so that one stays when it is unticked.
+  const [archived, setArchived] = useState(null);
+  const isOpen = archived !== null;
   const [query, setQuery] = useState('');
   const publishing = useLibraryMutation((db, {id, is_public}) =>
     updateSermon(db, id, {is_public}),
   );
+  const results = useSermonSearch({query, enabled: isOpen});
   return {
     isOpen,
-    open: () => setIsOpen(true),
-    close: () => setIsOpen(false),
+    open: () =>
+      setArchived(published.filter(({status}) => status === 'archived')),
+    close: () => setArchived(null),
     query,
     setQuery,
-    results: useSermonSearch({query, enabled: isOpen}),
+    results,
+    archived: isOpen && !results.isSearch ? archived : [],
     publish: publishing.mutate,
     error: publishing.error?.message,
   };
 }
 
-export default function usePublicProfile() {
+export function usePublicProfile() {
   const navigation = useNavigation();
   const {api} = useLibrary();
   const stored = useLibraryQuery({
@@ -54,7 +59,7 @@ export default function usePublicProfile() {
         form.setPhotoKey((await photo.choose()) ?? form.photoKey),
       remove: () => form.setPhotoKey(null),
     },
-    chooser: useSermonChooser(),
+    chooser: useSermonChooser(stored.data?.published),
     url,
     copying: useMutation({mutationFn: async (text) => copyText(text)}),
     preview: () => navigation.push('ProfilePreview', {url}),

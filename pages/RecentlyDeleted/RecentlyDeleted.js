@@ -1,7 +1,6 @@
 import {FlatList, StyleSheet} from 'react-native';
 import ActionButton from '../../components/buttons/ActionButton.js';
 import Card from '../../components/cards/Card.js';
-import Notice from '../../components/cards/Notice.js';
 import EmptyState from '../../components/layout/EmptyState.js';
 import Page, {pageContent} from '../../components/layout/Page.js';
 import QueryState from '../../components/layout/QueryState.js';
@@ -9,10 +8,10 @@ import WrapRow from '../../components/layout/WrapRow.js';
 import BodyText from '../../components/text/BodyText.js';
 import {LIMITS} from '../../logic/contract/limits.js';
 import {t} from '../../logic/wording/index.js';
-import useRecentlyDeleted from './useRecentlyDeleted.js';
+import {useRecentlyDeleted} from './useRecentlyDeleted.js';
 
 export default function RecentlyDeleted() {
-  const {sermons, daysLeft, restore, error} = useRecentlyDeleted();
+  const {sermons, daysLeft, restore} = useRecentlyDeleted();
   const about = t('versions.deleted.about', {days: LIMITS.daysBeforePurge});
 
   const renderSermon = ({item: sermon}) => (
@@ -38,7 +37,6 @@ export default function RecentlyDeleted() {
     <Page
       title={t('versions.deleted.title')}
       scroll={false}
-      footer={error && <Notice tone="error" message={error} />}
       testID="recentlyDeleted"
     >
       <QueryState query={sermons}>

@@ -5,7 +5,7 @@ import Page, {pageContent} from '../../components/layout/Page.js';
 import QueryState from '../../components/layout/QueryState.js';
 import BodyText from '../../components/text/BodyText.js';
 import {t} from '../../logic/wording/index.js';
-import useRefusedChanges from './useRefusedChanges.js';
+import {useRefusedChanges} from './useRefusedChanges.js';
 
 export default function RefusedChanges() {
   const {changes, open} = useRefusedChanges();

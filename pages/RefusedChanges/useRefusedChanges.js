@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {listRefusedChanges} from '../../data/database/refusedChanges.js';
 import {useLibraryQuery} from '../../data/store/libraryQueries.js';
 
-export default function useRefusedChanges() {
+export function useRefusedChanges() {
   const navigation = useNavigation();
   return {
     changes: useLibraryQuery({

@@ -1,17 +1,17 @@
 import PrivacyLink from '../../components/buttons/PrivacyLink.js';
 import Card from '../../components/cards/Card.js';
+import LostAccountNotice from '../../components/cards/LostAccountNotice.js';
 import MenuRow from '../../components/cards/MenuRow.js';
-import Notice from '../../components/cards/Notice.js';
 import Page from '../../components/layout/Page.js';
-import ConfirmPopup from '../../components/popups/ConfirmPopup.js';
+import SignOutPopup from '../../components/popups/SignOutPopup.js';
 import BodyText from '../../components/text/BodyText.js';
-import {formatCount, t} from '../../logic/wording/index.js';
+import {t} from '../../logic/wording/index.js';
 import SyncCard from './SyncCard.js';
-import useSettings from './useSettings.js';
+import {useSettings} from './useSettings.js';
 
 export default function Settings() {
   const settings = useSettings();
-  const {account, open, unsentWork} = settings;
+  const {account, open} = settings;
   return (
     <Page title={t('common.tabs.Settings')} testID="settings">
       <Card title={account.display_name} testID="settings.account">
@@ -20,8 +20,10 @@ export default function Settings() {
           {t('settings.server', {address: settings.serverUrl})}
         </BodyText>
       </Card>
+      {settings.isLost && <LostAccountNotice onOpen={open} />}
       <SyncCard
         status={settings.status}
+        failedUploads={settings.failedUploads}
         isBusy={settings.isSyncingNow}
         onSync={settings.syncNow}
         onShowRefused={() => open('RefusedChanges')}
@@ -42,11 +44,15 @@ export default function Settings() {
         onPress={() => open('RecentlyDeleted')}
       />
       <MenuRow
+        icon="account-key-outline"
+        label={t('account.title')}
+        onPress={() => open('Account')}
+      />
+      <MenuRow
         icon="logout"
         label={t('settings.signOut.action')}
         onPress={settings.askToSignOut}
       />
-      <Notice tone="error" message={settings.signOutError} />
       <MenuRow
         danger
         icon="account-remove-outline"
@@ -54,21 +60,7 @@ export default function Settings() {
         onPress={() => open('DeleteAccount')}
       />
       <PrivacyLink serverUrl={settings.serverUrl} />
-      <ConfirmPopup
-        visible={unsentWork.length > 0}
-        title={t('settings.signOut.title')}
-        message={t('settings.signOut.warning')}
-        confirmLabel={t('settings.signOut.anyway')}
-        cancelLabel={t('settings.signOut.stay')}
-        onConfirm={settings.signOut}
-        onClose={settings.stay}
-      >
-        {unsentWork.map(([kind, count]) => (
-          <BodyText key={kind} bold>
-            {t(`settings.signOut.${kind}`, {count, number: formatCount(count)})}
-          </BodyText>
-        ))}
-      </ConfirmPopup>
+      <SignOutPopup {...settings.signingOut} />
     </Page>
   );
 }

@@ -1,47 +1,70 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
-import {countWaitingUploads} from '../../data/database/attachments.js';
+import {useSelector} from 'react-redux';
+import {countSetAside} from '../../data/account/storedLibraries.js';
+import {
+  countWaitingUploads,
+  listFailedUploads,
+} from '../../data/database/attachments.js';
 import {countDrafts} from '../../data/database/drafts.js';
 import {summariseOutbox} from '../../data/database/sync/outbox.js';
-import {useAccounts, useLibrary} from '../../data/store/LibraryContext.js';
-import {useLibraryMutation} from '../../data/store/libraryQueries.js';
+import {
+  useAccounts,
+  useIsAccountLost,
+  useLibrary,
+} from '../../data/store/LibraryContext.js';
+import {
+  useLibraryMutation,
+  useLibraryQuery,
+} from '../../data/store/libraryQueries.js';
 import {useSyncStatus} from '../../data/store/useSyncStatus.js';
 
 async function countUnsentWork(db) {
-  return {
-    changes: (await summariseOutbox(db)).count,
-    files: await countWaitingUploads(db),
-    drafts: await countDrafts(db),
-  };
+  try {
+    return {
+      changes: (await summariseOutbox(db)).count,
+      files: await countWaitingUploads(db),
+      drafts: await countDrafts(db),
+    };
+  } catch {
+    return {unreadable: 1};
+  }
 }
 
-export default function useSettings() {
+export function useSettings() {
   const navigation = useNavigation();
   const {signOut} = useAccounts();
-  const {account, api, sync} = useLibrary();
-  const syncing = useMutation({mutationFn: () => sync.syncNow()});
-  // Counted when asked, so that the warning never rests on an old figure.
-  const leaving = useLibraryMutation(countUnsentWork, {
-    onSuccess: (unsent) => {
-      if (!Object.values(unsent).some(Boolean)) {
-        signOut();
-      }
-    },
+  const {account, api, syncByHand} = useLibrary();
+  const {libraries} = useSelector(({session}) => session);
+  const isLost = useIsAccountLost();
+  const status = useSyncStatus();
+  const syncing = useMutation({mutationFn: syncByHand});
+  const failed = useLibraryQuery({
+    key: ['failedUploads'],
+    read: listFailedUploads,
   });
+  // Counted when asked, so that the warning never rests on an old figure.
+  const leaving = useLibraryMutation(countUnsentWork);
 
   return {
     account,
     serverUrl: api.serverUrl,
-    status: useSyncStatus(),
+    isLost,
+    status,
+    failedUploads: failed.data ?? [],
     syncNow: syncing.mutate,
-    isSyncingNow: syncing.isPending,
+    isSyncingNow: syncing.isPending && !status.isStalled,
     open: (page) => navigation.push(page),
     askToSignOut: leaving.mutate,
-    unsentWork: Object.entries(leaving.data ?? {}).filter(
-      ([, count]) => count > 0,
-    ),
-    signOutError: leaving.error?.message,
-    stay: leaving.reset,
-    signOut,
+    signingOut: {
+      visible: leaving.isSuccess,
+      unsent: {
+        lost: Number(isLost),
+        ...leaving.data,
+        setAside: countSetAside(libraries, account),
+      },
+      onConfirm: signOut,
+      onClose: leaving.reset,
+    },
   };
 }

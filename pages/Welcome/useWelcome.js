@@ -1,100 +1,20 @@
-import {useMutation} from '@tanstack/react-query';
-import {useState} from 'react';
-import {useForm, useWatch} from 'react-hook-form';
 import {useSelector} from 'react-redux';
-import {
-  ALLOWS_PLAIN_HTTP,
-  BUILT_IN_SERVER_URL,
-  CAN_CHANGE_SERVER,
-} from '../../data/device/serverAddress.js';
 import {useAccounts} from '../../data/store/LibraryContext.js';
-import {
-  displayNameProblem,
-  emailProblem,
-  passwordProblem,
-  readServerAddress,
-  serverProblem,
-} from '../../logic/accountRules.js';
 import {t} from '../../logic/wording/index.js';
+import {useAccountForm} from './useAccountForm.js';
 
-const ruleFrom = (problemOf) => ({
-  validate: (value) => problemOf(value) ?? true,
-});
-
-export default function useWelcome() {
-  const accounts = useAccounts();
-  const {
-    notice,
-    lastEmail,
-    serverUrl: lastServer,
-  } = useSelector(({session}) => session);
-  const knownServer = (CAN_CHANGE_SERVER && lastServer) || BUILT_IN_SERVER_URL;
-  /** 'signin', 'signup' or 'reset'. */
-  const [way, setWay] = useState('signin');
-  const [isServerShown, setIsServerShown] = useState(!knownServer);
-  const {control, handleSubmit, clearErrors, setFocus} = useForm({
-    // It would go by the order in which the fields first appeared.
-    shouldFocusError: false,
-    defaultValues: {
-      email: lastEmail,
-      password: '',
-      display_name: '',
-      server: knownServer,
-    },
-  });
-
-  const request = useMutation({
-    mutationFn({server, email, password, display_name}) {
-      const serverUrl = readServerAddress(server);
-      if (way === 'reset') {
-        return accounts.requestReset({serverUrl, email});
-      }
-      return accounts.enter({
-        way,
-        serverUrl,
-        fields: {email, password, ...(way === 'signup' && {display_name})},
-      });
-    },
-  });
-  const checkServer = (text) => serverProblem(text, ALLOWS_PLAIN_HTTP);
-  const typedServer = useWatch({control, name: 'server'});
-
-  const fields = [
-    CAN_CHANGE_SERVER &&
-      (isServerShown || checkServer(knownServer)) &&
-      'server',
-    way === 'signup' && 'display_name',
-    'email',
-    way !== 'reset' && 'password',
-  ].filter(Boolean);
-
+export function useWelcome() {
+  const {enter, openLost} = useAccounts();
+  const {notice, lastEmail, deviceId, libraries} = useSelector(
+    ({session}) => session,
+  );
+  const form = useAccountForm({firstWay: 'signin', email: lastEmail, enter});
+  const isFirstVisit = form.way === 'signin' && !deviceId;
   return {
-    way,
-    fields,
-    changeWay(nextWay) {
-      request.reset();
-      clearErrors();
-      setWay(nextWay);
-    },
-    control,
-    rules: {
-      email: ruleFrom(emailProblem),
-      password: ruleFrom((password) =>
-        passwordProblem(password, way === 'signup'),
-      ),
-      display_name: ruleFrom(displayNameProblem),
-      server: ruleFrom(checkServer),
-    },
-    submit: handleSubmit(
-      (values) => request.isPending || request.mutate(values),
-      (errors) => setFocus(fields.find((name) => errors[name])),
-    ),
-    isBusy: request.isPending,
-    error: request.error?.message,
-    notice:
-      way === 'reset' && request.isSuccess ? t('welcome.resetSent') : notice,
-    serverUrl: !checkServer(typedServer) && readServerAddress(typedServer),
-    canChangeServer: CAN_CHANGE_SERVER,
-    showServer: () => setIsServerShown(true),
+    form,
+    heading: t(`welcome.headings.${isFirstVisit ? 'firstVisit' : form.way}`),
+    notice,
+    lost: libraries.filter(({isLost, state}) => isLost && state === 'kept'),
+    openLost,
   };
 }

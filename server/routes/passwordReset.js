@@ -25,7 +25,7 @@ function showProblem(error, request, reply) {
     const form = {token: request.body.token, problem: error.message};
     return sendPage(reply.code(400), newPasswordPage(form));
   }
-  if (error.validation) {
+  if (error.validation && request.method === 'GET') {
     const page = noticePage(
       'This link is not complete',
       'Open the whole link from the e-mail, or ask for a new one in the app.',

@@ -4,7 +4,7 @@ import {fileURLToPath} from 'node:url';
 import RNFS from 'react-native-fs';
 import {attachFiles} from '../../../data/attachments/attachFiles.js';
 import {createUploader} from '../../../data/attachments/createUploader.js';
-import {eraseAccountFiles} from '../../../data/attachments/eraseAccountFiles.js';
+import {removeAllKept} from '../../../data/device/keptFiles.js';
 import {keepNewFile} from '../../../data/attachments/localCopies.js';
 import {ensureCopy} from '../../../data/attachments/transfers.js';
 import {
@@ -233,7 +233,7 @@ test('a download that is cut off, or is not the file, is not kept', async () => 
   const phone = await startPhone();
   await phone.attach('s', pdf());
   const [row] = await phone.list('s');
-  await eraseAccountFiles(account.user.id);
+  await removeAllKept(account.user.id);
 
   await expect(ensureCopy(phone, {...row, size_bytes: 2001})).rejects.toThrow(
     'was not the file',
@@ -255,7 +255,7 @@ test('a download that ends after a sign-out leaves nothing behind', async () => 
   const phone = await startPhone();
   await phone.attach('s', pdf());
   const [row] = await phone.list('s');
-  await eraseAccountFiles(account.user.id);
+  await removeAllKept(account.user.id);
   const {downloadFile} = RNFS;
   jest.spyOn(RNFS, 'downloadFile').mockImplementation((options) => {
     phone.api.close();

@@ -12,7 +12,7 @@ import {allowStorageFaults, makeStorage} from '../storageFaults.js';
 import {LONG_TITLE} from './crowdedAccount.js';
 
 export async function emptyLibrary({page, stop}) {
-  await see(page, 'Welcome back');
+  await see(page, 'Welcome');
   await stop('sign in');
   await press(page, 'Forgot password?');
   await stop('password reset');

@@ -7,6 +7,7 @@ import {
   press,
   see,
   signIn,
+  signOut,
   signUp,
 } from '../actions.js';
 import {crowdedAccount, LONG_TITLE} from './crowdedAccount.js';
@@ -52,8 +53,7 @@ export async function settings({page, server, stop}) {
   await press(page, 'Preview');
   await page.frameLocator('iframe').getByText(LONG_TITLE).waitFor();
   await stop('preview');
-  await openTab(page, 'Settings');
-  await press(page, 'Sign out');
+  await signOut(page);
 
   // Another account asks for the same link name, which the server refuses.
   await signUp(page);

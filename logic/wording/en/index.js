@@ -1,3 +1,4 @@
+import account from './account.json' with {type: 'json'};
 import attachments from './attachments.json' with {type: 'json'};
 import common from './common.json' with {type: 'json'};
 import device from './device.json' with {type: 'json'};
@@ -20,6 +21,7 @@ import versions from './versions.json' with {type: 'json'};
 import welcome from './welcome.json' with {type: 'json'};
 
 export default {
+  account,
   attachments,
   common,
   device,
