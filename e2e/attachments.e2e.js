@@ -121,7 +121,7 @@ test('a document of 25 MB reaches a second device, and signing out leaves no cop
   expect(await keptFileCount(tablet)).toBe(0);
 });
 
-test('more accounts can take turns in one browser than it has database files', async () => {
+test('many accounts can take turns in one browser', async () => {
   const page = await world.openDevice();
   for (let turn = 0; turn < 7; turn += 1) {
     await signUp(page);

@@ -1,4 +1,12 @@
-import {field, fill, openTab, press, see, signUp} from './support/actions.js';
+import {
+  field,
+  fill,
+  openTab,
+  press,
+  see,
+  signOut,
+  signUp,
+} from './support/actions.js';
 import {withBrowser} from './support/browser.js';
 
 const world = withBrowser();

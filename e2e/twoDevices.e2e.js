@@ -1,6 +1,7 @@
 import {
   control,
   createSermon,
+  field,
   fill,
   press,
   readyForOffline,
@@ -100,6 +101,8 @@ test('a new password signs other devices out, and their unsent work still arrive
   const [link] = await world.server.waitForOutput(/http\S+new-password\S+/);
   await phone.goto(link);
   await fill(phone, 'New password', 'a different phrase');
+  await press(phone, 'Show password', 'checkbox');
+  expect(await field(phone, 'New password').getAttribute('type')).toBe('text');
   await press(phone, 'Save password');
   await see(phone, /password (is|has been|was) (changed|saved|set)/i);
 
