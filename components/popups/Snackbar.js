@@ -75,7 +75,12 @@ export default function Snackbar() {
     >
       <TextLimit value={textLimits.pinned}>
         <WrapRow style={styles.row}>
-          <BodyText small role="status" style={styles.message}>
+          <BodyText
+            small
+            numberOfLines={4}
+            role="status"
+            style={styles.message}
+          >
             {snackbar.message}
           </BodyText>
           {snackbar.undo && (

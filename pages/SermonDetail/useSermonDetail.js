@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {useAttachments} from '../../data/attachments/useAttachments.js';
 import {listSermonEngagements} from '../../data/database/engagements.js';
+import {restoreSermon} from '../../data/database/recentlyDeleted.js';
 import {
   deleteSermon,
   listSeriesSermons,
@@ -12,12 +13,15 @@ import {
 import {countVersions} from '../../data/database/versions.js';
 import {readLocale} from '../../data/device/locale.js';
 import {useDrafts} from '../../data/drafts/useDrafts.js';
+import {useLibrary} from '../../data/store/LibraryContext.js';
 import {
   useLibraryMutation,
   useLibraryQuery,
 } from '../../data/store/libraryQueries.js';
+import {useSnackbar} from '../../data/store/useSnackbar.js';
 import {splitSections} from '../../logic/manuscript/sections.js';
 import {shownStatus} from '../../logic/sermons/status.js';
+import {t} from '../../logic/wording/index.js';
 import {shareSermon} from './shareSermon.js';
 import {useSermonMatches} from './useSermonMatches.js';
 
@@ -73,9 +77,20 @@ export function useSermonDetail(sermonId, terms) {
   });
   const sermon = query.data?.sermon;
   const manuscript = sermon?.manuscript ?? '';
-  const action = useLibraryMutation((db, run) => run(db));
+  const library = useLibrary();
+  const showSnackbar = useSnackbar();
+  const action = useLibraryMutation(async (db, {run, done}) => {
+    const {status} = sermon;
+    await run(db);
+    showSnackbar(t(`sermonDetail.done.${done}`), {
+      onUndo: () => updateSermon(db, sermonId, {status}),
+    });
+  });
   const deleting = useLibraryMutation((db) => deleteSermon(db, sermonId), {
-    onSuccess() {
+    onSuccess(_, {title}) {
+      showSnackbar(t('sermonDetail.done.deleted', {title}), {
+        onUndo: () => restoreSermon(library.db, sermonId),
+      });
       setIsDeleting(false);
       navigation.goBack();
     },
@@ -91,8 +106,15 @@ export function useSermonDetail(sermonId, terms) {
     attachments: useAttachments(sermonId),
     problem: action.error?.message ?? shareProblem,
     markReady: () =>
-      action.mutate((db) => updateSermon(db, sermonId, {status: 'ready'})),
-    toggleArchived: () => action.mutate((db) => toggleArchived(db, sermon)),
+      action.mutate({
+        run: (db) => updateSermon(db, sermonId, {status: 'ready'}),
+        done: 'ready',
+      }),
+    toggleArchived: () =>
+      action.mutate({
+        run: (db) => toggleArchived(db, sermon),
+        done: sermon.status === 'archived' ? 'unarchived' : 'archived',
+      }),
     // Not a mutation, which starts later: a browser shares only during the tap.
     share: () =>
       shareSermon(sermon).then(
@@ -103,7 +125,7 @@ export function useSermonDetail(sermonId, terms) {
       isAsking: isDeleting,
       ask: () => setIsDeleting(true),
       cancel: () => setIsDeleting(false),
-      confirm: () => deleting.mutate(),
+      confirm: () => deleting.mutate(sermon),
       isBusy: deleting.isPending,
       problem: deleting.error?.message,
     },
