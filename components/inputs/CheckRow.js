@@ -47,8 +47,8 @@ export default function CheckRow(props) {
 }
 
 const styles = StyleSheet.create({
-  row: {alignItems: 'center', flexDirection: 'row', gap: 4},
+  row: {alignItems: 'center', flexDirection: 'row'},
   mark: {pointerEvents: 'none'},
-  switch: {marginHorizontal: 6},
+  switch: {marginLeft: 4, marginRight: 10},
   words: {flex: 1},
 });
