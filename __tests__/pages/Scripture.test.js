@@ -56,7 +56,9 @@ test('the tab gives both figures, and lists sermons on a book before those that 
   await put({title: 'Lost Sheep', scripture: 'Matt 18:12; Luke 15:4; Ezek 34'});
   await openTab('Scripture');
   expect(
-    await screen.findByText(/from 2 of the 66 books.*you reach 3/),
+    await screen.findByText(
+      /cover 2 of the 66 books, and all linked passages 3/,
+    ),
   ).toBeOnTheScreen();
   await press('Luke, 2 sermons');
   await press(/^All sermons on Luke/);

@@ -37,10 +37,11 @@ function familyOf(code) {
 const splitEntry = (entry) =>
   entry.split('|').map((words) => words.match(/\S+/g) ?? []);
 
+const [doubtful, everyday, people] = ['doubtful', 'everyday', 'people'].map(
+  (kind) => new Set(wordsFor(kind)),
+);
+
 function listMeanings(language) {
-  const [doubtful, everyday, people] = ['doubtful', 'everyday', 'people'].map(
-    (kind) => new Set(wordsFor(kind, [ENGLISH, language])),
-  );
   return Object.entries(language.books).flatMap(([code, entry]) => {
     const [names, abbreviations = []] = splitEntry(entry);
     const family = familyOf(code);
@@ -70,7 +71,6 @@ function combine(first, later) {
     ...first,
     book: first.book ?? later.book,
     numbered: first.numbered.length ? first.numbered : later.numbered,
-    isPerson: first.isPerson || (!first.isEnglish && later.isPerson),
     dotsOrdinals: first.dotsOrdinals || later.dotsOrdinals,
     otherwise: first.otherwise ?? (isRival ? later.book : null),
   };

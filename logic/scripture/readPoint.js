@@ -33,6 +33,7 @@ const NTH_VERSE = ahead(
 const VERSE_SIGN = ahead(`${SPACE}(?:::?|[：∶]) [(\\[]?|\\.(?=\\d)|#\\^?v?`);
 const ROMAN_VERSE_SIGN = ahead('[.,]{0,2} (?=\\d)');
 const SPOKEN_ZERO = /[-\s]oh?[-\s]/iy;
+const OTHER_NUMBER = / ?\((\d{1,3})\)/y;
 const COMMA = 44;
 const STOP = 46;
 const COLON = 58;
@@ -141,8 +142,22 @@ function readCommaVerse({text, name}, chapter, versesOf) {
     : null;
 }
 
-function readFromNumber(citing, number, versesOf) {
+// "Ps 95(94)" gives the Greek number too. The Hebrew one is the higher.
+function withOtherNumber({text, name}, number) {
+  const other =
+    name.book.code === 'PSA' && matchAt(OTHER_NUMBER, text, number.end);
+  return other && Math.abs(other[1] - number.value) === 1
+    ? {
+        ...number,
+        value: Math.max(other[1], number.value),
+        end: number.end + other[0].length,
+      }
+    : number;
+}
+
+function readFromNumber(citing, written, versesOf) {
   const {text} = citing;
+  const number = versesOf ? written : withOtherNumber(citing, written);
   const next = text.charCodeAt(number.end);
   if (next === CLOSING_BRACKET) {
     return toPoint(

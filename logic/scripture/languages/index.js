@@ -19,7 +19,7 @@ import fr from './fr.js';
 import pt from './pt.js';
 
 export const ENGLISH = en;
-export const OTHER_LANGUAGES = [es, pt, fr, de];
+export const OTHER_LANGUAGES = [fr, es, pt, de];
 /** Where a word names two books, the earlier language wins. */
 export const LANGUAGES = [en, ...OTHER_LANGUAGES];
 

@@ -52,7 +52,7 @@ export default {
     JAS: 'tiago | tg',
     '1PE': 'pedro | pd',
     JUD: 'judas',
-    REV: 'apocalipse | ap',
+    REV: 'apocalipse | ap apc',
     TOB: 'tobias',
     JDT: 'judite',
     WIS: 'sabedoria | sb',
