@@ -6,7 +6,7 @@ import StudyHelpPopup from '../../components/popups/StudyHelpPopup.js';
 import BodyText from '../../components/text/BodyText.js';
 import Icon from '../../components/text/Icon.js';
 import {t} from '../../logic/wording/index.js';
-import {useDetailStudy} from './useDetailStudy.js';
+import {useDetailStudy} from './useSermonDetail.js';
 
 /** A lesser action: an icon over its name. */
 function SermonTool(props) {

@@ -1,6 +1,7 @@
 import {FlatList, StyleSheet, View} from 'react-native';
 import ActionButton from '../../components/buttons/ActionButton.js';
 import AttachmentPanel from '../../components/cards/AttachmentPanel.js';
+import Notice from '../../components/cards/Notice.js';
 import BodyText from '../../components/text/BodyText.js';
 import Heading from '../../components/text/Heading.js';
 import RichText from '../../components/text/RichText.js';
@@ -9,12 +10,40 @@ import {sectionIndexAt} from '../../logic/manuscript/sections.js';
 import {t} from '../../logic/wording/index.js';
 import {metrics} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
-import DetailNotices from './DetailNotices.js';
 import RelatedRecords from './RelatedRecords.js';
 import SermonActions from './SermonActions.js';
 import SermonFacts from './SermonFacts.js';
 import SermonHeading from './SermonHeading.js';
 import TextCard from './TextCard.js';
+
+function DetailNotices(props) {
+  const {versions, page} = props;
+  return (
+    <>
+      <Notice tone="error" message={page.problem} />
+      <Notice
+        testID="sermonDetail.versionsNotice"
+        tone="warning"
+        message={versions.unreviewed > 0 && t('sermonDetail.versionsWaiting')}
+      >
+        <ActionButton
+          small
+          kind="secondary"
+          label={t('sermonDetail.reviewVersions')}
+          onPress={page.open.versions}
+        />
+      </Notice>
+      <Notice message={page.hasDraft && t('sermonDetail.draftWaiting')}>
+        <ActionButton
+          small
+          kind="secondary"
+          label={t('sermonDetail.continueDraft')}
+          onPress={page.open.edit}
+        />
+      </Notice>
+    </>
+  );
+}
 
 const keyOf = ({start}) => String(start);
 // A list can scroll only to what it has laid out. So with matches to step through, it

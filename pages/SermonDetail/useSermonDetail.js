@@ -4,6 +4,7 @@ import {useAttachments} from '../../data/attachments/useAttachments.js';
 import {listSermonEngagements} from '../../data/database/engagements.js';
 import {restoreSermon} from '../../data/database/recentlyDeleted.js';
 import {
+  amendSermon,
   deleteSermon,
   listSeriesSermons,
   readSermon,
@@ -19,11 +20,25 @@ import {
   useLibraryQuery,
 } from '../../data/store/libraryQueries.js';
 import {useSnackbar} from '../../data/store/useSnackbar.js';
+import {useStudySheet} from '../../data/study/useStudySheet.js';
 import {splitSections} from '../../logic/manuscript/sections.js';
 import {shownStatus} from '../../logic/sermons/status.js';
 import {t} from '../../logic/wording/index.js';
 import {shareSermon} from './shareSermon.js';
 import {useSermonMatches} from './useSermonMatches.js';
+
+/** Study help over a saved sermon, where each change is saved at once. */
+export function useDetailStudy(sermon, onOpenSermon) {
+  const amending = useLibraryMutation((db, changes) =>
+    amendSermon(db, sermon, changes),
+  );
+  return useStudySheet({
+    readSermon: () => sermon,
+    onChange: amending.mutate,
+    onOpenSermon,
+    problem: amending.error?.message,
+  });
+}
 
 async function readDetail(db, sermonId) {
   const [sermon, engagements, versions] = await Promise.all([
