@@ -56,3 +56,9 @@ export function declareSize(zip, size) {
   bytes.writeUInt32LE(size, bytes.lastIndexOf('PK\x01\x02') + 24);
   return new Uint8Array(bytes);
 }
+
+/** An .odt file. `styles` is XML for its automatic styles. */
+export const makeOdt = (body, styles = '') =>
+  makeZip({
+    'content.xml': `<office:document-content><office:automatic-styles>${styles}</office:automatic-styles><office:body><office:text>${body}</office:text></office:body></office:document-content>`,
+  });

@@ -178,3 +178,14 @@ test('a ZIP with any byte changed gives the true text or a clear refusal', async
     {seed: 5, numRuns: 600},
   );
 });
+
+test('names that old Windows wrote keep their accents', async () => {
+  const zip = Buffer.from(makeZip({'Jos? Serm?o.txt': 'x'}));
+  const dos = zip
+    .toString('latin1')
+    .replaceAll('Jos? Serm?o', 'Jos\x82 Serm\xC6o');
+  const [file] = await listFiles([
+    makeSource('a.zip', Buffer.from(dos, 'latin1')),
+  ]);
+  expect(file.name).toBe('José Sermão.txt');
+});

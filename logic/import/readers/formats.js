@@ -84,7 +84,7 @@ export function checkFile({name, size}) {
 /** What a file holds, whatever it is `named`: many a ".doc" is RTF or a web page. */
 export function formatOf(bytes, named) {
   const start = String.fromCharCode(...bytes.subarray(0, 100));
-  return FORMATS[named].signature?.test(start)
-    ? named
-    : (findFormat(({signature}) => signature?.test(start)) ?? named);
+  const found = findFormat(({signature}) => signature?.test(start)) ?? named;
+  // Both are ZIPs, and not every .odt says at its start that it is one.
+  return found === 'word' && named === 'odt' ? named : found;
 }

@@ -78,7 +78,7 @@ function createHandlers(writer, hasMain) {
   const classes = new Map();
   const outer = [];
   // What holds inside the open element.
-  let place = {look: {}, format: {level: -1}};
+  let place = {look: {}, format: {level: -1}, isUnseen: false, onEnd: null};
   let marker;
   let hasText = false;
   let isAfterSpace = true;
@@ -186,17 +186,12 @@ function createHandlers(writer, hasMain) {
     }),
   );
 
-  function takeLook(name, {style, class: classNames = '', face}) {
-    const ofClasses = classNames.split(' ').map((one) => classes.get(one));
-    const own = [
-      LOOKS.get(name),
-      face && {font: face},
-      ...ofClasses,
-      style && lookOfCss(style),
-    ];
-    if (own.some(Boolean)) {
-      place.look = Object.assign({}, place.look, ...own);
-    }
+  function takeLook(name, {style, class: classNames, face}) {
+    const add = (look) => look && (place.look = {...place.look, ...look});
+    add(LOOKS.get(name));
+    add(face && {font: face});
+    classNames?.split(' ').forEach((one) => add(classes.get(one)));
+    add(style && lookOfCss(style));
   }
 
   return {

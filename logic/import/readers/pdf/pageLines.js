@@ -8,7 +8,11 @@ const FEWEST_COLUMN_LINES = 4;
 const RTL_LETTER = '\\u0590-\\u065F\\u0670-\\u06EF\\uFB1D-\\uFEFC';
 const RIGHT_TO_LEFT = new RegExp(`[${RTL_LETTER}]+( +[${RTL_LETTER}]+)*`, 'g');
 
+const STAND_INS = /[A-Za-z\uF020-\uF0FF]/;
+const TIGHT_MARKER = /^(\d{1,3}|[A-Za-z]|[IVX]{2,5})[.)](?=\p{Lu}\p{Ll})/u;
+
 const lookOfFont = (name) => ({
+  isSymbol: /(^|\+)(Symbol(MT)?|StandardSym\w+)(,|$)/.test(name),
   isBold: /bold|black|heavy|demi|cmbx/i.test(name),
   isItalic: /italic|oblique|-(bold)?it$|cmti/i.test(name),
 });
@@ -61,8 +65,12 @@ function finishLine(runs) {
     const text = run.right < run.left ? run.text : inReadingOrder(run.text);
     const space = gap === Infinity ? '' : gap > size * TAB_GAP ? '\t' : ' ';
     run.text = gap > size * SPACE_GAP ? text.trimEnd() + space : text;
+    // Text that is really Greek already says so; only Latin letters are stand-ins.
+    run.look.font =
+      run.look.isSymbol && STAND_INS.test(run.text) ? 'Symbol' : null;
     run.look.isRaised = run.size < size * 0.8 && run.y >= y;
   });
+  runs[0].text = runs[0].text.replace(TIGHT_MARKER, '$& ');
   const text = runs.map((run) => run.text).join('');
   return {
     runs,

@@ -1,32 +1,48 @@
 import {PdfArray, PdfDict, PdfStream} from '@libpdf/core';
-import {strToU8, Unzlib} from 'fflate';
+import {latin1fromString, latin1toString} from '@exodus/bytes/single-byte.js';
+import {Inflate} from 'pako';
 import {importError} from '../../importError.js';
 
 // The library reads a page in one go, at about 100 bytes of memory for each byte
 // of drawing. A full page of text has 10 to 100 kB.
 const MOST_DRAWING_BYTES = 1_000_000;
-const STEP = 4096;
+const NOT_DEFLATED = /header|compression method|window size/;
+// Some programs leave out a stream's last bytes, which hold no text.
+const ENDS_EARLY = -5;
 const UNKNOWN_GLYPH = /^(?:(f_?f(?:_?[il])?|f_[il])|uni([0-9A-F]{4}))$/;
 
 const valuesOf = (dictionary, resolve) =>
   [...(dictionary?.keys() ?? [])].map((key) => dictionary.get(key, resolve));
 
-/** Stops counting once it is past the limit. */
-function unpackedLength({data}) {
-  let length = 0;
-  const inflater = new Unzlib((chunk) => (length += chunk.length));
-  try {
-    for (
-      let at = 0;
-      at < data.length && length <= MOST_DRAWING_BYTES;
-      at += STEP
-    ) {
-      inflater.push(data.subarray(at, at + STEP));
+/** The library unpacks without limit, and takes damaged text as it comes. */
+function checkStreams(streams) {
+  let room = MOST_DRAWING_BYTES;
+  function take({length}) {
+    room -= length;
+    if (room < 0) {
+      throw importError('too_large', 'tooComplex');
     }
-  } catch {
-    // It is not packed, or not in this way.
   }
-  return Math.max(length, data.length);
+  for (const {data} of streams.filter((one) => one instanceof PdfStream)) {
+    const inflater = new Inflate();
+    inflater.onData = take;
+    inflater.push(data);
+    if (NOT_DEFLATED.test(inflater.msg)) {
+      take(data);
+    } else if (inflater.err && inflater.err !== ENDS_EARLY) {
+      throw new Error(inflater.msg);
+    }
+  }
+}
+
+// The library loops for ever on a stray bracket in a font's map of letters.
+function tidyMap(font, key, resolve) {
+  const map = font.get(key, resolve);
+  if (map instanceof PdfStream) {
+    checkStreams([map]);
+    const tidy = latin1toString(map.getDecodedData()).replace(/[(){}]/g, ' ');
+    font.set(key, new PdfStream([], latin1fromString(tidy)));
+  }
 }
 
 // The library drops glyphs whose names it does not know, which would turn "off" into "o".
@@ -49,9 +65,9 @@ function spellGlyphs(font, resolve) {
     }
     code = typeof value === 'number' ? value : code + 1;
   }
-  if (pairs.length) {
+  if (pairs.length && !font.has('ToUnicode')) {
     const map = `begincmap ${pairs.length} beginbfchar ${pairs.join('\n')} endbfchar endcmap`;
-    font.set('ToUnicode', new PdfStream([], strToU8(map)));
+    font.set('ToUnicode', new PdfStream([], latin1fromString(map)));
   }
 }
 
@@ -67,8 +83,12 @@ export function preparePage(pdf, page) {
   const resources = new Set([page.resolveInheritedResources()]);
   for (const own of resources) {
     valuesOf(own?.getDict('Font', resolve), resolve)
-      .filter((font) => font instanceof PdfDict && !font.has('ToUnicode'))
-      .forEach((font) => spellGlyphs(font, resolve));
+      .filter((font) => font instanceof PdfDict)
+      .forEach((font) => {
+        tidyMap(font, 'Encoding', resolve);
+        tidyMap(font, 'ToUnicode', resolve);
+        spellGlyphs(font, resolve);
+      });
     valuesOf(own?.getDict('XObject', resolve), resolve)
       .filter(
         (object) =>
@@ -80,11 +100,5 @@ export function preparePage(pdf, page) {
         resources.add(form.getDict('Resources', resolve));
       });
   }
-  let length = 0;
-  for (const drawing of drawings) {
-    length += drawing instanceof PdfStream ? unpackedLength(drawing) : 0;
-    if (length > MOST_DRAWING_BYTES) {
-      throw importError('too_large', 'tooComplex');
-    }
-  }
+  checkStreams([...drawings]);
 }

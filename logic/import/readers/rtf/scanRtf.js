@@ -6,6 +6,7 @@ import {decodeCodePage} from '../shared/codePages.js';
 const TOKEN =
   /\\([a-zA-Z]{1,32})(-?\d{1,10})? ?|\\'([0-9a-fA-F]{2})|\\([^])|([{}])|([^\\{}\r\n]{1,4096})|[\r\n]+/y;
 const TOKENS_A_STEP = 2000;
+const LONGEST_TEXT = 1_000_000;
 const DEEPEST_NESTING = 1000;
 
 /**
@@ -41,6 +42,9 @@ export async function scanRtf(bytes, root, {onWord, onText}) {
   function takeBytes(text) {
     waiting += text.slice(unwanted);
     unwanted = Math.max(0, unwanted - text.length);
+    if (waiting.length > LONGEST_TEXT) {
+      flush();
+    }
   }
 
   function takeWord(word, number) {

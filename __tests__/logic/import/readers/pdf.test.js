@@ -1,0 +1,84 @@
+import {PDF} from '@libpdf/core';
+import {readDocument} from '../../../../logic/import/readers/index.js';
+
+const FULL = 'and all of these words are here to fill a line';
+
+/** Each page is a list of `[text, x, y]`, set in 10-point Courier. */
+async function makePdf(pages) {
+  const pdf = PDF.create();
+  for (const lines of pages) {
+    const page = pdf.addPage({size: 'letter'});
+    lines.forEach(([text, x, y]) =>
+      page.drawText(text, {x, y, size: 10, font: 'Courier'}),
+    );
+  }
+  return pdf;
+}
+const readPdf = async (pdf, options) =>
+  readDocument({name: 'a.pdf', bytes: await pdf.save(options)});
+const read = async (...pages) => readPdf(await makePdf(pages));
+const column = (lines, x = 20) =>
+  lines
+    .map((text, index) => [text, x, 650 - index * 12])
+    .filter(([text]) => text);
+
+test.each([
+  ['a gap', [FULL, 'end.', '', 'Next.'], `${FULL} end.\n\nNext.`],
+  ['an indent', [FULL, `${FULL}.`, '    Next.'], `${FULL} ${FULL}.\n\nNext.`],
+  [
+    'verse',
+    [FULL, 'end.', '', 'Amazing grace,', 'how sweet'],
+    `${FULL} end.\n\nAmazing grace,\nhow sweet`,
+  ],
+  ['a broken word', [`${FULL} righ-`, 'teousness.'], `${FULL} righteousness.`],
+  ['a real hyphen', [`${FULL} self-`, 'control.'], `${FULL} self-control.`],
+  [
+    'a broken reference',
+    [`${FULL} John 3:16-`, '17.'],
+    `${FULL} John 3:16-17.`,
+  ],
+])('paragraphs: %s', async (_, lines, text) => {
+  expect((await read(column(lines))).text).toBe(text);
+});
+
+test('a paragraph runs on past headers and page numbers', async () => {
+  const page = (number, lines) => [
+    ['Advent 2019', 20, 760],
+    ...column(lines),
+    [`- ${number} -`, 300, 30],
+  ];
+  expect(
+    await read(page(1, [FULL, FULL]), page(2, [FULL, 'end.'])),
+  ).toMatchObject({
+    text: `${FULL} ${FULL} ${FULL} end.`,
+    pageHeaders: ['Advent 2019'],
+  });
+});
+
+test('columns are read one after the other', async () => {
+  const lines = (word) => Array(6).fill(`${word} ${FULL}`.slice(0, 43));
+  const {text} = await read([
+    ...column(lines('west')),
+    ...column(lines('east'), 320),
+  ]);
+  expect(text).toBe([...lines('west'), ...lines('east')].join(' '));
+});
+
+test('pages with no text are named as scans', async () => {
+  await expect(read([])).rejects.toThrow(/pictures of pages/);
+  expect((await read(column(['Amen.']), [])).leftOut).toEqual([
+    {note: expect.stringMatching(/Some pages/)},
+  ]);
+});
+
+test('a password is named', async () => {
+  const pdf = await makePdf([column(['Amen.'])]);
+  pdf.setProtection({userPassword: 'secret', ownerPassword: 'secret'});
+  await expect(readPdf(pdf)).rejects.toThrow(/password/);
+});
+
+test('a page with more drawing than memory allows is refused', async () => {
+  await expect(read([['x'.repeat(1_100_000), 0, 0]])).rejects.toMatchObject({
+    code: 'too_large',
+  });
+});
