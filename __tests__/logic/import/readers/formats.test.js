@@ -52,7 +52,7 @@ test.each(['html', 'pdf'])(
       '*slept*',
       '## The angel’s meal',
       '16. Rest',
-      'λογος',
+      'слово',
       'Whisper\tYes',
     ]) {
       expect(text).toContain(part);

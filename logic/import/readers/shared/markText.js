@@ -108,21 +108,34 @@ function withMarks(text, marks, write) {
 
 const onOneLine = (text) => `x ${text}`.replace(/\s+/g, ' ').trim();
 
+const asTyped = (piece) => piece;
+const escaped = (piece) => piece.replace(MARKUP, '\\$&');
+
+// Markdown's rules for marks that meet are intricate, so a doubtful paragraph is tried out.
+function markInline(paragraph) {
+  const {text, bold, italic} = paragraph;
+  const marks = bold.length || italic.length ? placeMarks(paragraph) : [];
+  const hasTypedMarks = MAY_BE_MARKUP.test(text);
+  const isDoubtful = hasTypedMarks || (bold.length && italic.length);
+  if (!isDoubtful || text.length > LONGEST_TRIED) {
+    return withMarks(text, marks, hasTypedMarks ? escaped : asTyped);
+  }
+  const boldOnly = marks.filter(([, mark]) => mark === '**');
+  return (
+    [
+      withMarks(text, marks, asTyped),
+      withMarks(text, marks, escaped),
+      withMarks(text, boldOnly, escaped),
+    ].find((marked) => plainText(onOneLine(marked)) === onOneLine(text)) ??
+    escaped(text)
+  );
+}
+
 /**
  * A paragraph in the manuscript's marks. `bold` and `italic` are `[from, to]` ranges
  * of `text`. Typed marks get a backslash only if the paragraph would otherwise show wrong.
  */
 export function markText(paragraph) {
-  const {text, bold, italic} = paragraph;
-  const marks = bold.length || italic.length ? placeMarks(paragraph) : [];
-  const bare = withMarks(text, marks, (piece) => piece);
-  const showsRight =
-    !MAY_BE_MARKUP.test(text) ||
-    (text.length <= LONGEST_TRIED &&
-      plainText(onOneLine(bare)) === onOneLine(text));
-  const marked = showsRight
-    ? bare
-    : withMarks(text, marks, (piece) => piece.replace(MARKUP, '\\$&'));
-  const safe = marked.replace(BLOCK_MARK, '$1\\$2');
+  const safe = markInline(paragraph).replace(BLOCK_MARK, '$1\\$2');
   return safe.includes('\n') ? safe.replace(UNDERLINE, '$1\\$2') : safe;
 }
