@@ -11,10 +11,10 @@ import {
 
 const CHARACTERS_BEFORE = 36;
 const CHARACTERS_AFTER = 80;
-// The letters of scripts with spaces. A class this plain is quick to compile.
+// The letters of scripts with and without spaces. \p{L} would be compiled anew for each row.
 const SPACED =
-  '[a-z0-9ß-öø-\\u05bd\\u05d0-\\u060b\\u0620-\\u0963\\u0966-\\u0dff\\u10a0-\\u1360\\u1e00-\\u1fff]';
-const NOT_WORD = '[^\\p{L}\\p{N}\\p{M}]';
+  'a-z0-9ß-öø-\\u05bd\\u05d0-\\u060b\\u0620-\\u0963\\u0966-\\u0dff\\u10a0-\\u135f\\u1e00-\\u1fff';
+const UNSPACED = '\\u0e00-\\u109f\\u1780-\\u17d3\\u3041-\\ud7a3';
 const BREAK_IN_WORD = '(?:[*_]{1,3}|-\\s+)?';
 const NOTHING = '[]';
 
@@ -38,21 +38,16 @@ export const fieldPattern = (terms) =>
 
 function phraseSource({text, isPrefix}, isGospelOfJohn) {
   const words = splitWords(text).map((word) => [...word]);
-  const [first, ...rest] = words[0];
-  const last = words[words.length - 1].slice(-1)[0];
+  const [first] = words[0];
+  const [last] = words[words.length - 1].slice(-1);
   // Looking behind only once the first letter is found is many times quicker.
-  const opening = [
-    first,
-    hasUnspacedScript(first) ? '' : `(?<!${SPACED}.)`,
-    isGospelOfJohn ? `(?<!${LETTER_NUMBER}.)` : '',
-  ].join('');
-  const body = [[opening, ...rest], ...words.slice(1)]
+  words[0][0] += hasUnspacedScript(first) ? '' : `(?<![${SPACED}].)`;
+  words[0][0] += isGospelOfJohn ? `(?<!${LETTER_NUMBER}.)` : '';
+  const ending = isPrefix ? `[${SPACED}]*` : `(?![${SPACED}])`;
+  const body = words
     .map((letters) => letters.join(BREAK_IN_WORD))
-    .join(`${NOT_WORD}+`);
-  if (hasUnspacedScript(last)) {
-    return body;
-  }
-  return body + (isPrefix ? `${SPACED}*` : `(?!${SPACED})`);
+    .join(`[^${SPACED}${UNSPACED}]+`);
+  return hasUnspacedScript(last) ? body : body + ending;
 }
 
 /** Finds terms in folded long text, where a match is made of whole words. */
@@ -68,7 +63,7 @@ export const textPattern = (terms) =>
         ),
       )
       .join('|') || NOTHING,
-    'gu',
+    'g',
   );
 
 const splitsPair = (text, index) => /[\udc00-\udfff]/.test(text[index] ?? '');
