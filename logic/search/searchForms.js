@@ -92,9 +92,10 @@ export function textQuery(phrases) {
       return forms.map((each) => `"${each}"*`);
     }
     // "the Lord" is also in "the Lord's day".
-    return [...forms, /\D$/.test(form) ? `${form}${GAP_TOKEN}s` : form].map(
-      (each) => `"${each}"`,
-    );
+    return [
+      ...forms,
+      /[^ʼ][a-z]$/.test(form) ? `${form}${GAP_TOKEN}s` : form,
+    ].map((each) => `"${each}"`);
   });
   return [...new Set(quoted)].join(' OR ');
 }
