@@ -18,7 +18,9 @@ const SIGN = ahead(`[.,;]?${SPACE}`);
 const RANGE_END = ahead(`[a-e]?${SPACE}${DASH}${SPACE}(\\d{1,3})(?![\\d:])`);
 const THIRD_ITEM = /(?:,? (?:and|or|&)|,) (\d{1,3})(?![\d:])/y;
 const PSALMS = /psalms|pss/iy;
-const OUTLINE_POINT = /[1-5](?:\. ["“]?[A-Z]|\) )/y;
+const OUTLINE_POINT = /\d(?:\. ["“]?[A-Z]|\) )/y;
+const OTHER_POINT = /(?:^|\n|[a-z][.:?!] )(\d)[.)] /g;
+const LONGEST_POINT = 1000;
 
 /** Whether `number`, or the range that it starts, goes past the book's last chapter. */
 export const outrunsChapters = ({text, name}, number) =>
@@ -73,12 +75,24 @@ function isVerseAfterComma(citing, chapter, verse) {
   );
 }
 
-// In "as in Romans 6. 2. We are free", the 2 numbers the next point.
+// In "1. We died, as in Romans 6. 2. We are free", the 2 numbers the next point.
+function continuesOutline(text, {value, start}) {
+  if (!skip(OUTLINE_POINT, text, start)) {
+    return false;
+  }
+  const near = text.slice(
+    Math.max(0, start - LONGEST_POINT),
+    start + LONGEST_POINT,
+  );
+  const points = [...near.matchAll(OTHER_POINT)];
+  return points.some(([, other]) => Math.abs(other - value) === 1);
+}
+
 const isVerseAfterStop = (citing, verse) =>
   readsAsVerse(citing, verse) &&
   (citing.text[citing.name.end] === '.' ||
     citing.text[citing.name.start - 1] === '(' ||
-    !skip(OUTLINE_POINT, citing.text, verse.start));
+    !continuesOutline(citing.text, verse));
 
 function isVerse(citing, chapter, verse) {
   const {text, isTyped, name} = citing;

@@ -179,8 +179,9 @@ test.each(['=1+1', '+1', '- one\n- two', '@all', ' =A1', '\t1', '＝1'])(
 test('text too long for a cell continues in further columns', async () => {
   const manuscript = `x${'😀'.repeat(20_000)}${'"A, b"\n'.repeat(9000)}`;
   const notes = 'n'.repeat(40_000);
-  const [reference] = parseReferences('1 Thess 5:16-18');
-  const references = Array(2000).fill(reference);
+  const references = Array.from({length: 2000}, (_, n) =>
+    parseReferences(`Ps 119:${1 + (n % 100)}-${101 + Math.floor(n / 100)}`),
+  ).flat();
   await putSermon(db, {title: 'Long', manuscript, references});
   await putSermon(db, {title: 'Short', manuscript: 'Amen.'});
   await putEngagement(db, '2026-01-04', {notes});
