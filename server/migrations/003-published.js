@@ -57,4 +57,6 @@ export async function up(db) {
     await step.execute();
   }
   await listPublicSermons(db);
+  // Nothing reads records.is_public now. Dropping the column would rewrite every row.
+  await db.schema.dropIndex('records_in_public').execute();
 }

@@ -14,7 +14,6 @@ const CONTENT = [
   'purge_at',
   'sermon_id',
   'file_key',
-  'is_public',
   'lineage',
   'change_json',
 ];
@@ -71,7 +70,6 @@ export async function openLedger(trx, ownerId, now) {
     // Whatever a part belongs to, which is nearly always a sermon.
     sermon_id: row[traitsOf(table).partOf?.[1] ?? 'sermon_id'] ?? null,
     file_key: row.storage_key ?? row.photo_key ?? null,
-    is_public: row[traitsOf(table).publicFlag] && !row.deleted_at ? 1 : null,
     lineage: lineage_json,
     change_json,
   });
