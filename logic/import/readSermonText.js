@@ -92,7 +92,11 @@ export function readSermonText(source, options = {}) {
   const {text: unmarked, asides = []} = isMarkdown
     ? withoutMarkup(rest)
     : {text: rest};
-  const lines = readHeadingLines(unmarked, facts, {isMarked, styledTitle});
+  const lines = readHeadingLines(unmarked, facts, {
+    isMarked,
+    styledTitle,
+    author: options.properties?.author,
+  });
   readDocumentClues(options, facts);
   const path = name ? readPath(name, facts) : null;
   if (!facts.titles.length) {

@@ -15,6 +15,10 @@ describe("a file's title", () => {
     'First Baptist Church\n12 Mill Road, Leeds\nwww.example.org',
     'St Mary’s',
     'Rev. Jane Smith',
+    'THE REV. ANN LEE',
+    'By John Smith',
+    '- 1 -',
+    'Sermon: March 17, 2019',
     'Luke 15:8-10',
     'Introduction',
     'Good morning, church!',
@@ -31,6 +35,7 @@ describe("a file's title", () => {
     'The Lost Coin (Luke 15:8-10)',
     'Luke 15:8-10: The Lost Coin',
     'The Lost Coin, March 9, 2025',
+    'The Lost Coin, Hill Chapel',
     '“The Lost Coin” – Rev. Jane Smith',
   ])('is cut from %j', (line) => {
     expect(read(`${line}\n\n${PROSE}`)).toMatchObject({
@@ -106,6 +111,8 @@ describe("a file's date", () => {
     'Born 5 January 1990',
     'June 6, 1944.',
     'June 6, 1944',
+    'January 5, 1970\nMarch 2, 2021',
+    'November 22, 1963 - Dallas, Texas',
     'September 11, 2001.',
   ])('is not %j, which stays in the manuscript', (line) => {
     const text = `Safe Home\n\n${line}\n\n${PROSE}`;
@@ -173,6 +180,8 @@ describe("a file's date", () => {
 
 test.each([
   ['Open Exodus 13. Today we are in verses 17 to 22.', 'Exodus 13:17-22'],
+  ['Turn to Mark 2. Now Mark 2, beginning at verse 13.', 'Mark 2:13'],
+  ['| Text | John 6:1-14 |\n\nSee Mark 1:1.', 'John 6:1-14'],
   ['Find Mark 2. Now hear Mark 2:1-12.', 'Mark 2:1-12'],
   ['Our text is Psalm 23. Psalm 23:4 is its heart.', 'Psalm 23'],
   ['Last week we read Mark 1:1-8. Turn now to Luke 3:1-6.', 'Luke 3:1-6'],

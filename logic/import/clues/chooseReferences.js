@@ -23,11 +23,12 @@ const CALLED_TEXT =
 const CALLED_TEXT_AFTER =
   /^[^.?!\n]{0,12}\b(?:sermon|is (?:our|my|the)) text\b/i;
 const ANNOUNCED =
-  /\b(?:turn(?:ing)?|open|bibles?|read(?:ings?)?|lessons?|gospel|today|tonight|this (?:morning|evening))\b[^.?!\n]*$/i;
+  /\b(?:turn(?:ing)?|open|bibles?|read(?:ings?)?|lessons?|gospel|word of (?:the Lord|God)|today|tonight|this (?:morning|evening))\b[^.?!\n]*$/i;
 const ENDS_QUOTATION = /(?:^|\n|["”*_] ?|[-–—]) *(?:> *)?[([]?(?:St\.? )?$/;
 const LOOKS_BACK = /\b(?:last|next) (?:week|sunday|time)\b[^.?!\n]*$/i;
 const VERSES =
   /\b(?:verses|vv\.?) (\d{1,3}) ?(?:[-–]|to|through|thru|and) ?(?:verse )?(\d{1,3})\b|\b(?:begin|start|pick)[a-z ]{0,12} (?:at|in|with|from) verse (\d{1,3})\b/i;
+const STARTS_READING = /begin|start|from/i;
 const ADDRESS_BEFORE = /(?:\/\/|\]\(|www\.)\S*$/;
 const ADDRESS_AFTER = /^\S*\.(?:jpe?g|png|gif|webp|svg|mp[34]|pdf|html?)\b/i;
 
@@ -80,30 +81,47 @@ function sourceOf(mention, body, isFirst) {
   return isFirst ? 'firstMention' : 'mention';
 }
 
+/** The verses that the words just after a bare chapter's mention name, if any. */
+function versesAfter(mention, next, body) {
+  const reach = Math.min(
+    NARROWING_REACH,
+    (next?.start ?? Infinity) - mention.end,
+  );
+  const [, from, to, start] = VERSES.exec(after(body, mention, reach)) ?? [];
+  const {name} = bookByCode(mention.book_code);
+  const verses = start ?? (from && `${from}-${to}`);
+  return verses && parseReferences(`${name} ${mention.chapter}:${verses}`)[0];
+}
+
 /** "Open Exodus 13. We are in verses 17 to 22" is Exodus 13:17-22. */
 function narrowed(chapter, found, body) {
-  if (chapter.verse_start || chapter.chapter_end) {
+  // Under a line that only names the chapter come the verses of the first point.
+  const isOwnLine =
+    /^\W{0,3}\n/.test(after(body, chapter, 4)) &&
+    /(?:^|\n|:)[\s>*#]*$/.test(before(body, chapter, 20));
+  if (chapter.verse_start || chapter.chapter_end || isOwnLine) {
     return chapter;
   }
-  const next = found.find(
-    (one) =>
-      one.start > chapter.start &&
-      (one.verse_start || !inOneChapter(one, chapter)),
-  );
-  const reach = Math.min(NARROWING_REACH, (next?.start ?? 1e9) - chapter.end);
-  const [, from, to, start] = VERSES.exec(after(body, chapter, reach)) ?? [];
-  if (from ?? start) {
-    const book = bookByCode(chapter.book_code);
-    const last = to ?? book.verses[chapter.chapter - 1];
-    const [verses] = parseReferences(
-      `${book.name} ${chapter.chapter}:${from ?? start}-${last}`,
-    );
-    return verses.book_code ? verses : chapter;
-  }
-  const isRange = next?.verse_end && inOneChapter(next, chapter);
-  return isRange && next.start - chapter.end < NARROWING_REACH * 3
-    ? next
-    : chapter;
+  const verses = found
+    .slice(0, MENTIONS_WEIGHED)
+    .map((mention, index) => {
+      if (
+        !inOneChapter(mention, chapter) ||
+        mention.start > chapter.start + LATEST_ANNOUNCEMENT
+      ) {
+        return null;
+      }
+      if (!mention.verse_start) {
+        return versesAfter(mention, found[index + 1], body);
+      }
+      // One verse is more often quoted from the text than the text itself.
+      const isText =
+        mention.verse_end ||
+        STARTS_READING.test(body.slice(mention.start, mention.end));
+      return isText && mention;
+    })
+    .filter((one) => one?.book_code);
+  return verses.find(({verse_end}) => verse_end) ?? verses[0] ?? chapter;
 }
 
 function weighPassages(named, found, body) {

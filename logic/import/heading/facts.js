@@ -55,7 +55,7 @@ export function addParts(facts, {parts}, source, dateSource = source) {
     } else if (kind === 'church') {
       facts.namedChurch ??= text;
     } else if (kind === 'churchDay') {
-      facts.churchDay ??= text;
+      facts.churchDay ??= text.replace(/^.*\b(?:for|on) (?:the )?/i, '');
     }
   }
 }
@@ -91,7 +91,9 @@ function takeText(facts, field, text) {
 function takeTitle(facts, field, text) {
   const split = splitLine(text);
   // Under a label, "1517" and "Easter Day" are meant as titles.
-  const isMeant = split.parts.every(({kind}) => !/filler|passage/.test(kind));
+  const isMeant = split.parts.every(({kind}) =>
+    /page|churchDay|church|section|greeting|person/.test(kind),
+  );
   const title = split.title || (isMeant ? text : '');
   addTitle(facts, 'label', text, {...split, title});
   addParts(facts, split, 'title');

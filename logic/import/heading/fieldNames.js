@@ -1,7 +1,7 @@
 const NAMES = {
   title: 'title, sermon title, sermon, message title, message, homily',
   preached:
-    'sermon date, date preached, preached, preached on, preached date, preach date, preaching date, service date, date of service, delivered, date delivered, delivered on, first preached',
+    'sermon date, date preached, preached, preached on, preached date, preach date, preaching date, service date, date of service, delivered, date delivered, delivered on, first preached, originally preached, original date',
   date: 'date',
   posted:
     'created, created at, date created, published, publish date, pub date, published at, posted, posted on, upload date, uploaded, written',

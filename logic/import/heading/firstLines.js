@@ -3,7 +3,7 @@ import {fieldNamed} from './fieldNames.js';
 import {plainLine} from './plainLine.js';
 
 const MOST_LINES = 30;
-const DECORATION = /^[-=_*~#+%—–•\u200B ]+$/;
+const DECORATION = /^[-=_*~#+%—–•\u200B|: ]+$/;
 const PICTURE_OR_COMMENT = /^(?:!\[.*[)\]]|<!--.*-->)$/;
 const LABELLED =
   /^(?:[-*•] )?(\p{L}[\p{L} ()_]{0,30})(?:::?|：|\t| [-–—] )(.*)$/u;
@@ -40,7 +40,10 @@ function partsOf({0: line, index}) {
 
 function readPart({raw, start, end, next}, previous, isMarkdown) {
   const plain = plainLine(raw, isMarkdown);
-  const [, label, value] = LABELLED.exec(plain) ?? [];
+  // "## Scripture" labels the line below it.
+  const isLabel =
+    raw.startsWith('##') && ['date', 'text'].includes(fieldNamed(plain));
+  const [, label, value] = LABELLED.exec(isLabel ? `${plain}:` : plain) ?? [];
   const isDecoration = !plain || DECORATION.test(raw);
   return {
     raw,

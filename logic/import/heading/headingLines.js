@@ -4,13 +4,15 @@ import {titleKey} from '../clues/chooseTitle.js';
 import {findDate, isOnlyDate} from '../dates.js';
 import {addDate, addField, addParts, addTitle, LONGEST_VALUE} from './facts.js';
 import {firstLines} from './firstLines.js';
-import {churchIn, kindOf} from './partKinds.js';
+import {churchIn, kindOf, mayBeName} from './partKinds.js';
 import {splitLine} from './splitLine.js';
 
 const MOST_LINES_OF_WORDS = 5;
 // Prose, even when it is hard-wrapped, runs longer than this.
 const LONGEST_SHORT_LINE = 60;
 const OLDEST_BARE_DATE_YEARS = 60;
+const SHORTEST_LIFE_YEARS = 1;
+const ENDS_SENTENCE = /[.…!—]$/;
 const SAYS_WHEN =
   /^\(?(?:(?:an?|this) (?:sermon|homily|message)\b.*\b(?:preached|delivered|given|for|on)|(?:sermon |homily |first )?(?:preached|delivered|given))\b/i;
 // "Hill Chapel, 6 April 2014" dates a sermon; "On 6 June 1944 they landed" does not.
@@ -138,29 +140,37 @@ function mayBeProse(line, next, isPasted) {
   );
 }
 
-/** Where a line's date comes from, or null if it dates a life or a story. */
-function dateSourceOf(line, found) {
-  const rest = line.plain.replace(found.written, '');
-  const year = Number(Object.values(found.readings)[0].slice(0, 4));
-  const otherYear = /\b(?:1[89]|20)\d\d\b/.exec(findDate(rest)?.written)?.[0];
+const yearOf = (found) =>
+  found ? parseInt(Object.values(found.readings)[0], 10) : NaN;
+
+/** Where a line's date comes from, or null if it dates a life or is part of a sentence. */
+function dateSourceOf(line, neighbours) {
+  const {found, plain} = line;
+  const rest = plain.replace(found.written, '');
   if (SAYS_WHEN.test(rest)) {
     return 'preached';
   }
-  if (LIFE_EVENT.test(rest) || Math.abs(otherYear - year) > 1) {
+  const isLifetime = [rest, ...neighbours.filter(isDateAlone)].some(
+    (text) =>
+      Math.abs(yearOf(findDate(text)) - yearOf(found)) > SHORTEST_LIFE_YEARS,
+  );
+  const isInSentence =
+    line.isProse || (PROSE_WORD.test(rest) && !line.split.title);
+  if (isLifetime || isInSentence || LIFE_EVENT.test(rest)) {
     return null;
   }
-  if (line.isProse || (PROSE_WORD.test(rest) && !line.split.title)) {
-    return null;
-  }
-  const isOld = new Date().getFullYear() - year > OLDEST_BARE_DATE_YEARS;
-  const endsSentence = /[.…!:—]$/.test(line.plain) && !line.followsClosely;
-  return isOnlyDate(line.plain, found) && (isOld || endsSentence)
+  const isOld =
+    new Date().getFullYear() - yearOf(found) > OLDEST_BARE_DATE_YEARS;
+  const isSunday = found.date && new Date(found.date).getUTCDay() === 0;
+  const mayOpenStory = isOld || (ENDS_SENTENCE.test(plain) && !isSunday);
+  return mayOpenStory &&
+    !hasKind(line, 'church', 'churchDay', 'passage', 'filler')
     ? 'story'
     : 'line';
 }
 
 /** `above` is the unlabelled lines that were read before this one. */
-function titleSourceOf(line, above, {hasTitle, styledTitle, isPasted}) {
+function titleSourceOf(line, above, {hasTitle, styledTitle, author, isPasted}) {
   if (isPasted) {
     return hasTitle || isDateAlone(line.text) ? 'filler' : 'firstLine';
   }
@@ -173,7 +183,8 @@ function titleSourceOf(line, above, {hasTitle, styledTitle, isPasted}) {
   if (line.plain === styledTitle) {
     return 'style';
   }
-  const isListed = /^(?:[-*•>]|\d+[.)]|[IVX]+\.) /.test(line.raw);
+  const isListed =
+    line.isSpoken && /^(?:[-*•>]|\d+[.)]|[IVX]+\.) /.test(line.raw);
   const isUnderHeading = above.some(
     (one) => /^[#%]/.test(one.raw) && !hasKind(one, 'church'),
   );
@@ -184,6 +195,9 @@ function titleSourceOf(line, above, {hasTitle, styledTitle, isPasted}) {
     line.raw.startsWith('##') && (hasTitle || isUnderHeading);
   if (isListed || isLowHeading || isInSection) {
     return 'subheading';
+  }
+  if (line.text === author || mayBeName(line.text)) {
+    return 'name';
   }
   if (hasTitle || above.some(({isSpoken}) => isSpoken)) {
     return 'laterLine';
@@ -207,7 +221,7 @@ function joinWrapped(line, below) {
   }
 }
 
-function describe(line, below, isPasted) {
+function describe(line, previous, below, isPasted) {
   line.wrapped = [];
   joinWrapped(line, below);
   line.text = [line, ...line.wrapped].map(({plain}) => plain).join(' ');
@@ -220,7 +234,10 @@ function describe(line, below, isPasted) {
     isTooLong || (line.isSpoken && mayBeProse(line, below[0], isPasted));
   const {parts, mentions} = line.split;
   line.found = [...parts, ...mentions].find(({found}) => found)?.found;
-  line.dateSource = line.found && dateSourceOf(line, line.found);
+  const neighbours = [previous, below[0]].map(
+    (one) => one?.plain.slice(0, LIMITS.title) ?? '',
+  );
+  line.dateSource = line.found && dateSourceOf(line, neighbours);
 }
 
 function addClues(line, facts) {
@@ -242,7 +259,7 @@ function addClues(line, facts) {
 }
 
 /** Reads the clues at the top of `text` into `facts`, and returns the lines that held them. */
-export function readHeadingLines(text, facts, {isMarked, styledTitle}) {
+export function readHeadingLines(text, facts, {isMarked, ...document}) {
   const lines = firstLines(text, isMarked);
   const {isPasted, titles} = facts;
   // Under a title in front matter, only a lone main heading could be another.
@@ -266,8 +283,8 @@ export function readHeadingLines(text, facts, {isMarked, styledTitle}) {
     ) {
       continue;
     }
-    describe(line, below, isPasted);
-    line.source = titleSourceOf(line, above, {hasTitle, styledTitle, isPasted});
+    describe(line, lines[index - 1], below, isPasted);
+    line.source = titleSourceOf(line, above, {...document, hasTitle, isPasted});
     addClues(line, facts);
     above.push(line);
     const spoken = above.filter(({isSpoken}) => isSpoken).length;
@@ -293,7 +310,8 @@ function isOnlyHeading(line, {title, date}) {
     // A date in words that was not chosen may open a story.
     const {found} = line;
     const isOurs = found.date === date || !/\p{L}/u.test(found.written);
-    return line.dateSource === 'line' && isOurs && !line.isSpoken;
+    const mayBeSaid = line.isSpoken || ENDS_SENTENCE.test(line.plain);
+    return line.dateSource === 'line' && isOurs && !mayBeSaid;
   }
   return !line.isSpoken && !hasKind(line, 'passage');
 }

@@ -17,7 +17,8 @@ const GREETING =
   dear(?:ly)?\\s(?:friends|beloved|brothers|sisters|people|saints|church)
   (?:my\\s)?brothers\\sand\\ssisters let\\sus\\spray\\W*$ let['’]s\\spray
   in\\sthe\\sname\\sof\\s(?:the\\sfather|god) may\\sthe\\swords
-  grace,?\\s(?:mercy,?\\s)?(?:and|&)\\speace\\s(?:be|to|from) hello\\b`);
+  grace,?\\s(?:mercy,?\\s)?(?:and|&)\\speace\\s(?:be|to|from) hello\\b
+  please\\s(?:turn|open) turn\\swith\\sme open\\syour\\sbibles`);
 
 const NTH = `(?:\\d\\d?(?:st|nd|rd|th)?|last|(?:twenty|thirty)?[- ]?${anyOf(
   'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth \\w+teenth twentieth thirtieth',
@@ -26,15 +27,14 @@ const SEASON = anyOf(`advent christmas epiph(?:any)? lent easter pent(?:ecost)?
   trinity proper ordinary(?:\\stime)?`);
 const FEAST = anyOf(`palm passion easter trinity pentecost reformation ascension
   transfiguration christmas all\\ssaints['’]? ash maundy good christ\\sthe\\sking`);
-const CHURCH_DAY = `(?:the )?(?:${NTH} ?(?:sunday )?(?:(?:in|of|after|before) )?(?:the )?${SEASON}|${SEASON} ?(?:\\d\\d?|[ivx]{1,4})|${FEAST} (?:sunday|wednesday|thursday|friday|eve|vigil)|(?:easter|christmas|ascension|all saints['’]?) day)(?:[ ,(]{0,3}(?:year )?[abc]\\)?)?(?: \\d{4})?`;
+const CHURCH_DAY = `(?:(?:a )?(?:sermon|homily) (?:for|on) )?(?:the )?(?:${NTH} ?(?:sunday )?(?:(?:in|of|after|before) )?(?:the )?${SEASON}|${SEASON} ?(?:\\d\\d?|[ivx]{1,4})|${FEAST} (?:sunday|wednesday|thursday|friday|eve|vigil)|(?:easter|christmas|ascension|all saints['’]?) day)(?:[ ,(]{0,3}(?:year )?[abc]\\)?)?(?: \\d{4})?`;
 
 const NAME = "\\p{Lu}[\\p{L}.'’-]*";
-const OFFICE =
-  anyOf(`Rev(?:d|erend)?\\.? REV\\.? Fr\\.? Dr\\.? Mrs?\\.? Ms\\.? Pastor
-  PASTOR Bishop Canon Deacon Elder`);
+const OFFICES = `Rev Revd Reverend Fr Dr Mr Mrs Ms Pastor Bishop Canon Deacon Elder`;
+const OFFICE = `${anyOf(`${OFFICES} ${OFFICES.toUpperCase()}`)}\\.?`;
 const BY =
   '(?:(?:A )?(?:[Ss]ermon|[Hh]omily) )?(?:[Pp]reached |[Dd]elivered )?by';
-const PERSON = `(?:(?:${BY}|By) )?(?:(?:[Tt]he )?(?:Very |Rt\\.? |Right )?(?:${OFFICE} ){1,3}|(?:\\p{Lu}\\. ){1,3})${NAME}(?: ${NAME}){0,3}(?:, [\\p{L}. ]{2,30})?|${BY} ${NAME}(?: ${NAME}){1,3}`;
+const PERSON = `(?:(?:${BY}|By) )?(?:(?:[Tt]he |THE )?(?:Very |Rt\\.? |Right )?(?:${OFFICE} ){1,3}|(?:\\p{Lu}\\. ){1,3})${NAME}(?: ${NAME}){0,3}(?:, [\\p{L}. ]{2,30})?|${BY} ${NAME}(?: ${NAME}){1,3}`;
 
 const DENOMINATION = anyOf(`baptist methodist presbyterian lutheran anglican
   episcopal catholic orthodox reformed evangelical congregational pentecostal
@@ -66,10 +66,25 @@ export function churchIn(text) {
     : null;
 }
 
+const GIVEN_NAME =
+  anyOf(`Alan Andrew Ann Anne Anthony Barbara Ben Bill Bob Brian Carol
+  Catherine Charles Chris Christopher Dan Daniel David Donald Edward Elizabeth Eric
+  Frank Gary George Greg Helen Ian James Jane Jason Jeff Jennifer Jim Joe John Jonathan
+  Joseph Karen Keith Ken Kevin Laura Linda Margaret Mark Mary Matt Matthew Michael Mike
+  Nancy Patrick Paul Peter Philip Rachel Richard Robert Ryan Sarah Scott Simon Stephen
+  Steve Steven Susan Thomas Tim Timothy Tom William`);
+const BARE_NAME = whole(
+  `(?:By )?${GIVEN_NAME}(?: \\p{Lu}\\.)? (?!Magdalene|Peter)${NAME}`,
+  'u',
+);
+
+/** Whether these words may be only the preacher's name. They may also be a title. */
+export const mayBeName = (text) => BARE_NAME.test(text);
+
 const KINDS = Object.entries({
   page: whole('(?:page |p\\. ?)?[-–( ]*\\d{1,3}(?: of \\d+)?[-–). ]*'),
   filler: whole(
-    `(?=.*\\b${FILLER}(?![a-z]))(?:(?:${FILLER}|${BESIDE_FILLER})(?![a-z])[\\d #.:()-]*){1,6}`,
+    `(?=.*\\b${FILLER}(?![a-z]))(?:(?:${FILLER}|${BESIDE_FILLER})(?![a-z])[\\d #.:()-]*){1,6}|.* sermons`,
   ),
   section: whole(`(?:[\\dIVX]{1,4}[.)] )?${SECTION}[.:]?|.{1,40}:`),
   greeting: new RegExp(`^${GREETING}`, 'i'),

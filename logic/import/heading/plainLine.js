@@ -5,6 +5,7 @@ const LONGEST_MARKED_LINE = 1000;
 const HEADING_MARK = /^(?:#{1,6}(?:\s|(?=\p{L}))|[%>]\s)/u;
 const EMPHASIS =
   /(?<![\p{L}\p{N}\\])(\*{1,3}|_{1,3})(?=[^\s*_])(.*?[^\s\\])\1(?![\p{L}\p{N}])/gu;
+const TABLE_ROW = /^\| ?([^|]+?) ?\| ?([^|]+?) ?\|$/;
 const LINK = /\[([^[\]]+)\]\([^()]*\)/g;
 
 // The pattern is slow, and most lines have no mark.
@@ -25,6 +26,7 @@ export function plainLine(line, isMarkdown) {
       .replace(/[^\S\t]{2,}|[^\S\t ]/g, ' ')
       .trim()
       .replace(HEADING_MARK, '')
+      .replace(TABLE_ROW, '$1\t$2')
       .replace(/\s(?:#+|\{#[\w-]+\})$/, '')
       .replace(/^=+ (.+) =+$/, '$1'),
   );

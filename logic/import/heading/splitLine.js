@@ -3,11 +3,15 @@ import {findDate} from '../dates.js';
 import {kindOf} from './partKinds.js';
 
 const PIECE = /(?:(?! [-–—~]+ )[^\t|·•])+/g;
+const AFTER_COMMA = /,(?= (\p{Lu}[^|]*))/gu;
 const LOOSE_START = /^[\s\-–—~:,;.)\]/]+/;
 const LOOSE_END = /[\s\-–—~:,;([/]+$/;
 const LEADS_ON =
   /\b(?:of|in|on|at|from|to|for|and|with|the|an?|about|beyond|through|since|after|(?!morn|even|thanksgiv)[a-z]+ing) $/i;
 const GOES_ON = /^(?:,? \p{Ll}|['’]s)/u;
+// A typed page often has the day beside its title: "KEEPING IN TOUCH   Ash Wed."
+const CAPITALS_FIRST =
+  /^((?:[\p{Lu}'’,]+ ){2,}[\p{Lu}'’]{2,}[?!]?) \p{Lu}\p{Ll}.*/u;
 const QUOTED = /^["“]([^"“”]+)["”]$/;
 
 // "Beyond Psalm 23" and "Remembering 6 June 1944" are titles, whole.
@@ -63,7 +67,11 @@ function datesAndPassages(text, found, isFileName) {
 export function splitLine(text, {isFileName, found = findDate(text)} = {}) {
   const spans = datesAndPassages(text, found, isFileName);
   const apart = spans.filter(({isApart}) => isApart);
-  const rest = apart.reduce(blankOut, text);
+  const rest = apart
+    .reduce(blankOut, text)
+    .replace(AFTER_COMMA, (comma, tail) =>
+      /church$|person/.test(kindOf(tail.trim())) ? '|' : comma,
+    );
   const pieces = [...rest.matchAll(PIECE)].flatMap(({0: piece, index}) => {
     const from = index ? piece.replace(LOOSE_START, '') : piece;
     const isLast = index + piece.length === text.length;
@@ -98,5 +106,8 @@ function titleIn(text, parts) {
   );
   const title =
     quoted?.text ?? text.slice(run[0].start, run[run.length - 1].end);
-  return title.replace(QUOTED, '$1').replace(/\s+/g, ' ');
+  return title
+    .replace(QUOTED, '$1')
+    .replace(CAPITALS_FIRST, '$1')
+    .replace(/\s+/g, ' ');
 }
