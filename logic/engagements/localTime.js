@@ -77,4 +77,4 @@ export const isInOtherTimeZone = ({starts_at, utc_offset_minutes}) =>
 export const dayOf = (instant) => moment(instant).format(DATE_FIELD);
 
 /** The start for a day with no time: noon keeps it on that day in most time zones. */
-export const noonOn = (date) => startFromClock({date, time: '12:00'});
+export const noonOn = (date) => startAt(new Date(`${date}T12:00:00`));

@@ -59,13 +59,18 @@ export const listImports = (db) =>
 
 /**
  * What undoing would remove, as `{sermonIds, engagementIds, kept}`. A sermon is kept,
- * with its engagements, if it has a draft or anything about it has changed.
+ * with its engagements, if it has a draft or anything about it has changed. `only`
+ * limits the plan to those rows, and to the engagements of those sermons.
  */
 async function planUndo(db, importId, only) {
+  const isOurs = only
+    ? sql`row_id IN (SELECT * FROM ${listed(only)}
+        UNION ALL SELECT id FROM engagements WHERE sermon_id IN ${listed(only)})
+        AND +import_id = ${importId}`
+    : sql`import_id = ${importId}`;
   const engagements = await db.all(
     sql`SELECT e.id, e.sermon_id FROM ${ENGAGEMENTS}
-     WHERE import_id = ${importId} AND i.state = ${ENGAGEMENT_STATE}
-       ${only ? sql`AND (e.id IN ${listed(only)} OR e.sermon_id IN ${listed(only)})` : raw('')}`,
+     WHERE ${isOurs} AND i.state = ${ENGAGEMENT_STATE}`,
   );
   const sermons = await db.all(
     sql`SELECT s.id, i.state = ${SERMON_STATE}
@@ -73,8 +78,7 @@ async function planUndo(db, importId, only) {
        AND s.id NOT IN (SELECT id FROM drafts)
        AND NOT EXISTS (SELECT 1 ${raw(live('engagements'))}
          AND id NOT IN ${listed(engagements.map(({id}) => id))}) AS is_unchanged
-     FROM ${SERMONS} WHERE import_id = ${importId}
-       ${only ? sql`AND s.id IN ${listed(only)}` : raw('')}`,
+     FROM ${SERMONS} WHERE ${isOurs}`,
   );
   const kept = new Set(
     sermons.filter((one) => !one.is_unchanged).map(({id}) => id),
