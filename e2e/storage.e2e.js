@@ -65,6 +65,9 @@ test('with no room left, a save says so, and reading and searching go on, also a
   await fill(page, 'Notes', 'And she laid him in a manger. '.repeat(3000));
   await press(page, 'Save');
   await see(page, /no storage left/);
+  await page
+    .getByRole('button', {name: 'Save', exact: true, disabled: false})
+    .waitFor();
   expect(await page.getByText(/SQLITE/).count()).toBe(0);
 
   await setQuota(undefined);

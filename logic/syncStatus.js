@@ -14,8 +14,16 @@ const reasonOf = ({isOnline, problem}) =>
  * rejected, hasPulled, isStalled}`, where `state` is 'syncing', 'synced' or 'unsynced'.
  */
 export function describeSync(sync, uses24HourClock) {
-  const {phase, done, total, count, rejected, waitingUploads, lastSyncedAt} =
-    sync;
+  const {
+    phase,
+    done,
+    total,
+    count,
+    rejected,
+    heldBack,
+    waitingUploads,
+    lastSyncedAt,
+  } = sync;
   const lastSynced = lastSyncedAt
     ? t('settings.sync.last', {
         time: formatMoment(lastSyncedAt, uses24HourClock),
@@ -46,7 +54,8 @@ export function describeSync(sync, uses24HourClock) {
       : status('syncing', '');
   }
   const shortfalls = [
-    counted('settings.sync.changesWaiting', count - rejected),
+    counted('settings.sync.changesWaiting', count - rejected - heldBack),
+    counted('settings.sync.changesHeldBack', heldBack),
     counted('settings.sync.changesRefused', rejected),
     counted('settings.sync.filesWaiting', waitingUploads),
     reasonOf(sync),

@@ -1,4 +1,5 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
+import {toggleArchived} from '../../data/database/sermons.js';
 import {
   comeOnline,
   createSermon,
@@ -14,6 +15,7 @@ import {
   syncNow,
   withRealServer,
 } from '../../jest/app.js';
+import {directFetch} from '../../jest/phone.js';
 import {pdfBytes} from '../../jest/sampleFiles.js';
 
 withRealServer();
@@ -77,6 +79,31 @@ test.each([502, 504])('a %i says that the server is away', async (status) => {
   expect(await screen.findByText(/^The server is away/)).toBeOnTheScreen();
 });
 
+test('what an older server cannot store is said to wait for its update', async () => {
+  await signUp();
+  await createSermon('Grace Enough');
+  // The first release's server names no fields in its answers.
+  const older = intercept(
+    (url, request) =>
+      url.includes('/sync/') &&
+      directFetch(url, request).then(async (answer) =>
+        answerWith(
+          answer.status,
+          JSON.stringify({...(await answer.json()), fields: undefined}),
+        ),
+      ),
+  );
+  await syncNow();
+  const sermon = await library().db.get('SELECT id FROM sermons');
+  await act(() => toggleArchived(library().db, sermon));
+  await openTab('Settings');
+  await screen.findByText(/^1 change needs a newer server/);
+
+  older.mockRestore();
+  await press('Sync now');
+  await screen.findByText('Synced');
+});
+
 test('before the first pull, nothing claims that the account is empty', async () => {
   const {account} = await signUp();
   await launchNewPhone();
@@ -86,6 +113,9 @@ test('before the first pull, nothing claims that the account is empty', async ()
   await press('Sign in');
   await screen.findByText('Waiting for your library');
   expect(screen.queryByText('No sermons yet')).not.toBeOnTheScreen();
+  await openTab('Engagements');
+  await screen.findByText('Add engagement');
+  expect(screen.queryByText('No engagements yet')).not.toBeOnTheScreen();
   await openTab('Settings');
   await press('Public profile');
   await screen.findByText(/does not know yet whether your profile is on/);

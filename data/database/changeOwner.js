@@ -4,7 +4,7 @@ import {listed, raw, sql} from './sql.js';
 import {readSyncState, saveSyncState} from './sync/syncState.js';
 
 /** The tables that name a synced row by `table_name` and `row_id`. */
-const ROW_NOTES = ['outbox'];
+const ROW_NOTES = ['outbox', 'row_edits', 'held_back'];
 
 /** Each pair is an old value and its replacement. */
 const replace = (tx, table, column, pairs, condition = sql`1`) =>
@@ -46,7 +46,9 @@ export async function changeOwner(db, firstOwnerId) {
   }
   await db.write(async (tx) => {
     await moveThemes(tx);
-    await replaceIds(tx, 'public_profiles', [[formerId, tx.ownerId]]);
+    const owners = [[formerId, tx.ownerId]];
+    await replaceIds(tx, 'public_profiles', owners);
+    await replace(tx, 'profile_versions', 'profile_id', owners);
     // Sync takes an epoch that is not the server's for a restore. Devices that shared one still do.
     const state = await readSyncState(tx);
     const epoch = state.epoch && derivedId('lost', formerId, state.epoch);

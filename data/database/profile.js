@@ -1,11 +1,8 @@
 import {addRows, saveRows} from './edits.js';
-import {readLocalValue, writeLocalValue} from './localValues.js';
+import {noteBeforeSwitch, readVisibility} from './profileVisibility.js';
 import {selectRows} from './rows.js';
 import {sql} from './sql.js';
 import {listRejected} from './sync/outbox.js';
-import {readSyncState} from './sync/syncState.js';
-
-const WITHDRAWN_VERSION = 'profile_withdrawn_after';
 
 const readProfileRow = async (db) =>
   (
@@ -15,29 +12,6 @@ const readProfileRow = async (db) =>
       sql`WHERE id = ${db.ownerId} AND deleted_at IS NULL`,
     )
   )[0] ?? null;
-
-/** What visitors see now, which lags behind this device until its changes are sent. */
-async function readVisibility(db, profile) {
-  const unsent = await db.get(
-    "SELECT base_updated_at FROM outbox WHERE table_name = 'public_profiles'",
-  );
-  if (!profile?.enabled && !(await readSyncState(db)).lastSyncedAt) {
-    return 'unknown';
-  }
-  if (!profile?.enabled) {
-    const lastShown = await readLocalValue(db, WITHDRAWN_VERSION, '');
-    return unsent?.base_updated_at && unsent.base_updated_at <= lastShown
-      ? 'stillVisible'
-      : 'off';
-  }
-  if (unsent && !unsent.base_updated_at) {
-    return 'notYetVisible';
-  }
-  const editedSermon = await db.get(
-    "SELECT 1 FROM outbox WHERE table_name = 'sermons' AND base_updated_at IS NOT NULL LIMIT 1",
-  );
-  return unsent || editedSermon ? 'behind' : 'visible';
-}
 
 export const readProfile = (db) =>
   db.read(async (reader) => {
@@ -60,9 +34,8 @@ export const readProfile = (db) =>
  */
 export const saveProfile = (db, fields, suggested) =>
   db.write(async (tx) => {
-    const stored = await readProfileRow(tx);
-    if (stored?.enabled && fields.enabled === false) {
-      await writeLocalValue(tx, WITHDRAWN_VERSION, stored.updated_at);
+    if ('enabled' in fields) {
+      await noteBeforeSwitch(tx, await readProfileRow(tx));
     }
     const row = {...fields, id: tx.ownerId, deleted_at: null};
     const exists = await tx.get(

@@ -5,7 +5,6 @@ import startSqlite from '@sqlite.org/sqlite-wasm';
 
 const SQLITE_CORRUPT = 11;
 const SQLITE_NOTADB = 26;
-const SQLITE_IOERR_WRITE = 778;
 // A database, its log, and the journal that sets the log up.
 const FILE_ENDINGS = ['', '-wal', '-journal'];
 // The first release kept each library in one of these, and told them apart by a mark.
@@ -28,6 +27,14 @@ folders.getFileHandle = function (name, options) {
 };
 folders.removeEntry = async function (name, options) {
   return refusedProbes.has(name) || removeEntry.call(this, name, options);
+};
+
+// SQLite reports a full browser as a disk error, and only logs the cause.
+// Without a profile on disk, Chromium fails the write and gives no cause.
+const NO_ROOM = /QuotaExceededError|Unknown write\(\) failure/;
+let isFull = false;
+self.sqlite3ApiConfig = {
+  error: (...causes) => (isFull ||= NO_ROOM.test(causes.join())),
 };
 
 const starting = startSqlite().then((sqlite) =>
@@ -111,10 +118,9 @@ self.onmessage = async ({data: request}) => {
   let pool;
   try {
     pool = await starting;
+    isFull = false;
     self.postMessage({id, rows: await ACTIONS[action](request, pool)});
-  } catch ({name, message, resultCode}) {
-    // A browser has no disk errors but its quota, which sqlite-wasm reports as one.
-    const isFull = resultCode === SQLITE_IOERR_WRITE;
+  } catch ({name, message}) {
     self.postMessage({
       id,
       error: {name: isFull ? 'QuotaExceededError' : name, message},

@@ -9,6 +9,7 @@ const initialState = {
   isOnline: true,
   count: 0,
   rejected: 0,
+  heldBack: 0,
   waitingUploads: 0,
   lastSyncedAt: null,
 };

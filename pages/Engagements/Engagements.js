@@ -34,7 +34,8 @@ function Owed(props) {
 }
 
 export default function Engagements() {
-  const {list, owed, isRefreshing, refresh, add, openChurch} = useEngagements();
+  const {list, hasPulled, owed, isRefreshing, refresh, add, openChurch} =
+    useEngagements();
   return (
     <Page
       testID="engagements"
@@ -56,7 +57,7 @@ export default function Engagements() {
         ListEmptyComponent={
           <EmptyState
             icon="calendar-month-outline"
-            title={t('engagements.empty')}
+            title={t(hasPulled ? 'engagements.empty' : 'library.notPulled')}
             hint={t('engagements.emptyHint')}
           >
             <ActionButton

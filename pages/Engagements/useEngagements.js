@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import {useCallback, useState} from 'react';
+import {useSelector} from 'react-redux';
 import {sumOwed} from '../../data/database/engagements.js';
 import {useLibrary} from '../../data/store/LibraryContext.js';
 import {useLibraryQuery} from '../../data/store/libraryQueries.js';
@@ -8,8 +9,9 @@ import {useEngagementList} from '../shared/useEngagementList.js';
 
 export default function useEngagements() {
   const navigation = useNavigation();
-  const {sync} = useLibrary();
-  const syncing = useMutation({mutationFn: () => sync.syncNow()});
+  const {syncByHand} = useLibrary();
+  const syncing = useMutation({mutationFn: syncByHand});
+  const hasPulled = useSelector(({sync}) => sync.lastSyncedAt !== null);
   const [isOwed, setIsOwed] = useState(false);
   const list = useEngagementList({isOwed});
   const {data: totals = []} = useLibraryQuery({
@@ -22,6 +24,7 @@ export default function useEngagements() {
   }
   return {
     list,
+    hasPulled,
     owed: {totals, isListed: isOwed, setIsListed: setIsOwed},
     isRefreshing: syncing.isPending,
     refresh: syncing.mutate,

@@ -5,7 +5,7 @@ import {useProfilePhoto} from '../../data/attachments/useProfilePhoto.js';
 import {readProfile} from '../../data/database/profile.js';
 import {updateSermon} from '../../data/database/sermons.js';
 import {copyText} from '../../data/device/clipboard.js';
-import {useLibrary} from '../../data/store/LibraryContext.js';
+import {useIsAccountLost, useLibrary} from '../../data/store/LibraryContext.js';
 import {
   useLibraryMutation,
   useLibraryQuery,
@@ -40,9 +40,11 @@ function useSermonChooser(published) {
 export function usePublicProfile() {
   const navigation = useNavigation();
   const {api} = useLibrary();
+  const isLost = useIsAccountLost();
   const stored = useLibraryQuery({
     key: ['profile'],
     read: readProfile,
+    select: (data) => (isLost ? {...data, visibility: 'lost'} : data),
   });
   const profile = stored.data?.profile;
   const form = useProfileForm(profile);

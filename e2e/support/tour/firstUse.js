@@ -52,6 +52,28 @@ export async function emptyLibrary({page, stop}) {
   await page.reload();
   await see(page, 'Your library could not be opened');
   await stop('a launch that failed');
+  await press(page, 'Download a fresh copy');
+  await see(page, 'Set aside and download');
+  await stop('asking for a fresh copy');
+}
+
+export async function lostAccount({page, stop}) {
+  await signUp(page);
+  await page.route('**/auth/refresh', (route) =>
+    route.fulfill({
+      status: 401,
+      json: {
+        code: 'account_unknown',
+        message: 'The server no longer knows this account.',
+      },
+    }),
+  );
+  await page.reload();
+  await see(page, /^The server no longer knows your account/);
+  await stop('Library, with its account lost');
+  await press(page, 'Create the account again');
+  await see(page, 'I have an account');
+  await stop('creating the account again');
 }
 
 const SERMON_TEXT = `${LONG_TITLE}\nDate: 03/04/2019\nSeries: Signs\nText: Isaiah 8:1-4\n\nSee also Psalm 23.`;

@@ -23,6 +23,7 @@ export async function settings({page, server, stop}) {
   for (const [row, text] of [
     ['Export', 'Export CSV'],
     ['Recently deleted', 'Restore'],
+    ['Name and password', 'Change password'],
     ['Delete account', 'Delete everything'],
   ]) {
     await press(page, row);
