@@ -1,6 +1,7 @@
 import {referencesOverlap} from '../../logic/scripture/index.js';
 import {mainParts} from '../../logic/sermons/mainPassage.js';
-import {atChurch, selectEngagements} from './engagements.js';
+import {atChurch} from './churches.js';
+import {selectEngagements} from './engagements.js';
 import {hasBegun} from './preached.js';
 import {selectRows} from './rows.js';
 import {joinPieces, listed, sql} from './sql.js';
@@ -63,13 +64,13 @@ async function findRepeats(db, where, sermonId) {
 }
 
 /**
- * What the church in `places` has heard, apart from the engagement `exceptId`:
+ * What the church at `place` has heard, apart from the engagement `exceptId`:
  * `last` (its latest with a sermon, or else its latest), and the engagements with
  * the `sameSermon` as `sermonId` or the `samePassage`, each latest first.
  */
-export const recallChurch = (db, {places, sermonId, exceptId = ''}) =>
+export const recallChurch = (db, {place, sermonId, exceptId = ''}) =>
   db.read(async (reader) => {
-    const where = sql`${await atChurch(reader, ...places)} AND e.id <> ${exceptId}`;
+    const where = sql`${await atChurch(reader, place)} AND e.id <> ${exceptId}`;
     const [last = null] = await selectEngagements(
       reader,
       sql`${where} AND ${hasBegun(db)}

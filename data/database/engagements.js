@@ -1,10 +1,10 @@
 import {newId} from '../../logic/contract/ids.js';
-import {churchKey} from '../../logic/engagements/churchKey.js';
 import {localDateAndTime} from '../../logic/engagements/localTime.js';
+import {atChurch} from './churches.js';
 import {addRows, deleteRows, saveRows} from './edits.js';
 import {hasBegun, isUpcoming} from './preached.js';
 import {fromSqlRow, selectRows} from './rows.js';
-import {allOf, listed, sql} from './sql.js';
+import {allOf, sql} from './sql.js';
 
 const PAGE_SIZE = 30;
 const MOST_BOOKINGS = 3;
@@ -12,8 +12,8 @@ const MOST_BOOKINGS = 3;
 /** Live engagements as a list shows them. `rest` continues the WHERE. */
 export async function selectEngagements(db, rest) {
   const rows = await db.all(
-    sql`SELECT e.id, e.starts_at, e.utc_offset_minutes, e.church, e.location,
-       e.occasion, e.honorarium_minor, e.currency, e.paid, s.id AS sermon_id,
+    sql`SELECT e.id, e.starts_at, e.utc_offset_minutes, e.is_time_unknown,
+       e.church, e.location, e.occasion, e.honorarium_minor, e.currency, e.paid, s.id AS sermon_id,
        s.title AS sermon_title, ${hasBegun(db)} AS is_past
      FROM engagements e
      LEFT JOIN sermons s
@@ -32,34 +32,6 @@ export const listSermonEngagements = (db, sermonId) =>
     db,
     sql`e.sermon_id = ${sermonId} ORDER BY e.starts_at DESC`,
   );
-
-const listSpellings = (db) =>
-  db.all(
-    `SELECT church, location FROM engagements WHERE deleted_at IS NULL
-     GROUP BY church, location ORDER BY MAX(starts_at) DESC`,
-  );
-
-/** The condition that engagement `e` is at one of these churches, however it was typed. */
-export async function atChurch(db, ...places) {
-  const keys = new Set(places.map(churchKey));
-  const spellings = (await listSpellings(db))
-    .filter((spelling) => keys.has(churchKey(spelling)))
-    .map(({church, location}) => [church, location]);
-  return sql`(e.church, e.location) IN
-    (SELECT value ->> 0, value ->> 1 FROM ${listed(spellings)})`;
-}
-
-/** Each church once, as it was last typed, the latest first. */
-export async function listChurches(db) {
-  const churches = new Map();
-  for (const spelling of await listSpellings(db)) {
-    const key = churchKey(spelling);
-    if (!churches.has(key)) {
-      churches.set(key, spelling);
-    }
-  }
-  return [...churches.values()];
-}
 
 /** The occasions on any sermon or engagement, the most used first. */
 export async function listOccasions(db) {

@@ -2,7 +2,7 @@ import {newId} from '../../logic/contract/ids.js';
 import {recordsFor, repeatNotes} from '../../logic/import/batchEntries.js';
 import {addSermons} from '../database/addSermons.js';
 import {addRows} from '../database/edits.js';
-import {listChurches} from '../database/engagements.js';
+import {listChurches} from '../database/churches.js';
 import {
   findByFingerprints,
   keepFingerprints,

@@ -129,6 +129,7 @@ export const TABLES = {
       sermon_id: optional(id),
       starts_at: time,
       utc_offset_minutes: {...whole(-1080, 1080), default: 0},
+      is_time_unknown: flag,
       church: filledText(LIMITS.shortText),
       location: text(LIMITS.shortText),
       occasion: optional(text(LIMITS.shortText)),

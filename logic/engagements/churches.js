@@ -1,47 +1,43 @@
-import {churchKey} from './churchKey.js';
+import {foldText} from '../search/foldText.js';
+import {churchKey, churchNameKey, isSameChurch} from './sameChurch.js';
 
 const MOST_SUGGESTIONS = 4;
-
-const nameKey = (church) => churchKey({church, location: ''}).slice(0, -1);
 
 /** "St Mary's, Leeds" */
 export const placeName = ({church, location}) =>
   location ? `${church}, ${location}` : church;
 
-/**
- * Known churches for what is typed so far: names that start with it come first.
- * Once it is one of them, only that church's usual spelling is left to offer.
- */
+const lettersOf = (text) => foldText(text).replace(/[^\p{L}\p{M}\p{N}]/gu, '');
+
+/** The churches whose name or town holds what is typed, those that start with it first. */
+export function searchChurches(churches, typed) {
+  const positions = (place) => [
+    lettersOf(placeName(place)).indexOf(lettersOf(typed)),
+    churchKey(place).replace('|', '').indexOf(churchNameKey(typed)),
+  ];
+  const starting = [];
+  const holding = [];
+  for (const place of churches) {
+    const found = positions(place).filter((at) => at >= 0);
+    if (found.length) {
+      (found.includes(0) ? starting : holding).push(place);
+    }
+  }
+  return [...starting, ...holding];
+}
+
+/** Known churches for what is typed so far. Once it is one of them, only its usual spelling is left to offer. */
 export function suggestChurches(churches, typed) {
-  const start = nameKey(typed.church);
-  const typedKey = churchKey(typed);
-  const matches = churches
-    .map((place) => ({place, at: nameKey(placeName(place)).indexOf(start)}))
-    .filter(({at}) => at >= 0);
-  const same = matches.find(({place}) => churchKey(place) === typedKey)?.place;
+  const same = churches.find((place) => churchKey(place) === churchKey(typed));
   if (same) {
     return placeName(same) === placeName(typed) ? [] : [same];
   }
-  return [
-    ...matches.filter(({at}) => at === 0),
-    ...matches.filter(({at}) => at > 0),
-  ]
-    .slice(0, MOST_SUGGESTIONS)
-    .map(({place}) => place);
+  return searchChurches(churches, typed.church).slice(0, MOST_SUGGESTIONS);
 }
 
-/** The known churches that this could be: with no town yet, any of that name. */
-export function matchingChurches(churches, typed) {
-  const key = churchKey(typed);
-  if (!typed.church.trim()) {
-    return [];
-  }
-  return churches.filter(
-    (place) =>
-      churchKey(typed.location.trim() ? place : {...place, location: ''}) ===
-      key,
-  );
-}
+/** The known churches that this could be. */
+export const matchingChurches = (churches, typed) =>
+  churches.filter((place) => isSameChurch(place, typed));
 
 /** The town of the only known church with this name, or else `otherwise`. */
 export function townOf(churches, church, otherwise) {

@@ -2,7 +2,6 @@ import {t} from '../wording/index.js';
 import {
   isDate,
   isInOtherTimeZone,
-  isTime,
   localDateAndTime,
   startAt,
   startFromClock,
@@ -14,7 +13,7 @@ const FIRST_DATE = '1000-01-01';
 const LAST_DATE = '9998-12-31';
 // Saved together, so that an edit from another device cannot leave half of each.
 const PAIRED_FIELDS = [
-  ['starts_at', 'utc_offset_minutes'],
+  ['starts_at', 'utc_offset_minutes', 'is_time_unknown'],
   ['honorarium_minor', 'currency'],
 ];
 
@@ -64,7 +63,7 @@ export function toEngagement(values, {decimalSeparator, saved}) {
     decimalSeparator,
   });
   return {
-    ...startFromClock(values, keptOffset),
+    ...startFromClock({...values, offset: keptOffset}),
     sermon_id: values.sermon_id,
     church: values.church.trim(),
     location: values.location.trim(),
@@ -94,8 +93,3 @@ export function dateProblem(date) {
     ? null
     : t('engagements.form.badDate');
 }
-
-export const timeProblem = (time) =>
-  isTime(time)
-    ? null
-    : t('common.required', {field: t('engagements.form.time')});

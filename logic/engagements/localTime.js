@@ -25,9 +25,13 @@ export const formatEngagementDate = (engagement) =>
 export const formatEngagementMonth = (engagement) =>
   wallClock(engagement).format('MMMM YYYY');
 
-/** "Sun 3 Jan 2027, 10:30 AM", on the clock where it took place. */
+/** "Sun 3 Jan 2027, 10:30 AM", on the clock where it took place, or only the day. */
 export const formatEngagementStart = (engagement, uses24HourClock) =>
-  wallClock(engagement).format(`ddd ${DAY}, ${clockFormat(uses24HourClock)}`);
+  wallClock(engagement).format(
+    engagement.is_time_unknown
+      ? `ddd ${DAY}`
+      : `ddd ${DAY}, ${clockFormat(uses24HourClock)}`,
+  );
 
 /** "UTC-06:00" */
 export function formatUtcOffset(minutes) {
@@ -35,10 +39,13 @@ export function formatUtcOffset(minutes) {
   return `UTC${minutes < 0 ? '-' : '+'}${size}`;
 }
 
-/** `{date: 'YYYY-MM-DD', time: 'HH:mm'}` where the engagement took place. */
+/** `{date: 'YYYY-MM-DD', time: 'HH:mm'}` where the engagement took place. An unknown time is ''. */
 export function localDateAndTime(engagement) {
   const clock = wallClock(engagement);
-  return {date: clock.format(DATE_FIELD), time: clock.format(TIME_FIELD)};
+  return {
+    date: clock.format(DATE_FIELD),
+    time: engagement.is_time_unknown ? '' : clock.format(TIME_FIELD),
+  };
 }
 
 /** Sorts engagements by the clock where each took place, earliest first. */
@@ -47,25 +54,32 @@ export const byLocalStart = (one, other) =>
   Date.parse(other.starts_at) +
   (one.utc_offset_minutes - other.utc_offset_minutes) * 60_000;
 
+const offsetAt = (instant) =>
+  0 - Math.round(new Date(instant).getTimezoneOffset());
+
 /** An engagement's start for an instant on this device's clock. */
 export const startAt = (instant) => ({
   starts_at: new Date(instant).toISOString(),
-  utc_offset_minutes: Math.round(moment(instant).utcOffset()),
+  utc_offset_minutes: offsetAt(instant),
+  is_time_unknown: false,
 });
 
 export const isDate = (date) => moment.utc(date, DATE_FIELD, true).isValid();
-export const isTime = (time) => moment.utc(time, TIME_FIELD, true).isValid();
 
 /**
  * The start at which a clock `offset` minutes ahead of UTC shows this date and
- * time. With no offset, it is this device's on that date.
+ * time. With no offset, it is this device's on that date. With no time it is
+ * noon, which keeps it on that day in most time zones.
  */
-export function startFromClock({date, time}, offset) {
-  const text = `${date}T${time}`;
-  const minutes = offset ?? Math.round(moment(text).utcOffset());
+export function startFromClock({date, time, offset}) {
+  const text = `${date}T${time || '12:00'}`;
+  const minutes = offset ?? offsetAt(text);
   return {
-    starts_at: moment.utc(text).subtract(minutes, 'minutes').toISOString(),
+    starts_at: new Date(
+      Date.parse(`${text}Z`) - minutes * 60_000,
+    ).toISOString(),
     utc_offset_minutes: minutes,
+    is_time_unknown: !time,
   };
 }
 
@@ -76,5 +90,4 @@ export const isInOtherTimeZone = ({starts_at, utc_offset_minutes}) =>
 /** Any instant, as 'YYYY-MM-DD' on this device. */
 export const dayOf = (instant) => moment(instant).format(DATE_FIELD);
 
-/** The start for a day with no time: noon keeps it on that day in most time zones. */
-export const noonOn = (date) => startAt(new Date(`${date}T12:00:00`));
+export const noonOn = (date) => startFromClock({date});

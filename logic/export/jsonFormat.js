@@ -58,8 +58,8 @@ export const JSON_LISTS = {
       storage_path: storagePath(file),
     })),
   }),
-  engagements: only(`id sermon_id starts_at utc_offset_minutes church location
-    occasion honorarium_minor currency paid notes updated_at`),
+  engagements: only(`id sermon_id starts_at utc_offset_minutes is_time_unknown
+    church location occasion honorarium_minor currency paid notes updated_at`),
   themes: only('id name'),
   earlier_versions: (version) => ({
     ...versionHead(version),

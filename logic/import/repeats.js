@@ -1,6 +1,4 @@
-import {churchKey} from '../engagements/churchKey.js';
-
-const nameKey = (church) => churchKey({church, location: ''});
+import {isSameChurch} from '../engagements/sameChurch.js';
 
 /** The days that an entry may have been preached on: several while its date is unclear. */
 const daysOf = ({date, unclear_date}) =>
@@ -9,9 +7,7 @@ const daysOf = ({date, unclear_date}) =>
 // With no church named, it may be the same one.
 const isSamePreaching = (one, other) =>
   daysOf(one).some((day) => daysOf(other).includes(day)) &&
-  (!one.church ||
-    !other.church ||
-    nameKey(one.church) === nameKey(other.church));
+  (!one.church || !other.church || isSameChurch(one, other));
 
 /**
  * How each of a batch's entries stands to the others and to the library, as

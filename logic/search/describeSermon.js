@@ -1,4 +1,3 @@
-import {churchKey} from '../engagements/churchKey.js';
 import {findReferences, referenceSpan} from '../scripture/index.js';
 import {mainParts} from '../sermons/mainPassage.js';
 import {hasBegunBy, shownStatus} from '../sermons/status.js';
@@ -60,7 +59,6 @@ export function spanInBook(reference) {
 
 /** A sermon's facets are stored joined, so a filter is one substring test. */
 export const facet = (kind, name) => `\n${kind}:${facetKey(name)}\n`;
-export const churchFacet = (place) => facet('church', churchKey(place));
 
 const joinDistinct = (texts, separator) => [...new Set(texts)].join(separator);
 
@@ -86,7 +84,6 @@ export function describeSermon(sermon, now) {
       facets: joinDistinct(
         [
           facet('status', shownStatus(sermon.status, past.length)),
-          ...past.map(churchFacet),
           ...named(...FILTERED_FIELDS).map(({name, text}) => facet(name, text)),
         ],
         '',

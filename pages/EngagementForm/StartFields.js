@@ -3,10 +3,7 @@ import {Controller} from 'react-hook-form';
 import {Platform} from 'react-native';
 import DateTimeField from '../../components/device/DateTimeField.js';
 import BodyText from '../../components/text/BodyText.js';
-import {
-  dateProblem,
-  timeProblem,
-} from '../../logic/engagements/engagementForm.js';
+import {dateProblem} from '../../logic/engagements/engagementForm.js';
 import {
   formatUtcOffset,
   isInOtherTimeZone,
@@ -19,16 +16,17 @@ const Pair = Platform.OS === 'ios' ? Fragment : FieldPair;
 
 function StartFields(props) {
   const {control, saved} = props;
-  const picker = (name, problemOf) => (
+  const picker = (name, rules) => (
     <Controller
       control={control}
       name={name}
-      rules={{validate: (value) => problemOf(value) ?? true}}
+      rules={rules}
       render={({field, fieldState}) => (
         <DateTimeField
           testID={`engagementForm.${name}`}
           label={t(`engagements.form.${name}`)}
           mode={name}
+          clearable={name === 'time'}
           value={field.value}
           onChange={field.onChange}
           error={fieldState.error?.message}
@@ -39,8 +37,8 @@ function StartFields(props) {
   return (
     <>
       <Pair>
-        {picker('date', dateProblem)}
-        {picker('time', timeProblem)}
+        {picker('date', {validate: (date) => dateProblem(date) ?? true})}
+        {picker('time')}
       </Pair>
       {saved && isInOtherTimeZone(saved) && (
         <BodyText small tone="quiet">

@@ -4,10 +4,8 @@ import {
   readSermonBrief,
   recallChurch,
 } from '../../data/database/churchMemory.js';
-import {
-  listChurches,
-  readChurchCurrency,
-} from '../../data/database/engagements.js';
+import {listChurches} from '../../data/database/churches.js';
+import {readChurchCurrency} from '../../data/database/engagements.js';
 import {useLibraryQuery} from '../../data/store/libraryQueries.js';
 import {useSermonSearch} from '../../data/store/useSermonSearch.js';
 import {
@@ -81,8 +79,13 @@ export default function useChurchAndSermon(form) {
   const places = matchingChurches(churches, {church, location});
   useChurchDefaults(form, {churches, church, places});
   const memory = useLibraryQuery({
-    key: ['churchMemory', places, sermonId, engagementId],
-    read: (db) => recallChurch(db, {places, sermonId, exceptId: engagementId}),
+    key: ['churchMemory', church, location, sermonId, engagementId],
+    read: (db) =>
+      recallChurch(db, {
+        place: {church, location},
+        sermonId,
+        exceptId: engagementId,
+      }),
     enabled: places.length > 0,
   });
 

@@ -1,6 +1,6 @@
 import {TABLES} from '../../logic/contract/tables.js';
 import {placeName} from '../../logic/engagements/churches.js';
-import {churchKey} from '../../logic/engagements/churchKey.js';
+import {churchKey} from '../../logic/engagements/sameChurch.js';
 import {formatDate} from '../../logic/engagements/localTime.js';
 import {bookByCode, BOOKS} from '../../logic/scripture/index.js';
 import {t} from '../../logic/wording/index.js';

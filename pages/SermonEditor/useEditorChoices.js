@@ -1,4 +1,5 @@
-import {listChurches, listOccasions} from '../../data/database/engagements.js';
+import {listChurches} from '../../data/database/churches.js';
+import {listOccasions} from '../../data/database/engagements.js';
 import {listUsedValues} from '../../data/database/sermons.js';
 import {listThemeNames} from '../../data/database/themes.js';
 import {useLibraryQuery} from '../../data/store/libraryQueries.js';

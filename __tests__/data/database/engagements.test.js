@@ -1,8 +1,8 @@
 import {recallChurch} from '../../../data/database/churchMemory.js';
 import {deleteRows} from '../../../data/database/edits.js';
+import {listChurches} from '../../../data/database/churches.js';
 import {
   deleteEngagement,
-  listChurches,
   listEngagements,
   listOccasions,
   readEngagement,
@@ -88,7 +88,7 @@ test('an edit brings back an engagement deleted while it was typed', async () =>
 });
 
 describe('what a church has heard', () => {
-  const recall = (options) => recallChurch(db, {places: [leeds], ...options});
+  const recall = (options) => recallChurch(db, {place: leeds, ...options});
   const warnings = async (options) => describeRepeats(await recall(options));
   async function preach(when, sermon, fields) {
     const sermon_id = await putSermon(db, sermon);
@@ -119,7 +119,7 @@ describe('what a church has heard', () => {
       'This sermon is already booked at St Mary’s, Leeds for 2 Aug 2026.',
     ]);
     const york = {...leeds, location: 'York'};
-    expect(await warnings({sermonId, places: [york]})).toEqual([]);
+    expect(await warnings({sermonId, place: york})).toEqual([]);
   });
 
   test.each([

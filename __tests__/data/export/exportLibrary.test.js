@@ -6,6 +6,7 @@ import {exportLibrary} from '../../../data/export/exportLibrary.js';
 import {putEngagement, putSermon} from '../../../jest/ministry.js';
 import {openTestLibrary} from '../../../jest/sqlite.js';
 import {TABLES} from '../../../logic/contract/tables.js';
+import {JSON_LISTS} from '../../../logic/export/jsonFormat.js';
 import {parseReferences} from '../../../logic/scripture/index.js';
 
 const NOW = '2026-06-15T11:00:00.000Z';
@@ -108,6 +109,10 @@ test('the JSON export keeps to format 1, with live rows only', async () => {
   expect(file.name).toMatch(/^sermon-library-2026-06-1[56]\.json$/);
   expect(JSON.parse(file.text)).toEqual({
     ...fixture,
+    engagements: fixture.engagements.map((one) => ({
+      ...one,
+      is_time_unknown: false,
+    })),
     earlier_engagement_notes: [
       expect.objectContaining({engagement_id: 'first', notes: 'Rain.'}),
     ],
@@ -124,7 +129,7 @@ test('the JSON export leaves out no field but bookkeeping', () => {
     scripture_refs: sermon.references[0],
     attachments: sermon.attachments[0],
     themes: fixture.themes[0],
-    engagements: fixture.engagements[0],
+    engagements: JSON_LISTS.engagements({}),
     sermon_versions: fixture.earlier_versions[0],
     public_profiles: fixture.public_profile,
   };

@@ -196,9 +196,9 @@ test('dates become created dates, and past ones engagements at the given church'
     },
     {sermon_id: sermons[1].id, church: 'St Anne', location: 'York'},
   ]);
-  expect(engagements.map((one) => localDateAndTime(one).date)).toEqual([
-    '2019-03-04',
-    '2014-04-13',
+  expect(engagements.map((one) => localDateAndTime(one))).toEqual([
+    {date: '2019-03-04', time: ''},
+    {date: '2014-04-13', time: ''},
   ]);
   expect(sermons[1].title).toBe('Away');
   expect(

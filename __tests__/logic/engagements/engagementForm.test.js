@@ -73,6 +73,12 @@ test('an edit holds only what changed, and keeps the engagement’s offset', () 
   expect(edit({time: '22:00'})).toEqual({
     starts_at: '2026-01-01T04:00:00.000Z',
     utc_offset_minutes: -360,
+    is_time_unknown: false,
+  });
+  expect(edit({time: ''})).toEqual({
+    starts_at: '2025-12-31T18:00:00.000Z',
+    utc_offset_minutes: -360,
+    is_time_unknown: true,
   });
 });
 

@@ -104,11 +104,13 @@ async function withKnown(db, entries) {
   const imported = new Set(files.map(({file}) => file));
   const preachings = new Map([...sermons.values()].map(({id}) => [id, []]));
   const engagements = await db.all(
-    sql`SELECT sermon_id, starts_at, utc_offset_minutes, church FROM engagements
+    sql`SELECT sermon_id, starts_at, utc_offset_minutes, church, location FROM engagements
      WHERE deleted_at IS NULL AND sermon_id IN ${listed([...preachings.keys()])}`,
   );
-  for (const {sermon_id, church, ...start} of engagements) {
-    preachings.get(sermon_id).push({...localDateAndTime(start), church});
+  for (const {sermon_id, church, location, ...start} of engagements) {
+    preachings
+      .get(sermon_id)
+      .push({...localDateAndTime(start), church, location});
   }
   function knownOf(entry, {id, created_at}) {
     const own = preachings.get(id);

@@ -130,7 +130,7 @@ export const listFailures = (db, after) =>
 /** What sortOutRepeats needs of every entry that has a text. */
 export async function listTexts(db) {
   const rows = await db.all(
-    `SELECT number, file_name, fingerprint, preaching, date, unclear_date, church
+    `SELECT number, file_name, fingerprint, preaching, date, unclear_date, church, location
      FROM import_entries WHERE fingerprint IS NOT NULL ORDER BY is_aside, number`,
   );
   return rows.map(fromRow);

@@ -1,6 +1,7 @@
 import local from './002/local.js';
 import records from './002/records.js';
 import search from './002/search.js';
+import engagements from './003/engagements.js';
 import scripture from './003/scripture.js';
 import imports from './003/imports.js';
 import rankedSearch from './003/search.js';
@@ -11,5 +12,5 @@ export const MIGRATIONS = [
   // The first version that was released is 2.
   [],
   [...records, ...search, ...local],
-  [...sync, ...rankedSearch, ...scripture, ...imports],
+  [...sync, ...rankedSearch, ...scripture, ...imports, ...engagements],
 ];

@@ -1,5 +1,6 @@
 import {facetKey} from '../../../logic/search/foldText.js';
-import {listChurches, listOccasions} from '../engagements.js';
+import {listChurches} from '../churches.js';
+import {listOccasions} from '../engagements.js';
 
 const NAMES_IN_USE = `
   SELECT 'theme' AS kind, name FROM themes theme WHERE deleted_at IS NULL AND EXISTS

@@ -1,11 +1,9 @@
 import {isDate, startFromClock} from '../../../logic/engagements/localTime.js';
 import {BOOKS} from '../../../logic/scripture/index.js';
-import {
-  churchFacet,
-  facet,
-  spanInBook,
-} from '../../../logic/search/describeSermon.js';
+import {facet, spanInBook} from '../../../logic/search/describeSermon.js';
 import {textQuery} from '../../../logic/search/searchForms.js';
+import {atChurch} from '../churches.js';
+import {hasBegun} from '../preached.js';
 import {allOf, anyOf, raw, sql} from '../sql.js';
 
 // Every condition here is on a row of `sermon_list`.
@@ -105,7 +103,11 @@ const rankOf = ({terms, saints}) =>
     WHEN in_fields AND ${allOf(terms.slice(1).map(inFields))}
     THEN iif(${allOf(terms.map(inHeading))}, 1, 2) ELSE 3 END`;
 
-function passing({filters, isSearch}) {
+const unheardAt = async (db, place) =>
+  sql`number NOT IN (SELECT s.number FROM engagements e JOIN sermons s ON s.id = e.sermon_id
+    WHERE e.deleted_at IS NULL AND ${hasBegun(db)} AND ${await atChurch(db, place)})`;
+
+async function passing(db, {filters, isSearch}) {
   const {from, to, notPreachedAt} = filters;
   return allOf([
     !isSearch && sql`NOT is_archived`,
@@ -113,7 +115,7 @@ function passing({filters, isSearch}) {
       (kind) =>
         filters[kind] && sql`instr(facets, ${facet(kind, filters[kind])})`,
     ),
-    notPreachedAt && sql`NOT instr(facets, ${churchFacet(notPreachedAt)})`,
+    notPreachedAt && (await unheardAt(db, notPreachedAt)),
     (from || to) && withinDates({from, to}),
   ]);
 }
@@ -129,7 +131,7 @@ export async function rankSermons(db, search, {start = 0, limit = -1} = {}) {
     sql`WITH matches AS ${raw(search.isSearch ? 'MATERIALIZED' : '')}
       (SELECT number, recency, ${key ?? 0} AS sort_key
        FROM (${rowsHaving(rarest)})
-       WHERE ${passing(search)} AND ${allOf(others.map(anywhere))})
+       WHERE ${await passing(db, search)} AND ${allOf(others.map(anywhere))})
      SELECT number, ${search.isSearch ? sql`(SELECT count(*) FROM matches)` : null} AS count
      FROM matches ORDER BY ${raw(key ? 'sort_key,' : '')} recency DESC, number DESC
      LIMIT ${limit} OFFSET ${start}`,
