@@ -1,3 +1,4 @@
+import {latin1toString} from '@exodus/bytes/single-byte.js';
 import {LIMITS} from '../../contract/limits.js';
 import {extensionOf, manuscriptTooLong} from '../fileKinds.js';
 import {importError, tooManyBytes} from '../importError.js';
@@ -83,7 +84,7 @@ export function checkFile({name, size}) {
 
 /** What a file holds, whatever it is `named`: many a ".doc" is RTF or a web page. */
 export function formatOf(bytes, named) {
-  const start = String.fromCharCode(...bytes.subarray(0, 100));
+  const start = latin1toString(bytes.subarray(0, 100));
   const found = findFormat(({signature}) => signature?.test(start)) ?? named;
   // Both are ZIPs, and not every .odt says at its start that it is one.
   return found === 'word' && named === 'odt' ? named : found;

@@ -1,9 +1,11 @@
 import {normalizeEncoding} from '@exodus/bytes/encoding.js';
+import {latin1toString} from '@exodus/bytes/single-byte.js';
 import {Parser} from 'htmlparser2';
 import {createPause} from '../createPause.js';
 import {decodeText} from '../decodeText.js';
 import {importError} from '../importError.js';
-import {COUNTING, DEEPEST_LEVEL, spellNumber} from './shared/listMarkers.js';
+import {collapseSpaces} from './shared/createParagraph.js';
+import {COUNTING, asLevel, spellNumber} from './shared/listMarkers.js';
 
 const STEP = 32 * 1024;
 const DEEPEST_NESTING = 5000;
@@ -67,7 +69,7 @@ function readClasses(sheet, classes) {
 }
 
 function decodePage(bytes, encoding) {
-  const start = String.fromCharCode(...bytes.subarray(0, 2048));
+  const start = latin1toString(bytes.subarray(0, 2048));
   const label = /<(?:meta[^>]*charset|\?xml[^>]*encoding)=["']?([\w-]+)/i.exec(
     start,
   )?.[1];
@@ -127,7 +129,7 @@ function createHandlers(writer, hasMain) {
   }
 
   function openList(attributes, isOrdered) {
-    setFormat({level: Math.min(place.format.level + 1, DEEPEST_LEVEL)});
+    setFormat({level: asLevel(place.format.level + 1)});
     const start = parseInt(attributes.start, 10);
     place.list = isOrdered && {
       next: Number.isNaN(start) ? 1 : start,
@@ -143,9 +145,7 @@ function createHandlers(writer, hasMain) {
   const elements = new Map(
     Object.entries({
       title: () =>
-        gather((text) =>
-          writer.setProperty('title', text.replace(/\s+/g, ' ')),
-        ),
+        gather((text) => writer.setProperty('title', collapseSpaces(text))),
       style: () => gather((sheet) => readClasses(sheet, classes)),
       meta({name, property, content}) {
         const key = META.get((name ?? property)?.toLowerCase());
@@ -239,9 +239,7 @@ function createHandlers(writer, hasMain) {
       if (place.sink) {
         place.sink.push(source);
       } else if (!place.isUnseen) {
-        const spaced = place.keepsSpaces
-          ? source
-          : source.replace(/[ \t\r\n\f]{2,}|[\t\r\n\f]/g, ' ');
+        const spaced = place.keepsSpaces ? source : collapseSpaces(source);
         const text =
           isAfterSpace && !place.keepsSpaces && spaced[0] === ' '
             ? spaced.slice(1)

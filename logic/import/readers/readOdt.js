@@ -1,7 +1,8 @@
 import {importError} from '../importError.js';
+import {collapseSpaces} from './shared/createParagraph.js';
 import {formatOfStyle} from './shared/createWriter.js';
 import {inheritStyles} from './shared/inheritStyles.js';
-import {COUNTING, DEEPEST_LEVEL, nextMarker} from './shared/listMarkers.js';
+import {COUNTING, asLevel, nextMarker} from './shared/listMarkers.js';
 import {define, openPackage, skip} from './shared/openPackage.js';
 
 const CONTENT = /^content\.xml$/;
@@ -16,7 +17,7 @@ const LOOKS = [
   ['font-name', 'font', (value) => value.replace(/^(Symbol)\d+$/, '$1')],
 ];
 
-const levelOf = (value) => Math.max(0, Math.min(value - 1 || 0, DEEPEST_LEVEL));
+const levelOf = (value) => asLevel(value - 1);
 
 function readLevel(attribute) {
   const level = levelOf(attribute('level'));
@@ -130,7 +131,7 @@ function textElements(writer, styleOf, listStyles) {
     },
     list(attribute) {
       if (place.level >= 0) {
-        return within({level: Math.min(place.level + 1, DEEPEST_LEVEL)});
+        return within({level: asLevel(place.level + 1)});
       }
       const style = attribute('style-name');
       const earlier =
@@ -170,7 +171,7 @@ function textElements(writer, styleOf, listStyles) {
 
   return {
     elements,
-    onText: (text) => write(text.replace(/[ \t\r\n]{2,}|[\t\r\n]/g, ' ')),
+    onText: (text) => write(collapseSpaces(text)),
   };
 }
 

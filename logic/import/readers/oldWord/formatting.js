@@ -1,6 +1,6 @@
 import {formatOfStyle} from '../shared/createWriter.js';
 import {inheritStyles} from '../shared/inheritStyles.js';
-import {DEEPEST_LEVEL} from '../shared/listMarkers.js';
+import {LEVEL_COUNT} from '../shared/listMarkers.js';
 import {times} from './compoundFile.js';
 
 // The codes and offsets are those of Microsoft's [MS-DOC], whose names are in brackets.
@@ -195,7 +195,7 @@ export function readLists({table, part}) {
     times(table.u16(definitions.at), (index) => {
       const entry = definitions.at + 2 + index * 28;
       const hasOneLevel = table.u8(entry + 26) % 2;
-      const levels = times(hasOneLevel ? 1 : DEEPEST_LEVEL + 1, readLevel);
+      const levels = times(hasOneLevel ? 1 : LEVEL_COUNT, readLevel);
       return [table.u32(entry), {levels, counts: []}];
     }),
   );

@@ -3,7 +3,7 @@ import {createPause} from '../../createPause.js';
 import {manuscriptTooLong} from '../../fileKinds.js';
 import {importError} from '../../importError.js';
 import {decodeCodePage} from '../shared/codePages.js';
-import {DEEPEST_LEVEL, nextMarker} from '../shared/listMarkers.js';
+import {asLevel, nextMarker} from '../shared/listMarkers.js';
 import {openCompoundFile, readSummary, times} from './compoundFile.js';
 import {
   findPlace,
@@ -164,7 +164,7 @@ function createStoryReader(file, writer) {
 
   function endParagraph(format, mark) {
     const list = mark !== '\f' && lists[format.list - 1];
-    const level = Math.min(format.level ?? 0, DEEPEST_LEVEL);
+    const level = asLevel(format.level);
     if (format.endsRow || (mark === '\x07' && format.isStoredApart)) {
       writer.endRow();
       return;
@@ -222,9 +222,11 @@ export async function read(bytes, writer) {
   const {body, boxes, headers, headerBoxes, comments} = file.stories;
   const {readStory, markedNotes} = createStoryReader(file, writer);
   async function readApart(story, kind, number) {
-    writer.enter(kind, number);
-    await readStory(story);
-    writer.leave();
+    if (story.from < story.to) {
+      writer.enter(kind, number);
+      await readStory(story);
+      writer.leave();
+    }
   }
 
   await readStory(body);

@@ -24,7 +24,7 @@ function checkStreams(streams) {
     }
   }
   for (const {data} of streams.filter((one) => one instanceof PdfStream)) {
-    const inflater = new Inflate();
+    const inflater = new Inflate({chunkSize: 8192});
     inflater.onData = take;
     inflater.push(data);
     if (NOT_DEFLATED.test(inflater.msg)) {

@@ -1,6 +1,6 @@
 import {readableText} from '../shared/createParagraph.js';
 import {formatOfStyle} from '../shared/createWriter.js';
-import {DEEPEST_LEVEL} from '../shared/listMarkers.js';
+import {asLevel} from '../shared/listMarkers.js';
 import {scanRtf} from './scanRtf.js';
 
 // The words are those of Microsoft's RTF specification, version 1.9.1.
@@ -209,7 +209,7 @@ function textWords(file, writer, write) {
     s: (group, style) => setFormat(group, {style}),
     ilvl: (group, level) =>
       setFormat(group, {
-        level: Math.max(0, Math.min(level || 0, DEEPEST_LEVEL)),
+        level: asLevel(level),
       }),
     intbl: (group) => setFormat(group, {isInTable: true}),
     dropcapli: (group) => setFormat(group, {isDropCap: true}),

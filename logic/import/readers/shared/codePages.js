@@ -1,4 +1,5 @@
 import {normalizeEncoding, TextDecoder} from '@exodus/bytes/encoding.js';
+import memoize from 'lodash.memoize';
 
 const NAMES = {
   932: 'shift_jis',
@@ -10,8 +11,12 @@ const NAMES = {
   65001: 'utf-8',
 };
 
+const decoderFor = memoize(
+  (page) =>
+    new TextDecoder(
+      NAMES[page] ?? normalizeEncoding(`windows-${page}`) ?? 'windows-1252',
+    ),
+);
+
 /** Text in one of Windows's numbered code pages. */
-export const decodeCodePage = (bytes, page) =>
-  new TextDecoder(
-    NAMES[page] ?? normalizeEncoding(`windows-${page}`) ?? 'windows-1252',
-  ).decode(bytes);
+export const decodeCodePage = (bytes, page) => decoderFor(page).decode(bytes);

@@ -28,6 +28,14 @@ export const readableText = (text, font) =>
     : text
   ).replace(TYPESETTING, plainLetters);
 
+const LOOSE_SPACES = ['\n', '  ', '\t', '\r'];
+
+/** In HTML and OpenDocument, any run of white space shows as one space. */
+export const collapseSpaces = (text) =>
+  LOOSE_SPACES.some((space) => text.includes(space))
+    ? text.replace(/[ \t\r\n]+/g, ' ')
+    : text;
+
 function extend(ranges, from, to) {
   const last = ranges[ranges.length - 1];
   if (last?.[1] === from) {

@@ -15,7 +15,11 @@ const NUMERALS = Object.entries({
 });
 const LARGEST_SPELLED = 3999;
 
-export const DEEPEST_LEVEL = 8;
+export const LEVEL_COUNT = 9;
+
+/** Any stored value as a list's level, from 0. */
+export const asLevel = (value) =>
+  Math.max(0, Math.min(parseInt(value, 10) || 0, LEVEL_COUNT - 1));
 
 /** Word's names for the ways of counting that ODT and HTML name by their first number. */
 export const COUNTING = new Map([

@@ -3,10 +3,11 @@ import {plainText} from '../../../manuscript/readBlocks.js';
 // Scripts that put spaces between words.
 const IN_WORD = /[0-9A-Za-zÀ-ÖØ-öø-\u05F2\u1E00-\u1FFC]/;
 const READABLE = /[\p{L}\p{N}\p{M}]/u;
-const MAY_BE_MARKUP = /[*_`\\]|\]\(|<\S+[:@]\S+>/;
+// Looking for each in turn is several times as fast as one pattern.
+const MARKUP_SIGNS = ['*', '_', '`', '\\', '](', '<'];
 const MARKUP = /[*_`\\[<]/g;
 const LONGEST_TRIED = 2000;
-const BLOCK_MARK = /^([ \t]*)(#{1,6}(?!\S)|>|~~~)/gm;
+const BLOCK_MARK = /^([ \t]*)(#{1,6}(?!\S)|>|~~~)/;
 const UNDERLINE = /(\S[ \t]*\n[ \t]*)([-=]+[ \t]*)$/gm;
 
 const isInWord = (character = '') => IN_WORD.test(character);
@@ -115,7 +116,7 @@ const escaped = (piece) => piece.replace(MARKUP, '\\$&');
 function markInline(paragraph) {
   const {text, bold, italic} = paragraph;
   const marks = bold.length || italic.length ? placeMarks(paragraph) : [];
-  const hasTypedMarks = MAY_BE_MARKUP.test(text);
+  const hasTypedMarks = MARKUP_SIGNS.some((sign) => text.includes(sign));
   const isDoubtful = hasTypedMarks || (bold.length && italic.length);
   if (!isDoubtful || text.length > LONGEST_TRIED) {
     return withMarks(text, marks, hasTypedMarks ? escaped : asTyped);
@@ -136,6 +137,9 @@ function markInline(paragraph) {
  * of `text`. Typed marks get a backslash only if the paragraph would otherwise show wrong.
  */
 export function markText(paragraph) {
-  const safe = markInline(paragraph).replace(BLOCK_MARK, '$1\\$2');
-  return safe.includes('\n') ? safe.replace(UNDERLINE, '$1\\$2') : safe;
+  const lines = markInline(paragraph).split('\n');
+  const safe = lines
+    .map((line) => line.replace(BLOCK_MARK, '$1\\$2'))
+    .join('\n');
+  return lines.length > 1 ? safe.replace(UNDERLINE, '$1\\$2') : safe;
 }

@@ -1,12 +1,9 @@
 import {formatOfStyle} from '../shared/createWriter.js';
 import {inheritStyles} from '../shared/inheritStyles.js';
-import {DEEPEST_LEVEL} from '../shared/listMarkers.js';
+import {asLevel} from '../shared/listMarkers.js';
 import {define, skip} from '../shared/openPackage.js';
 
 const OFF = ['0', 'false', 'off'];
-
-const levelOf = (value) =>
-  Math.max(0, Math.min(parseInt(value, 10) || 0, DEEPEST_LEVEL));
 
 /** Handlers for formatting, in a style or in the text. They fill in `target.look` and `target.format`. */
 export function formattingElements(target) {
@@ -32,7 +29,7 @@ export function formattingElements(target) {
       target.format.list = attribute('val');
     },
     ilvl(attribute) {
-      target.format.level = levelOf(attribute('val'));
+      target.format.level = asLevel(attribute('val'));
     },
     // These hold the formatting from before a tracked change.
     rPrChange: skip,
@@ -96,14 +93,14 @@ export async function readLists(parts) {
       list.counts = named.counts;
     },
     lvlOverride(attribute) {
-      overridden = levelOf(attribute('ilvl'));
+      overridden = asLevel(attribute('ilvl'));
     },
     startOverride(attribute) {
       list.restarts[overridden] = Number(attribute('val'));
     },
     lvl(attribute) {
       level = {format: 'decimal'};
-      list.levels[levelOf(attribute('ilvl'))] = level;
+      list.levels[asLevel(attribute('ilvl'))] = level;
     },
     start(attribute) {
       level.start = Number(attribute('val'));

@@ -140,7 +140,7 @@ function textElements(writer, {styleOf, lists}) {
     if (state.isText && ruby !== null) {
       ruby = (ruby + text).slice(0, 100);
     } else if (state.isText) {
-      write(text.replace(/\r?\n/g, ' '));
+      write(text.includes('\n') ? text.replace(/\r?\n/g, ' ') : text);
     }
   }
   return {elements, onText};
