@@ -1,3 +1,4 @@
+import {readFileSync} from 'node:fs';
 import {makeDocx, makeZip, wordParagraph} from '../jest/importFiles.js';
 import {
   chooseFile,
@@ -81,4 +82,20 @@ test('a ZIP imports, is searchable, reaches a second device, and adds nothing a 
   await signIn(tablet, account);
   await syncNow(tablet);
   expect(await searchTitles(tablet, 'Psalm 119:105')).toEqual(['Song 119']);
+});
+
+test('every format is read with no connection, though its reader was never used', async () => {
+  const {page} = await openImport();
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await page.context().setOffline(true);
+  const files = ['docx', 'doc', 'rtf', 'odt', 'html', 'pdf'].map(
+    (extension) => [
+      `sermon.${extension}`,
+      readFileSync(`__tests__/fixtures/formats/sermon.${extension}`),
+    ],
+  );
+  await pickZip(page, Object.fromEntries(files));
+  await page.getByText('Bread for the Road', {exact: true}).nth(5).waitFor();
+  expect(await control(page, 'See why').count()).toBe(0);
 });
