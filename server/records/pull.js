@@ -80,7 +80,7 @@ async function readPage(db, ownerId, {since, skip, maxBytes, preview, count}) {
   const has_more = page.length < next.length;
 
   const previewed =
-    preview && has_more ? await readPreview(db, records, maxBytes) : [];
+    preview && has_more ? await readPreview(db, records, 2 * maxBytes) : [];
   if (previewed.length) {
     return {changes: previewed, last_pulled_at: START_OF_TIME, has_more};
   }
