@@ -10,6 +10,9 @@ import {TABLES} from '../logic/contract/tables.js';
 import {openNodeConnection} from './sqlite.js';
 import {PASSWORD} from './testServer.js';
 
+export const noSignal = () =>
+  Promise.reject(new TypeError('Network request failed'));
+
 /** Tokens of its own for one more device of `user`, on a server in this process. */
 export async function signInAgain({app}, {email}) {
   const body = {email, password: PASSWORD};

@@ -1,6 +1,5 @@
 // Set-up shared by the tests of sync: one account on the real server, on a clock that tests move.
-import {openDevice, signInAgain} from './syncDevice.js';
-import {noSignal} from './simulation/faults.js';
+import {noSignal, openDevice, signInAgain} from './syncDevice.js';
 import {startTestServer} from './testServer.js';
 
 export const [SECOND, HOUR, DAY] = [1, 3600, 86_400].map(

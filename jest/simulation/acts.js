@@ -1,7 +1,10 @@
 import {ensureThemes} from '../../data/database/addSermons.js';
 import {saveRows} from '../../data/database/edits.js';
 import {sql} from '../../data/database/sql.js';
+import {saveProfile} from '../../data/database/profile.js';
 import {themeLinkId} from '../../logic/contract/ids.js';
+import {TABLES, traitsOf, versionsFor} from '../../logic/contract/tables.js';
+import {FIELDS_AT} from './ages.js';
 
 export const SLUG = 'simulated';
 const WRITTEN_FIELDS = ['title', 'manuscript', 'notes'];
@@ -19,6 +22,68 @@ const onSermon = (act) => async (world, device, step) => {
   );
   return sermon && act({...world, device, sermon, choice: step.choice});
 };
+
+const ID_FIELD = TABLES.sermons.id.pattern;
+
+/** A value that fits a field's schema, and differs for each `number` where the field allows. */
+function valueFor({type, pattern, minimum, maximum, enum: choices}, number) {
+  const kind = [type].flat()[0];
+  if (choices || kind === 'boolean') {
+    // Archiving would change a second field.
+    const values = choices?.filter((one) => one !== 'archived');
+    return choose(values ?? [true, false], number);
+  }
+  if (kind === 'integer') {
+    return Math.min(maximum, minimum + (number % 150));
+  }
+  const letters = [number % 26, Math.floor(number / 26) % 26, 0].map(
+    (place) => 65 + place,
+  );
+  return [
+    `v${number}`,
+    String.fromCharCode(...letters),
+    new Date(number).toISOString(),
+  ].find((value) => new RegExp(pattern ?? '').test(value));
+}
+
+/** The fields that no other act is in charge of. */
+const plainFields = (device, table) =>
+  FIELDS_AT[device.age][table].filter(
+    (name) =>
+      TABLES[table][name].pattern !== ID_FIELD &&
+      !['deleted_at', 'slug', traitsOf(table).publicFlag].includes(name),
+  );
+
+// The server writes versions, and may write one again.
+const tablesOn = (device) =>
+  Object.keys(FIELDS_AT[device.age]).filter((table) => !traitsOf(table).keeps);
+
+async function editField({oracle}, device, table, row, name) {
+  const isKept = versionsFor(table)?.texts.includes(name);
+  const value = isKept
+    ? oracle.newText()
+    : valueFor(TABLES[table][name], oracle.newNumber());
+  if (value !== row[name]) {
+    await device.save(table, {id: row.id, [name]: value});
+  }
+  if (isKept) {
+    oracle.saved(value, row[name]);
+  }
+}
+
+/** An act on any live row of the tables that `tablesFor(device)` gives. */
+const onRow = (tablesFor, act) => async (world, device, step) => {
+  const held = await device.connection.peekAll();
+  const tables = tablesFor(device).filter((table) => held[table].some(isLive));
+  const table = choose(tables, step.target);
+  const row = table && choose(held[table].filter(isLive), step.choice);
+  return row && act(world, device, table, row, step);
+};
+
+function editSomeField(world, device, table, row, {choice, target}) {
+  const name = choose(plainFields(device, table), choice + 12 * target);
+  return name && editField(world, device, table, row, name);
+}
 
 /** What a preacher can do on a device. Each act tells the oracle once it is saved. */
 export const ACTS = {
@@ -40,6 +105,49 @@ export const ACTS = {
     oracle.saved(text, sermon[field]);
     return {id: sermon.id, field, text};
   }),
+
+  editAnyField: onRow(tablesOn, editSomeField),
+
+  // These few are edited often enough to meet, and the last is the newest field.
+  editSermonField: onSermon(({device, sermon, choice, ...world}) => {
+    const names = [
+      'status',
+      'created_at',
+      FIELDS_AT[device.age].sermons.at(-1),
+    ];
+    return editField(world, device, 'sermons', sermon, choose(names, choice));
+  }),
+
+  writeNotes: onRow(
+    () => ['engagements'],
+    (world, device, table, row) =>
+      editField(world, device, table, row, 'notes'),
+  ),
+
+  async writeBio({oracle}, device) {
+    const before = await device.row('public_profiles', device.db.ownerId);
+    const bio = oracle.newText();
+    await saveProfile(device.db, {bio}, {...before, slug: SLUG});
+    oracle.saved(bio, before?.bio);
+  },
+
+  addAnyRow: onSermon(({oracle, device, sermon, choice, nextId}) => {
+    const tables = tablesOn(device).filter((table) => TABLES[table].sermon_id);
+    const table = choose(tables.reverse(), choice % 3 ? 0 : choice / 3);
+    const required = Object.entries(TABLES[table])
+      .filter(([, field]) => !('default' in field))
+      .map(([name, field]) => [name, valueFor(field, oracle.newNumber())]);
+    return device.save(table, {
+      ...Object.fromEntries(required),
+      id: nextId(),
+      sermon_id: sermon.id,
+    });
+  }),
+
+  deleteAnyRow: onRow(
+    (device) => tablesOn(device).filter((table) => !traitsOf(table).publicFlag),
+    (world, device, table, row) => device.remove(table, row.id),
+  ),
 
   changeStatus: onSermon(({device, sermon}) =>
     device.save('sermons', {
@@ -74,7 +182,7 @@ export const ACTS = {
   async toggleProfile({oracle}, device) {
     const id = device.db.ownerId;
     const enabled = !(await device.row('public_profiles', id))?.enabled;
-    await device.save('public_profiles', {id, slug: SLUG, enabled});
+    await saveProfile(device.db, {enabled}, {slug: SLUG});
     oracle.setPublic(
       device,
       await device.connection.peek('public_profiles', id),
@@ -137,12 +245,17 @@ export const ACTS = {
     }),
   ),
 
-  book: onSermon(({device, sermon, choice}) =>
-    device.save('engagements', {
-      id: `engagement-${choice % 2}`,
-      sermon_id: sermon.id,
-      starts_at: today(device),
-      church: `Church ${choice}`,
-    }),
-  ),
+  // Devices that book at once make the same row.
+  book: onSermon(async ({device, sermon, choice}) => {
+    const id = `engagement-${choice % 2}`;
+    return (
+      !(await device.row('engagements', id)) &&
+      device.save('engagements', {
+        id,
+        sermon_id: sermon.id,
+        starts_at: today(device),
+        church: `Church ${choice}`,
+      })
+    );
+  }),
 };

@@ -1,51 +1,14 @@
-import {openNodeConnection} from '../sqlite.js';
+import {noSignal} from '../syncDevice.js';
+import {answerBetween, requestBetween} from './ages.js';
 
 const SMALL_PULL = 'max_bytes=700';
 const SMALL_PUSH_ROWS = 2;
 
-export const noSignal = () =>
-  Promise.reject(new TypeError('Network request failed'));
 const tooLarge = {
   ok: false,
   status: 413,
   text: async () => '<html>Too large',
 };
-
-/** SQLite that can stop dead, as when the app is killed, and keep only what was committed. */
-export function openCrashingConnection() {
-  const connection = openNodeConnection();
-  let statementsLeft = Infinity;
-  return {
-    close: connection.close,
-    execute: (sql, values) =>
-      (statementsLeft -= 1) < 0
-        ? Promise.reject(new Error('The app was killed'))
-        : connection.execute(sql, values),
-    /** Reads a row for the oracle, which no crash may interrupt. */
-    peek: async (table, id) =>
-      (await connection.execute(`SELECT * FROM ${table} WHERE id = ?`, [id]))
-        .rows[0],
-    crashAfter(statements) {
-      statementsLeft = statements;
-    },
-    /** Empties the library. The connection is kept for its prepared statements. */
-    async wipe() {
-      const {rows} = await connection.execute('PRAGMA main.table_list');
-      const tables = rows.filter(
-        ({type, name}) => type === 'table' && !name.startsWith('sqlite_'),
-      );
-      // The second pass clears what the first one's triggers wrote.
-      for (const {name} of [...tables, ...tables]) {
-        await connection.execute(`DELETE FROM ${name}`);
-      }
-    },
-    async recover() {
-      statementsLeft = Infinity;
-      // This fails when no transaction was open.
-      await connection.execute('ROLLBACK').catch(() => {});
-    },
-  };
-}
 
 const NETWORK_FAULTS = {
   loseRequest: noSignal,
@@ -88,11 +51,16 @@ export function faultyNetwork(world, device, {fault, hasSmallPages}) {
     const url =
       server.url +
       (hasSmallPages ? path.replace(/max_bytes=\d+/, SMALL_PULL) : path);
+    const {age} = device;
     const deliver = async () => {
-      await oracle.serverGets(device, request.body ?? '', () =>
-        readPublicIds(server),
+      const ages = [age, server.age];
+      const body = requestBetween(ages, request.body);
+      await oracle.serverGets(device, body ?? '', () => readPublicIds(server));
+      world.fields.serverGets(device, JSON.parse(body ?? '{}').changes ?? []);
+      return answerBetween(
+        ages,
+        await server.transport(url, {...request, body}),
       );
-      return server.transport(url, request);
     };
     const strikes =
       path.startsWith('/sync') && (requests += 1) === fault?.at + 1;
@@ -101,6 +69,9 @@ export function faultyNetwork(world, device, {fault, hasSmallPages}) {
       ? misbehave(deliver, world, fault)
       : deliver());
     oracle.deviceHeard(device);
+    if (answer.ok && path.startsWith('/sync')) {
+      device.corrected = {at: world.clock.now, skewMs: device.skewMs};
+    }
     return answer;
   }
 

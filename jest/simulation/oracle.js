@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {LIMITS} from '../../logic/contract/limits.js';
+import {tablesWhere, traitsOf} from '../../logic/contract/tables.js';
 
 const KEPT_MS = LIMITS.daysBeforePurge * 24 * 60 * 60 * 1000;
 
@@ -20,6 +21,7 @@ export function createOracle(now) {
 
   return {
     newText: () => `<${tick()}>`,
+    newNumber: tick,
     saved(text, replacedText) {
       owed.add(text);
       excused.add(replacedText);
@@ -76,16 +78,14 @@ export function createOracle(now) {
     /** A purge may take only the text of deleted sermons, 30 days after it arrived. */
     checkPurge(before, after) {
       const live = new Set(
-        before
-          .filter(({table, row}) => table === 'sermons' && !row.deleted_at)
-          .map(({row}) => row.id),
+        before.filter(({row}) => !row.deleted_at).map(({row}) => row.id),
       );
       const left = textsIn(after);
-      for (const {row} of before) {
+      for (const {table, row} of before) {
         for (const text of [...textsIn(row)].filter((one) => !left.has(one))) {
           assert(
-            !live.has(row.sermon_id ?? row.id),
-            `${text} was purged from a live sermon`,
+            !live.has(row[traitsOf(table).partOf?.[1] ?? 'id']),
+            `${text} was purged from a live row`,
           );
           assert(
             excused.has(text) || now() - arrivals.get(text) >= KEPT_MS,
@@ -96,11 +96,14 @@ export function createOracle(now) {
       }
     },
 
-    checkNothingIsLost({sermons, sermon_versions}) {
-      const reachable = sermon_versions.filter(({sermon_id}) =>
-        sermons.some(({id}) => id === sermon_id),
-      );
-      const found = textsIn([sermons, reachable]);
+    checkNothingIsLost(library) {
+      const reachable = tablesWhere(({keeps}) => keeps).map((table) => {
+        const [parent, field] = traitsOf(table).partOf;
+        const isHeld = (version) =>
+          library[parent].some(({id}) => id === version[field]);
+        return [library[parent], library[table].filter(isHeld)];
+      });
+      const found = textsIn(reachable);
       const lost = [...owed].filter(
         (text) => !found.has(text) && !excused.has(text),
       );

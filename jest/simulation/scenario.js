@@ -17,7 +17,9 @@ const act = (...names) =>
   });
 
 const anyAct = weighted(
-  [10, act('write')],
+  [8, act('write')],
+  [12, act('editAnyField', 'editSermonField')],
+  [3, act('addAnyRow', 'deleteAnyRow', 'writeNotes', 'writeBio')],
   [5, act('togglePublic', 'toggleDeleted')],
   [4, act('create', 'changeStatus', 'toggleProfile', 'reviewVersion')],
   [2, act('toggleTheme', 'toggleReference', 'attach', 'book')],
@@ -74,16 +76,32 @@ const anyStep = weighted(
       ms: fc.integer({min: -9, max: 9}).map((days) => days * DAY_MS),
     }),
   ],
+  [3, step('mendClocks')],
   [2, step('backUp')],
   [2, step('restore', {choice: pick})],
+  [1, step('loseServer')],
+  [2, step('upgradeDevice', {device: pick})],
+  [1, step('upgradeServer')],
 );
 
 /** One run: how many devices there are, and what happens to them in order. */
 export const scenario = fc.record({
   devices: fc.integer({min: 3, max: 4}),
+  ages: fc.array(
+    fc.constantFrom(
+      'newest',
+      'newest',
+      'newest',
+      'newest',
+      'older',
+      'wholeRow',
+    ),
+    {minLength: 4, maxLength: 4},
+  ),
+  serverAge: fc.constantFrom('newest', 'newest', 'older'),
   sermons: fc.integer({min: 1, max: 2}),
   steps: fc.array(anyStep, {maxLength: 70, size: 'max'}),
   // With time standing still, edits tie as often as they can.
-  msPerStep: fc.constantFrom(0, 50, 50),
+  msPerStep: fc.constantFrom(0, 50, 1000),
   lastWriter: pick,
 });

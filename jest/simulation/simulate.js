@@ -1,3 +1,4 @@
+import './nextRelease.js';
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import {signInAgain} from '../syncDevice.js';
@@ -14,8 +15,8 @@ const plain = (value) => JSON.parse(JSON.stringify(value ?? null));
 const assertSame = (actual, expected, message) =>
   assert.deepEqual(plain(actual), plain(expected), message);
 
-/** Syncs every device, without faults, until a round has sent nothing. Gives their one library. */
-async function settleDown(world) {
+/** Syncs every device, without faults, until a round has sent nothing. */
+async function syncUntilQuiet(world) {
   const {devices, server} = world;
   const lastStamp = async () =>
     (
@@ -36,6 +37,12 @@ async function settleDown(world) {
     stamp = await lastStamp();
     quietSyncs = stamp === before ? quietSyncs + 1 : 1;
   }
+}
+
+/** Gives the one library that all devices come to hold. */
+async function settleDown(world) {
+  const {devices} = world;
+  await syncUntilQuiet(world);
   const library = await devices[0].everything();
   for (const device of devices) {
     assert.equal(
@@ -44,7 +51,7 @@ async function settleDown(world) {
       `${device.name} has unsent rows`,
     );
     assertSame(device.refusals, [], `${device.name} was signed out`);
-    assertSame(await device.everything(), library, `${device.name} disagrees`);
+    assertSame(await device.everything(), library);
   }
   return library;
 }
@@ -102,19 +109,24 @@ async function play(stage, plan) {
   const world = createWorld(stage, plan);
   try {
     for (let device = 0; device < plan.devices; device += 1) {
-      await world.addDevice(await signInAgain(server, user));
+      await world.addDevice(await signInAgain(server, user), plan.ages[device]);
     }
     for (let choice = 0; choice < plan.sermons; choice += 1) {
       await world.run({kind: 'act', name: 'create', device: 0, choice});
     }
-    await settleDown(world);
+    await syncUntilQuiet(world);
     for (const step of plan.steps) {
       await world.run(step);
+    }
+    await world.run({kind: 'upgradeServer'});
+    for (let device = 0; device < plan.devices; device += 1) {
+      await world.run({kind: 'upgradeDevice', device});
     }
     // A new device joins, so that agreement includes what the server holds.
     await world.addDevice(await signInAgain(server, user));
     const library = await settleDown(world);
     world.oracle.checkNothingIsLost(library);
+    world.fields.checkEveryEditStands(library);
     await checkPublicView(world, library);
     await checkLastWriteStands(world, plan.lastWriter, library);
   } finally {

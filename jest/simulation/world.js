@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
+import {beginNewEpoch} from '../../server/records/epoch.js';
+import {openCrashingConnection} from '../crashingConnection.js';
 import {openDevice} from '../syncDevice.js';
 import {ACTS} from './acts.js';
-import {faultyNetwork, openCrashingConnection} from './faults.js';
+import {upgradeDevice} from './ages.js';
+import {faultyNetwork} from './faults.js';
+import {createFieldOracle} from './fieldOracle.js';
 import {createOracle} from './oracle.js';
 
 // A session that is idle for a year ends, which is not what is simulated here.
@@ -20,7 +24,15 @@ async function crashDuring(device, at, work) {
 }
 
 const STEPS = {
-  act: (world, step, device) => ACTS[step.name](world, device, step),
+  async act(world, step, device) {
+    const before = await device.connection.peekAll();
+    try {
+      return await ACTS[step.name](world, device, step);
+    } finally {
+      await device.connection.recover();
+      world.fields.acted(device, before, await device.connection.peekAll());
+    }
+  },
 
   async sync(world, step, device) {
     if (world.syncing.has(device)) {
@@ -41,6 +53,9 @@ const STEPS = {
     }
     // A page that was asked for ahead can outlast a sync that failed.
     await Promise.allSettled(inFlight);
+    if (step.fault?.name === 'crash') {
+      device.corrected = null;
+    }
     world.syncing.delete(device);
   },
 
@@ -56,13 +71,19 @@ const STEPS = {
     if (ms > 24 * 60 * 60 * 1000) {
       const before = await readServerRows(server);
       await server.tidyUp();
-      oracle.checkPurge(before, await readServerRows(server));
+      const after = await readServerRows(server);
+      oracle.checkPurge(before, after);
+      after
+        .filter(({purged}) => purged)
+        .forEach(({table, row}) => world.fields.purged(table, row.id));
     }
   },
 
   setClock(world, {ms}, device) {
     device.skewMs = ms;
   },
+
+  mendClocks: ({devices}) => devices.forEach((device) => (device.skewMs = 0)),
 
   async backUp({server, backups, restoresLeft}) {
     if (backups.length < restoresLeft) {
@@ -72,17 +93,43 @@ const STEPS = {
 
   restore(world, {choice}) {
     world.restoresLeft -= 1;
+    world.fields.serverWasRestored();
     return world.backups.splice(choice % world.backups.length, 1)[0]?.();
+  },
+
+  async loseServer({server: {db}, fields}) {
+    fields.serverWasRestored();
+    for (const table of [
+      'published_sermons',
+      'profile_slugs',
+      'records',
+      'record_totals',
+    ]) {
+      await db.deleteFrom(table).execute();
+    }
+    await beginNewEpoch(db);
+  },
+
+  upgradeDevice: ({syncing}, step, device) =>
+    device.age !== 'newest' && !syncing.has(device) && upgradeDevice(device),
+
+  upgradeServer(world) {
+    world.server.age = 'newest';
   },
 };
 
 /** A new account on `server` with no devices yet. `run(step)` plays one step of the scenario. */
-export function createWorld({server, clock, connections}, {steps, msPerStep}) {
+export function createWorld(
+  {server, clock, connections},
+  {steps, msPerStep, serverAge},
+) {
+  server.age = serverAge;
   let ids = 0;
   const world = {
     server,
     clock,
     oracle: createOracle(() => clock.now),
+    fields: createFieldOracle(() => clock.now),
     devices: [],
     syncing: new Set(),
     delayed: [],
@@ -95,7 +142,7 @@ export function createWorld({server, clock, connections}, {steps, msPerStep}) {
       clock.now += msPerStep;
       return STEPS[step.kind](world, step, world.deviceOf(step));
     },
-    async addDevice(account) {
+    async addDevice(account, age = 'newest') {
       const connection = (connections[world.devices.length] ??=
         openCrashingConnection());
       await connection.recover();
@@ -108,7 +155,13 @@ export function createWorld({server, clock, connections}, {steps, msPerStep}) {
         connection,
         now: () => clock.now,
       });
-      world.devices.push(Object.assign(device, {connection}));
+      world.devices.push(
+        Object.assign(device, {
+          connection,
+          age,
+          wasWholeRow: age === 'wholeRow',
+        }),
+      );
     },
   };
   return world;

@@ -5,7 +5,7 @@ import {
 } from '../../../data/database/sync/outbox.js';
 import {readSyncState} from '../../../data/database/sync/syncState.js';
 import {createSync} from '../../../data/sync/createSync.js';
-import {openCrashingConnection} from '../../../jest/simulation/faults.js';
+import {openCrashingConnection} from '../../../jest/crashingConnection.js';
 import {
   at,
   DAY,
