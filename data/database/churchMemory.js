@@ -1,10 +1,10 @@
 import {referencesOverlap} from '../../logic/scripture/index.js';
-import {mainParts} from '../../logic/sermons/mainPassage.js';
+import {LIST_ORDER, mainParts} from '../../logic/sermons/mainPassage.js';
 import {atChurch} from './churches.js';
 import {selectEngagements} from './engagements.js';
 import {hasBegun} from './preached.js';
 import {selectRows} from './rows.js';
-import {joinPieces, listed, sql} from './sql.js';
+import {joinPieces, listed, raw, sql} from './sql.js';
 
 /** A Map from each sermon's id to the parts of its main passage. */
 async function readMainPassages(db, sermonIds) {
@@ -12,7 +12,7 @@ async function readMainPassages(db, sermonIds) {
   const rows = await selectRows(
     db,
     'scripture_refs',
-    sql`WHERE deleted_at IS NULL AND sermon_id IN ${listed([...references.keys()])} ORDER BY position, id`,
+    sql`WHERE deleted_at IS NULL AND sermon_id IN ${listed([...references.keys()])} ORDER BY ${raw(LIST_ORDER)}`,
   );
   rows.forEach((row) => references.get(row.sermon_id).push(row));
   return new Map([...references].map(([id, own]) => [id, mainParts(own)]));

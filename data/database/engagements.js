@@ -5,6 +5,7 @@ import {addRows, deleteRows, saveRows} from './edits.js';
 import {hasBegun, isUpcoming} from './preached.js';
 import {fromSqlRow, selectRows} from './rows.js';
 import {allOf, sql} from './sql.js';
+import {keepReplacedText} from './versions.js';
 
 const PAGE_SIZE = 30;
 const MOST_BOOKINGS = 3;
@@ -144,10 +145,12 @@ export async function addEngagement(db, fields) {
 }
 
 /** Saves only `changes`. An edit outlives a delete that arrived while it was typed. */
-export const updateEngagement = (db, id, changes) =>
-  db.write((tx) =>
-    saveRows(tx, 'engagements', [{...changes, id, deleted_at: null}]),
-  );
+export const updateEngagement = (db, id, changes, opened) =>
+  db.write(async (tx) => {
+    const row = {...changes, id, deleted_at: null};
+    await keepReplacedText(tx, 'engagements', row, opened);
+    await saveRows(tx, 'engagements', [row]);
+  });
 
 export const deleteEngagement = (db, id) =>
   db.write((tx) => deleteRows(tx, 'engagements', [id]));

@@ -5,6 +5,7 @@ import {
   LONG_FIELDS,
   traitsOf,
 } from '../../logic/contract/tables.js';
+import {LIST_ORDER} from '../../logic/sermons/mainPassage.js';
 import {hasBegun} from './preached.js';
 import {selectRows} from './rows.js';
 import {listed, raw, sql} from './sql.js';
@@ -62,7 +63,7 @@ async function withSermonParts(db, sermons) {
   const childrenIn = (table, order) =>
     selectRows(db, table, sql`WHERE ${ofThese} ORDER BY ${raw(order)}, id`);
   const parts = await Promise.all([
-    childrenIn('scripture_refs', 'position'),
+    childrenIn('scripture_refs', LIST_ORDER),
     childrenIn('attachments', 'created_at'),
     db.all(
       sql`SELECT sermon_id, name FROM sermon_themes link

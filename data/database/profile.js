@@ -3,6 +3,7 @@ import {noteBeforeSwitch, readVisibility} from './profileVisibility.js';
 import {selectRows} from './rows.js';
 import {sql} from './sql.js';
 import {listRejected} from './sync/outbox.js';
+import {keepReplacedText} from './versions.js';
 
 const readProfileRow = async (db) =>
   (
@@ -29,15 +30,16 @@ export const readProfile = (db) =>
   });
 
 /**
- * Saves the fields that the user touched. A first save also needs the `suggested`
- * ones, which give way to a profile that this device has not pulled yet.
+ * Saves the fields that the user touched. A first save takes the others from the
+ * form as it `opened`, and they give way to a profile that this device has not pulled yet.
  */
-export const saveProfile = (db, fields, suggested) =>
+export const saveProfile = (db, fields, opened) =>
   db.write(async (tx) => {
     if ('enabled' in fields) {
       await noteBeforeSwitch(tx, await readProfileRow(tx));
     }
     const row = {...fields, id: tx.ownerId, deleted_at: null};
+    await keepReplacedText(tx, 'public_profiles', row, opened);
     const exists = await tx.get(
       sql`SELECT 1 FROM public_profiles WHERE id = ${tx.ownerId}`,
     );
@@ -46,7 +48,7 @@ export const saveProfile = (db, fields, suggested) =>
       : addRows(
           tx,
           'public_profiles',
-          [{...suggested, ...row}],
+          [{...opened, ...row}],
           Object.keys(fields),
         ));
   });

@@ -2,6 +2,7 @@ import {AppError} from '../../logic/contract/AppError.js';
 import {newId} from '../../logic/contract/ids.js';
 import {referencesProblem} from '../../logic/scripture/index.js';
 import {facetKey} from '../../logic/search/foldText.js';
+import {LIST_ORDER} from '../../logic/sermons/mainPassage.js';
 import {
   planReferenceChanges,
   shownReferences,
@@ -14,7 +15,7 @@ import {
 import {dropDraft} from './drafts.js';
 import {addRows, deleteRows, saveRows} from './edits.js';
 import {selectRows} from './rows.js';
-import {listed, sql} from './sql.js';
+import {listed, raw, sql} from './sql.js';
 import {changeThemes, listSermonThemes} from './themes.js';
 import {keepVersion} from './versions.js';
 
@@ -25,7 +26,7 @@ const listReferenceRows = (db, sermonId) =>
   selectRows(
     db,
     'scripture_refs',
-    sql`WHERE sermon_id = ${sermonId} AND deleted_at IS NULL ORDER BY position, id`,
+    sql`WHERE sermon_id = ${sermonId} AND deleted_at IS NULL ORDER BY ${raw(LIST_ORDER)}`,
   );
 
 /** A sermon's row with `themes` (names) and `references`, even if it is deleted; or null. */
@@ -106,11 +107,11 @@ async function changeRow(tx, row, {base, values}) {
   const changed = Object.keys(after).filter(
     (name) => after[name] !== before[name] && after[name] !== now[name],
   );
-  const replacesUnseenText = changed.some(
+  const unseen = changed.filter(
     (name) => TEXT_FIELDS.includes(name) && now[name] !== before[name],
   );
-  if (replacesUnseenText) {
-    await keepVersion(tx, row);
+  if (unseen.length) {
+    await keepVersion(tx, 'sermons', row, {names: unseen});
   }
   if (changed.length || row.deleted_at) {
     const fields = Object.fromEntries(

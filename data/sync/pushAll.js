@@ -48,8 +48,8 @@ async function pushPage({db, link, device}, page, epoch) {
 
 /** Offers each unsent row once, in pages. Resolves to whether there is more to push. */
 export async function pushAll(run) {
-  const {db, link, progress} = run;
-  const stored = serverFieldsOf(await readStateForThisApp(db));
+  const {db, link, device, progress} = run;
+  const stored = serverFieldsOf(await readStateForThisApp(db, device));
   const counts = (await countUnsent(db)).filter(
     ({table_name}) => stored[table_name],
   );

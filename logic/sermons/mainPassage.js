@@ -8,6 +8,13 @@ const isNewer = (one, other) =>
     ? one.id > other.id
     : one.updated_at > other.updated_at;
 
+/** Sorts a sermon's references. Of two that devices put in one place, the newer comes first. */
+export const inListOrder = (one, other) =>
+  one.position - other.position || (isNewer(one, other) ? -1 : 1);
+
+/** The same order in SQL. */
+export const LIST_ORDER = 'position, updated_at DESC, id DESC';
+
 /** Two devices can each star a reference; the newest star counts. */
 export const primaryReference = (references) =>
   references

@@ -55,18 +55,26 @@ export function planReferenceChanges({stored, base, edited}) {
     }
   }
 
+  // Only what differs is saved, so that another device's edit of the rest stands.
   const changed = stored.flatMap((row) => {
-    const next = {
-      id: row.id,
-      position: positions.get(row.id) ?? row.position,
-      is_primary: hasStarMoved ? keyOf(row) === starred : row.is_primary,
-    };
+    const place = positions.get(row.id) ?? row.position;
+    const isMoved = place !== row.position;
+    // A star that lost to a newer one must not become the newest by moving.
+    const is_primary = hasStarMoved
+      ? keyOf(row) === starred
+      : row.is_primary && (!isMoved || row === primaryReference(stored));
     // Saving a starred row again makes its star the newest.
-    const isSame =
-      next.position === row.position &&
-      next.is_primary === row.is_primary &&
-      !(hasStarMoved && next.is_primary);
-    return isSame || isRemoved(row) ? [] : [next];
+    const isStarSaved =
+      is_primary !== row.is_primary || (hasStarMoved && is_primary);
+    return (isMoved || isStarSaved) && !isRemoved(row)
+      ? [
+          {
+            id: row.id,
+            ...(isMoved && {position: place}),
+            ...(isStarSaved && {is_primary}),
+          },
+        ]
+      : [];
   });
   return {
     added,

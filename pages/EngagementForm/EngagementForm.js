@@ -13,6 +13,7 @@ import DiscardPopup from '../../components/popups/DiscardPopup.js';
 import {textRules} from '../../logic/contract/textRules.js';
 import {placeName} from '../../logic/engagements/churches.js';
 import {t} from '../../logic/wording/index.js';
+import ReplacedTexts from '../shared/ReplacedTexts.js';
 import ChurchAndSermon from './ChurchAndSermon.js';
 import HonorariumFields from './HonorariumFields.js';
 import StartFields from './StartFields.js';
@@ -96,6 +97,14 @@ function OpenForm(props) {
           rules={textRules('engagements', 'notes')}
           multiline
         />
+        {start.saved && (
+          <ReplacedTexts
+            table="engagements"
+            id={start.saved.id}
+            control={control}
+            setValue={form.setValue}
+          />
+        )}
         {start.saved && (
           <ActionButton
             kind="danger"

@@ -31,7 +31,7 @@ async function store(db, {saved, values: opened, decimalSeparator}, values) {
   const before = {...toEngagement(opened, options), sermon_id: saved.sermon_id};
   const changes = changedFields(before, fields);
   if (Object.keys(changes).length) {
-    await updateEngagement(db, saved.id, changes);
+    await updateEngagement(db, saved.id, changes, saved);
   }
 }
 

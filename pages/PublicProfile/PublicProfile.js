@@ -9,6 +9,7 @@ import QueryState from '../../components/layout/QueryState.js';
 import DiscardPopup from '../../components/popups/DiscardPopup.js';
 import BodyText from '../../components/text/BodyText.js';
 import {t} from '../../logic/wording/index.js';
+import ReplacedTexts from '../shared/ReplacedTexts.js';
 import LinkCard from './LinkCard.js';
 import PhotoField from './PhotoField.js';
 import PublishedSermons from './PublishedSermons.js';
@@ -61,6 +62,7 @@ export default function PublicProfile() {
         />
         <FormField {...field('role')} label={t('common.fields.role')} />
         <FormField {...field('bio')} label={t('common.fields.bio')} multiline />
+        <ReplacedTexts {...form.replacedBios} />
         <PhotoField {...photo} />
         <Notice tone="error" message={form.error} />
         <Notice message={form.isSaved && t('profile.saved')} />

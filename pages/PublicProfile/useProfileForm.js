@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {useForm} from 'react-hook-form';
 import {saveProfile} from '../../data/database/profile.js';
 import {useLibrary} from '../../data/store/LibraryContext.js';
@@ -40,6 +41,11 @@ export default function useProfileForm(profile) {
   const stored = formValues(profile, account);
   const form = useForm({values: stored, resetOptions: {keepDirtyValues: true}});
   useKeptTyping(form);
+  // The form follows what is pulled, but for a field that is being typed in.
+  const seenBio = useRef();
+  if (!form.formState.dirtyFields.bio) {
+    seenBio.current = stored.bio;
+  }
 
   const saving = useLibraryMutation(
     async (db, fields) => {
@@ -47,7 +53,7 @@ export default function useProfileForm(profile) {
       if (slug) {
         await refuseTakenSlug(api, slug);
       }
-      await saveProfile(db, fields, stored);
+      await saveProfile(db, fields, {...stored, bio: seenBio.current});
     },
     {
       onError: ({code, message}) =>
@@ -61,6 +67,7 @@ export default function useProfileForm(profile) {
     const typedSince = Object.entries(form.getValues()).filter(
       ([name, value]) => value !== typed[name],
     );
+    seenBio.current = saved.bio;
     form.reset(saved, {keepDirtyValues: false});
     typedSince.forEach(([name, value]) =>
       form.setValue(name, value, {shouldDirty: true}),
@@ -83,6 +90,12 @@ export default function useProfileForm(profile) {
   const {isDirty} = form.formState;
   return {
     control: form.control,
+    replacedBios: {
+      table: 'public_profiles',
+      id: account.id,
+      control: form.control,
+      setValue: form.setValue,
+    },
     rules: RULES,
     photoKey: form.watch('photo_key'),
     setPhotoKey: (key) => form.setValue('photo_key', key, {shouldDirty: true}),

@@ -6,7 +6,6 @@ import {
   restoreVersion,
 } from '../../data/database/versions.js';
 import {readLocale} from '../../data/device/locale.js';
-import {useLibrary} from '../../data/store/LibraryContext.js';
 import {
   useLibraryMutation,
   useLibraryQuery,
@@ -26,7 +25,6 @@ async function readComparison(db, versionId) {
 }
 
 export default function useSermonVersions(sermonId) {
-  const {device} = useLibrary();
   const [openId, setOpenId] = useState(null);
   const versions = useLibraryQuery({
     key: ['versions', sermonId],
@@ -37,7 +35,9 @@ export default function useSermonVersions(sermonId) {
     read: (db) => readComparison(db, openId),
     enabled: Boolean(openId),
   });
-  const review = useLibraryMutation(markVersionReviewed);
+  const review = useLibraryMutation((db, id) =>
+    markVersionReviewed(db, 'sermons', id),
+  );
   const restoring = useLibraryMutation(restoreVersion);
 
   return {
@@ -52,8 +52,7 @@ export default function useSermonVersions(sermonId) {
       }
     },
     close: () => setOpenId(null),
-    restore: (fields) =>
-      restoring.mutate({versionId: openId, fields, deviceName: device.name}),
+    restore: (fields) => restoring.mutate({versionId: openId, fields}),
     restoring,
   };
 }

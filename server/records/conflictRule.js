@@ -68,7 +68,11 @@ function weighWholeRow(write, contests, held) {
 /** Each offer that is news to the server, beside the value that it would replace. */
 function contestsOf(write, held, epoch) {
   const contests = write.offers
-    .filter((offer) => !offer.isEdit || !isRepeat(write, offer, held, epoch))
+    .filter((offer) =>
+      offer.isEdit
+        ? !isRepeat(write, offer, held, epoch)
+        : offer.at !== START_OF_TIME,
+    )
     .map((offer) => {
       const {name, value} = offer;
       const mark = markOf(held, name);
@@ -137,18 +141,19 @@ function loserOf(write, held, {name, offer, mark, differs, wins, isConflict}) {
   if (!differs || !isText(write.table, name)) {
     return null;
   }
+  const needsReview = isConflict && mark.device !== write.device.id;
   if (wins) {
     // A base from before a restore is not proof, and a profile's first write has none.
     const isUnsure =
       write.baseEpoch ||
       (write.base === START_OF_TIME && write.table === 'public_profiles');
     const loser = {...mark, name, value: held.row[name]};
-    return isConflict || isUnsure ? {...loser, needsReview: isConflict} : null;
+    return isConflict || isUnsure ? {...loser, needsReview} : null;
   }
   const mayBeStale = write.isWholeRow || !offer.isEdit;
   return mayBeStale && hasGivenWay(write, offer, held)
     ? null
-    : {...offer, needsReview: isConflict};
+    : {...offer, needsReview};
 }
 
 /** The text in a row that a delete hides without its writer having seen it. */

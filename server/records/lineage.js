@@ -63,7 +63,8 @@ export const isRepeat = ({device, base, baseEpoch}, offer, {lineage}, epoch) =>
 export function describeEdits(table, {row, lineage: {marks}}) {
   const others = marks[OTHER_FIELDS];
   const texts = versionsFor(table)?.texts;
-  const describe = ({at, by}, isText) => (isText && by ? {at, by} : {at});
+  const describe = ({at, by, device}, isText) =>
+    isText && by ? {at, by, device} : {at};
   const edits = {[OTHER_FIELDS]: describe(others, texts)};
   for (const [name, mark] of Object.entries(marks)) {
     if (mark.at !== others.at || mark.by !== others.by) {

@@ -3,7 +3,11 @@
 // passage and date come from other rows and from the clock, so a push only marks
 // them stale, and the next view works them out.
 import {isoTime} from '../../logic/contract/times.js';
-import {isReadable, mainPassage} from '../../logic/sermons/mainPassage.js';
+import {
+  inListOrder,
+  isReadable,
+  mainPassage,
+} from '../../logic/sermons/mainPassage.js';
 import {inBatches, inSteps} from '../database/inSteps.js';
 import {writeAsOwner} from '../database/writeAsOwner.js';
 
@@ -85,7 +89,7 @@ function describe({text_json}, parts, now) {
   // A reference that did not parse is free text, and may be a private note.
   const references = liveRows('scripture_refs')
     .filter(isReadable)
-    .sort((a, b) => a.position - b.position);
+    .sort(inListOrder);
   let last_preached = '';
   let stale_at = null;
   for (const engagement of liveRows('engagements')) {

@@ -61,7 +61,7 @@ const edits = {
   type: 'object',
   description:
     'When each field was edited, and on which device. `*` stands for the others',
-  additionalProperties: objectWith({at: time}, {by: text}),
+  additionalProperties: objectWith({at: time}, {by: text, device: text}),
 };
 const fields = {
   type: 'object',

@@ -26,7 +26,7 @@ test('a row with only its required fields gets the defaults', async () => {
     changes: [
       {
         table: 'sermons',
-        edits: {'*': {at: at(0), by: 'outsider'}},
+        edits: {'*': {at: at(0), by: 'outsider', device: 'outsider'}},
         row: {
           ...sermon({
             created_at: at(0),

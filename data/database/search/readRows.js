@@ -1,11 +1,8 @@
 import {explainMatch, explainText} from '../../../logic/search/explainMatch.js';
-import {mainPassage} from '../../../logic/sermons/mainPassage.js';
+import {inListOrder, mainPassage} from '../../../logic/sermons/mainPassage.js';
 import {hasBegunBy, shownStatus} from '../../../logic/sermons/status.js';
 import {nowText} from '../preached.js';
 import {listed, sql} from '../sql.js';
-
-const byPosition = (one, other) =>
-  one.position - other.position || (one.id < other.id ? -1 : 1);
 
 /** Sermons without their long text, each with its `themes`, `references` and `engagements`. */
 export async function readBriefs(db, numbers) {
@@ -28,7 +25,7 @@ export async function readBriefs(db, numbers) {
   return rows.map((row) => ({
     ...row,
     themes: JSON.parse(row.themes).sort(),
-    references: JSON.parse(row.references).sort(byPosition),
+    references: JSON.parse(row.references).sort(inListOrder),
     engagements: JSON.parse(row.engagements),
   }));
 }

@@ -90,13 +90,16 @@ const changeSyncState = (db, changes) =>
   });
 
 /** The sync state. An app that has gained fields pulls from the start, for what it skipped. */
-export async function readStateForThisApp(db) {
+export async function readStateForThisApp(db, device) {
   const state = await readSyncState(db);
-  return isSame(state.ownFields, FIELD_NAMES)
+  const hasSameFields = isSame(state.ownFields, FIELD_NAMES);
+  return hasSameFields && isSame(state.device, device)
     ? state
     : changeSyncState(db, {
+        device,
         ownFields: FIELD_NAMES,
-        ...(state.epoch && {...FROM_THE_START, isCatchingUp: true}),
+        ...(state.epoch &&
+          !hasSameFields && {...FROM_THE_START, isCatchingUp: true}),
       });
 }
 

@@ -27,7 +27,13 @@ const forget = (tx, source, table, changes) =>
 
 /** Keeps the `edits` that came with rows, of the fields that this app knows. */
 export async function storeEdits(tx, table, changes) {
-  const keys = [OTHER_FIELDS, ...Object.keys(TABLES[table]), 'at', 'by'];
+  const keys = [
+    OTHER_FIELDS,
+    ...Object.keys(TABLES[table]),
+    'at',
+    'by',
+    'device',
+  ];
   await forget(
     tx,
     'row_edits',

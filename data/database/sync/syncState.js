@@ -13,6 +13,7 @@ const NEVER_SYNCED = {
   clockOffsetMs: 0,
   serverTime: START_OF_TIME,
   serverFields: null,
+  device: null,
   // The fields that this app had when the cursor set out, and whether it is
   // still on its way from the start because of new ones.
   ownFields: null,
