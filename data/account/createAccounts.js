@@ -60,7 +60,7 @@ export function createAccounts({store, restored, flush, queryClient}) {
     for (const stored of session().libraries) {
       if (stored.state === 'erasing') {
         try {
-          await eraseStored(stored);
+          await eraseStored(stored, session().libraries);
           await remember({
             libraries: session().libraries.filter(({id}) => id !== stored.id),
           });

@@ -16,13 +16,6 @@ export const connectTo = (library) =>
     throw storageError(error);
   });
 
-export async function eraseStored(library) {
-  await removeDatabase(databaseName(library));
-  await removeAllKept(library.id);
-  await clearExportFiles();
-  clearStashedDrafts(library.account.id);
-}
-
 const belongsTo = (account) => (library) => library.account.id === account?.id;
 
 export const findKept = (libraries, account) =>
@@ -48,4 +41,14 @@ export function withLibraryFor(libraries, account, serverUrl) {
   const isTaken = libraries.some(({id}) => id === account.id);
   const id = isTaken ? newId() : account.id;
   return [...libraries, {id, account, serverUrl, state: 'kept'}];
+}
+
+export async function eraseStored(library, libraries) {
+  await removeDatabase(databaseName(library));
+  await removeAllKept(library.id);
+  await clearExportFiles();
+  // Stashed drafts are the account's, which may still have a library here.
+  if (!findKept(libraries, library.account)) {
+    clearStashedDrafts(library.account.id);
+  }
 }

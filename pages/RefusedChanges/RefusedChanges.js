@@ -11,7 +11,12 @@ export default function RefusedChanges() {
   const {changes, open} = useRefusedChanges();
   const renderChange = ({item}) => (
     <MenuRow
-      label={[t(`settings.refused.kinds.${item.table}`), item.subject]
+      label={[
+        t(`settings.refused.kinds.${item.table}`, {
+          defaultValue: t('settings.refused.kinds.other'),
+        }),
+        item.subject,
+      ]
         .filter(Boolean)
         .join(': ')}
       detail={item.message}
