@@ -22,9 +22,11 @@ export function useSermonMatches(sermon, terms) {
   const isOpen = matches.length > 0 && !isClosed;
 
   const listRef = useRef(null);
+  const placeRef = useRef(null);
   const scrollTo = useCallback((place) => {
     const list = listRef.current;
-    place.measureLayout(list.getNativeScrollRef().getInnerViewRef(), (x, y) =>
+    placeRef.current = place;
+    place?.measureLayout(list.getNativeScrollRef().getInnerViewRef(), (x, y) =>
       list.scrollToOffset({offset: y - ROOM_ABOVE, animated: false}),
     );
   }, []);
@@ -38,7 +40,9 @@ export function useSermonMatches(sermon, terms) {
     bar: isOpen && {
       position,
       total: matches.length,
-      onMove: moveTo,
+      // A lone match is its own next, and the page may have been scrolled away from it.
+      onMove: (to) =>
+        to === position ? scrollTo(placeRef.current) : moveTo(to),
       onClose: () => setClosed(true),
     },
     /** RichText's props for a section of a field. */

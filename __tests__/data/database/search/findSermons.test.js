@@ -6,7 +6,10 @@ import {
   listMatchingIds,
   suggestQuery,
 } from '../../../../data/database/search/findSermons.js';
-import {parseReferences} from '../../../../logic/scripture/index.js';
+import {
+  parseReadings,
+  parseReferences,
+} from '../../../../logic/scripture/index.js';
 import {addSearchable, allPages} from '../../../../jest/searchLibrary.js';
 import {openTestLibrary} from '../../../../jest/sqlite.js';
 
@@ -332,6 +335,19 @@ describe('verses', () => {
       (rows) => rows.map(({title}) => Number(title.slice(5))),
     );
     expect(pages).toEqual([[36, 32, 28], [24, 20, 16], [12, 8, 4], [0]]);
+  });
+
+  test('every part of a split reading is the main passage, and a book outside the 66 is found by name', async () => {
+    await add(
+      {title: 'Prodigal', references: parseReadings('Luke 15:1-3, 11b-32')},
+      {title: 'Tested', passages: 'Sir 2:1-11'},
+    );
+    const [reference] = parseReferences('Luke 15:20');
+    const [row] = await rowsOf('', {reference, mainOnly: true});
+    expect(marked(row.match.passage)).toBe('[Luke 15:1-3, 11b-32]');
+    for (const query of ['Sirach', 'Sir 2']) {
+      expect(await titles(query)).toEqual(['Tested']);
+    }
   });
 
   test('the reference that matched is shown', async () => {
