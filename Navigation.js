@@ -1,11 +1,16 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import {NavigationContainer} from '@react-navigation/native';
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {useQueryClient} from '@tanstack/react-query';
 import {Platform, StyleSheet, View} from 'react-native';
+import {useBrowserHistory} from './components/device/browserHistory.js';
 import PageGuard from './components/layout/PageGuard.js';
 import TabBar from './components/layout/TabBar.js';
 import {reportError} from './data/device/crashReports.js';
+import {useLibrary} from './data/store/LibraryContext.js';
 import {rereadStaleQueries} from './data/store/queryClient.js';
 import {t} from './logic/wording/index.js';
 import Account from './pages/Account/Account.js';
@@ -61,6 +66,12 @@ const PAGES_IN_TABS = {
 
 // These cover the tab bar, so that a stray thumb cannot leave them.
 const PAGES_OVER_TABS = {SermonEditor, Pulpit, EngagementForm, Import};
+
+const PAGE_NAMES = {
+  tabs: TABS.map(({name}) => name),
+  inTabs: Object.keys(PAGES_IN_TABS),
+  overTabs: Object.keys(PAGES_OVER_TABS),
+};
 
 const Stack = createStackNavigator();
 const BottomTabs = createBottomTabNavigator();
@@ -119,8 +130,13 @@ function Tabs() {
 
 export default function Navigation() {
   const queryClient = useQueryClient();
+  const navigation = useNavigationContainerRef();
+  const {ownerId} = useLibrary().db;
+  const firstState = useBrowserHistory(navigation, PAGE_NAMES, ownerId);
   return (
     <NavigationContainer
+      ref={navigation}
+      initialState={firstState}
       theme={navigationTheme}
       documentTitle={documentTitle}
       onStateChange={() => rereadStaleQueries(queryClient)}

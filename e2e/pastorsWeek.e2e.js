@@ -28,6 +28,7 @@ test("a pastor's week, offline, then on a second device", async () => {
   await press(page, 'Write the manuscript');
   await page.keyboard.type('# The thorn\n\nThree times Paul asked, and thr');
   await page.reload();
+  await press(page, 'Back');
 
   // Friday: it is finished.
   await see(page, 'Continue your draft');

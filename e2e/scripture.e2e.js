@@ -70,6 +70,7 @@ test('passing mentions are folded, and the remembered switch leaves them out', a
   await see(page, 'The Lost Son');
 
   await page.reload();
+  await see(page, 'The Lost Son');
   await openTab(page, 'Scripture');
   await control(page, 'Matthew, No sermons').waitFor();
 });

@@ -51,7 +51,7 @@ self.addEventListener('fetch', (event) => {
   if (origin !== self.location.origin) {
     return;
   }
-  if (path === '/') {
+  if (path === '/' || path.startsWith('/app/')) {
     event.respondWith(newestPage(request));
   } else if (path.startsWith('/assets/') || BUILD.files.includes(path)) {
     event.respondWith(keptFile(request, path));

@@ -1,7 +1,9 @@
 import {useEffect, useState} from 'react';
+import {useBackButton} from './backButton.web.js';
 
-/** Takes the focus into a popup and gives it back afterwards. Escape calls `onEscape`, while there is one. */
+/** Takes the focus into a popup and gives it back afterwards. Escape and Back call `onEscape`, while there is one. */
 export function usePopupFocus({title, onEscape}) {
+  useBackButton(onEscape);
   const [opener] = useState(document.activeElement);
   useEffect(() => {
     const dialog = title.current.closest('[role=dialog]');

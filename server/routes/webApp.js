@@ -20,4 +20,8 @@ export default async function webAppRoutes(app) {
           : 'no-cache',
       ),
   });
+  // Each screen's address is under /app/, and is the same page.
+  app.get('/app/*', {schema: {hide: true}}, (request, reply) =>
+    reply.sendFile('index.html'),
+  );
 }

@@ -1,0 +1,2 @@
+/** A phone has no addresses, and its Back reaches the navigator by itself. */
+export function useBrowserHistory() {}
