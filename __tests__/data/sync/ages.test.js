@@ -103,3 +103,14 @@ test('a sermon that a whole-row client archives gets its status back elsewhere',
   await toggleArchived(phone.db, {id});
   expect((await sermonOn(phone)).status).toBe('ready');
 });
+
+test('an edit that was held back keeps its time', async () => {
+  const {server, phone, tablet, edit, sermonOn, syncAll} = await setUpPair();
+  age(phone, server, 'older');
+  await edit(tablet, {remark: 'Earlier'});
+  await edit(phone, {remark: 'Later'});
+  await syncAll(phone);
+  phone.age = 'newest';
+  await syncAll(phone, tablet);
+  expect((await sermonOn(tablet)).remark).toBe('Later');
+});

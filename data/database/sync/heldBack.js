@@ -42,6 +42,13 @@ export async function releaseHeldBack(tx) {
        FROM held_back JOIN ${raw(table)} ON id = row_id WHERE table_name = ${table}
        ON CONFLICT DO UPDATE SET changed = json_patch(excluded.changed, changed)`,
     );
+    // The row took the server's time, which can lie before an edit that the server left out.
+    await tx.run(
+      sql`UPDATE ${raw(table)} SET updated_at = edited_at
+       FROM (SELECT row_id, max(value) AS edited_at FROM held_back, json_each(changed)
+         WHERE table_name = ${table} GROUP BY row_id)
+       WHERE id = row_id AND edited_at > updated_at`,
+    );
   }
   await tx.run('DELETE FROM held_back');
 }
