@@ -14,6 +14,7 @@ import {useLibrary} from './data/store/LibraryContext.js';
 import {rereadStaleQueries} from './data/store/queryClient.js';
 import {t} from './logic/wording/index.js';
 import Account from './pages/Account/Account.js';
+import Churches from './pages/Churches/Churches.js';
 import ChurchHistory from './pages/ChurchHistory/ChurchHistory.js';
 import DeleteAccount from './pages/DeleteAccount/DeleteAccount.js';
 import EngagementForm from './pages/EngagementForm/EngagementForm.js';
@@ -53,6 +54,7 @@ const PAGES_IN_TABS = {
   SermonVersions,
   ScriptureBook,
   ScriptureChapter,
+  Churches,
   ChurchHistory,
   RecentlyDeleted,
   RefusedChanges,

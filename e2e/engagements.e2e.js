@@ -55,7 +55,7 @@ test('23:00 on 31 December in Chicago stays there when edited in London', async 
   await openTab(london, 'Engagements');
   await see(london, 'December 2024');
   await shown(london, 'Tue 31 Dec 2024, 23:00 · Watch night').click();
-  await see(london, /UTC-06:00/);
+  expect(await field(london, 'Time zone').inputValue()).toBe('-360');
   await fill(london, 'Time', '23:30');
   await fill(london, 'Honorarium', '1.250');
   await see(london, 'Read as EUR 1,250.00');
@@ -90,4 +90,54 @@ test('typed text is not left behind without a question', async () => {
   await press(page, 'Discard changes');
   await see(page, 'No engagements yet');
   await control(page, 'Save').waitFor({state: 'detached'});
+});
+
+describe('a booking made in Chicago for an hour that has come in Tokyo', () => {
+  async function bookAndFly() {
+    const [date, time] = new Date(Date.now() + 8 * 3_600_000)
+      .toISOString()
+      .slice(0, 16)
+      .split('T');
+    const chicago = await world.openDevice({timezoneId: 'America/Chicago'});
+    const account = await signUp(chicago);
+    await createSermon(chicago, 'Grace Enough');
+    await shown(chicago, 'Grace Enough').click();
+    await press(chicago, 'Add engagement');
+    await fill(chicago, 'Date', date);
+    await fill(chicago, 'Time', time);
+    await fill(chicago, 'Church', 'Union Church');
+    await fill(chicago, 'Honorarium', '100');
+    await press(chicago, 'Save');
+    await syncNow(chicago);
+    const tokyo = await world.openDevice({timezoneId: 'Asia/Tokyo'});
+    await signIn(tokyo, account);
+    await shown(tokyo, 'Grace Enough').click();
+    await see(tokyo, 'Draft');
+    return {tokyo, time};
+  }
+
+  async function saveAsPreached(page, time) {
+    expect(await field(page, 'Time').inputValue()).toBe(time);
+    await press(page, 'Save');
+    await see(page, 'Preached once');
+    await openTab(page, 'Engagements');
+    await see(page, 'Only what I am owed');
+    expect(await shown(page, 'Upcoming').count()).toBe(0);
+  }
+
+  test('is preached and owed once it is logged', async () => {
+    const {tokyo, time} = await bookAndFly();
+    await press(tokyo, 'Preach');
+    await press(tokyo, 'Log this preaching');
+    await press(tokyo, 'Open Union Church');
+    await see(tokyo, 'Read as USD 100.00');
+    await saveAsPreached(tokyo, time);
+  });
+
+  test('is preached and owed once its time zone is corrected', async () => {
+    const {tokyo, time} = await bookAndFly();
+    await press(tokyo, /Unpaid, Union Church/);
+    await field(tokyo, 'Time zone').selectOption('Same as this device');
+    await saveAsPreached(tokyo, time);
+  });
 });

@@ -102,7 +102,7 @@ test('a sermon takes two taps besides its fields, and logging it three', async (
   expect(await takeTaps()).toBe(2);
 
   await shown(page, 'Grace Enough').click();
-  await control(page, 'Add engagement').click();
+  await control(page, 'Log it').click();
   await fill(page, 'Church', 'St Mary’s');
   await press(page, 'Save');
   await see(page, 'Preached once');

@@ -27,7 +27,7 @@ test('acceptance check 9: public profile privacy', async () => {
   await fill(page, 'Notes', 'Keep this quiet');
   await press(page, 'Save');
   await press(page, /Grace <b>/);
-  await press(page, 'Add engagement');
+  await press(page, 'Log it');
   await fill(page, 'Church', 'Hill Chapel');
   await page.getByTestId('engagementForm.amount').fill('7654');
   await press(page, 'Save');

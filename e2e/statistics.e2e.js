@@ -21,6 +21,7 @@ test('acceptance check 5: Honoraria by currency', async () => {
     ['50.00', 'GBP'],
   ]) {
     await press(page, 'Add engagement');
+    await fill(page, 'Date', `${new Date().getFullYear()}-01-01`);
     await fill(page, 'Church', 'Bethel');
     await fill(page, 'Honorarium', amount);
     await field(page, 'Currency').selectOption(currency);

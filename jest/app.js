@@ -4,6 +4,7 @@ import {
   render,
   screen,
   waitFor,
+  within,
 } from '@testing-library/react-native';
 import App from '../App.js';
 import {refreshToken} from '../data/account/tokens.js';
@@ -63,6 +64,23 @@ export const openTab = (name) => press(name, 'tab');
 export async function fill(label, text) {
   const input = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(input, text));
+}
+
+/** Picks a value in the PickerField with this testID. */
+export async function choose(field, value) {
+  const picker = within(await screen.findByTestId(field));
+  fireEvent.press(picker.getByTestId('ios_touchable_wrapper'));
+  const wheel = screen.getByTestId('ios_picker');
+  const newIndex = wheel.props.items.findIndex((item) => item.value === value);
+  fireEvent(wheel, 'change', {nativeEvent: {newValue: value, newIndex}});
+  fireEvent.press(screen.getByTestId('done_button'));
+}
+
+/** Turns the wheels of the engagement form's date. */
+export async function pickDate(date) {
+  await press('Date');
+  fireEvent(screen.getByTestId('dateTimePicker'), 'valueChange', {}, date);
+  await press('Done');
 }
 
 export const syncNow = () => act(() => library().sync.syncNow());

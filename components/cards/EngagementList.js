@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {SectionList, StyleSheet, View} from 'react-native';
+import {Keyboard, SectionList, StyleSheet, View} from 'react-native';
 import {t} from '../../logic/wording/index.js';
 import {metrics} from '../../styles/metrics.js';
 import {pageContent} from '../layout/Page.js';
@@ -49,6 +49,8 @@ export default function EngagementList(props) {
             />
           )}
           stickySectionHeadersEnabled={false}
+          keyboardShouldPersistTaps="handled"
+          onScrollBeginDrag={Keyboard.dismiss}
           windowSize={7}
           onEndReached={query.loadMore}
           onEndReachedThreshold={1.5}

@@ -18,7 +18,8 @@ const honorariumOf = ({honorarium_minor, currency, paid}) =>
 
 /**
  * One engagement, which is handed to both callbacks. Without `onChurchPress` the
- * church is left out, and `hideSermon` is for a sermon's own page.
+ * church is left out, and `hideSermon` is for a sermon's own page. The church leads
+ * the card, unless it is the preacher's own.
  */
 export default function EngagementRow(props) {
   const {
@@ -37,44 +38,63 @@ export default function EngagementRow(props) {
   const sermon = !hideSermon && sermon_title;
   const honorarium = honorariumOf(engagement);
   const place = placeName(engagement);
+  const leadsWithChurch = Boolean(onChurchPress) && !engagement.is_at_home;
+
+  const churchPart = onChurchPress && (
+    <Touchable
+      label={t('engagements.churchHistory', {place})}
+      onPress={() => onChurchPress(engagement)}
+      style={[styles.part, leadsWithChurch ? styles.above : styles.below]}
+    >
+      <BodyText
+        bold={leadsWithChurch}
+        small={!leadsWithChurch}
+        tone="accent"
+        style={styles.words}
+      >
+        {church}
+        {Boolean(location) && (
+          <BodyText
+            small={!leadsWithChurch}
+            tone="quiet"
+            style={styles.location}
+          >
+            {`, ${location}`}
+          </BodyText>
+        )}
+      </BodyText>
+      <Icon name="history" size={22} />
+    </Touchable>
+  );
 
   return (
     <Card testID={testID} style={[styles.card, style]}>
-      {onChurchPress && (
-        <Touchable
-          label={t('engagements.churchHistory', {place})}
-          onPress={() => onChurchPress(engagement)}
-          style={[styles.part, styles.church]}
-        >
-          <BodyText bold tone="accent" style={styles.words}>
-            {church}
-            {Boolean(location) && (
-              <BodyText tone="quiet" style={styles.location}>
-                {`, ${location}`}
-              </BodyText>
-            )}
-          </BodyText>
-          <Icon name="history" size={22} />
-        </Touchable>
-      )}
+      {leadsWithChurch && churchPart}
       <Touchable
         label={[when, sermon, honorarium, place].filter(Boolean).join(', ')}
         onPress={() => onPress(engagement)}
         style={styles.part}
       >
         <View style={styles.words}>
-          <BodyText small tone="quiet">
+          <BodyText
+            small
+            bold={!leadsWithChurch}
+            tone={leadsWithChurch ? 'quiet' : 'accent'}
+          >
             {when}
           </BodyText>
-          {Boolean(sermon) && <BodyText>{sermon}</BodyText>}
+          {Boolean(sermon) && (
+            <BodyText bold={!leadsWithChurch}>{sermon}</BodyText>
+          )}
           {honorarium && (
-            <BodyText small bold>
+            <BodyText small bold={leadsWithChurch}>
               {honorarium}
             </BodyText>
           )}
         </View>
         <Icon name="pencil-outline" color={palette.slate} size={22} />
       </Touchable>
+      {!leadsWithChurch && churchPart}
     </Card>
   );
 }
@@ -87,7 +107,8 @@ const styles = StyleSheet.create({
     gap: metrics.space,
     paddingVertical: 8,
   },
-  church: {borderBottomColor: palette.seafoam, borderBottomWidth: 1},
+  below: {borderTopColor: palette.seafoam, borderTopWidth: 1},
+  above: {borderBottomColor: palette.seafoam, borderBottomWidth: 1},
   words: {flex: 1},
   location: {fontWeight: '400'},
 });

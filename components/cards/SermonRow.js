@@ -1,10 +1,12 @@
 import {memo} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
+import {describeNextBooking} from '../../logic/engagements/describeMemory.js';
 import {
   formatDate,
   formatEngagementDate,
 } from '../../logic/engagements/localTime.js';
 import {t} from '../../logic/wording/index.js';
+import {palette} from '../../styles/palette.js';
 import Tag from '../buttons/Tag.js';
 import BodyText from '../text/BodyText.js';
 import Highlighted from '../text/Highlighted.js';
@@ -36,10 +38,10 @@ function historyOf({status, timesPreached, lastPreached, created_at}) {
   return words.filter(Boolean).join(' · ');
 }
 
-/** A row of `findSermons`, which is handed to `onPress`. */
+/** A row of `findSermons`, which is handed to `onPress`. It may be given a `warning`. */
 function SermonRow(props) {
   const {sermon, onPress, style, testID = 'sermonRow'} = props;
-  const {title, passage, themes, status, nextBooking, match} = sermon;
+  const {title, passage, themes, status, nextBooking, match, warning} = sermon;
   const isArchived = status === 'archived';
   const shown = themesThatFit(themes, LINE_LENGTH / (isArchived ? 2 : 1));
   const marked = (parts) =>
@@ -54,6 +56,11 @@ function SermonRow(props) {
       <BodyText bold testID={`${testID}.title`}>
         {marked(match?.title) ?? title}
       </BodyText>
+      {warning && (
+        <BodyText small testID={`${testID}.warning`} style={styles.warning}>
+          {warning}
+        </BodyText>
+      )}
       {passage && (
         <BodyText small bold tone="accent">
           {marked(match?.passage) ?? passage}
@@ -87,10 +94,7 @@ function SermonRow(props) {
       </BodyText>
       {nextBooking && (
         <BodyText small tone="accent" testID={`${testID}.nextBooking`}>
-          {t('library.nextBooking', {
-            date: formatEngagementDate(nextBooking),
-            church: nextBooking.church,
-          })}
+          {describeNextBooking(nextBooking)}
         </BodyText>
       )}
     </Card>
@@ -101,6 +105,11 @@ export default memo(SermonRow);
 
 const styles = StyleSheet.create({
   card: {gap: 2, paddingVertical: 12},
+  warning: {
+    alignSelf: 'flex-start',
+    backgroundColor: palette.highlight,
+    paddingHorizontal: 4,
+  },
   field: {fontStyle: 'italic'},
   tags: {alignItems: 'center', flexDirection: 'row', gap: 6, marginVertical: 4},
 });

@@ -4,7 +4,9 @@ import {atChurch} from './churches.js';
 import {selectEngagements} from './engagements.js';
 import {hasBegun} from './preached.js';
 import {selectRows} from './rows.js';
-import {joinPieces, listed, raw, sql} from './sql.js';
+import {allOf, joinPieces, listed, raw, sql} from './sql.js';
+
+const STARTS_TO_GO_BY = 20;
 
 /** A Map from each sermon's id to the parts of its main passage. */
 async function readMainPassages(db, sermonIds) {
@@ -63,26 +65,58 @@ async function findRepeats(db, where, sermonId) {
   };
 }
 
+/** The engagements at `place` other than `exceptId`. An old one knows only of those `before` it. */
+const othersAt = async (db, {place, exceptId = '', before}) =>
+  allOf([
+    await atChurch(db, place),
+    sql`e.id <> ${exceptId}`,
+    before && sql`e.starts_at <= ${before}`,
+  ]);
+
 /**
- * What the church at `place` has heard, apart from the engagement `exceptId`:
- * `last` (its latest with a sermon, or else its latest), and the engagements with
- * the `sameSermon` as `sermonId` or the `samePassage`, each latest first.
+ * What a church has heard (see othersAt): its `last` visit, its `lastSermon`, and the
+ * engagements with the `sameSermon` as `sermonId` or the `samePassage`, each latest first.
  */
-export const recallChurch = (db, {place, sermonId, exceptId = ''}) =>
+export const recallChurch = (db, {sermonId, ...visit}) =>
   db.read(async (reader) => {
-    const where = sql`${await atChurch(reader, place)} AND e.id <> ${exceptId}`;
-    const [last = null] = await selectEngagements(
-      reader,
-      sql`${where} AND ${hasBegun(db)}
-       ORDER BY s.id IS NULL, e.starts_at DESC LIMIT 1`,
-    );
+    const where = await othersAt(reader, visit);
+    const latest = async (condition) =>
+      (
+        await selectEngagements(
+          reader,
+          sql`${allOf([where, hasBegun(db), condition])} ORDER BY e.starts_at DESC LIMIT 1`,
+        )
+      )[0];
+    const last = await latest();
     return {
       last,
+      lastSermon: last?.sermon_id ? last : await latest(sql`s.id IS NOT NULL`),
       ...(sermonId
         ? await findRepeats(reader, where, sermonId)
         : {sameSermon: [], samePassage: []}),
     };
   });
+
+/** A church's engagements (see othersAt) with any of these sermons, latest first. */
+export const listHeardAt = async (db, visit, sermonIds) =>
+  selectEngagements(
+    db,
+    sql`${await othersAt(db, visit)} AND e.sermon_id IN ${listed(sermonIds)}
+      ORDER BY e.starts_at DESC`,
+  );
+
+/** The `currency` of a church's latest honorarium, if any, and its latest `starts`. */
+export async function readChurchHabits(db, place) {
+  const there = sql`FROM engagements e WHERE deleted_at IS NULL AND ${await atChurch(db, place)}`;
+  const {currency} = await db.get(
+    sql`SELECT currency, MAX(starts_at) ${there} AND currency IS NOT NULL`,
+  );
+  const starts = await db.all(
+    sql`SELECT starts_at, utc_offset_minutes, is_time_unknown ${there}
+     ORDER BY starts_at DESC LIMIT ${STARTS_TO_GO_BY}`,
+  );
+  return {currency, starts};
+}
 
 /** What the engagement form shows of a sermon and copies from it; null once deleted. */
 export const readSermonBrief = (db, sermonId) =>

@@ -1,12 +1,17 @@
 import {
+  churchKey,
   groupChurches,
   isSameChurch,
 } from '../../logic/engagements/sameChurch.js';
+import {hasBegun, isUpcoming} from './preached.js';
 import {listed, sql} from './sql.js';
 
 // A church is not stored. It is the engagements whose spellings of it agree.
 
-const listSpellings = (db) =>
+const LATEST_TO_GO_BY = 30;
+const SHARE_AT_HOME = 0.8;
+
+export const listSpellings = (db) =>
   db.all(
     `SELECT church, location FROM engagements WHERE deleted_at IS NULL
      GROUP BY church, location ORDER BY MAX(starts_at) DESC`,
@@ -29,3 +34,79 @@ export const listChurches = async (db) =>
     church,
     location,
   }));
+
+/** The one church, with its `spellings`, that has this spelling, or else that it could mean. */
+export async function findChurch(db, place) {
+  const churches = groupChurches(await listSpellings(db));
+  const isSpelledSo = (spelling) => churchKey(spelling) === churchKey(place);
+  return (
+    churches.find(({spellings}) => spellings.some(isSpelledSo)) ??
+    churches.find((church) => isSameChurch(church, place)) ??
+    null
+  );
+}
+
+/**
+ * `{place, engagementIds}` for a church as it is now called. Once nothing has the name in
+ * `known`, it is wherever the engagements that it had have gone.
+ */
+export async function followChurch(db, {place, engagementIds = []}) {
+  const moved = await db.get(
+    sql`SELECT church, location FROM engagements
+     WHERE id IN ${listed(engagementIds)} AND deleted_at IS NULL`,
+  );
+  const found =
+    (await findChurch(db, place)) ?? (moved && (await findChurch(db, moved)));
+  if (!found) {
+    return {place, engagementIds};
+  }
+  const {spellings, ...named} = found;
+  const rows = await db.all(
+    sql`SELECT id FROM engagements e WHERE deleted_at IS NULL AND ${spelledAs(spellings)}
+     ORDER BY starts_at DESC LIMIT ${LATEST_TO_GO_BY}`,
+  );
+  return {place: named, engagementIds: rows.map(({id}) => id)};
+}
+
+/**
+ * Each church as `{church, location, spellings, count, visits, last, next}`, the latest
+ * visited first. `count` is all its engagements, and `visits` those that are past.
+ */
+export async function listChurchVisits(db) {
+  // With one min or max, SQLite takes the other columns from its row.
+  const bySpelling = (nearest, period) =>
+    db.all(
+      sql`SELECT church, location, count(*) AS count, ${nearest}(starts_at) AS starts_at, utc_offset_minutes
+       FROM engagements WHERE deleted_at IS NULL AND ${period}
+       GROUP BY church, location ORDER BY starts_at`,
+    );
+  const past = (await bySpelling(sql`max`, hasBegun(db))).reverse();
+  const booked = await bySpelling(sql`min`, isUpcoming(db));
+  const isPast = new Set(past);
+  const sum = (rows) => rows.reduce((total, {count}) => total + count, 0);
+  return groupChurches([...past, ...booked]).map((church) => {
+    const visits = church.spellings.filter((row) => isPast.has(row));
+    return {
+      ...church,
+      count: sum(church.spellings),
+      visits: sum(visits),
+      last: visits[0] ?? null,
+      next: church.spellings[visits.length] ?? null,
+    };
+  });
+}
+
+/** Marks as `is_at_home` the engagements at a church where nearly all the latest ones are. */
+export async function markHomeChurch(db, engagements) {
+  const latest = await db.all(
+    sql`SELECT church, location FROM engagements WHERE deleted_at IS NULL
+     ORDER BY starts_at DESC LIMIT ${LATEST_TO_GO_BY}`,
+  );
+  const home = groupChurches(latest).find(
+    ({spellings}) => spellings.length >= SHARE_AT_HOME * latest.length,
+  );
+  return engagements.map((engagement) => ({
+    ...engagement,
+    is_at_home: Boolean(home) && isSameChurch(home, engagement),
+  }));
+}

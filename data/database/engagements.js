@@ -1,14 +1,14 @@
 import {newId} from '../../logic/contract/ids.js';
-import {localDateAndTime} from '../../logic/engagements/localTime.js';
-import {atChurch} from './churches.js';
+import {nearestFirst} from '../../logic/engagements/bookings.js';
+import {findChurch, markHomeChurch, spelledAs} from './churches.js';
 import {addRows, deleteRows, saveRows} from './edits.js';
-import {hasBegun, isUpcoming} from './preached.js';
+import {matchingQuery} from './engagementSearch.js';
+import {hasBegun, isUpcoming, nowText} from './preached.js';
 import {fromSqlRow, selectRows} from './rows.js';
 import {allOf, sql} from './sql.js';
 import {keepReplacedText} from './versions.js';
 
 const PAGE_SIZE = 30;
-const MOST_BOOKINGS = 3;
 
 /** Live engagements as a list shows them. `rest` continues the WHERE. */
 export async function selectEngagements(db, rest) {
@@ -28,10 +28,13 @@ export async function selectEngagements(db, rest) {
 }
 
 /** A sermon's engagements, latest first. */
-export const listSermonEngagements = (db, sermonId) =>
-  selectEngagements(
+export const listSermonEngagements = async (db, sermonId) =>
+  markHomeChurch(
     db,
-    sql`e.sermon_id = ${sermonId} ORDER BY e.starts_at DESC`,
+    await selectEngagements(
+      db,
+      sql`e.sermon_id = ${sermonId} ORDER BY e.starts_at DESC`,
+    ),
   );
 
 /** The occasions on any sermon or engagement, the most used first. */
@@ -58,7 +61,7 @@ export const sumOwed = (db) =>
      GROUP BY currency ORDER BY currency`,
   );
 
-function selectPeriod(db, {isPast, atPlace, isOwed, after, limit}) {
+function selectPeriod(db, {isPast, filter, after, limit}) {
   const [inPeriod, onward, order] = isPast
     ? [hasBegun(db), sql`<`, sql`DESC`]
     : [isUpcoming(db), sql`>`, sql`ASC`];
@@ -67,8 +70,7 @@ function selectPeriod(db, {isPast, atPlace, isOwed, after, limit}) {
       ? sql`(e.starts_at, e.id) ${onward} (${after.starts_at}, ${after.id})`
       : inPeriod,
     // The plus keeps SQLite on the date index, so that a page needs no sort.
-    atPlace && sql`+(${atPlace})`,
-    isOwed && UNPAID,
+    sql`+(${filter})`,
   ]);
   return selectEngagements(
     db,
@@ -78,29 +80,27 @@ function selectPeriod(db, {isPast, atPlace, isOwed, after, limit}) {
 
 /**
  * One page `{rows, next}` of the upcoming engagements, soonest first, followed by
- * the past ones, latest first. `place` keeps one church's, and `isOwed` the past
- * and unpaid. `after` is a page's `next`.
+ * the past ones, latest first. `place` keeps one church's, `query` those that
+ * hold its words, and `isOwed` the past and unpaid. `after` is a page's `next`.
  */
 export const listEngagements = (
   db,
-  {place, isOwed, after, limit = PAGE_SIZE} = {},
+  {place, query, isOwed, after, limit = PAGE_SIZE} = {},
 ) =>
   db.read(async (reader) => {
-    const atPlace = place && (await atChurch(reader, place));
+    const filter = allOf([
+      place && spelledAs((await findChurch(reader, place))?.spellings ?? []),
+      query && (await matchingQuery(reader, query)),
+      isOwed && UNPAID,
+    ]);
     const select = (isPast, from, count) =>
-      selectPeriod(reader, {
-        isPast,
-        atPlace,
-        isOwed,
-        after: from,
-        limit: count,
-      });
+      selectPeriod(reader, {isPast, filter, after: from, limit: count});
     const startsInPast = isOwed || after?.is_past;
     const found = await select(startsInPast, after, limit + 1);
     if (!startsInPast && found.length <= limit) {
       found.push(...(await select(true, null, limit + 1 - found.length)));
     }
-    const rows = found.slice(0, limit);
+    const rows = await markHomeChurch(reader, found.slice(0, limit));
     return {rows, next: found.length > limit ? rows[limit - 1] : null};
   });
 
@@ -113,24 +113,14 @@ export async function readLastCurrency(db) {
   return row.currency;
 }
 
-/** The currency of the latest honorarium at a church, if any. */
-export async function readChurchCurrency(db, place) {
-  const row = await db.get(
-    sql`SELECT currency, MAX(starts_at) FROM engagements e
-     WHERE deleted_at IS NULL AND currency IS NOT NULL AND ${await atChurch(db, place)}`,
-  );
-  return row.currency;
-}
-
-/** The engagements on the same local date as `engagement`, with its sermon or none. */
-export function listSameDay(db, engagement) {
-  const {date} = localDateAndTime(engagement);
-  return selectEngagements(
+/** The engagements that a preaching now could be, whatever their sermon. */
+export async function listBookingsNearNow(db) {
+  const now = nowText(db);
+  const nearby = await selectEngagements(
     db,
-    sql`e.starts_at BETWEEN date(${date}, '-1 day') AND date(${date}, '+2 days')
-     AND date(e.starts_at, e.utc_offset_minutes || ' minutes') = ${date}
-     AND (s.id IS NULL OR s.id = ${engagement.sermon_id}) ORDER BY e.starts_at LIMIT ${MOST_BOOKINGS}`,
+    sql`e.starts_at BETWEEN date(${now}, '-2 days') AND date(${now}, '+3 days')`,
   );
+  return nearestFirst(nearby, db.now());
 }
 
 export async function readEngagement(db, id) {

@@ -1,3 +1,4 @@
+import {isWithin} from '../editDistance.js';
 import {foldText} from '../search/foldText.js';
 import {churchKey, churchNameKey, isSameChurch} from './sameChurch.js';
 
@@ -43,4 +44,24 @@ export const matchingChurches = (churches, typed) =>
 export function townOf(churches, church, otherwise) {
   const named = matchingChurches(churches, {church, location: ''});
   return (named.length === 1 && named[0].location) || otherwise;
+}
+
+const looksLike = (name, other) =>
+  name.includes(other) || other.includes(name) || isWithin(2, name, other);
+
+/**
+ * The town for a church's name as it is typed. The form's `first` place is the one it
+ * opened with or the user tapped, and `fallback` is the town for an unknown church.
+ */
+export function townFor(church, {churches, first, isSaved, fallback}) {
+  const [name, firstName] = [church, first.church].map(churchNameKey);
+  if (name === firstName) {
+    return first.location;
+  }
+  const named = matchingChurches(churches, {church});
+  if (named.length > 1) {
+    return named.some(({location}) => location === fallback) ? fallback : '';
+  }
+  const isRespelled = isSaved && looksLike(name, firstName);
+  return named[0]?.location ?? (isRespelled ? first.location : fallback);
 }

@@ -1,11 +1,5 @@
 import {t} from '../wording/index.js';
-import {
-  isDate,
-  isInOtherTimeZone,
-  localDateAndTime,
-  startAt,
-  startFromClock,
-} from './localTime.js';
+import {clockOf, isDate, startAt, startFromClock} from './localTime.js';
 import {majorUnits} from './money.js';
 import {readAmount} from './readAmount.js';
 
@@ -17,7 +11,7 @@ const PAIRED_FIELDS = [
   ['honorarium_minor', 'currency'],
 ];
 
-/** A preaching that has just happened, with what its sermon says about it. */
+/** An engagement at this instant, with what its sermon says about it. */
 export const newEngagement = (now, sermon) => ({
   ...startAt(now),
   sermon_id: sermon?.id ?? null,
@@ -31,7 +25,7 @@ export const newEngagement = (now, sermon) => ({
 });
 
 export const toFormValues = (engagement, {currency, decimalSeparator}) => ({
-  ...localDateAndTime(engagement),
+  ...clockOf(engagement),
   sermon_id: engagement.sermon_id,
   church: engagement.church,
   location: engagement.location,
@@ -51,19 +45,14 @@ export const toFormValues = (engagement, {currency, decimalSeparator}) => ({
   notes: engagement.notes,
 });
 
-/**
- * The row's fields for valid form values. A `saved` engagement from another time
- * zone keeps its offset; any other takes this device's on its date.
- */
-export function toEngagement(values, {decimalSeparator, saved}) {
-  const keptOffset =
-    saved && isInOtherTimeZone(saved) ? saved.utc_offset_minutes : undefined;
+/** The row's fields for valid form values. */
+export function toEngagement(values, decimalSeparator) {
   const {minor = null} = readAmount(values.amount, {
     currency: values.currency,
     decimalSeparator,
   });
   return {
-    ...startFromClock({...values, offset: keptOffset}),
+    ...startFromClock(values),
     sermon_id: values.sermon_id,
     church: values.church.trim(),
     location: values.location.trim(),
@@ -72,6 +61,23 @@ export function toEngagement(values, {decimalSeparator, saved}) {
     currency: minor === null ? null : values.currency,
     paid: values.paid,
     notes: values.notes,
+  };
+}
+
+/**
+ * A booking's form values, with what the form that offered it held. `typed` is the
+ * part of `values` that the user changed. The booking keeps its church and its notes.
+ */
+export function carryOver(booking, {values, typed}) {
+  return {
+    ...booking,
+    sermon_id: values.sermon_id,
+    occasion: booking.occasion || values.occasion,
+    ...(typed.amount && !booking.amount && {currency: values.currency}),
+    ...typed,
+    church: booking.church,
+    location: booking.location || (typed.location ?? ''),
+    notes: [booking.notes, typed.notes].filter(Boolean).join('\n\n'),
   };
 }
 
@@ -93,3 +99,9 @@ export function dateProblem(date) {
     ? null
     : t('engagements.form.badDate');
 }
+
+/** A preaching that is logged has happened, so its day must have begun. */
+export const laterDayProblem = ({date, offset}, now) =>
+  Date.parse(startFromClock({date, time: '00:00', offset}).starts_at) > now
+    ? t('engagements.form.notYet')
+    : null;

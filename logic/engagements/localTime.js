@@ -84,8 +84,14 @@ export function startFromClock({date, time, offset}) {
 }
 
 /** Whether this device's clock differs from the one where it took place. */
-export const isInOtherTimeZone = ({starts_at, utc_offset_minutes}) =>
+const isInOtherTimeZone = ({starts_at, utc_offset_minutes}) =>
   startAt(starts_at).utc_offset_minutes !== utc_offset_minutes;
+
+/** What startFromClock takes for this start. `offset` is null where it is this device's. */
+export const clockOf = (start) => ({
+  ...localDateAndTime(start),
+  offset: isInOtherTimeZone(start) ? start.utc_offset_minutes : null,
+});
 
 /** Any instant, as 'YYYY-MM-DD' on this device. */
 export const dayOf = (instant) => moment(instant).format(DATE_FIELD);

@@ -32,7 +32,8 @@ const refuse = (reason, values) => ({
 /**
  * Reads typed money as `{minor}` (null when blank) or `{problem}`, by moving
  * digits and never through a fraction. The device's `decimalSeparator` decides
- * only what the text leaves open, such as "1,250".
+ * only what the text leaves open, such as "1,250", and never for a currency
+ * that has no decimals.
  */
 export function readAmount(typed, {currency, decimalSeparator}) {
   const text = plainText(typed);
@@ -44,7 +45,8 @@ export function readAmount(typed, {currency, decimalSeparator}) {
   }
   // The Arabic mark is only ever a decimal one.
   const mark = typed.includes('\u066b') ? '.' : decimalSeparator;
-  const position = decimalPosition(text, mark);
+  const places = minorDigits(currency);
+  const position = decimalPosition(text, places > 0 && mark);
   const whole = text.slice(0, position);
   const fraction = text.slice(position + 1);
   if (!/\d/.test(text) || !WHOLE_PART.test(whole) || /\D/.test(fraction)) {
@@ -53,7 +55,6 @@ export function readAmount(typed, {currency, decimalSeparator}) {
   if (!currency) {
     return refuse('needsCurrency');
   }
-  const places = minorDigits(currency);
   if (/[1-9]/.test(fraction.slice(places))) {
     return refuse('tooPrecise', {currency, count: places});
   }

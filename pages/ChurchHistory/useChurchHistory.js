@@ -1,11 +1,23 @@
-import {useNavigation} from '@react-navigation/native';
+import {useNavigation, useRoute} from '@react-navigation/native';
+import {useRef} from 'react';
+import {followChurch} from '../../data/database/churches.js';
+import {useLibraryQuery} from '../../data/store/libraryQueries.js';
 import {useEngagementList} from '../shared/useEngagementList.js';
 import {placeName} from '../../logic/engagements/churches.js';
 import {t} from '../../logic/wording/index.js';
 
 export default function useChurchHistory({church, location}) {
   const navigation = useNavigation();
-  const place = {church, location};
+  const known = useRef({place: {church, location}});
+  const {data: place = {church, location}} = useLibraryQuery({
+    key: ['church', useRoute().key],
+    async read(db) {
+      known.current = await db.read((reader) =>
+        followChurch(reader, known.current),
+      );
+      return known.current.place;
+    },
+  });
   return {
     title: placeName(place),
     list: useEngagementList({place}),

@@ -72,6 +72,7 @@ function ChurchAndSermon(props) {
       <Notice tone="error" message={choice.problem} />
       {choice.isPicking && (
         <SermonPicker
+          visit={choice.visit}
           onChoose={choice.chooseSermon}
           onClose={() => choice.setIsPicking(false)}
         />

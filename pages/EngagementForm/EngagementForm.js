@@ -1,3 +1,4 @@
+import {Fragment} from 'react';
 import {Controller} from 'react-hook-form';
 import ActionButton from '../../components/buttons/ActionButton.js';
 import SaveButton from '../../components/buttons/SaveButton.js';
@@ -10,8 +11,10 @@ import Page from '../../components/layout/Page.js';
 import QueryState from '../../components/layout/QueryState.js';
 import ConfirmPopup from '../../components/popups/ConfirmPopup.js';
 import DiscardPopup from '../../components/popups/DiscardPopup.js';
+import BodyText from '../../components/text/BodyText.js';
 import {textRules} from '../../logic/contract/textRules.js';
 import {placeName} from '../../logic/engagements/churches.js';
+import {formatEngagementStart} from '../../logic/engagements/localTime.js';
 import {t} from '../../logic/wording/index.js';
 import ReplacedTexts from '../shared/ReplacedTexts.js';
 import ChurchAndSermon from './ChurchAndSermon.js';
@@ -20,34 +23,45 @@ import StartFields from './StartFields.js';
 import useEngagementForm from './useEngagementForm.js';
 import useOpenForm from './useOpenForm.js';
 
-/** Offers today's bookings, so that logging a preaching does not count it twice. */
-function BookedToday(props) {
-  const {bookings, onOpen} = props;
+/** Offers the bookings about now, so that logging a preaching does not count it twice. */
+function NearBookings(props) {
+  const {bookings, uses24HourClock, onOpen} = props;
   return (
     <Notice
-      testID="engagementForm.bookedToday"
+      testID="engagementForm.nearBookings"
       tone="warning"
       message={
         bookings.length > 0 &&
-        t('engagements.form.bookedToday', {count: bookings.length})
+        t('engagements.form.bookedNearNow', {count: bookings.length})
       }
     >
       {bookings.map((booking) => (
-        <ActionButton
-          small
-          kind="secondary"
-          key={booking.id}
-          label={t('engagements.form.openBooking', {place: placeName(booking)})}
-          onPress={() => onOpen(booking)}
-        />
+        <Fragment key={booking.id}>
+          <BodyText small bold>
+            {[
+              formatEngagementStart(booking, uses24HourClock),
+              booking.sermon_title,
+            ]
+              .filter(Boolean)
+              .join(' · ')}
+          </BodyText>
+          <ActionButton
+            small
+            kind="secondary"
+            label={t('engagements.form.openBooking', {
+              place: placeName(booking),
+            })}
+            onPress={() => onOpen(booking)}
+          />
+        </Fragment>
       ))}
     </Notice>
   );
 }
 
 function OpenForm(props) {
-  const {title, start} = props;
-  const form = useOpenForm(start);
+  const {title, start, onOpenBooking} = props;
+  const form = useOpenForm(start, onOpenBooking);
   const {control} = form;
   return (
     <Page
@@ -62,12 +76,17 @@ function OpenForm(props) {
       }
       footer={form.problem && <Notice tone="error" message={form.problem} />}
     >
-      <BookedToday bookings={start.bookings} onOpen={form.openBooking} />
-      <StartFields control={control} saved={start.saved} />
+      <NearBookings
+        bookings={start.bookings}
+        uses24HourClock={start.uses24HourClock}
+        onOpen={form.openBooking}
+      />
+      <StartFields control={control} isLogging={start.isLogging} />
       <ChurchAndSermon
         control={control}
         setValue={form.setValue}
         getValues={form.getValues}
+        isChosen={form.isChosen}
         start={start}
       />
       <Controller
@@ -127,9 +146,16 @@ function OpenForm(props) {
 
 export default function EngagementForm(props) {
   const {route} = props;
-  const {title, start} = useEngagementForm(route);
+  const {title, start, openBooking} = useEngagementForm(route);
   if (start.data) {
-    return <OpenForm title={title} start={start.data} />;
+    return (
+      <OpenForm
+        key={start.data.saved?.id}
+        title={title}
+        start={start.data}
+        onOpenBooking={openBooking}
+      />
+    );
   }
   return (
     <Page title={title}>

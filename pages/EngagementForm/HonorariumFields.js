@@ -29,10 +29,13 @@ function HonorariumFields(props) {
       ),
     [currency.value, isSettled],
   );
-  const {onChange: setCurrency} = currency;
+  const {onChange: setCurrency, onBlur: markChosen} = currency;
   const chooseCurrency = useCallback(
-    (code) => setCurrency(code ?? ''),
-    [setCurrency],
+    (code) => {
+      setCurrency(code ?? '');
+      markChosen();
+    },
+    [markChosen, setCurrency],
   );
 
   return (

@@ -8,8 +8,8 @@ import {metrics} from '../../styles/metrics.js';
 import {useSermonPicker} from './useChurchAndSermon.js';
 
 export default function SermonPicker(props) {
-  const {onChoose, onClose} = props;
-  const {query, setQuery, search} = useSermonPicker();
+  const {visit, onChoose, onClose} = props;
+  const {query, setQuery, search} = useSermonPicker(visit);
   return (
     <Popup
       hasCards

@@ -1,69 +1,53 @@
-import {useEffect, useRef, useState} from 'react';
+import {keepPreviousData} from '@tanstack/react-query';
+import {useState} from 'react';
 import {useController, useWatch} from 'react-hook-form';
+import {listChurches} from '../../data/database/churches.js';
 import {
+  listHeardAt,
   readSermonBrief,
   recallChurch,
 } from '../../data/database/churchMemory.js';
-import {listChurches} from '../../data/database/churches.js';
-import {readChurchCurrency} from '../../data/database/engagements.js';
 import {useLibraryQuery} from '../../data/store/libraryQueries.js';
 import {useSermonSearch} from '../../data/store/useSermonSearch.js';
+import {startIfOld} from '../../logic/engagements/bookings.js';
 import {
   matchingChurches,
   suggestChurches,
-  townOf,
 } from '../../logic/engagements/churches.js';
 import {
+  describeHeardHere,
   describeLastVisit,
   describeRepeats,
 } from '../../logic/engagements/describeMemory.js';
 import {t} from '../../logic/wording/index.js';
+import {useChurchDefaults} from './useChurchDefaults.js';
 
-export function useSermonPicker() {
+/** The search for a sermon, whose rows say what the church of this `visit` has heard or booked. */
+export function useSermonPicker(visit) {
   const [query, setQuery] = useState('');
-  return {query, setQuery, search: useSermonSearch({query})};
-}
-
-/**
- * A known church, whether tapped or typed out, brings its town and its currency.
- * A town that the user gave stays, and so does the currency of an amount.
- */
-function useChurchDefaults(
-  {start, getValues, setValue},
-  {churches, church, places},
-) {
-  const opened = start.values;
-  const isChanged = church !== opened.church;
-
-  const offeredTown = useRef(start.saved ? '' : opened.location);
-  const town = isChanged
-    ? townOf(churches, church, opened.location)
-    : opened.location;
-  useEffect(() => {
-    if (getValues('location') === offeredTown.current) {
-      offeredTown.current = town;
-      setValue('location', town);
-    }
-  }, [getValues, setValue, town]);
-
-  const place = isChanged && places.length === 1 ? places[0] : null;
-  const {data: currency} = useLibraryQuery({
-    key: ['churchCurrency', place],
-    read: (db) => readChurchCurrency(db, place),
-    enabled: Boolean(place),
+  const search = useSermonSearch({query});
+  const sermonIds = search.data?.map(({id}) => id);
+  const {data: heard = []} = useLibraryQuery({
+    key: ['heardAt', visit, sermonIds],
+    read: (db) => listHeardAt(db, visit, sermonIds),
+    enabled: Boolean(sermonIds),
+    placeholderData: keepPreviousData,
   });
-  useEffect(() => {
-    if (currency && !getValues('amount')) {
-      setValue('currency', currency);
-    }
-  }, [currency, getValues, setValue]);
+  const data = search.data?.map((sermon) => {
+    const own = heard.filter(({sermon_id}) => sermon_id === sermon.id);
+    return own.length ? {...sermon, warning: describeHeardHere(own)} : sermon;
+  });
+  return {query, setQuery, search: {...search, data}};
 }
 
 export default function useChurchAndSermon(form) {
-  const {control, setValue, start} = form;
-  const engagementId = start.saved?.id;
+  const {control, start} = form;
   const [isPicking, setIsPicking] = useState(false);
-  const [church, location] = useWatch({control, name: ['church', 'location']});
+  const [church, location, date, time, offset] = useWatch({
+    control,
+    name: ['church', 'location', 'date', 'time', 'offset'],
+  });
+  const place = {church, location};
   const {field: sermonField} = useController({control, name: 'sermon_id'});
   const sermonId = sermonField.value;
 
@@ -76,27 +60,29 @@ export default function useChurchAndSermon(form) {
     read: (db) => readSermonBrief(db, sermonId),
     enabled: Boolean(sermonId),
   });
-  const places = matchingChurches(churches, {church, location});
-  useChurchDefaults(form, {churches, church, places});
+  const isKnown = matchingChurches(churches, place).length > 0;
+  const chooseChurch = useChurchDefaults(form, {
+    churches,
+    place,
+    isKnown,
+    date,
+  });
+  const visit = {
+    place,
+    exceptId: start.saved?.id,
+    before: startIfOld({date, time, offset}, Date.now()),
+  };
   const memory = useLibraryQuery({
-    key: ['churchMemory', church, location, sermonId, engagementId],
-    read: (db) =>
-      recallChurch(db, {
-        place: {church, location},
-        sermonId,
-        exceptId: engagementId,
-      }),
-    enabled: places.length > 0,
+    key: ['churchMemory', visit, sermonId],
+    read: (db) => recallChurch(db, {...visit, sermonId}),
+    enabled: isKnown,
   });
 
   return {
-    suggestions: suggestChurches(churches, {church, location}),
-    chooseChurch(place) {
-      const options = {shouldDirty: true, shouldValidate: true};
-      setValue('church', place.church, options);
-      setValue('location', place.location, options);
-    },
-    lastVisit: memory.data && describeLastVisit(memory.data.last),
+    visit,
+    suggestions: suggestChurches(churches, place),
+    chooseChurch,
+    lastVisit: memory.data && describeLastVisit(memory.data),
     repeats: memory.data && describeRepeats(memory.data).join('\n'),
     problem: memory.error?.message,
     hasSermon: Boolean(sermonId),

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {
   addEngagement,
@@ -14,33 +14,41 @@ import {
 import {useSnackbar} from '../../data/store/useSnackbar.js';
 import {useKeptTyping} from '../shared/useKeptTyping.js';
 import {useLeaveGuard} from '../shared/useLeaveGuard.js';
+import {begunBy} from '../../logic/engagements/bookings.js';
 import {
   changedFields,
   toEngagement,
 } from '../../logic/engagements/engagementForm.js';
 import {t} from '../../logic/wording/index.js';
 
-async function store(db, {saved, values: opened, decimalSeparator}, values) {
-  const options = {decimalSeparator, saved};
-  const fields = toEngagement(values, options);
+// The form may fill these in by itself, so a changed value need not be the user's.
+const OFFERED_FIELDS = ['currency', 'date', 'time', 'offset'];
+
+async function store(db, start, values) {
+  const {saved, stored, isLogging, decimalSeparator} = start;
+  const typed = toEngagement(values, decimalSeparator);
+  const fields = isLogging ? begunBy(db.now(), typed) : typed;
   if (!saved) {
     await addEngagement(db, fields);
     return;
   }
-  // A booking opened from a sermon shows that sermon before it is linked.
-  const before = {...toEngagement(opened, options), sermon_id: saved.sermon_id};
-  const changes = changedFields(before, fields);
+  const changes = changedFields(toEngagement(stored, decimalSeparator), fields);
   if (Object.keys(changes).length) {
     await updateEngagement(db, saved.id, changes, saved);
   }
 }
 
-export default function useOpenForm(start) {
+export default function useOpenForm(start, onOpenBooking) {
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
   const form = useForm({defaultValues: start.values});
   const {control, handleSubmit, getValues, setValue, formState} = form;
   useKeptTyping(form);
+  const {getFieldState} = form;
+  const isChosen = useCallback(
+    (name) => getFieldState(name).isTouched,
+    [getFieldState],
+  );
   const [isAskingToDelete, setIsAskingToDelete] = useState(false);
 
   // Kept until it fails, so that a double tap saves once.
@@ -57,7 +65,8 @@ export default function useOpenForm(start) {
     {onSuccess: () => showSnackbar(t('engagements.form.deleted'))},
   );
   const isFinished = saving.isSuccess || deleting.isSuccess;
-  const discardQuestion = useLeaveGuard(formState.isDirty && !isFinished);
+  const hasUnsaved = formState.isDirty || start.values !== start.stored;
+  const discardQuestion = useLeaveGuard(hasUnsaved && !isFinished);
   useEffect(() => {
     if (isFinished && navigation.isFocused()) {
       navigation.goBack();
@@ -74,11 +83,18 @@ export default function useOpenForm(start) {
     control,
     getValues,
     setValue,
-    openBooking: ({id}) =>
-      navigation.replace('EngagementForm', {
-        engagementId: id,
-        sermonId: start.values.sermon_id,
-      }),
+    isChosen,
+    openBooking({id}) {
+      const values = getValues();
+      const typed = Object.entries(values).filter(([name, value]) =>
+        OFFERED_FIELDS.includes(name)
+          ? isChosen(name)
+          : value !== start.values[name],
+      );
+      // Or useKeptTyping would put the bare typing over the booking's form.
+      form.reset(values);
+      onOpenBooking({id, values, typed: Object.fromEntries(typed)});
+    },
     ownOccasions: occasions.data,
     save: handleSubmit((values) => saving.mutate(values)),
     isSaving: saving.isPending || isFinished,

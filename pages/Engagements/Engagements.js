@@ -1,9 +1,10 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import ActionButton from '../../components/buttons/ActionButton.js';
 import IconAction from '../../components/buttons/IconAction.js';
 import Card from '../../components/cards/Card.js';
 import EngagementList from '../../components/cards/EngagementList.js';
 import CheckRow from '../../components/inputs/CheckRow.js';
+import SearchBar from '../../components/inputs/SearchBar.js';
 import EmptyState from '../../components/layout/EmptyState.js';
 import Page from '../../components/layout/Page.js';
 import {formatMoney} from '../../logic/engagements/money.js';
@@ -34,38 +35,71 @@ function Owed(props) {
 }
 
 export default function Engagements() {
-  const {list, hasPulled, owed, isRefreshing, refresh, add, openChurch} =
-    useEngagements();
+  const page = useEngagements();
+  const {list, hasPulled, query, owed, isRefreshing, refresh, add, openChurch} =
+    page;
+  const hasAny = list.months.length > 0 || query !== null;
   return (
     <Page
       testID="engagements"
       title={t('common.tabs.Engagements')}
       scroll={false}
       actions={
-        list.months.length > 0 && (
-          <IconAction icon="plus" label={t('engagements.add')} onPress={add} />
+        hasAny && (
+          <>
+            <IconAction
+              icon="church-outline"
+              label={t('engagements.churches.title')}
+              onPress={page.openChurches}
+            />
+            <IconAction
+              icon="plus"
+              label={t('engagements.add')}
+              onPress={add}
+            />
+          </>
         )
       }
     >
+      {hasAny && (
+        <View style={styles.search}>
+          <SearchBar
+            label={t('engagements.search')}
+            hint={t('engagements.searchHint')}
+            query={query ?? ''}
+            onChange={page.setQuery}
+          />
+        </View>
+      )}
       <EngagementList
         {...list}
         testID="engagements.list"
         onChurchPress={openChurch}
         refreshing={isRefreshing}
         onRefresh={refresh}
-        ListHeaderComponent={<Owed {...owed} />}
+        ListHeaderComponent={
+          query && !owed.isListed ? null : <Owed {...owed} />
+        }
         ListEmptyComponent={
-          <EmptyState
-            icon="calendar-month-outline"
-            title={t(hasPulled ? 'engagements.empty' : 'library.notPulled')}
-            hint={t('engagements.emptyHint')}
-          >
-            <ActionButton
-              icon="plus"
-              label={t('engagements.add')}
-              onPress={add}
+          query ? (
+            <EmptyState
+              icon="magnify"
+              title={t('engagements.noneFound')}
+              hint={t('engagements.noneFoundHint')}
             />
-          </EmptyState>
+          ) : (
+            <EmptyState
+              icon="calendar-month-outline"
+              title={t(hasPulled ? 'engagements.empty' : 'library.notPulled')}
+              hint={t('engagements.emptyHint')}
+            >
+              <ActionButton
+                icon="plus"
+                label={t('engagements.add')}
+                onPress={add}
+              />
+            </EmptyState>
+          )
         }
       />
     </Page>
@@ -73,5 +107,6 @@ export default function Engagements() {
 }
 
 const styles = StyleSheet.create({
+  search: {paddingHorizontal: metrics.space, paddingTop: metrics.space},
   card: {marginBottom: metrics.space, paddingVertical: 4},
 });

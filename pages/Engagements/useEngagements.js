@@ -13,7 +13,9 @@ export default function useEngagements() {
   const syncing = useMutation({mutationFn: syncByHand});
   const hasPulled = useSelector(({sync}) => sync.lastSyncedAt !== null);
   const [isOwed, setIsOwed] = useState(false);
-  const list = useEngagementList({isOwed});
+  // Null until a search is typed. After that the bar stays, whatever is found.
+  const [query, setQuery] = useState(null);
+  const list = useEngagementList({isOwed, query: query?.trim()});
   const {data: totals = []} = useLibraryQuery({
     key: ['owed'],
     read: sumOwed,
@@ -24,6 +26,9 @@ export default function useEngagements() {
   }
   return {
     list,
+    query,
+    setQuery,
+    openChurches: () => navigation.push('Churches'),
     hasPulled,
     owed: {totals, isListed: isOwed, setIsListed: setIsOwed},
     isRefreshing: syncing.isPending,

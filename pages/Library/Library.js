@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import IconAction from '../../components/buttons/IconAction.js';
 import DraftList from '../../components/cards/DraftList.js';
 import SyncBanner from '../../components/cards/SyncBanner.js';
+import SearchBar from '../../components/inputs/SearchBar.js';
 import Page from '../../components/layout/Page.js';
 import SermonResults from '../../components/layout/SermonResults.js';
 import {t} from '../../logic/wording/index.js';
@@ -11,7 +12,6 @@ import FilterSheet from './FilterSheet.js';
 import LibraryNotices from './LibraryNotices.js';
 import NoSermons from './NoSermons.js';
 import ResultsHeader, {SortPopup} from './ResultsHeader.js';
-import SearchBar from './SearchBar.js';
 import {useLibraryTab} from './useLibraryTab.js';
 
 const AddActions = memo(({onImport, onWrite}) => (

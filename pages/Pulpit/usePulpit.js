@@ -90,7 +90,7 @@ export function useLectern(sermonId, {sermon, look: lastLook, place}) {
     leave: navigation.goBack,
     logPreaching() {
       isPreached.current = true;
-      navigation.replace('EngagementForm', {sermonId});
+      navigation.replace('EngagementForm', {sermonId, isLogging: true});
     },
   };
 }

@@ -67,6 +67,11 @@ export default function SermonActions(props) {
             t('sermonDetail.markReady'),
             page.markReady,
           )}
+        {tool(
+          'calendar-check',
+          t('engagements.logNow'),
+          page.open.logPreaching,
+        )}
         <StudyTool sermon={detail.sermon} onOpenSermon={page.open.sermon} />
         {tool('content-copy', t('sermonDetail.duplicate'), page.open.duplicate)}
         {detail.status === 'archived'

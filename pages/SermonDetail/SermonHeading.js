@@ -3,13 +3,14 @@ import Card from '../../components/cards/Card.js';
 import WrapRow from '../../components/layout/WrapRow.js';
 import BodyText from '../../components/text/BodyText.js';
 import Heading from '../../components/text/Heading.js';
+import {describeNextBooking} from '../../logic/engagements/describeMemory.js';
 import {t} from '../../logic/wording/index.js';
 import SermonPassages from './SermonPassages.js';
 
 /** What the sermon is: its title, status, summary and passages. */
 export default function SermonHeading(props) {
   const {detail, open} = props;
-  const {sermon, status, timesPreached} = detail;
+  const {sermon, status, timesPreached, nextBooking} = detail;
   const {references, summary} = sermon;
   const howOften =
     timesPreached > 0 && t('library.preachedTimes', {count: timesPreached});
@@ -30,6 +31,11 @@ export default function SermonHeading(props) {
           <Tag icon="earth" label={t('sermonDetail.published')} />
         )}
       </WrapRow>
+      {nextBooking && (
+        <BodyText small tone="accent" testID="sermonDetail.nextBooking">
+          {describeNextBooking(nextBooking)}
+        </BodyText>
+      )}
       {Boolean(summary) && <BodyText selectable>{summary}</BodyText>}
       {references.length > 0 && (
         <SermonPassages references={references} onOpen={open.reference} />

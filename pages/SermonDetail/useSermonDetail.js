@@ -54,6 +54,7 @@ async function readDetail(db, sermonId) {
     sermon,
     engagements,
     timesPreached,
+    nextBooking: engagements.filter(({is_past}) => !is_past).pop(),
     status: shownStatus(sermon.status, timesPreached),
     series: sermon.series ? await listSeriesSermons(db, sermon.series) : [],
     versions,
@@ -68,6 +69,8 @@ function linksFrom(navigation, sermonId) {
     duplicate: () => navigation.navigate('SermonEditor', {copyOf: sermonId}),
     preach: () => navigation.navigate('Pulpit', {sermonId}),
     addEngagement: () => navigation.navigate('EngagementForm', {sermonId}),
+    logPreaching: () =>
+      navigation.navigate('EngagementForm', {sermonId, isLogging: true}),
     engagement: ({id}) =>
       navigation.navigate('EngagementForm', {engagementId: id}),
     church: ({church, location}) =>

@@ -30,13 +30,22 @@ const countedIn = (unit) => (row) => ({
 
 const Rankings = memo(({figures, onOpenSermon}) => (
   <>
-    <Ranking subject="themes" rows={figures.themes.map(countedIn('sermons'))} />
-    <Ranking
-      subject="mostPreached"
-      rows={figures.mostPreached.map(countedIn('times'))}
-      onOpen={onOpenSermon}
-    />
-    <Ranking subject="occasions" rows={figures.occasions.map(occasionRow)} />
+    {figures.sermonCount > 0 && (
+      <Ranking
+        subject="themes"
+        rows={figures.themes.map(countedIn('sermons'))}
+      />
+    )}
+    {figures.mostPreached[0]?.total > 1 && (
+      <Ranking
+        subject="mostPreached"
+        rows={figures.mostPreached.map(countedIn('times'))}
+        onOpen={onOpenSermon}
+      />
+    )}
+    {(figures.sermonCount > 0 || figures.occasions.length > 0) && (
+      <Ranking subject="occasions" rows={figures.occasions.map(occasionRow)} />
+    )}
   </>
 ));
 

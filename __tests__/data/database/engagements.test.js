@@ -1,6 +1,9 @@
 import {recallChurch} from '../../../data/database/churchMemory.js';
 import {deleteRows} from '../../../data/database/edits.js';
-import {listChurches} from '../../../data/database/churches.js';
+import {
+  listChurches,
+  listChurchVisits,
+} from '../../../data/database/churches.js';
 import {
   deleteEngagement,
   listEngagements,
@@ -8,6 +11,7 @@ import {
   readEngagement,
   updateEngagement,
 } from '../../../data/database/engagements.js';
+import {findSermons} from '../../../data/database/search/findSermons.js';
 import {putEngagement, putSermon} from '../../../jest/ministry.js';
 import {openTestLibrary} from '../../../jest/sqlite.js';
 import {
@@ -66,6 +70,76 @@ test('a church is one however it is typed, and two in two towns', async () => {
   expect(await listAll({place: leeds, limit: 1})).toHaveLength(2);
 });
 
+test('each church is listed with its visits and its next booking', async () => {
+  await putEngagement(db, '2026-01-04', {location: ''});
+  await putEngagement(db, '2026-02-01', {church: 'Saint Mary’s Church'});
+  await putEngagement(db, '2026-09-06');
+  await putEngagement(db, '2026-08-02', {location: ''});
+  await putEngagement(db, '2026-03-01', {church: 'Zion'});
+  await putEngagement(db, '2026-07-05', {church: 'Bethel'});
+  const day = (start) => start?.starts_at.slice(5, 10);
+  expect(
+    (await listChurchVisits(db)).map((one) => [
+      one.church,
+      one.count,
+      one.visits,
+      day(one.last),
+      day(one.next),
+    ]),
+  ).toEqual([
+    ['Zion', 1, 1, '03-01', undefined],
+    ['Saint Mary’s Church', 4, 2, '02-01', '08-02'],
+    ['Bethel', 1, 0, undefined, '07-05'],
+  ]);
+});
+
+test('“not yet preached at” goes by the same church', async () => {
+  const sermon_id = await putSermon(db, {title: 'Heard'});
+  await putSermon(db, {title: 'Unheard'});
+  await putEngagement(db, '2026-01-04', {
+    sermon_id,
+    church: 'Saint Mary',
+    location: '',
+  });
+  const {rows} = await findSermons(db, {filters: {notPreachedAt: leeds}});
+  expect(rows).toMatchObject([{title: 'Unheard'}]);
+});
+
+test.each([
+  ['saint marys church', ['01-04']],
+  ['eglise', ['03-01']],
+  ['leeds', ['01-04']],
+  ['LYON grace', ['03-01']],
+  ['harvest', ['01-04']],
+  ['organ', ['03-01']],
+  ['march 2026', ['03-01']],
+  ['2026', ['03-01', '01-04']],
+  ['leeds grace', []],
+  ['%', []],
+])('a search for %s finds %j', async (query, days) => {
+  const sermon_id = await putSermon(db, {title: 'Grâce Enough'});
+  await putEngagement(db, '2026-01-04', {occasion: 'Harvest'});
+  await putEngagement(db, '2026-03-01', {
+    sermon_id,
+    church: 'Église Réformée',
+    location: 'Lyon',
+    notes: 'No organ',
+  });
+  const rows = await listAll({query, limit: 1});
+  expect(rows.map(({starts_at}) => starts_at.slice(5, 10))).toEqual(days);
+});
+
+test('a church is home while nearly all the latest engagements are there', async () => {
+  const atHome = async () => (await listAll()).map((row) => row.is_at_home);
+  for (const day of ['04', '11', '18', '25']) {
+    await putEngagement(db, `2026-01-${day}`);
+  }
+  await putEngagement(db, '2026-02-01', {church: 'Zion'});
+  expect(await atHome()).toEqual([false, true, true, true, true]);
+  await putEngagement(db, '2026-02-08', {church: 'Bethel'});
+  expect(await atHome()).not.toContain(true);
+});
+
 test('an engagement and its honorarium outlive their sermon', async () => {
   const sermon_id = await putSermon(db, {title: 'Rest', occasion: 'Lent'});
   const fields = {honorarium_minor: 50, currency: 'GBP', occasion: 'Camp'};
@@ -95,18 +169,21 @@ describe('what a church has heard', () => {
     return [sermon_id, await putEngagement(db, when, {sermon_id, ...fields})];
   }
 
-  test('the last sermon there is a past one', async () => {
+  test('the last visit is a past one, with a sermon or without', async () => {
     await putEngagement(db, '2026-05-03');
-    expect(describeLastVisit((await recall()).last)).toBe(
+    expect(describeLastVisit(await recall())).toBe(
       'You were last at St Mary’s, Leeds on 3 May 2026.',
     );
     await preach('2026-01-04', {title: 'Older'});
     await preach('2026-02-01', {title: 'Costs $& more'});
     await preach('2026-03-01', {title: 'Elsewhere'}, {location: 'York'});
     await preach('2026-12-25', {title: 'Booked'});
-    expect(describeLastVisit((await recall()).last)).toBe(
-      'Last preached at St Mary’s, Leeds: “Costs $& more” on 1 Feb 2026.',
+    expect(describeLastVisit(await recall())).toBe(
+      'You were last at St Mary’s, Leeds on 3 May 2026. Before that, it heard “Costs $& more” on 1 Feb 2026.',
     );
+    expect(
+      describeLastVisit(await recall({before: '2026-04-05T10:00:00.000Z'})),
+    ).toBe('Last preached at St Mary’s, Leeds: “Costs $& more” on 1 Feb 2026.');
   });
 
   test('the same sermon warns, but not about the engagement being edited', async () => {
@@ -118,6 +195,9 @@ describe('what a church has heard', () => {
       'St Mary’s, Leeds already heard this sermon 2 times, last on 4 Jan 2026.',
       'This sermon is already booked at St Mary’s, Leeds for 2 Aug 2026.',
     ]);
+    expect(
+      await warnings({sermonId, exceptId, before: '2026-01-04T10:00:00.000Z'}),
+    ).toEqual(['St Mary’s, Leeds already heard this sermon on 5 Jan 2025.']);
     const york = {...leeds, location: 'York'};
     expect(await warnings({sermonId, place: york})).toEqual([]);
   });

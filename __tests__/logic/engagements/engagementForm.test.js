@@ -27,11 +27,11 @@ const chicagoWatchNight = {
 };
 
 function edit(typed, engagement = chicagoWatchNight) {
-  const options = {decimalSeparator: '.', saved: engagement, currency: 'GBP'};
+  const options = {decimalSeparator: '.', currency: 'GBP'};
   const opened = toFormValues(engagement, options);
   return changedFields(
-    toEngagement(opened, options),
-    toEngagement({...opened, ...typed}, options),
+    toEngagement(opened, '.'),
+    toEngagement({...opened, ...typed}, '.'),
   );
 }
 
@@ -51,8 +51,8 @@ test('an engagement shows the clock where it took place', () => {
 
 test('an engagement takes the device’s offset on its own date, also when it is moved', () => {
   const script = `import * as form from './logic/engagements/engagementForm.js';
-    const blank = form.toFormValues(form.newEngagement(0), {});
-    const at = (date, saved) => form.toEngagement({...blank, date, time: '10:30'}, {saved});
+    const at = (date, saved = form.newEngagement(0)) =>
+      form.toEngagement({...form.toFormValues(saved, {}), date, time: '10:30'});
     const winter = at('2026-01-04');
     console.log(JSON.stringify([winter, at('2026-07-05', winter)]));`;
   const output = execFileSync(

@@ -46,6 +46,14 @@ test.each([
   expect(read(text, code, mark)).toEqual({minor});
 });
 
+test.each(['10.000', '10,000', '10 000', '10000.0'])(
+  '%s yen is ten thousand in any locale',
+  (text) => {
+    expect(read(text, 'JPY', '.')).toEqual({minor: 10000});
+    expect(read(text, 'JPY', ',')).toEqual({minor: 10000});
+  },
+);
+
 test('blank is no amount, with or without a currency', () => {
   expect(read('  ')).toEqual({minor: null});
   expect(read('', '')).toEqual({minor: null});

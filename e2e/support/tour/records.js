@@ -9,6 +9,7 @@ export async function records({page, server, stop}) {
   await stop('Engagements');
   await press(page, 'Add engagement');
   await fill(page, 'Honorarium', 'lots');
+  await press(page, 'In another time zone');
   await press(page, 'Save');
   await see(page, 'Church is required');
   await stop('a new engagement, with errors');
@@ -21,6 +22,10 @@ export async function records({page, server, stop}) {
   await stop('leaving it');
   await press(page, 'Discard changes');
 
+  await press(page, 'Churches');
+  await see(page, /^Last visit/);
+  await stop('the churches');
+  await press(page, 'Back');
   await press(page, /^History of St Bartholomew/);
   await see(page, 'Sermons not yet preached here');
   await see(page, 'Past');

@@ -1,18 +1,20 @@
 import {useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Searchbar} from 'react-native-paper';
-import IconAction from '../../components/buttons/IconAction.js';
+import IconAction from '../buttons/IconAction.js';
 import FieldFrame, {
   fieldBox,
   invalidBox,
   placeholderText,
-} from '../../components/inputs/FieldFrame.js';
+} from './FieldFrame.js';
 import {t} from '../../logic/wording/index.js';
 import {fontSizes, metrics, textLimits} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
 
+/** It searches the sermons unless a `label` and `hint` say otherwise. */
 export default function SearchBar(props) {
   const {query, problem, onChange, onOpenFilters, testID} = props;
+  const {label = t('library.search'), hint = t('library.searchHint')} = props;
   const input = useRef(null);
   // Paper's own button for this stays in a screen reader's way while there is nothing to clear.
   const renderClear = () =>
@@ -30,9 +32,9 @@ export default function SearchBar(props) {
         <Searchbar
           ref={input}
           role="searchbox"
-          aria-label={t('library.search')}
+          aria-label={label}
           aria-invalid={Boolean(problem)}
-          placeholder={t('library.searchHint')}
+          placeholder={hint}
           placeholderTextColor={placeholderText.color}
           value={query}
           onChangeText={onChange}
@@ -48,12 +50,14 @@ export default function SearchBar(props) {
           inputStyle={[styles.input, query === '' && placeholderText]}
         />
       </FieldFrame>
-      <IconAction
-        icon="tune-variant"
-        label={t('library.filters.title')}
-        onPress={onOpenFilters}
-        style={styles.filters}
-      />
+      {onOpenFilters && (
+        <IconAction
+          icon="tune-variant"
+          label={t('library.filters.title')}
+          onPress={onOpenFilters}
+          style={styles.filters}
+        />
+      )}
     </View>
   );
 }
