@@ -40,7 +40,13 @@ const distinctThemes = (names) =>
 function readDocumentClues({styledTitle, pageHeaders = [], properties}, facts) {
   const isShort = (text) => text && text.length <= LIMITS.title;
   if (isShort(styledTitle)) {
-    addTitle(facts, 'style', styledTitle);
+    // Even a bare passage is the title, if the document's own name for itself agrees.
+    const split = splitLine(styledTitle);
+    const isMeant =
+      properties?.title?.startsWith(styledTitle) &&
+      split.parts[0]?.kind === 'passage';
+    const title = split.title || (isMeant ? styledTitle : '');
+    addTitle(facts, 'style', styledTitle, {...split, title});
   }
   if (isShort(properties?.title)) {
     addTitle(facts, 'property', properties.title.replace(/\.\w{3,4}$/, ''));
@@ -94,6 +100,7 @@ export function readSermonText(source, options = {}) {
     : {text: rest};
   const lines = readHeadingLines(unmarked, facts, {
     isMarked,
+    name,
     styledTitle,
     author: options.properties?.author,
   });

@@ -90,6 +90,23 @@ describe("a file's title", () => {
     expect(read(text, 'lost coin.txt').title).toBe('The Lost Coin');
   });
 
+  test('in capitals is joined where its line broke', () => {
+    expect(read(`1\nTHE GREATEST THINGS\nOF LIFE\n${PROSE}`)).toMatchObject({
+      title: 'THE GREATEST THINGS OF LIFE',
+      manuscript: PROSE,
+    });
+  });
+
+  test("is not a page's menu, though the heading is only a passage", () => {
+    const text = `Home / Sermons\n\nMalachi\n\n# Malachi 4:1-6\n\n${PROSE}`;
+    const clues = {
+      styledTitle: 'Malachi 4:1-6',
+      properties: {title: 'Malachi 4:1-6 | Sermons'},
+      isMarked: true,
+    };
+    expect(read(text, 'index.html', clues).title).toBe('Malachi 4:1-6');
+  });
+
   test('with nothing better, is marked as a guess', () => {
     expect(read(PROSE)).toMatchObject({
       manuscript: PROSE,
@@ -193,6 +210,11 @@ test.each([
   ],
 ])('the main passage of %j is %s', (text, label) => {
   expect(mainOf(read(`# Lamps\n\n${text}`, 'a.md'))).toBe(label);
+});
+
+test('of readings under any name, the Gospel is the main passage', () => {
+  const text = `+++\ncitation = 'Isa 7:10-14'\ncitation = 'Matt 1:18-24'\n+++\nAdvent`;
+  expect(mainOf(read(text, 'a.md'))).toBe('Matthew 1:18-24');
 });
 
 test("a passage in the file's name that disagrees with the label is offered", () => {

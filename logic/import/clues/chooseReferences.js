@@ -143,13 +143,12 @@ function weighPassages(named, found, body) {
     .slice(0, MENTIONS_WEIGHED * 4)
     .map(({source, value}) => {
       const returns = found.filter((one) => inOneChapter(one, value)).length;
+      // Of a day's readings, the Gospel is most often the one that is preached.
       const isGospel =
-        source === 'reading' && GOSPELS.includes(value.book_code);
-      return {
-        source: isGospel ? 'gospel' : source,
-        value,
-        bonus: Math.min(returns, MOST_RETURNS) * BONUS_PER_RETURN,
-      };
+        ['reading', 'otherField'].includes(source) &&
+        GOSPELS.includes(value.book_code);
+      const count = Math.min(returns, MOST_RETURNS) + (isGospel ? 1.5 : 0);
+      return {source, value, bonus: count * BONUS_PER_RETURN};
     });
   return rank('passage', clues, referencesOverlap);
 }

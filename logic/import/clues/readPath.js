@@ -18,7 +18,7 @@ const NOT_A_SERMON =
   /^(?:read.?me|licen[cs]e|copying|changelog|contributing|_index|to.?do|(?:table.of.)?contents|(?:\w+[ _-])?template)(?:\W*\d+\W*)?$/i;
 const SMALL_WORD = /^(?:an?|the|of|in|on|at|to|for|and|with)$/;
 const WORKING_MARKS =
-  /^copy of |^sermon (?=\p{Lu}|\d)|^\d{1,4}[.)]? (?:- )?(?=\p{Lu})|(?:[ -]+(?:\(\d+\)|\(?(?:final|draft|copy|revised|formatted|v\d+|sermon|notes|manuscript)\)?))+$/giu;
+  /^copy of |^sermon (?=\p{Lu}|\d)|^\d{1,4}[.)]? (?:- )?(?=\p{Lu})|(?:[ -]+(?:\(\d+\)|\(?(?:final|draft|copy|revised|formatted|v ?\d+|sermon|notes|manuscript)\)?))+$/giu;
 
 // "Luke 15-11-32" is a passage, though it has the shape of a date.
 function isPassage(text, {written, index}) {

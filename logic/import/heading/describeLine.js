@@ -35,14 +35,17 @@ function mayBeProse(line, next, isPasted) {
     return false;
   }
   const endsClause = /[.,;:]["”]?$/.test(plain);
-  const runsOn = next?.followsClosely && next.hasWords && !next.label;
+  const goesOn = next?.followsClosely && next.hasWords && !next.label;
   if (isPasted) {
-    return isLong(line) && (endsClause || runsOn);
+    return isLong(line) && (endsClause || goesOn);
   }
-  const isSentence = endsClause || (isLong(line) && /[?!]["”]?$/.test(plain));
+  const isSentence =
+    endsClause ||
+    /^\p{Ll}.* \p{Ll}.* .* /u.test(plain) ||
+    (isLong(line) && /[?!]["”]?$/.test(plain));
   return (
     PROSE_WORD.test(plain) &&
-    (isSentence || (runsOn && (isLong(line) || /^\p{Ll}/u.test(next.plain))))
+    (isSentence || (goesOn && (isLong(line) || /^\p{Ll}/u.test(next.plain))))
   );
 }
 
@@ -61,7 +64,8 @@ function dateSourceOf(line, neighbours) {
       Math.abs(yearOf(findDate(text)) - yearOf(found)) > SHORTEST_LIFE_YEARS,
   );
   const isInSentence =
-    line.isProse || (PROSE_WORD.test(rest) && !line.split.title);
+    line.isProse ||
+    (PROSE_WORD.test(rest) && !(line.split.title && hasKind(line, 'date')));
   if (isLifetime || isInSentence || LIFE_EVENT.test(rest)) {
     return null;
   }
@@ -75,19 +79,29 @@ function dateSourceOf(line, neighbours) {
     : 'line';
 }
 
-// A long title in capitals that a typewriter's margin broke in two.
-function joinWrapped(line, below) {
+// Lines run on if one is full, or the break falls at a small word or where the file's name has none.
+function runsOn(line, next, name = '') {
+  const pair = `${line.plain.split(' ').pop()} ${next.plain.split(' ')[0]}`;
+  return (
+    isLong(line) ||
+    /^(?:THE|AN?|OF|IN|TO|AND|FOR) | (?:OF|IN|TO|AND)$/.test(pair) ||
+    name.toUpperCase().replace(/[_-]/g, ' ').includes(pair)
+  );
+}
+
+// A title in capitals that a typewriter's margin broke in two.
+function joinWrapped(line, below, name) {
   const last = line.wrapped[line.wrapped.length - 1] ?? line;
   const next = below[line.wrapped.length];
   if (
     next?.followsClosely &&
-    isLong(last) &&
     isCapitals(last.plain) &&
-    isCapitals(next.plain)
+    isCapitals(next.plain) &&
+    runsOn(last, next, name)
   ) {
     line.wrapped.push(next);
     next.hasWords = false;
-    joinWrapped(line, below);
+    joinWrapped(line, below, name);
   }
 }
 
@@ -95,9 +109,9 @@ function joinWrapped(line, below) {
  * Adds to an unlabelled line its `text` (with any `wrapped` lines), its `split`, whether
  * it `isSpoken` or `isProse`, and the date `found` in it with that clue's `dateSource`.
  */
-export function describeLine(line, previous, below, isPasted) {
+export function describeLine(line, {previous, below, isPasted, name}) {
   line.wrapped = [];
-  joinWrapped(line, below);
+  joinWrapped(line, below, name);
   line.text = [line, ...line.wrapped].map(({plain}) => plain).join(' ');
   const isTooLong = line.text.length > LIMITS.title;
   line.split = isTooLong

@@ -174,7 +174,6 @@ const TAKERS = {
   posted: takeDate,
   text: takeReferences,
   reading: takeReferences,
-  gospel: takeReferences,
   themes: takeThemes,
 };
 

@@ -7,8 +7,7 @@ const NAMES = {
     'created, created at, date created, published, publish date, pub date, published at, posted, posted on, upload date, uploaded, written',
   text: 'scripture, scriptures, text, texts, sermon text, sermon texts, sermon scripture, sermon passage, passage, passages, main passage, main text, main scripture, primary text, primary passage, primary scripture, preaching text, bible text, bible passage, bible verse, bible reference, bible, scripture text, scripture passage, scripture reference, scripture references, key text, key verse, key passage, key scripture, focus text, focus scripture, scripture focus, verse, verses, reference, pericope',
   reading:
-    'readings, reading, scripture reading, scripture readings, bible reading, bible readings, lessons, lesson, scripture lesson, lections, lectionary readings, references, first reading, second reading, first lesson, second lesson, old testament, new testament, old testament reading, new testament reading, old testament lesson, new testament lesson, epistle, epistle reading, epistle lesson, psalm, responsorial psalm, todays readings',
-  gospel: 'gospel, gospel reading, gospel lesson, gospel text, holy gospel',
+    'readings, reading, scripture reading, scripture readings, bible reading, bible readings, lessons, lesson, scripture lesson, lections, lectionary readings, references, first reading, second reading, first lesson, second lesson, old testament, new testament, old testament reading, new testament reading, old testament lesson, new testament lesson, epistle, epistle reading, epistle lesson, psalm, responsorial psalm, todays readings, gospel, gospel reading, gospel lesson, gospel text, holy gospel',
   themes:
     'tags, tag, themes, theme, topics, topic, keywords, key words, categories, category, subjects, subject',
   series: 'series, sermon series, series title, series name',

@@ -17,7 +17,8 @@ const AT_CHURCH =
   /\b(?:at|in|to) (?:the )?(\p{Lu}[^,;]*?)(?=,|;| on | by |\.?$)/gu;
 
 /** `above` is the unlabelled lines that were read before this one. */
-function titleSourceOf(line, above, {hasTitle, styledTitle, author, isPasted}) {
+function titleSourceOf(line, above, context) {
+  const {hasTitle, styledTitle, author, isPasted} = context;
   if (isPasted) {
     return hasTitle || isDateAlone(line.text) ? 'filler' : 'firstLine';
   }
@@ -36,7 +37,10 @@ function titleSourceOf(line, above, {hasTitle, styledTitle, author, isPasted}) {
     (one) => /^[#%]/.test(one.raw) && !hasKind(one, 'church'),
   );
   const isInSection = above.some(
-    (one) => one.source === 'subheading' || one.plain.endsWith(':'),
+    (one) =>
+      one.source === 'subheading' ||
+      one.plain.endsWith(':') ||
+      (one.isProse && !hasKind(one, 'greeting')),
   );
   const isLowHeading =
     line.raw.startsWith('##') && (hasTitle || isUnderHeading);
@@ -61,7 +65,7 @@ function addClues(line, facts) {
     facts.namedChurch ??= [...text.matchAll(AT_CHURCH)]
       .map(([, place]) => place)
       .find(churchIn);
-  } else if (dateSource && hasKind(line, 'date')) {
+  } else if (dateSource && (hasKind(line, 'date') || !isTitle)) {
     addDate(facts, dateSource === 'line' ? source : dateSource, found);
   }
   if (!line.isProse && (source === 'title' || !line.isSpoken)) {
@@ -95,8 +99,22 @@ export function readHeadingLines(text, facts, {isMarked, ...document}) {
     ) {
       continue;
     }
-    describeLine(line, lines[index - 1], below, isPasted);
-    line.source = titleSourceOf(line, above, {...document, hasTitle, isPasted});
+    describeLine(line, {
+      previous: lines[index - 1],
+      below,
+      isPasted,
+      name: document.name,
+    });
+    // A page's menu may stand above its title.
+    const isAboveStyled = below.some(
+      ({plain}) => plain === document.styledTitle,
+    );
+    line.source = titleSourceOf(line, above, {
+      ...document,
+      hasTitle,
+      isAboveStyled,
+      isPasted,
+    });
     addClues(line, facts);
     above.push(line);
     const spoken = above.filter(({isSpoken}) => isSpoken).length;
@@ -104,7 +122,7 @@ export function readHeadingLines(text, facts, {isMarked, ...document}) {
       line.dateSource !== 'preached' &&
       isLong(line) &&
       (spoken > 1 || (line.isProse && !isPasted));
-    if (hasProseBegun || spoken >= MOST_LINES_OF_WORDS) {
+    if (!isAboveStyled && (hasProseBegun || spoken >= MOST_LINES_OF_WORDS)) {
       break;
     }
   }

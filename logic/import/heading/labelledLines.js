@@ -20,7 +20,7 @@ const MAY_BE_TITLE = [
   'other',
 ];
 // Only these can be told from whatever follows a label that was left blank.
-const MAY_GO_BELOW = ['title', 'date', 'preached', 'text', 'reading', 'gospel'];
+const MAY_GO_BELOW = ['title', 'date', 'preached', 'text', 'reading'];
 // "Church: The Body of Christ" at the top is the title, unless a title follows it.
 export const isTitleWithColon = (line, next) =>
   MAY_BE_TITLE.includes(line.field) &&
@@ -33,7 +33,7 @@ function suits(field, value) {
   if (value.length > LONGEST_VALUE) {
     return false;
   }
-  if (['text', 'reading', 'gospel'].includes(field)) {
+  if (['text', 'reading'].includes(field)) {
     return /\d/.test(value) || !value.includes(' ') || value.length < 16;
   }
   if (['date', 'preached', 'posted'].includes(field)) {

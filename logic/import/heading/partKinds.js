@@ -5,9 +5,9 @@ const whole = (pattern, flags = 'iu') => new RegExp(`^(?:${pattern})$`, flags);
 const FILLER =
   anyOf(`sermons? homil(?:y|ies) messages? reflection notes? outline
   manuscript transcript(?:ion)? text recording audio video draft final copy untitled
-  document doc file index scan img metadata sunday`);
+  document doc file index scan img metadata sunday predigt preek prédication sermón sermão homil[ií]a homélie`);
 const BESIDE_FILLER = anyOf(`an? the my for of on from and new revised edited
-  formatted raw full microsoft morning evening worship service am pm no v version`);
+  formatted raw full microsoft morning evening worship service am pm no v version vom am del? du para`);
 const SECTION = anyOf(`intro(?:duction)? opening(?:\\sprayer)? welcome
   scriptures?(?:\\sreadings?)? (?:bible\\s)?readings? announcements
   (?:sermon\\s)?summary overview contents (?:big|main)\\s(?:idea|point)
@@ -30,7 +30,7 @@ const FEAST = anyOf(`palm passion easter trinity pentecost reformation ascension
 const CHURCH_DAY = `(?:(?:a )?(?:sermon|homily) (?:for|on) )?(?:the )?(?:${NTH} ?(?:sunday )?(?:(?:in|of|after|before) )?(?:the )?${SEASON}|${SEASON} ?(?:\\d\\d?|[ivx]{1,4})|${FEAST} (?:sunday|wednesday|thursday|friday|eve|vigil)|(?:easter|christmas|ascension|all saints['’]?) day)(?:[ ,(]{0,3}(?:year )?[abc]\\)?)?(?: \\d{4})?`;
 
 const NAME = "\\p{Lu}[\\p{L}.'’-]*";
-const OFFICES = `Rev Revd Reverend Fr Dr Mr Mrs Ms Pastor Bishop Canon Deacon Elder`;
+const OFFICES = `Rev Revd Reverend Fr Dr Mr Mrs Ms Pastor Bishop Canon Deacon Elder Pfarrer Pasteur Pr`;
 const OFFICE = `${anyOf(`${OFFICES} ${OFFICES.toUpperCase()}`)}\\.?`;
 const BY =
   '(?:(?:A )?(?:[Ss]ermon|[Hh]omily) )?(?:[Pp]reached |[Dd]elivered )?by';
@@ -55,7 +55,7 @@ const CHURCH = `(?:${anyOf('(?:a\\s)?(?:sermon\\s)?(?:preached|recorded|given|de
 
 const CHURCH_NAME = whole(CHURCH);
 const CONTACT =
-  /https?:\/\/|www\.|\w@\w|\d{3}[-. )]{1,2}\d{3}[-. ]\d{4}|^\d+ (?:[\p{L}.]+ ){1,3}(?:st|street|ave|avenue|rd|road|drive|blvd|lane)\b\.?(?:,|$)|, [A-Z]{2} \d{5}|^©/iu;
+  /https?:\/\/|www\.|\w@\w|\d{3}[-. )]{1,2}\d{3}[-. ]\d{4}|^\d+ (?:[\p{L}.]+ ){1,3}(?:st|street|ave|avenue|rd|road|drive|blvd|lane)\b\.?(?:,|$)|, [A-Z]{2} \d{5}|^©|^(?:home ?[/›»>]|← |skip to )/iu;
 
 /** `{church, town}` if `text` reads as a church's name, such as "Hill Chapel, Leeds". */
 export function churchIn(text) {
