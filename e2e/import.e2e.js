@@ -99,3 +99,37 @@ test('every format is read with no connection, though its reader was never used'
   await page.getByText('Bread for the Road', {exact: true}).nth(5).waitFor();
   expect(await control(page, 'See why').count()).toBe(0);
 });
+
+test('a repeat becomes an engagement, and a second device knows the files after an edit', async () => {
+  const body = 'He slept under a juniper, and woke to bread. '.repeat(10);
+  const files = {
+    'a.txt': `Bread\nDate: 6 April 2014\nChurch: Bethel\n\n${body}`,
+    'b.txt': `Bread\nDate: 1 May 2016\nChurch: Zion\n\n${body}`,
+  };
+  const {page, account} = await openImport();
+  await pickZip(page, files);
+  await see(page, /The same sermon as a\.txt\. This adds an engagement/);
+  await press(page, 'Import 1 sermon');
+  await see(page, /2 past engagements were recorded/);
+  await press(page, 'Done');
+  await page.getByTestId('library.row.title').click();
+  await press(page, 'Edit');
+  await field(page, 'Created').fill('2013-12-25');
+  await press(page, /manuscript/i);
+  await fill(page, 'Manuscript', 'Rewritten.');
+  await press(page, 'Save');
+  await see(page, 'Rewritten.');
+  await syncNow(page);
+
+  const tablet = await world.openDevice();
+  await signIn(tablet, account);
+  await syncNow(tablet);
+  await tablet.getByTestId('library.row.title').click();
+  await press(tablet, 'Edit');
+  expect(await field(tablet, 'Created').inputValue()).toBe('2013-12-25');
+  await press(tablet, 'Back');
+  await press(tablet, 'Back');
+  await press(tablet, 'Import');
+  await pickZip(tablet, files);
+  await see(tablet, /2 are copies/);
+});

@@ -107,6 +107,12 @@ describe("a file's title", () => {
     expect(read(text, 'index.html', clues).title).toBe('Malachi 4:1-6');
   });
 
+  test('is the passage, when the name gives no more', () => {
+    expect(read(PROSE, '21-06-2020 - Matthew 5.43-48.txt').title).toBe(
+      'Matthew 5.43-48',
+    );
+  });
+
   test('with nothing better, is marked as a guess', () => {
     expect(read(PROSE)).toMatchObject({
       manuscript: PROSE,

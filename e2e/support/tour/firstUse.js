@@ -91,16 +91,27 @@ export async function importing({page, stop}) {
 
   const zip = makeZip({
     'Sermons/2019/signs-and-wonders-final-revised.txt': SERMON_TEXT,
-    'jose.txt': Buffer.from('La fe de José\n\nGenesis 50:20', 'latin1'),
+    'Elijah/2019-04-21 ravens.txt':
+      'Ravens\nDate: 6 April 2014\nChurch: Bethel\nThemes: rest',
+    'Joseph/jose.txt': Buffer.from('La fe de José\n\nGenesis 50:20', 'latin1'),
     'advent.doc': 'x',
   });
   await chooseFile(page, 'Choose files', 'sermons.zip', Buffer.from(zip));
   await control(page, 'Choose encoding').waitFor();
   await stop('a batch to review');
+  await press(page, 'See why');
+  await see(page, /^advent/);
+  await stop('files that could not be read');
+  await press(page, 'Close');
   await press(page, 'Choose encoding');
   await see(page, 'Choose the encoding');
   await stop('encoding');
   await press(page, 'Use this encoding');
+  await control(page, 'Import 3 sermons').waitFor();
+  await press(page, 'Use folder names as series', 'checkbox');
+  await press(page, 'Choose folders');
+  await stop('folders as series');
+  await press(page, 'Close');
   await press(page, 'Correct La fe de José');
   await fill(page, 'Title', 'La fe');
   await stop('correction');
@@ -114,11 +125,11 @@ export async function importing({page, stop}) {
   await press(page, 'Leave undated', 'radio');
   await allowStorageFaults(page);
   await makeStorage(page, 'slow');
-  await press(page, 'Import 2 sermons');
+  await press(page, 'Import 3 sermons');
   await see(page, 'Adding to your library');
   await stop('import under way');
   await makeStorage(page, 'sound');
-  await see(page, '2 sermons imported');
+  await see(page, '3 sermons imported');
   await stop('import finished');
   await press(page, 'Import more');
   await press(page, /^Undo the import/);

@@ -16,6 +16,8 @@ const ANY_COLLECTION =
   /(?:sermons|homilies|transcripts)(?! (?:on|from|in) )|^_?(?:posts?|content|src|site|docs?|documents|desktop|files|old|misc|drafts?|preaching|text|pdf|word)$/i;
 const NOT_A_SERMON =
   /^(?:read.?me|licen[cs]e|copying|changelog|contributing|_index|to.?do|(?:table.of.)?contents|(?:\w+[ _-])?template)(?:\W*\d+\W*)?$/i;
+// An id such as "KnGl-TAHw08" has none.
+const HAS_WORD = /\p{Ll}{3}|\b\p{Lu}(?:\p{Ll}{2}|\p{Lu}{3,})\b|\p{Lo}{2}/u;
 const SMALL_WORD = /^(?:an?|the|of|in|on|at|to|for|and|with)$/;
 const WORKING_MARKS =
   /^copy of |^sermon (?=\p{Lu}|\d)|^\d{1,4}[.)]? (?:- )?(?=\p{Lu})|(?:[ -]+(?:\(\d+\)|\(?(?:final|draft|copy|revised|formatted|v ?\d+|sermon|notes|manuscript)\)?))+$/giu;
@@ -82,7 +84,7 @@ function readName(name, folders) {
     .join(' - ');
   const split = splitLine(words, {isFileName: true, found: null});
   const title = split.title.replace(WORKING_MARKS, '');
-  const isGood = /\p{L}{3}/u.test(title) && kindOf(title) === 'words';
+  const isGood = HAS_WORD.test(title) && kindOf(title) === 'words';
   return {words, found, split: {...split, title: isGood ? title : ''}};
 }
 
@@ -94,7 +96,12 @@ export function readPath(path, facts) {
   const [fileName, ...folders] = path.split('/').reverse();
   const name = fileName.replace(/\.\w+$/, '').trim();
   const file = readName(name, folders);
-  addTitle(facts, 'fileName', file.split.title || name, file.split);
+  addTitle(
+    facts,
+    'fileName',
+    file.split.title || file.words || name,
+    file.split,
+  );
   addParts(facts, file.split, 'fileName');
   if (file.found) {
     addDate(facts, 'fileName', file.found);

@@ -112,7 +112,6 @@ export function readHeadingLines(text, facts, {isMarked, ...document}) {
     line.source = titleSourceOf(line, above, {
       ...document,
       hasTitle,
-      isAboveStyled,
       isPasted,
     });
     addClues(line, facts);

@@ -10,7 +10,7 @@ const BESIDE_FILLER = anyOf(`an? the my for of on from and new revised edited
   formatted raw full microsoft morning evening worship service am pm no v version vom am del? du para`);
 const SECTION = anyOf(`intro(?:duction)? opening(?:\\sprayer)? welcome
   scriptures?(?:\\sreadings?)? (?:bible\\s)?readings? announcements
-  (?:sermon\\s)?summary overview contents (?:big|main)\\s(?:idea|point)
+  (?:\\w+\\s)?(?:summary|overview|context) context\\sand\\s\\w+ background speakers? contents (?:big|main)\\s(?:idea|point)
   key\\spoints point(?:\\s\\w+)? illustration application conclusion question`);
 const GREETING =
   anyOf(`good\\s(?:morning|afternoon|evening)(?:$|[,.!]|\\s(?:church|every|all|to))
