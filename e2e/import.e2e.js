@@ -115,7 +115,7 @@ test('a repeat becomes an engagement, and a second device knows the files after 
   await page.getByTestId('library.row.title').click();
   await press(page, 'Edit');
   await field(page, 'Created').fill('2013-12-25');
-  await press(page, /manuscript/i);
+  await press(page, 'Continue writing');
   await fill(page, 'Manuscript', 'Rewritten.');
   await press(page, 'Save');
   await see(page, 'Rewritten.');

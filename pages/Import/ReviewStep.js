@@ -52,6 +52,7 @@ export default function ReviewStep(props) {
   const [isDiscarding, setDiscarding] = useState(false);
   const {sermons = 0, repeats = 0} = summary.data ?? {};
   const count = sermons || (answers.isRecorded ? repeats : 0);
+  const isUnanswered = Object.keys(form.formState.errors).length > 0;
   const action = sermons || !count ? 'confirm' : 'confirmRepeats';
   return (
     <Page
@@ -67,7 +68,13 @@ export default function ReviewStep(props) {
       }
       footer={
         <>
-          <Notice tone="error" message={review.problem} />
+          <Notice
+            tone="error"
+            message={
+              review.problem ??
+              (isUnanswered && t('importing.review.unanswered'))
+            }
+          />
           <ActionButton
             label={t(`importing.review.${action}`, {count})}
             disabled={count === 0}

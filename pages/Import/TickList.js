@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
   card: {gap: 0},
   row: {alignItems: 'center', flexDirection: 'row'},
   check: {flex: 1},
-  notes: {gap: 4, marginLeft: metrics.icon + metrics.space},
+  notes: {gap: 4, marginTop: 4, marginLeft: metrics.icon + metrics.space},
 });

@@ -13,7 +13,7 @@ import {splitLine} from '../heading/splitLine.js';
 // "Backup 2024-01-05" dates the copy, not the sermons in it.
 const COPY_OF_FOLDER = /back.?up|export|copy|archive|download|takeout/i;
 const ANY_COLLECTION =
-  /(?:sermons|homilies|transcripts)(?! (?:on|from|in) )|^_?(?:posts?|content|src|site|docs?|documents|desktop|files|old|misc|drafts?|preaching|text|pdf|word)$/i;
+  /(?:sermons|homilies|transcripts)(?! (?:on|from|in) )|^_?(?:posts?|blog|content|src|site|docs?|documents|desktop|files|old|misc|drafts?|preaching|text|pdf|word)$/i;
 const NOT_A_SERMON =
   /^(?:read.?me|licen[cs]e|copying|changelog|contributing|_index|to.?do|(?:table.of.)?contents|(?:\w+[ _-])?template)(?:\W*\d+\W*)?$/i;
 // An id such as "KnGl-TAHw08" has none.

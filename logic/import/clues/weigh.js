@@ -16,6 +16,7 @@ const WEIGHTS = {
     property: 16,
     letterhead: 14,
     passage: 12,
+    inSection: 11,
     prose: 10,
     filler: 2,
   },

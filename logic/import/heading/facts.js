@@ -142,7 +142,11 @@ function takeThemes(facts, field, text, {values}) {
     .map((name) => name.trim())
     .filter(Boolean);
   const themes = names.filter(
-    (name) => fits(name) && !/^\d+$|^(?:sermons?|homil(?:y|ies))$/i.test(name),
+    (name) =>
+      fits(name) &&
+      !/^\d+$|^(?:sermons?|homil(?:y|ies)|jekyll update|uncategori[sz]ed)$/i.test(
+        name,
+      ),
   );
   if (facts.themes.length + themes.length > LIMITS.themesPerSermon) {
     return NOT_UNDERSTOOD;

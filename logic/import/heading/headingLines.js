@@ -38,14 +38,14 @@ function titleSourceOf(line, above, context) {
   );
   const isInSection = above.some(
     (one) =>
-      one.source === 'subheading' ||
+      ['subheading', 'inSection'].includes(one.source) ||
       one.plain.endsWith(':') ||
       (one.isProse && !hasKind(one, 'greeting')),
   );
   const isLowHeading =
     line.raw.startsWith('##') && (hasTitle || isUnderHeading);
   if (isListed || isLowHeading || isInSection) {
-    return 'subheading';
+    return isHeading(line) ? 'subheading' : 'inSection';
   }
   if (line.text === author || mayBeName(line.text)) {
     return 'name';
