@@ -228,3 +228,24 @@ test('a row shows what will be stored and offers both dates, and originals are a
     {file_name: '2019-04-21.txt', mime: 'text/plain'},
   ]);
 });
+
+test('one file keeps its original, and is a repeat when it comes with another date', async () => {
+  const body = 'He slept under a juniper, and woke to bread. '.repeat(10);
+  await press('Keep the originals', 'checkbox');
+  await pick({'2014-04-06.txt': `Bread\n\n${body}`});
+  await press('Confirm');
+  await press('Save');
+  await waitFor(async () => expect(await live('sermons')).toHaveLength(1));
+  const [{id}] = await live('sermons');
+  expect(await live('attachments')).toMatchObject([{sermon_id: id}]);
+  expect(await live('imported_files')).toMatchObject([{sermon_id: id}]);
+
+  await launchApp(phone);
+  await openImport();
+  await pick({'2016-05-01.txt': `Bread\nChurch: Zion\n\n${body}`});
+  await press('Record 1 engagement');
+  await screen.findByText('No new sermons');
+  expect(await live('engagements')).toMatchObject([
+    {sermon_id: id, church: 'Zion'},
+  ]);
+});

@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import ActionButton from '../../components/buttons/ActionButton.js';
 import Tag from '../../components/buttons/Tag.js';
 import WrapRow from '../../components/layout/WrapRow.js';
@@ -39,7 +40,7 @@ export function Alternatives(props) {
     .filter(([, other]) => other)
     .map(([name, other]) => (
       <WrapRow key={name} testID="import.alternatives">
-        <BodyText small bold tone="accent">
+        <BodyText small bold tone="accent" style={styles.question}>
           {t(`importing.which.${chosen[name] ? name : 'onlyDate'}`)}
         </BodyText>
         {[chosen[name] ?? '', other].map((value) => (
@@ -54,3 +55,5 @@ export function Alternatives(props) {
       </WrapRow>
     ));
 }
+
+const styles = StyleSheet.create({question: {width: '100%'}});
