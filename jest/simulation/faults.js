@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import {noSignal} from '../syncDevice.js';
 import {answerBetween, requestBetween} from './ages.js';
 
@@ -10,10 +11,23 @@ const tooLarge = {
   text: async () => '<html>Too large',
 };
 
+export const readLastStamp = async ({db}) =>
+  (await db.selectFrom('record_totals').select('last_stamp').executeTakeFirst())
+    ?.last_stamp;
+
 const NETWORK_FAULTS = {
   loseRequest: noSignal,
   loseAnswer: (deliver) => deliver().then(noSignal),
-  repeat: (deliver) => deliver().then(deliver),
+  async repeat(deliver, {server}, {body = ''}) {
+    await deliver();
+    const stamp = await readLastStamp(server);
+    const answer = await deliver();
+    // What is resent after a restore is no edit, and is weighed each time.
+    if (!body.includes('base_epoch')) {
+      assert.equal(await readLastStamp(server), stamp, 'A repeat was applied');
+    }
+    return answer;
+  },
   delay(deliver, {delayed}) {
     delayed.push(deliver);
     return noSignal();
@@ -66,7 +80,7 @@ export function faultyNetwork(world, device, {fault, hasSmallPages}) {
       path.startsWith('/sync') && (requests += 1) === fault?.at + 1;
     const misbehave = strikes && NETWORK_FAULTS[fault.name];
     const answer = await (misbehave
-      ? misbehave(deliver, world, fault)
+      ? misbehave(deliver, world, {...fault, body: request.body})
       : deliver());
     oracle.deviceHeard(device);
     if (answer.ok && path.startsWith('/sync')) {

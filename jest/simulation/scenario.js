@@ -99,6 +99,7 @@ export const scenario = fc.record({
     {minLength: 4, maxLength: 4},
   ),
   serverAge: fc.constantFrom('newest', 'newest', 'older'),
+  clocksStartFastMs: fc.constantFrom(0, 0, 0, 3 * DAY_MS),
   sermons: fc.integer({min: 1, max: 2}),
   steps: fc.array(anyStep, {maxLength: 70, size: 'max'}),
   // With time standing still, edits tie as often as they can.

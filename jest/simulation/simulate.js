@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import {signInAgain} from '../syncDevice.js';
 import {startTestServer} from '../testServer.js';
 import {SLUG} from './acts.js';
+import {readLastStamp} from './faults.js';
 import {scenario} from './scenario.js';
 import {createWorld} from './world.js';
 
@@ -18,13 +19,6 @@ const assertSame = (actual, expected, message) =>
 /** Syncs every device, without faults, until a round has sent nothing. */
 async function syncUntilQuiet(world) {
   const {devices, server} = world;
-  const lastStamp = async () =>
-    (
-      await server.db
-        .selectFrom('record_totals')
-        .select('last_stamp')
-        .executeTakeFirst()
-    )?.last_stamp;
   let stamp;
   let quietSyncs = 0;
   for (let turn = 0; quietSyncs < devices.length; turn += 1) {
@@ -34,7 +28,7 @@ async function syncUntilQuiet(world) {
     );
     await world.run({kind: 'sync', device: turn});
     const before = stamp;
-    stamp = await lastStamp();
+    stamp = await readLastStamp(server);
     quietSyncs = stamp === before ? quietSyncs + 1 : 1;
   }
 }

@@ -121,7 +121,7 @@ const STEPS = {
 /** A new account on `server` with no devices yet. `run(step)` plays one step of the scenario. */
 export function createWorld(
   {server, clock, connections},
-  {steps, msPerStep, serverAge},
+  {steps, msPerStep, serverAge, clocksStartFastMs},
 ) {
   server.age = serverAge;
   let ids = 0;
@@ -155,6 +155,7 @@ export function createWorld(
         connection,
         now: () => clock.now,
       });
+      device.skewMs = clocksStartFastMs;
       world.devices.push(
         Object.assign(device, {
           connection,
