@@ -35,20 +35,19 @@ export const listChurches = async (db) =>
     location,
   }));
 
-/** The one church, with its `spellings`, that has this spelling, or else that it could mean. */
+/** The one church that has this spelling, with all its `spellings`, if any. */
 export async function findChurch(db, place) {
-  const churches = groupChurches(await listSpellings(db));
-  const isSpelledSo = (spelling) => churchKey(spelling) === churchKey(place);
-  return (
-    churches.find(({spellings}) => spellings.some(isSpelledSo)) ??
-    churches.find((church) => isSameChurch(church, place)) ??
-    null
+  const namesakes = (await listSpellings(db)).filter(({church}) =>
+    isSameChurch({church}, place),
+  );
+  return groupChurches(namesakes).find(({spellings}) =>
+    spellings.some((spelling) => churchKey(spelling) === churchKey(place)),
   );
 }
 
 /**
- * `{place, engagementIds}` for a church as it is now called. Once nothing has the name in
- * `known`, it is wherever the engagements that it had have gone.
+ * `{place, engagementIds}` for a church as it is now called. Once nothing is at
+ * `place`, it is wherever the engagements that it had have gone.
  */
 export async function followChurch(db, {place, engagementIds = []}) {
   const moved = await db.get(

@@ -34,9 +34,11 @@ export const churchNameKey = memoize((church) => {
 
 const townKey = memoize((location) => wordsOf(location).join(''));
 
-/** Whether `town` says nothing that `fuller` does not: it is blank, the same, or lacks its region. */
+/** A town in full, without its region, and left out. */
+const waysToGive = (location) => [location, location.split(',')[0], ''];
+
 const fitsTown = (town, fuller) =>
-  ['', townKey(fuller), townKey(fuller.split(',')[0])].includes(townKey(town));
+  waysToGive(fuller).some((way) => townKey(way) === townKey(town));
 
 /** Takes two `{church, location}`, either of which may have no town. */
 export function isSameChurch(one, other) {
@@ -51,14 +53,9 @@ export function isSameChurch(one, other) {
 export const churchKey = ({church, location}) =>
   `${churchNameKey(church)}|${townKey(location)}`;
 
-/** The fullest town among `towns` that `location` can only mean, or else itself. */
-function fullestTown(location, towns) {
-  const fitting = towns.filter((town) => fitsTown(location, town));
-  const fullest = fitting.find((town) =>
-    fitting.every((other) => fitsTown(other, town)),
-  );
-  return fullest ?? location;
-}
+/** The one of these towns that all the others fit, if any. */
+const fullestOf = (towns) =>
+  towns.find((town) => towns.every((other) => fitsTown(other, town)));
 
 /**
  * Sorts `{church, location}` spellings into churches, as `{church, location, spellings}`,
@@ -66,16 +63,18 @@ function fullestTown(location, towns) {
  * stays apart if there are several.
  */
 export function groupChurches(spellings) {
-  const townsByName = new Map();
+  const townsMeant = new Map();
   for (const {church, location} of spellings) {
-    const name = churchNameKey(church);
-    townsByName.set(name, (townsByName.get(name) ?? new Set()).add(location));
+    for (const way of waysToGive(location)) {
+      const key = churchKey({church, location: way});
+      townsMeant.set(key, (townsMeant.get(key) ?? new Set()).add(location));
+    }
   }
   const churches = new Map();
   for (const spelling of spellings) {
     const {church, location} = spelling;
-    const towns = [...townsByName.get(churchNameKey(church))];
-    const place = {church, location: fullestTown(location, towns)};
+    const towns = [...townsMeant.get(churchKey(spelling))];
+    const place = {church, location: fullestOf(towns) ?? location};
     const key = churchKey(place);
     if (!churches.has(key)) {
       churches.set(key, {...place, spellings: []});

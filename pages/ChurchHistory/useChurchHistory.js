@@ -1,5 +1,5 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {followChurch} from '../../data/database/churches.js';
 import {useLibraryQuery} from '../../data/store/libraryQueries.js';
 import {useEngagementList} from '../shared/useEngagementList.js';
@@ -17,6 +17,12 @@ export default function useChurchHistory({church, location}) {
       );
       return known.current.place;
     },
+  });
+  // So that a browser's reload finds it under its new name.
+  useEffect(() => {
+    if (place.church !== church || place.location !== location) {
+      navigation.setParams(place);
+    }
   });
   return {
     title: placeName(place),

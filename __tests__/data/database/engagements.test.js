@@ -1,6 +1,7 @@
 import {recallChurch} from '../../../data/database/churchMemory.js';
 import {deleteRows} from '../../../data/database/edits.js';
 import {
+  followChurch,
   listChurches,
   listChurchVisits,
 } from '../../../data/database/churches.js';
@@ -91,6 +92,19 @@ test('each church is listed with its visits and its next booking', async () => {
     ['Saint Mary’s Church', 4, 2, '02-01', '08-02'],
     ['Bethel', 1, 0, undefined, '07-05'],
   ]);
+});
+
+test('a church with no town is followed into the namesake that it joins', async () => {
+  const id = await putEngagement(db, '2026-01-04', {location: ''});
+  await putEngagement(db, '2026-02-01');
+  await putEngagement(db, '2026-03-01', {location: 'York'});
+  const known = await followChurch(db, {place: {...leeds, location: ''}});
+  expect(known.engagementIds).toEqual([id]);
+  await updateEngagement(db, id, {location: 'Leeds'});
+  expect((await followChurch(db, known)).place).toEqual({
+    church: 'St Mary’s',
+    location: 'Leeds',
+  });
 });
 
 test('“not yet preached at” goes by the same church', async () => {
