@@ -96,9 +96,12 @@ const stackProps = {
 const documentTitle = {formatter: () => t('common.appName')};
 const renderTabBar = (props) => <TabBar {...props} />;
 
+// Two Editors on one sermon would write over each other's draft.
+const IDS = {SermonEditor: ({params}) => params?.draftId ?? params?.sermonId};
+
 const screensOf = (pages) =>
   Object.entries(pages).map(([name, page]) => (
-    <Stack.Screen key={name} name={name} component={page} />
+    <Stack.Screen key={name} name={name} component={page} getId={IDS[name]} />
   ));
 
 function TabStack(props) {
@@ -144,7 +147,8 @@ export default function Navigation() {
       onStateChange={() => rereadStaleQueries(queryClient)}
     >
       <Stack.Navigator {...stackProps}>
-        {screensOf({Tabs, ...PAGES_OVER_TABS})}
+        {/* Study help opens a sermon, and what that leads to, over the Editor. */}
+        {screensOf({Tabs, ...PAGES_OVER_TABS, ...PAGES_IN_TABS})}
       </Stack.Navigator>
     </NavigationContainer>
   );

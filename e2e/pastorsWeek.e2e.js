@@ -39,6 +39,7 @@ test("a pastor's week, offline, then on a second device", async () => {
   await press(page, 'Continue writing');
   await field(page, 'Manuscript').press('Control+End');
   await page.keyboard.type('ee times he was answered.');
+  await press(page, 'Back');
   await press(page, 'Save');
   await shown(page, 'Grace Enough').click();
   await press(page, 'Mark ready');

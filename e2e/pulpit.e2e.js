@@ -13,6 +13,7 @@ async function openSermon(manuscript) {
   await fill(page, 'Title', 'Grace Enough');
   await press(page, 'Write the manuscript');
   await fill(page, 'Manuscript', manuscript);
+  await press(page, 'Back');
   await press(page, 'Save');
   await see(page, 'Grace Enough');
   await shown(page, 'Grace Enough').click();

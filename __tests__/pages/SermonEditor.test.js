@@ -1,6 +1,6 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {AppState} from 'react-native';
-import {countDrafts, listDrafts} from '../../data/database/drafts.js';
+import {listDrafts} from '../../data/database/drafts.js';
 import {
   amendSermon,
   deleteSermon,
@@ -35,7 +35,11 @@ const savedTitles = async () =>
     ({title}) => title,
   );
 
+/** Saves from the form, which closes the Editor. */
 async function save() {
+  if (screen.queryByRole('button', {name: 'Bold'})) {
+    await press('Back');
+  }
   await press('Save');
   await screen.findByRole('tab', {name: 'Library'});
 }
@@ -89,7 +93,7 @@ test('every field is saved, with a theme and a passage that are still being type
     themes: ['Grace', 'Hope'],
     references: [{book_code: 'PSA', chapter: 23}],
   });
-  expect(await countDrafts(library().db)).toBe(0);
+  expect(await listDrafts(library().db)).toHaveLength(0);
 
   await press('New sermon');
   await press('Use Hope');
@@ -115,11 +119,11 @@ test('an untitled draft comes back after Back and a restart, until it is discard
 
   await press('Discard draft');
   await press('Keep writing');
-  expect(await countDrafts(library().db)).toBe(1);
+  expect(await listDrafts(library().db)).toHaveLength(1);
   await press('Discard draft');
   await press('Discard');
   await see('No sermons yet');
-  expect(await countDrafts(library().db)).toBe(0);
+  expect(await listDrafts(library().db)).toHaveLength(0);
 });
 
 test('leaving the app writes the last keystrokes without waiting', async () => {
@@ -150,7 +154,7 @@ test('another sermon and a duplicate leave a waiting draft alone', async () => {
   await press('Duplicate');
   expect(await valueOf('Title')).toBe('Second');
   await press('Back');
-  expect(await countDrafts(library().db)).toBe(1);
+  expect(await listDrafts(library().db)).toHaveLength(1);
   await press('Duplicate');
   await fill('Title', 'Second, revised');
   await save();
@@ -178,7 +182,7 @@ test('a screen that throws keeps its draft, even of a duplicate', async () => {
 
   await press('Try again');
   await see('New words');
-  expect(await countDrafts(library().db)).toBe(1);
+  expect(await listDrafts(library().db)).toHaveLength(1);
 });
 
 test('text over a limit is refused with the limit, and stays', async () => {
@@ -245,7 +249,7 @@ test('a change or deletion that arrives while editing loses nothing', async () =
   expect(await valueOf('Notes')).toBe('Mine');
   await save();
 
-  await screen.findByRole('button', {name: 'Review earlier versions'});
+  await screen.findByRole('button', {name: /^Earlier versions/});
   expect(await readSermon(db, id)).toMatchObject({
     title: 'Theirs',
     notes: 'Mine',

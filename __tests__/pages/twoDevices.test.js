@@ -121,6 +121,7 @@ test('a finished manuscript stands when a device that is behind marks it ready a
   await editSermon(async () => {
     await press('Write the manuscript');
     await fill('Manuscript', 'The whole sermon.');
+    await press('Back');
   });
   await fallBehindOn(phone);
   await press(/Grace Enough/);

@@ -18,17 +18,23 @@ export default function DraftList(props) {
   const shown = showsAll ? drafts : drafts.slice(0, SHOWN_AT_FIRST);
   return (
     <View testID={testID} style={styles.list}>
-      {shown.map(({id, origin, title, written_at}) => (
+      {shown.map((draft) => (
         <MenuRow
-          key={id}
+          key={draft.copy_id ?? draft.id}
           icon="pencil-outline"
           label={t(
-            origin === 'saved'
+            draft.origin === 'saved'
               ? 'sermonEditor.draft.waitingChanges'
               : 'sermonEditor.draft.waitingNew',
           )}
-          detail={`${title || t('sermonEditor.draft.untitled')} · ${formatDate(written_at)}`}
-          onPress={() => onOpen(id)}
+          detail={[
+            draft.title || t('sermonEditor.draft.untitled'),
+            formatDate(draft.written_at),
+            draft.device_name,
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+          onPress={() => onOpen(draft)}
         />
       ))}
       {shown.length < drafts.length && (

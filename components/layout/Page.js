@@ -21,10 +21,11 @@ const SnackbarWhileInView = () => (useIsFocused() ? <Snackbar /> : null);
 
 /**
  * A screen's frame: header, body and an optional fixed `footer`, clear of the
- * keyboard and the system bars. `scroll={false}` is for a body with its own list.
+ * keyboard and the system bars. `scroll={false}` is for a body with its own list,
+ * and `wide` for one with two columns.
  */
 export default function Page(props) {
-  const {title, actions, footer, scroll = true, children, testID} = props;
+  const {title, actions, footer, scroll = true, wide, children, testID} = props;
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const isInNavigator = Boolean(useContext(NavigationContext));
@@ -43,7 +44,7 @@ export default function Page(props) {
       ) : (
         <PageHeader title={title} actions={actions} />
       )}
-      <View style={styles.body}>
+      <View style={[styles.body, wide && styles.wide]}>
         {scroll ? (
           <FieldScroller contentContainerStyle={pageContent}>
             {children}
@@ -70,4 +71,5 @@ const styles = StyleSheet.create({
     maxWidth: metrics.widestPage,
     width: '100%',
   },
+  wide: {maxWidth: 1.5 * metrics.widestPage},
 });

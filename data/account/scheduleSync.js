@@ -1,27 +1,38 @@
 import {AppState} from 'react-native';
+import {SYNC_PACE} from '../../logic/syncPace.js';
 import {scheduleBackgroundSync} from '../device/backgroundSync.js';
 import {watchConnection} from '../device/network.js';
 
-const AFTER_SAVE_MS = 500;
-const WHILE_OPEN_MS = 30_000;
-
 /**
  * Decides when to sync: at once, on foreground, on reconnect, in the background,
- * and now and then while open. Returns `{soon, stop}`; `soon` follows a save.
+ * and now and then while open. Returns `{soon, afterTyping, stop}`; `soon` follows a save.
  */
 export function scheduleSync({
   serverUrl,
-  syncNow,
+  syncNow: sync,
   syncInBackground,
   onConnection,
 }) {
   let saveTimer;
+  let typingTimer = null;
+  let lastTypingSync = 0;
   let isOnline = true;
+
+  // Any sync takes the typing along.
+  function syncNow() {
+    if (typingTimer) {
+      clearTimeout(typingTimer);
+      typingTimer = null;
+      lastTypingSync = Date.now();
+    }
+    return sync();
+  }
+
   const openTimer = setInterval(() => {
     if (isOnline && AppState.currentState === 'active') {
       syncNow();
     }
-  }, WHILE_OPEN_MS);
+  }, SYNC_PACE.whileOpenMs);
   // Leaving the app is the last chance to send a save that was made just before.
   const appState = AppState.addEventListener(
     'change',
@@ -40,9 +51,15 @@ export function scheduleSync({
   return {
     soon() {
       clearTimeout(saveTimer);
-      saveTimer = setTimeout(syncNow, AFTER_SAVE_MS);
+      saveTimer = setTimeout(syncNow, SYNC_PACE.afterSaveMs);
+    },
+    afterTyping() {
+      const {afterTypingMs, whileTypingMs} = SYNC_PACE;
+      const rest = whileTypingMs - Math.abs(Date.now() - lastTypingSync);
+      typingTimer ??= setTimeout(syncNow, Math.max(afterTypingMs, rest));
     },
     stop() {
+      clearTimeout(typingTimer);
       clearTimeout(saveTimer);
       clearInterval(openTimer);
       appState.remove();

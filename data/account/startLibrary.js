@@ -100,9 +100,11 @@ export async function startLibrary({
     },
   });
   rereadAfterChanges(db, queryClient);
-  db.onChange(({hasEdits}) => {
+  db.onChange(({hasEdits, hasTyping}) => {
     if (hasEdits && !isClosed) {
       schedule.soon();
+    } else if (hasTyping) {
+      schedule.afterTyping();
     }
     recount().catch((error) => !isClosed && reportError(error, 'sync status'));
   });

@@ -1,9 +1,9 @@
-import {useQueryClient} from '@tanstack/react-query';
+import {keepPreviousData, useQueryClient} from '@tanstack/react-query';
 import {useState} from 'react';
 import {AppError} from '../../logic/contract/AppError.js';
 import {LIMITS} from '../../logic/contract/limits.js';
 import {t} from '../../logic/wording/index.js';
-import {listAttachments, removeAttachment} from '../database/attachments.js';
+import {listAttachments} from '../database/attachments.js';
 import {setUploadState} from '../database/localFiles.js';
 import {pickDocuments} from '../device/documentPicker.js';
 import {pickImage} from '../device/imagePicker.js';
@@ -18,16 +18,17 @@ const PICKERS = {
   flyer: async () => [await pickImage()].filter(Boolean),
 };
 
-/** Everything that an AttachmentPanel needs. The sermon need not be saved yet. */
-export function useAttachments(sermonId) {
+/** What an AttachmentPanel needs. The Editor gives its `draft`, as for listAttachments. */
+export function useAttachments(sermonId, draft) {
   const library = useLibrary();
   const {db} = library;
   const queryClient = useQueryClient();
   const [problems, setProblems] = useState([]);
   const [openingId, setOpeningId] = useState(null);
   const {data: rows = [], error} = useLibraryQuery({
-    key: ['attachments', sermonId],
-    read: (reader) => listAttachments(reader, sermonId),
+    key: ['attachments', sermonId, draft],
+    placeholderData: keepPreviousData,
+    read: (reader) => listAttachments(reader, sermonId, draft),
   });
   // Flyers are fetched for their thumbnails; a document waits until it is opened.
   const flyers = rows.filter(({kind}) => kind === 'flyer');
@@ -52,7 +53,7 @@ export function useAttachments(sermonId) {
       );
     }
     const files = await PICKERS[kind]();
-    setProblems(await attachFiles(db, {sermonId, kind, files}));
+    setProblems(await attachFiles(db, {sermonId, kind, files, draft}));
   }
 
   async function open(item) {
@@ -76,7 +77,6 @@ export function useAttachments(sermonId) {
       await attempt(() => open(item));
       setOpeningId(null);
     },
-    remove: ({id}) => attempt(() => removeAttachment(db, id)),
     retry: ({storage_key}) =>
       attempt(() => setUploadState(db, storage_key, 'pending')),
   };

@@ -75,7 +75,9 @@ export function queueConnection(connection, context) {
       await all('ROLLBACK').catch(() => {});
       throw error;
     }
-    announce({hasEdits: tx.hasEdits});
+    if (!tx.isQuiet) {
+      announce({hasEdits: tx.hasEdits, hasTyping: tx.hasTyping});
+    }
     return result;
   }
 
@@ -87,7 +89,10 @@ export function queueConnection(connection, context) {
     read: (work) => share(() => work(reader)),
     /** One transaction. Use only the `tx` it hands over: `db` would wait for ever. */
     write: (work) => runAlone(() => transact(work)),
-    /** Calls `listener({hasEdits})` after each commit. `hasEdits` says that it left something new to send. */
+    /**
+     * Calls `listener({hasEdits, hasTyping})` after each commit that did not set `tx.isQuiet`.
+     * `hasEdits` says that it left something new to send, and `hasTyping` a draft.
+     */
     onChange(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

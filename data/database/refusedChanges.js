@@ -9,6 +9,9 @@ function subjectsSql(table) {
   if (table === 'sermons') {
     return 'SELECT id, title AS subject, id AS sermon_id FROM sermons';
   }
+  if (table === 'sermon_drafts') {
+    return 'SELECT id, title AS subject, sermon_id FROM sermon_drafts';
+  }
   return TABLES[table].sermon_id
     ? `SELECT id, (SELECT title FROM sermons WHERE id = sermon_id) AS subject, sermon_id FROM ${table}`
     : `SELECT id, NULL AS subject, NULL AS sermon_id FROM ${table}`;

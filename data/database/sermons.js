@@ -12,12 +12,13 @@ import {
   toFormValues,
   toStoredText,
 } from '../../logic/sermons/sermonForm.js';
-import {dropDraft} from './drafts.js';
+import {saveDraftFiles} from './attachments.js';
+import {dropAllDrafts, dropDraft} from './drafts.js';
 import {addRows, deleteRows, saveRows} from './edits.js';
 import {selectRows} from './rows.js';
 import {listed, raw, sql} from './sql.js';
 import {changeThemes, listSermonThemes} from './themes.js';
-import {keepVersion} from './versions.js';
+import {keepSave, keepVersion} from './versions.js';
 
 const readRow = async (db, id) =>
   (await selectRows(db, 'sermons', sql`WHERE id = ${id}`))[0] ?? null;
@@ -98,7 +99,7 @@ const withStatusBefore = (fields, {status}) =>
     ? {...fields, status_before_archive: status}
     : fields;
 
-async function changeRow(tx, row, {base, values}) {
+async function changeRow(tx, row, {base, values, keepsHistory}) {
   const [before, after, now] = [base, values, toFormValues(row)].map((one) => ({
     ...toStoredText(one),
     status: one.status,
@@ -112,6 +113,8 @@ async function changeRow(tx, row, {base, values}) {
   );
   if (unseen.length) {
     await keepVersion(tx, 'sermons', row, {names: unseen});
+  } else if (keepsHistory) {
+    await keepSave(tx, row, changed);
   }
   if (changed.length || row.deleted_at) {
     const fields = Object.fromEntries(
@@ -132,10 +135,11 @@ async function changeRow(tx, row, {base, values}) {
  * meanwhile stay; pulled text that this replaces is kept as a version. A sermon
  * deleted meanwhile comes back.
  */
-async function applyEdit(tx, id, {base, values}) {
+async function applyEdit(tx, id, edit) {
+  const {base, values} = edit;
   const row = await readRow(tx, id);
   if (row) {
-    await changeRow(tx, row, {base, values});
+    await changeRow(tx, row, edit);
   } else {
     await addRows(tx, 'sermons', [
       {
@@ -157,11 +161,12 @@ async function applyEdit(tx, id, {base, values}) {
   });
 }
 
-/** Saves the Editor's `{base, values}`, and drops their draft. */
+/** Saves the Editor's `{base, values, source}`, with its files, and ends their draft. */
 export const saveSermon = (db, id, edit) =>
   db.write(async (tx) => {
-    await applyEdit(tx, id, edit);
-    await dropDraft(tx, id);
+    await applyEdit(tx, id, {...edit, keepsHistory: true});
+    await saveDraftFiles(tx, id, edit.values.removed_files);
+    await dropDraft(tx, id, edit.source);
   });
 
 /** Changes a sermon as readSermon gave it, from outside the Editor. Any draft stays. */
@@ -192,5 +197,5 @@ export const toggleArchived = (db, {id}) =>
 export const deleteSermon = (db, id) =>
   db.write(async (tx) => {
     await deleteRows(tx, 'sermons', [id]);
-    await dropDraft(tx, id);
+    await dropAllDrafts(tx, id);
   });

@@ -1,9 +1,16 @@
 import {newId} from '../../logic/contract/ids.js';
-import {ofField, versionsFor} from '../../logic/contract/tables.js';
+import {
+  LONG_FIELDS,
+  ofField,
+  SERMON_TEXT_FIELDS,
+  versionsFor,
+} from '../../logic/contract/tables.js';
+import {isoTime} from '../../logic/contract/times.js';
+import {versionsToForget} from '../../logic/versions/thinVersions.js';
 import {addRows, saveRows} from './edits.js';
 import {selectRows} from './rows.js';
 import {raw, sql} from './sql.js';
-import {readSyncState} from './sync/syncState.js';
+import {readSyncState, serverNow} from './sync/syncState.js';
 
 function versionsOf(table, id) {
   const {table: versions, parentField} = versionsFor(table);
@@ -39,7 +46,7 @@ async function findWriter(tx, table, row, names) {
 
 /**
  * Keeps a row's text as an earlier version, before its fields `names` are replaced.
- * It asks for review if the user has not seen it, and another device wrote it.
+ * Unless it `isSeen`, it is never thinned, and asks for review if another device wrote it.
  */
 export async function keepVersion(tx, table, row, {names, isSeen}) {
   const {table: versions, parentField} = versionsFor(table);
@@ -53,8 +60,34 @@ export async function keepVersion(tx, table, row, {names, isSeen}) {
       written_at: at,
       device_name: by,
       is_reviewed: Boolean(isSeen || isHere),
+      is_from_save: isSeen,
     },
   ]);
+}
+
+/** Keeps a sermon as it stands before the user changes its fields `changed`, and thins its earlier saves. */
+export async function keepSave(tx, sermon, changed) {
+  // Filling in an empty field loses nothing.
+  const names = Object.keys(SERMON_TEXT_FIELDS);
+  if (!names.some((name) => sermon[name] && changed.includes(name))) {
+    return;
+  }
+  await keepVersion(tx, 'sermons', sermon, {names, isSeen: true});
+  const sizes = LONG_FIELDS.map((name) => `octet_length(${name})`).join(' + ');
+  const saves = await tx.all(
+    sql`SELECT id, written_at, ${raw(sizes)} AS size FROM ${versionsOf('sermons', sermon.id)}
+     AND is_from_save ORDER BY written_at DESC, id`,
+  );
+  // Emptied, so that they take no room in the 30 days until the purge.
+  const forgotten = {
+    deleted_at: isoTime(await serverNow(tx)),
+    ...Object.fromEntries(LONG_FIELDS.map((name) => [name, ''])),
+  };
+  await saveRows(
+    tx,
+    'sermon_versions',
+    versionsToForget(saves).map(({id}) => ({id, ...forgotten})),
+  );
 }
 
 export const countVersions = (db, sermonId) =>
@@ -90,7 +123,7 @@ export const markVersionReviewed = (db, table, versionId) =>
 export const restoreVersion = (db, {versionId, fields: names}) =>
   db.write(async (tx) => {
     const {version, sermon} = await readVersion(tx, versionId);
-    await keepVersion(tx, 'sermons', sermon, {names, isSeen: true});
+    await keepSave(tx, sermon, names);
     await markReviewed(tx, 'sermons', [versionId]);
     await saveRows(tx, 'sermons', [
       {

@@ -1,5 +1,5 @@
-import {changedFields} from '../../logic/sermons/sermonForm.js';
-import {discardDraft, writeDraft} from '../database/drafts.js';
+import {baseToKeep, changedFields} from '../../logic/sermons/sermonForm.js';
+import {writeDraft} from '../database/drafts.js';
 
 const SHORTEST_REST_MS = 150;
 const CHARACTERS_PER_REST_MS = 500;
@@ -12,8 +12,9 @@ const pick = (values, fields) =>
  * at once; those that follow wait out a rest, which grows with the manuscript.
  * `onSettled(error, hasDraft)` follows each write.
  */
-export function createDraftKeeper({db, id, origin, base, stored, onSettled}) {
-  let lastStored = stored;
+export function createDraftKeeper({db, id, origin, base, source, onSettled}) {
+  let keptBase = null;
+  let lastStored = null;
   let unwritten = null;
   let lastWrite = Promise.resolve();
   let restTimer = null;
@@ -21,12 +22,14 @@ export function createDraftKeeper({db, id, origin, base, stored, onSettled}) {
 
   function draftOf(values) {
     const fields = changedFields(values, base);
+    keptBase ??= baseToKeep(base);
     return {
       id,
       origin,
+      source,
       title: values.title.trim(),
       typed: pick(values, fields),
-      base: pick(base, fields),
+      base: pick(keptBase, fields),
     };
   }
 
@@ -38,10 +41,9 @@ export function createDraftKeeper({db, id, origin, base, stored, onSettled}) {
     const draft = draftOf(values);
     const hasDraft = Object.keys(draft.typed).length > 0;
     try {
-      await (hasDraft
-        ? writeDraft(db, draft, lastStored)
-        : discardDraft(db, id));
+      await writeDraft(db, draft, lastStored);
       lastStored = draft;
+      source = null;
       unwritten = unwritten === values ? null : unwritten;
       onSettled(null, hasDraft);
     } catch (error) {
@@ -79,18 +81,25 @@ export function createDraftKeeper({db, id, origin, base, stored, onSettled}) {
     /** The whole draft if some of it has not reached SQLite yet, or else null. */
     unwrittenDraft: () =>
       unwritten && !isFinished ? draftOf(unwritten) : null,
-    /** Runs the save or discard that ends the draft. If that fails, the draft goes on. */
+    /** Runs the save or discard, `work({base, source})`, that ends the draft. If that fails, the draft goes on. */
     async finish(work) {
       await flush();
       isFinished = true;
       try {
         await lastWrite;
-        await work();
+        await work({base, source});
       } catch (error) {
         isFinished = false;
         flush();
         throw error;
       }
+    },
+    /** After a save of `saved`, begins the next draft with whatever was typed meanwhile. */
+    startFrom(saved) {
+      [origin, base] = ['saved', saved];
+      source = keptBase = lastStored = null;
+      isFinished = false;
+      flush();
     },
   };
 }

@@ -1,5 +1,6 @@
 import {AppError} from '../../logic/contract/AppError.js';
 import {t} from '../../logic/wording/index.js';
+import {copyDrafts} from '../database/drafts.js';
 import {noteFilesChecked} from '../database/sync/answers.js';
 import {readSyncState} from '../database/sync/syncState.js';
 import {createLink} from './link.js';
@@ -72,6 +73,7 @@ export function createSync({
 
   async function exchange() {
     const run = {db, link, device, progress};
+    await copyDrafts(db, device);
     for (let round = 0; round < MOST_ROUNDS; round += 1) {
       const mustPushAgain = (await pushAll(run)) || (await pullAll(run));
       if (!mustPushAgain) {

@@ -10,8 +10,8 @@ import {countUnsent, readUnsent} from '../database/sync/outbox.js';
 import {readSyncState} from '../database/sync/syncState.js';
 
 // Switching the profile off goes first. A sermon follows its parts, so that it
-// is whole when it shows on another device.
-const PLACES = {public_profiles: -1, sermons: 1};
+// is whole when it shows on another device, and comes before the end of its draft.
+const PLACES = {public_profiles: -1, sermons: 1, sermon_drafts: 2};
 const PUSH_ORDER = Object.keys(TABLES).sort(
   (one, other) => (PLACES[one] ?? 0) - (PLACES[other] ?? 0),
 );

@@ -5,6 +5,7 @@ import {saveProfile} from '../../data/database/profile.js';
 import {themeLinkId} from '../../logic/contract/ids.js';
 import {TABLES, traitsOf, versionsFor} from '../../logic/contract/tables.js';
 import {FIELDS_AT} from './ages.js';
+import {DRAFT_ACTS} from './draftActs.js';
 
 export const SLUG = 'simulated';
 const WRITTEN_FIELDS = ['title', 'manuscript', 'notes'];
@@ -54,9 +55,11 @@ const plainFields = (device, table) =>
       !['deleted_at', 'slug', traitsOf(table).publicFlag].includes(name),
   );
 
-// The server writes versions, and may write one again.
+// The server writes versions, and may write one again. Drafts have acts of their own.
 const tablesOn = (device) =>
-  Object.keys(FIELDS_AT[device.age]).filter((table) => !traitsOf(table).keeps);
+  Object.keys(FIELDS_AT[device.age]).filter(
+    (table) => !traitsOf(table).keeps && table !== 'sermon_drafts',
+  );
 
 async function editField({oracle}, device, table, row, name) {
   const isKept = versionsFor(table)?.texts.includes(name);
@@ -87,6 +90,8 @@ function editSomeField(world, device, table, row, {choice, target}) {
 
 /** What a preacher can do on a device. Each act tells the oracle once it is saved. */
 export const ACTS = {
+  ...DRAFT_ACTS,
+
   async create({oracle, nextId}, device, {choice}) {
     const text = {title: oracle.newText(), manuscript: oracle.newText()};
     await device.addSermon({

@@ -147,7 +147,11 @@ export function createFieldOracle(now) {
     checkEveryEditStands(library) {
       for (const history of rows.values()) {
         const {table, id, writes, wasPurged} = history;
-        const edits = wasPurged ? [] : writes.filter(({isEdit}) => isEdit);
+        // Of a draft only its words are promised, which the other oracle looks for.
+        const edits =
+          wasPurged || table === 'sermon_drafts'
+            ? []
+            : writes.filter(({isEdit}) => isEdit);
         const row = library[table].find((one) => one.id === id);
         for (const edit of edits) {
           assert(row, `${table}/${id} has vanished`);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {LIMITS} from '../../logic/contract/limits.js';
 import {tablesWhere, traitsOf} from '../../logic/contract/tables.js';
+import {unpackDraft} from '../../logic/sermons/draftText.js';
 
 const KEPT_MS = LIMITS.daysBeforePurge * 24 * 60 * 60 * 1000;
 
@@ -13,6 +14,7 @@ const textsIn = (value) => new Set(JSON.stringify(value).match(/<\d+>/g));
 export function createOracle(now) {
   const owed = new Set();
   const excused = new Set();
+  const typed = new Set();
   const arrivals = new Map();
   const lastHeard = new Map();
   const withdrawals = new Set();
@@ -24,8 +26,14 @@ export function createOracle(now) {
     newNumber: tick,
     saved(text, replacedText) {
       owed.add(text);
-      excused.add(replacedText);
+      textsIn(replacedText ?? '').forEach((one) => excused.add(one));
     },
+    typed(text) {
+      owed.add(text);
+      typed.add(text);
+    },
+    discarded: (manuscript) =>
+      textsIn(manuscript).forEach((one) => typed.has(one) && excused.add(one)),
 
     /**
      * Only a device that can have heard of a withdrawal may undo it. Two that
@@ -76,7 +84,11 @@ export function createOracle(now) {
     deviceHeard: (device) => lastHeard.set(device, tick()),
 
     /** A purge may take only the text of deleted sermons, 30 days after it arrived. */
-    checkPurge(before, after) {
+    checkPurge(...records) {
+      // A purged draft excuses nothing.
+      const [before, after] = records.map((list) =>
+        list.filter(({table}) => table !== 'sermon_drafts'),
+      );
       const live = new Set(
         before.filter(({row}) => !row.deleted_at).map(({row}) => row.id),
       );
@@ -103,7 +115,8 @@ export function createOracle(now) {
           library[parent].some(({id}) => id === version[field]);
         return [library[parent], library[table].filter(isHeld)];
       });
-      const found = textsIn(reachable);
+      const drafts = library.sermon_drafts.filter((row) => !row.deleted_at);
+      const found = textsIn([reachable, drafts.map(unpackDraft)]);
       const lost = [...owed].filter(
         (text) => !found.has(text) && !excused.has(text),
       );

@@ -18,6 +18,7 @@ const act = (...names) =>
 
 const anyAct = weighted(
   [8, act('write')],
+  [12, act('type', 'type', 'type', 'openDraft', 'saveDraft', 'discardDraft')],
   [12, act('editAnyField', 'editSermonField')],
   [3, act('addAnyRow', 'deleteAnyRow', 'writeNotes', 'writeBio')],
   [5, act('togglePublic', 'toggleDeleted')],

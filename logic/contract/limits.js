@@ -8,6 +8,8 @@ export const LIMITS = {
   manuscript: 500_000,
   outline: 100_000,
   notes: 100_000,
+  // All of a draft's fields together, as JSON.
+  draft: 2_000_000,
   shortText: 200,
   queryLength: 500,
   email: 254,

@@ -47,6 +47,7 @@ const TRAITS = Symbol('traits');
  * A table's fields, and what sync must know of it:
  * - `partOf`: `[table, field]` of the row that it is purged with.
  * - `publicFlag`: the field that shows a row to the public.
+ * - `editBeatsDelete`: a delete loses to an edit that it had not seen, even an earlier one.
  * - `isListed`: the Library shows it with its sermon, so a first pull's preview has it.
  * - `exportedAs`: the name of a list of its rows in the JSON export.
  */
@@ -151,7 +152,25 @@ export const TABLES = {
     },
     {publicFlag: 'enabled'},
   ),
-  sermon_versions: versionsOf(OF_SERMON, SERMON_TEXT_FIELDS),
+  // One device's unsaved typing: see data/database/drafts.js. Its sermon need not exist.
+  sermon_drafts: synced(
+    {
+      sermon_id: id,
+      origin: {type: 'string', enum: ['blank', 'prefilled', 'saved']},
+      title: text(LIMITS.title),
+      written_at: time,
+      device_id: text(LIMITS.shortText),
+      device_name: text(LIMITS.shortText),
+      snapshot: text(LIMITS.draft),
+      patch: text(LIMITS.draft),
+    },
+    {editBeatsDelete: true},
+  ),
+  sermon_versions: {
+    ...versionsOf(OF_SERMON, SERMON_TEXT_FIELDS),
+    // Replaced by someone who saw it, and so free to be thinned.
+    is_from_save: flag,
+  },
   engagement_versions: versionsOf(
     ['engagements', 'engagement_id'],
     {

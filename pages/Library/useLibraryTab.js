@@ -77,7 +77,8 @@ export function useLibraryTab() {
     pullToSync,
     openSermon: useOpenSermon(),
     showArchived: () => filters.change(ARCHIVED),
-    openDraft: (sermonId) => navigation.navigate('SermonEditor', {sermonId}),
+    openDraft: ({id, copy_id}) =>
+      navigation.navigate('SermonEditor', {sermonId: id, copyId: copy_id}),
     writeSermon: useCallback(
       () => navigation.navigate('SermonEditor', {saysSaved}),
       [navigation, saysSaved],

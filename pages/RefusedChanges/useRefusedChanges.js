@@ -10,7 +10,9 @@ export function useRefusedChanges() {
       read: listRefusedChanges,
     }),
     open({table, id, sermon_id}) {
-      if (sermon_id) {
+      if (table === 'sermon_drafts') {
+        navigation.navigate('SermonEditor', {sermonId: sermon_id});
+      } else if (sermon_id) {
         navigation.push('SermonDetail', {sermonId: sermon_id});
       } else if (table === 'engagements') {
         navigation.navigate('EngagementForm', {engagementId: id});

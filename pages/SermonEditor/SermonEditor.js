@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import ActionButton from '../../components/buttons/ActionButton.js';
 import IconAction from '../../components/buttons/IconAction.js';
 import SaveButton from '../../components/buttons/SaveButton.js';
@@ -11,48 +11,83 @@ import QueryState from '../../components/layout/QueryState.js';
 import WrapRow from '../../components/layout/WrapRow.js';
 import ConfirmPopup from '../../components/popups/ConfirmPopup.js';
 import StudyHelpPopup from '../../components/popups/StudyHelpPopup.js';
+import {formatMoment} from '../../logic/engagements/localTime.js';
 import {t} from '../../logic/wording/index.js';
+import {metrics} from '../../styles/metrics.js';
 import ManuscriptWriter from './ManuscriptWriter.js';
 import SermonFields from './SermonFields.js';
-import {useEditorForm} from './useEditorForm.js';
-import {useSermonEditor} from './useSermonEditor.js';
+import {useOpening, useSermonEditor} from './useSermonEditor.js';
 
-function DraftNotices(props) {
-  const {isRestored, changeElsewhere, onDiscard, onStartAnother} = props;
+// A tablet held upright.
+const WIDTH_FOR_TWO_COLUMNS = 720;
+
+/** The sermon's other drafts. Opening one leaves this one waiting in its place. */
+function OtherDrafts(props) {
+  const {draft, openOther, uses24HourClock} = props.editor;
+  return draft.others.map((other) => (
+    <Notice
+      key={other.copy_id}
+      testID="sermonEditor.otherDraft"
+      tone="warning"
+      message={t('sermonEditor.draft.other', {
+        device: other.device_name || t('sermonEditor.draft.thisDevice'),
+        when: formatMoment(other.written_at, uses24HourClock),
+      })}
+    >
+      {!draft.problem && (
+        <ActionButton
+          small
+          kind="secondary"
+          label={t('sermonEditor.draft.openOther')}
+          onPress={() => openOther(other)}
+        />
+      )}
+    </Notice>
+  ));
+}
+
+function FormNotices(props) {
+  const {editor, opening, isRestored} = props;
+  const {draft, discard, isSaving} = editor;
+  const device = opening.source?.device_name;
+  const restored = device
+    ? t('sermonEditor.draft.restoredFrom', {device})
+    : t('sermonEditor.draft.restored');
+  const change = !isSaving && draft.changeElsewhere;
   return (
     <>
-      <Notice
-        testID="sermonEditor.restored"
-        message={isRestored && t('sermonEditor.draft.restored')}
-      >
+      <Notice testID="sermonEditor.restored" message={isRestored && restored}>
         <WrapRow>
-          {onStartAnother && (
+          {opening.isUnasked && !draft.problem && (
             <ActionButton
               small
               kind="secondary"
               label={t('sermonEditor.draft.startAnother')}
-              onPress={onStartAnother}
+              onPress={editor.startAnother}
             />
           )}
           <ActionButton
             small
             kind="danger"
             label={t('sermonEditor.draft.discard')}
-            onPress={onDiscard}
+            onPress={discard.ask}
           />
         </WrapRow>
       </Notice>
       <Notice
         testID="sermonEditor.changedElsewhere"
         tone="warning"
-        message={changeElsewhere && t(`sermonEditor.${changeElsewhere}`)}
+        message={change && t(`sermonEditor.${change}`)}
+      />
+      <Notice
+        message={opening.leavesOutFiles && t('sermonEditor.leavesOutFiles')}
       />
     </>
   );
 }
 
 function EditorPopups(props) {
-  const {editor, isNew} = props;
+  const {editor} = props;
   const {discard, draft, exit} = editor;
   return (
     <>
@@ -61,7 +96,7 @@ function EditorPopups(props) {
         visible={discard.isAsking}
         title={t('sermonEditor.draft.discardTitle')}
         message={t(
-          isNew
+          draft.isNew
             ? 'sermonEditor.draft.discardNew'
             : 'sermonEditor.draft.discardChanges',
         )}
@@ -107,16 +142,21 @@ function problemOf({saveProblem, faultyFields, draft}) {
 }
 
 function EditorForm(props) {
-  const {opening, onStartAnother} = props;
-  const editor = useEditorForm(opening);
+  const {opening, reopen} = props;
+  const editor = useSermonEditor(opening, reopen);
   const {control, draft, manuscript} = editor;
-  const isNew = opening.origin !== 'saved';
-  const formTitle = isNew ? 'sermonEditor.newTitle' : 'sermonEditor.editTitle';
+  const isWide = useWindowDimensions().width >= WIDTH_FOR_TWO_COLUMNS;
+  const isRestored = opening.isRestored && draft.hasDraft && !draft.hasSaved;
+  const keeping = draft.hasDraft ? 'kept' : draft.hasSaved && 'saved';
+  const formTitle = draft.isNew
+    ? 'sermonEditor.newTitle'
+    : 'sermonEditor.editTitle';
   const problem = problemOf(editor);
   return (
     <Page
       testID="sermonEditor"
       scroll={false}
+      wide={manuscript.isOpen}
       title={t(manuscript.isOpen ? 'common.fields.manuscript' : formTitle)}
       actions={
         <>
@@ -144,12 +184,12 @@ function EditorForm(props) {
     >
       <View style={manuscript.isOpen ? styles.hidden : styles.form}>
         <FieldScroller contentContainerStyle={pageContent}>
-          <DraftNotices
-            isRestored={Boolean(opening.stored) && draft.hasDraft}
-            changeElsewhere={editor.changeElsewhere}
-            onDiscard={editor.discard.ask}
-            onStartAnother={!draft.problem && onStartAnother}
+          <FormNotices
+            editor={editor}
+            opening={opening}
+            isRestored={isRestored}
           />
+          {!manuscript.isOpen && <OtherDrafts editor={editor} />}
           <SermonFields
             control={control}
             choices={editor.choices}
@@ -158,10 +198,10 @@ function EditorForm(props) {
           <BelowTheFold>
             <AttachmentPanel
               editable
-              attachments={editor.attachments}
+              attachments={draft.attachments}
               testID="sermonEditor.attachments"
             />
-            {draft.hasDraft && !opening.stored && (
+            {draft.hasDraft && !isRestored && (
               <ActionButton
                 kind="danger"
                 label={t('sermonEditor.draft.discard')}
@@ -171,29 +211,29 @@ function EditorForm(props) {
           </BelowTheFold>
         </FieldScroller>
       </View>
+      {manuscript.isOpen && draft.others.length > 0 && (
+        <View style={styles.notices}>
+          <OtherDrafts editor={editor} />
+        </View>
+      )}
       {manuscript.isOpen && (
         <ManuscriptWriter
           control={control}
           manuscript={manuscript}
-          isKept={draft.hasDraft && !draft.problem}
+          isWide={isWide}
+          keeping={!draft.problem && keeping}
         />
       )}
-      <EditorPopups editor={editor} isNew={isNew} />
+      <EditorPopups editor={editor} />
     </Page>
   );
 }
 
 export default function SermonEditor(props) {
   const {route} = props;
-  const {opening, startAnother} = useSermonEditor(route.params);
+  const {opening, visitId, reopen} = useOpening(route.params);
   if (opening.data) {
-    return (
-      <EditorForm
-        key={opening.data.id}
-        opening={opening.data}
-        onStartAnother={route.params?.sermonId ? null : startAnother}
-      />
-    );
+    return <EditorForm key={visitId} opening={opening.data} reopen={reopen} />;
   }
   return (
     <Page title={t('sermonDetail.title')}>
@@ -204,5 +244,6 @@ export default function SermonEditor(props) {
 
 const styles = StyleSheet.create({
   form: {flex: 1},
+  notices: {gap: metrics.space, padding: metrics.space},
   hidden: {display: 'none'},
 });

@@ -6,7 +6,7 @@ import {
   countWaitingUploads,
   listFailedUploads,
 } from '../../data/database/attachments.js';
-import {countDrafts} from '../../data/database/drafts.js';
+import {countUnsentDrafts} from '../../data/database/drafts.js';
 import {summariseOutbox} from '../../data/database/sync/outbox.js';
 import {
   useAccounts,
@@ -21,10 +21,11 @@ import {useSyncStatus} from '../../data/store/useSyncStatus.js';
 
 async function countUnsentWork(db) {
   try {
+    const drafts = await countUnsentDrafts(db);
     return {
-      changes: (await summariseOutbox(db)).count,
+      changes: (await summariseOutbox(db)).count - drafts,
       files: await countWaitingUploads(db),
-      drafts: await countDrafts(db),
+      drafts,
     };
   } catch {
     return {unreadable: 1};

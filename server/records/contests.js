@@ -48,6 +48,14 @@ function weighWholeRow(write, contests, held) {
     }));
 }
 
+/** In a conflict over a draft, the typing stands against its delete whenever it was done. */
+const favourEdit = (table) => (contest) =>
+  traitsOf(table).editBeatsDelete &&
+  contest.name === 'deleted_at' &&
+  contest.isConflict
+    ? {...contest, wins: !contest.offer.value}
+    : contest;
+
 /** Each offer that is news to the server, beside the value that it would replace. */
 export function contestsOf(write, held, epoch) {
   const contests = write.offers
@@ -65,7 +73,7 @@ export function contestsOf(write, held, epoch) {
   const weighed =
     write.isWholeRow && contests.length
       ? weighWholeRow(write, contests, held)
-      : contests;
+      : contests.map(favourEdit(write.table));
   return weighed.filter(
     ({name, offer, mark, differs}) =>
       offer.isEdit ||

@@ -9,10 +9,9 @@ import {keepNewFile} from '../../../data/attachments/localCopies.js';
 import {ensureCopy} from '../../../data/attachments/transfers.js';
 import {
   countWaitingUploads,
-  discardAttachments,
   listAttachments,
-  removeAttachment,
 } from '../../../data/database/attachments.js';
+import {discardDraft} from '../../../data/database/drafts.js';
 import {setUploadState} from '../../../data/database/localFiles.js';
 import {pickDocuments} from '../../../data/device/documentPicker.js';
 import {createPhone, discardPhones, switchPhone} from '../../../jest/phone.js';
@@ -320,8 +319,8 @@ test('copies go when their attachment is removed, discarded or purged, on every 
   const sermonId = await phone.addSermon({title: 'Advent'});
   await phone.attach(sermonId, pdf('removed.pdf'), pdf('purged.pdf'));
   await phone.attach('never-saved', pdf());
-  await discardAttachments(phone.db, 'never-saved');
-  await discardAttachments(phone.db, sermonId);
+  await discardDraft(phone.db, 'never-saved');
+  await discardDraft(phone.db, sermonId);
   await phone.settle();
   const tablet = await startPhone('Tablet');
   await tablet.settle();
@@ -335,8 +334,8 @@ test('copies go when their attachment is removed, discarded or purged, on every 
   expect(await copiesAfterSync()).toEqual([2, 2]);
 
   switchPhone(phone.phone);
-  await removeAttachment(
-    phone.db,
+  await phone.remove(
+    'attachments',
     rows.find(({file_name}) => file_name === 'removed.pdf').id,
   );
   await phone.remove('sermons', sermonId);

@@ -1,5 +1,5 @@
 import {addSermons} from '../../../data/database/addSermons.js';
-import {countDrafts, writeDraft} from '../../../data/database/drafts.js';
+import {listDrafts, writeDraft} from '../../../data/database/drafts.js';
 import {selectRows} from '../../../data/database/rows.js';
 import {
   amendSermon,
@@ -94,7 +94,9 @@ describe('when the sermon changed while the Editor was open', () => {
       manuscript: 'Written on the tablet',
       status: 'archived',
     });
-    expect(await versions()).toEqual([]);
+    expect(await versions()).toMatchObject([
+      {title: 'Grace', is_from_save: true, is_reviewed: true},
+    ]);
   });
 
   it('keeps the text that the user replaces as a version', async () => {
@@ -194,8 +196,8 @@ it('drops the draft with a save, and not with a change from another screen', asy
   });
   await changeElsewhere({outline: 'Introduction'});
   await updateSermon(db, id, {status: 'draft'});
-  expect(await countDrafts(db)).toBe(1);
+  expect(await listDrafts(db)).toHaveLength(1);
   await save({title: 'G'});
-  expect(await countDrafts(db)).toBe(0);
+  expect(await listDrafts(db)).toHaveLength(0);
   expect(await db.all('SELECT * FROM draft_values')).toEqual([]);
 });

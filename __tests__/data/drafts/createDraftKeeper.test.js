@@ -21,7 +21,6 @@ beforeEach(async () => {
     id,
     origin: 'saved',
     base,
-    stored: null,
     onSettled,
   });
 });

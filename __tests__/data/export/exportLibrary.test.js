@@ -123,7 +123,7 @@ test('the JSON export keeps to format 1, with live rows only', async () => {
 test('the JSON export leaves out no field but bookkeeping', () => {
   const [sermon] = fixture.sermons;
   const bookkeeping =
-    'id sermon_id updated_at deleted_at position is_reviewed status_before_archive';
+    'id sermon_id updated_at deleted_at position is_reviewed is_from_save status_before_archive';
   const exported = {
     sermons: sermon,
     scripture_refs: sermon.references[0],

@@ -6,6 +6,7 @@ const SAMPLES = {
   sermons: [{title: 'Hope', created_at: at(0)}, 'status', 'ready', 'archived'],
   themes: [{name: 'hope'}, 'name', 'Hope', 'HOPE'],
   sermon_themes: [{sermon_id: 's', theme_id: 't'}, 'theme_id', 'u', 'v'],
+  imported_files: [{sermon_id: 's', fingerprint: 'f'}, 'preaching', 'a', 'b'],
   scripture_refs: [{sermon_id: 's', label: 'Jude 3'}, 'position', 1, 2],
   attachments: [
     {
@@ -28,6 +29,12 @@ const SAMPLES = {
     Number.MAX_SAFE_INTEGER,
   ],
   public_profiles: [{slug: 'anna'}, 'bio', 'Curate', 'Vicar'],
+  sermon_drafts: [
+    {sermon_id: 's', origin: 'blank', written_at: at(0)},
+    'title',
+    'One',
+    'Two',
+  ],
   sermon_versions: [
     {sermon_id: 's', title: 'Hope', written_at: at(0)},
     'device_name',

@@ -75,7 +75,7 @@ async function planUndo(db, importId, only) {
   const sermons = await db.all(
     sql`SELECT s.id, i.state = ${SERMON_STATE}
        AND (i.updated_at = s.updated_at OR i.fingerprint = ${FINGERPRINT})
-       AND s.id NOT IN (SELECT id FROM drafts)
+       AND s.id NOT IN (SELECT id FROM waiting_drafts)
        AND NOT EXISTS (SELECT 1 ${raw(live('engagements'))}
          AND id NOT IN ${listed(engagements.map(({id}) => id))}) AS is_unchanged
      FROM ${SERMONS} WHERE ${isOurs}`,

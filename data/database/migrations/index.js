@@ -1,6 +1,7 @@
 import local from './002/local.js';
 import records from './002/records.js';
 import search from './002/search.js';
+import drafts from './003/drafts.js';
 import engagements from './003/engagements.js';
 import scripture from './003/scripture.js';
 import imports from './003/imports.js';
@@ -12,5 +13,12 @@ export const MIGRATIONS = [
   // The first version that was released is 2.
   [],
   [...records, ...search, ...local],
-  [...sync, ...rankedSearch, ...scripture, ...imports, ...engagements],
+  [
+    ...sync,
+    ...rankedSearch,
+    ...scripture,
+    ...imports,
+    ...engagements,
+    ...drafts,
+  ],
 ];

@@ -23,20 +23,22 @@ export const countUnsent = (db) =>
      FROM outbox GROUP BY table_name`,
   );
 
-/** `count` includes the `rejected` rows, and those `heldBack` from an older server. */
+/** `count` includes drafts, the `rejected` rows, and those `heldBack` from an older server. */
 export const summariseOutbox = (db) =>
   db.read(async (reader) => {
-    const [tables, state, fields] = await Promise.all([
+    const [tables, state, fields, drafts] = await Promise.all([
       countUnsent(reader),
       readSyncState(reader),
       reader.get(`SELECT count(*) AS count FROM held_back
         WHERE (table_name, row_id) NOT IN (SELECT table_name, row_id FROM outbox)`),
+      reader.get(`SELECT count(*) AS count FROM drafts WHERE NOT is_copied AND NOT EXISTS
+        (SELECT 1 FROM outbox WHERE table_name = 'sermon_drafts' AND row_id = copy_id)`),
     ]);
     const total = (name, rows) => rows.reduce((sum, row) => sum + row[name], 0);
     const stored = serverFieldsOf(state);
     const unknown = tables.filter(({table_name}) => !stored[table_name]);
     return {
-      count: total('count', tables) + fields.count,
+      count: total('count', tables) + fields.count + drafts.count,
       rejected: total('rejected', tables),
       heldBack: total('count', unknown) + fields.count,
       lastSyncedAt: state.lastSyncedAt,

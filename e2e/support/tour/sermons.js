@@ -85,6 +85,12 @@ export async function writing({page, server, stop}) {
   await press(page, 'Keep writing');
   await press(page, 'Continue writing');
   await stop('manuscript');
+  await press(page, 'Show the outline');
+  await stop('outline');
+  await press(page, 'Back to the manuscript');
+  await press(page, 'Find in the manuscript');
+  await fill(page, 'Words to find', 'scroll');
+  await stop('finding in the manuscript');
   await press(page, 'Back');
 
   await allowStorageFaults(page);

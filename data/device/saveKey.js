@@ -1,0 +1,2 @@
+/** React Native does not report a hardware keyboard's shortcuts. */
+export const watchSaveKey = () => () => {};
