@@ -61,6 +61,12 @@ const tablesOn = (device) =>
     (table) => !traitsOf(table).keeps && table !== 'sermon_drafts',
   );
 
+function noteIfUnkept(oracle, device, table, text) {
+  if (!FIELDS_AT[device.age][versionsFor(table).table]) {
+    oracle.savedWithoutVersions(text);
+  }
+}
+
 async function editField({oracle}, device, table, row, name) {
   const isKept = versionsFor(table)?.texts.includes(name);
   const value = isKept
@@ -71,6 +77,7 @@ async function editField({oracle}, device, table, row, name) {
   }
   if (isKept) {
     oracle.saved(value, row[name]);
+    noteIfUnkept(oracle, device, table, value);
   }
 }
 
@@ -134,6 +141,7 @@ export const ACTS = {
     const bio = oracle.newText();
     await saveProfile(device.db, {bio}, {...before, slug: SLUG});
     oracle.saved(bio, before?.bio);
+    noteIfUnkept(oracle, device, 'public_profiles', bio);
   },
 
   addAnyRow: onSermon(({oracle, device, sermon, choice, nextId}) => {

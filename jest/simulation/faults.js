@@ -1,4 +1,3 @@
-import assert from 'node:assert/strict';
 import {noSignal} from '../syncDevice.js';
 import {answerBetween, requestBetween} from './ages.js';
 
@@ -18,13 +17,16 @@ export const readLastStamp = async ({db}) =>
 const NETWORK_FAULTS = {
   loseRequest: noSignal,
   loseAnswer: (deliver) => deliver().then(noSignal),
-  async repeat(deliver, {server}, {body = ''}) {
+  async repeat(deliver, {server, oracle}, {body = ''}) {
     await deliver();
     const stamp = await readLastStamp(server);
     const answer = await deliver();
     // What is resent after a restore is no edit, and is weighed each time.
-    if (!body.includes('base_epoch')) {
-      assert.equal(await readLastStamp(server), stamp, 'A repeat was applied');
+    if (
+      !body.includes('base_epoch') &&
+      stamp !== (await readLastStamp(server))
+    ) {
+      oracle.repeatWasApplied();
     }
     return answer;
   },

@@ -18,12 +18,22 @@ export function createOracle(now) {
   const arrivals = new Map();
   const lastHeard = new Map();
   const withdrawals = new Set();
+  const keptOnlyByServer = new Set();
+  let appliedRepeats = 0;
   let count = 0;
   const tick = () => (count += 1);
 
   return {
     newText: () => `<${tick()}>`,
     newNumber: tick,
+    /** A whole-row client has no table for replaced notes or bios, so a restore can take those. */
+    savedWithoutVersions: (text) => keptOnlyByServer.add(text),
+    serverWasRestored: () =>
+      keptOnlyByServer.forEach((text) => excused.add(text)),
+    repeatWasApplied: () => (appliedRepeats += 1),
+    checkRepeatsChangedNothing: () =>
+      assert.equal(appliedRepeats, 0, 'A repeated push was applied again'),
+
     saved(text, replacedText) {
       owed.add(text);
       textsIn(replacedText ?? '').forEach((one) => excused.add(one));

@@ -120,6 +120,7 @@ async function play(stage, plan) {
     await world.addDevice(await signInAgain(server, user));
     const library = await settleDown(world);
     world.oracle.checkNothingIsLost(library);
+    world.oracle.checkRepeatsChangedNothing();
     world.fields.checkEveryEditStands(library);
     await checkPublicView(world, library);
     await checkLastWriteStands(world, plan.lastWriter, library);

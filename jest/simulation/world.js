@@ -94,11 +94,13 @@ const STEPS = {
   restore(world, {choice}) {
     world.restoresLeft -= 1;
     world.fields.serverWasRestored();
+    world.oracle.serverWasRestored();
     return world.backups.splice(choice % world.backups.length, 1)[0]?.();
   },
 
-  async loseServer({server: {db}, fields}) {
+  async loseServer({server: {db}, fields, oracle}) {
     fields.serverWasRestored();
+    oracle.serverWasRestored();
     for (const table of [
       'published_sermons',
       'profile_slugs',

@@ -1,6 +1,6 @@
 import {LIMITS} from '../../logic/contract/limits.js';
 import {FIELD_NAMES, ofField, traitsOf} from '../../logic/contract/tables.js';
-import {isoTime, START_OF_TIME} from '../../logic/contract/times.js';
+import {isoTime, START_OF_TIME, timeAfter} from '../../logic/contract/times.js';
 import {invalidRow, readRow, readTimeField} from './readRow.js';
 
 export const shortName = (name) =>
@@ -87,7 +87,8 @@ export function readWrite(change, held, {device, now}) {
     : readTimeField('base_updated_at', base_updated_at);
   const baseEpoch =
     typeof base_epoch === 'string' ? base_epoch.slice(0, 64) : null;
-  const latest = isoTime(now);
+  // Before a restore the server's own times may have run ahead of its clock.
+  const latest = baseEpoch ? timeAfter(base, now) : isoTime(now);
   const isResent = Boolean(baseEpoch) && base === row.updated_at;
   const givenNames = () => FIELD_NAMES[table].filter((name) => name in row);
   const write = {
