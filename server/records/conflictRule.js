@@ -27,9 +27,11 @@ const NO_PAST = {recent: [], replaced: [], versions: []};
 
 function markFor(write, offer, stored, epoch) {
   const {at, by, isEdit} = offer;
+  const {device, base} = write;
+  const baseEpoch = write.baseEpoch ?? undefined;
   return isEdit
-    ? {at, stored, by, epoch, device: write.device.id, base: write.base}
-    : {at, stored, by, epoch: write.baseEpoch};
+    ? {at, stored, by, epoch, device: device.id, base, baseEpoch}
+    : {at, stored, by, epoch: baseEpoch};
 }
 
 /** The mark of an offer that replaces a held value. */

@@ -20,9 +20,11 @@ const hasGivenWay = ({table}, offer, {lineage}) =>
 /** Whether an offer replaces the held value, and whether their writers were unaware of each other. */
 function weigh(write, offer, mark) {
   if (!offer.isEdit) {
+    const wasSeen = mark.baseEpoch === write.baseEpoch && offer.at <= mark.base;
     return {
       wins: offer.at > mark.at,
-      isConflict: mark.at !== START_OF_TIME && mark.epoch !== write.baseEpoch,
+      isConflict:
+        !wasSeen && mark.at !== START_OF_TIME && mark.epoch !== write.baseEpoch,
     };
   }
   const follows =

@@ -6,7 +6,7 @@ import {START_OF_TIME} from '../../logic/contract/times.js';
  * A lineage is what the server remembers of a row's past:
  * - `marks`, by field: the edit that gave it its value. `at` is when it was made and
  *   `stored` the row's `updated_at` once it had arrived; `by` names the device, and
- *   `device`, `base` and `epoch` say who sent it from where.
+ *   `device`, `base`, `baseEpoch` and `epoch` say who sent it from where.
  * - `recent`: the latest writes, so that a repeat is known for one.
  * - `replaced`: fingerprints of values that have given way, so that a stale copy is
  *   not taken for new work.

@@ -67,6 +67,23 @@ describe('rule 14: after the server is restored from a backup', () => {
     ]);
   });
 
+  test('an unsent edit and publish stand against what other devices remember', async () => {
+    const {server, phone, tablet, syncAll} = await setUpPair();
+    const restore = await server.backUp();
+    const id = await phone.addSermon({title: 'After the backup'});
+    await syncAll(phone, tablet);
+    await phone.save('sermons', {id, title: 'Retitled', is_public: true});
+    await restore();
+    await syncAll(phone, tablet, phone);
+    expect(await phone.row('sermons', id)).toMatchObject({
+      title: 'Retitled',
+      is_public: true,
+    });
+    expect(await phone.rows('sermon_versions')).toMatchObject([
+      {is_reviewed: true},
+    ]);
+  });
+
   test('a version survives that only the losing device had been told of', async () => {
     const {server, phone, tablet, edit, syncAll} = await setUpPair();
     const restore = await server.backUp();
