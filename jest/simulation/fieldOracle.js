@@ -64,6 +64,10 @@ export function createFieldOracle(now) {
         replaced,
       });
     }
+    // Typing a deleted theme again writes its name, even as it was.
+    if (table === 'themes' && before?.deleted_at && !row.deleted_at) {
+      note(table, row, 'name', {device});
+    }
     if (names.length && !row.deleted_at && !traitsOf(table).partOf) {
       note(table, row, 'deleted_at', {device});
     }
@@ -148,8 +152,9 @@ export function createFieldOracle(now) {
       for (const history of rows.values()) {
         const {table, id, writes, wasPurged} = history;
         // Of a draft only its words are promised, which the other oracle looks for.
+        // The server writes a version afresh when its text loses again.
         const edits =
-          wasPurged || table === 'sermon_drafts'
+          wasPurged || table === 'sermon_drafts' || traitsOf(table).keeps
             ? []
             : writes.filter(({isEdit}) => isEdit);
         const row = library[table].find((one) => one.id === id);
