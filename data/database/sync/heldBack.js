@@ -23,7 +23,11 @@ export async function holdBack(tx, table, changes, serverFields) {
   await tx.runForRows(
     (tuples) =>
       sql`INSERT INTO held_back VALUES ${tuples}
-       ON CONFLICT DO UPDATE SET changed = json_patch(changed, excluded.changed)`,
+       ON CONFLICT DO UPDATE SET changed = (SELECT json_group_object(key, edited_at) FROM (
+         SELECT key, max(value) AS edited_at FROM (
+           SELECT key, value FROM json_each(held_back.changed)
+           UNION ALL SELECT key, value FROM json_each(excluded.changed))
+         GROUP BY key))`,
     changes.flatMap((change) => {
       const fields = unstoredFields(change, names);
       return fields.length
