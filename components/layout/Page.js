@@ -21,11 +21,10 @@ const SnackbarWhileInView = () => (useIsFocused() ? <Snackbar /> : null);
 
 /**
  * A screen's frame: header, body and an optional fixed `footer`, clear of the
- * keyboard and the system bars. `scroll={false}` is for a body with its own list,
- * and `wide` for one with two columns.
+ * keyboard and the system bars. `scroll={false}` is for a body with its own list.
  */
 export default function Page(props) {
-  const {title, actions, footer, scroll = true, wide, children, testID} = props;
+  const {title, actions, footer, scroll = true, children, testID} = props;
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const isInNavigator = Boolean(useContext(NavigationContext));
@@ -44,7 +43,7 @@ export default function Page(props) {
       ) : (
         <PageHeader title={title} actions={actions} />
       )}
-      <View style={[styles.body, wide && styles.wide]}>
+      <View style={styles.body}>
         {scroll ? (
           <FieldScroller contentContainerStyle={pageContent}>
             {children}
@@ -71,5 +70,4 @@ const styles = StyleSheet.create({
     maxWidth: metrics.widestPage,
     width: '100%',
   },
-  wide: {maxWidth: 1.5 * metrics.widestPage},
 });

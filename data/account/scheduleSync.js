@@ -15,7 +15,7 @@ export function scheduleSync({
 }) {
   let saveTimer;
   let typingTimer = null;
-  let lastTypingSync = 0;
+  let typingPaidUntil = 0;
   let isOnline = true;
 
   // Any sync takes the typing along.
@@ -23,7 +23,8 @@ export function scheduleSync({
     if (typingTimer) {
       clearTimeout(typingTimer);
       typingTimer = null;
-      lastTypingSync = Date.now();
+      typingPaidUntil =
+        Math.max(typingPaidUntil, Date.now()) + SYNC_PACE.whileTypingMs;
     }
     return sync();
   }
@@ -54,9 +55,11 @@ export function scheduleSync({
       saveTimer = setTimeout(syncNow, SYNC_PACE.afterSaveMs);
     },
     afterTyping() {
-      const {afterTypingMs, whileTypingMs} = SYNC_PACE;
-      const rest = whileTypingMs - Math.abs(Date.now() - lastTypingSync);
-      typingTimer ??= setTimeout(syncNow, Math.max(afterTypingMs, rest));
+      const {afterTypingMs, whileTypingMs, quickSyncs} = SYNC_PACE;
+      const owed =
+        typingPaidUntil - Date.now() - (quickSyncs - 1) * whileTypingMs;
+      const rest = Math.min(Math.max(owed, afterTypingMs), whileTypingMs);
+      typingTimer ??= setTimeout(syncNow, rest);
     },
     stop() {
       clearTimeout(typingTimer);

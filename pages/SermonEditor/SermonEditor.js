@@ -156,7 +156,6 @@ function EditorForm(props) {
     <Page
       testID="sermonEditor"
       scroll={false}
-      wide={manuscript.isOpen}
       title={t(manuscript.isOpen ? 'common.fields.manuscript' : formTitle)}
       actions={
         <>
