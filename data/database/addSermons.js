@@ -68,7 +68,11 @@ export async function addSermons(tx, sermons) {
     rows.flatMap(({id, references = []}) =>
       references.map((reference, position) =>
         // Several times quicker than a spread that more fields follow.
-        Object.assign({}, reference, {id: nextId(), sermon_id: id, position}),
+        Object.assign({}, reference, {
+          id: reference.id ?? nextId(),
+          sermon_id: id,
+          position,
+        }),
       ),
     ),
   );

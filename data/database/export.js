@@ -118,7 +118,7 @@ const SOURCES = {
     sized: ['notes'],
     complete: withLiveSermon,
   },
-  themes: {table: 'themes', sized: ['name'], order: ['id']},
+  themes: {table: 'themes', sized: ['name'], order: ['name', 'id']},
   earlier_versions: {
     table: 'sermon_versions',
     where: isLiveSermon('sermon_id'),

@@ -7,7 +7,7 @@ import {shownStatus} from '../sermons/status.js';
 
 // Fields are named one by one, so that a change to a table cannot change the
 // format unnoticed. Renaming or removing one needs a new version.
-const FORMAT = {format: 'sermon-library', version: 1};
+export const FORMAT = {format: 'sermon-library', version: 1};
 
 /** Makes a function that copies these fields of a row. */
 function only(list) {

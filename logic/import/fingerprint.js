@@ -23,7 +23,7 @@ function hashLetters(text) {
 /* eslint-enable no-bitwise */
 
 /** Equal for two copies of a sermon, whatever their spacing, line breaks, emphasis or titles. */
-export const fingerprint = ({title, manuscript}) =>
+export const fingerprint = ({title, manuscript = ''}) =>
   hashLetters(
     manuscript.length < SHORTEST_TELLING_TEXT
       ? title.toLowerCase() + manuscript

@@ -11,6 +11,7 @@ const ICONS = {
   series: 'bookshelf',
   occasion: 'star-four-points-outline',
   place: 'map-marker-outline',
+  fee: 'cash',
 };
 
 /** What was found in a file, as tags: any of ICONS' names, and `themes`. */

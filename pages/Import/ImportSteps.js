@@ -9,6 +9,7 @@ import BodyText from '../../components/text/BodyText.js';
 import {counted, sentences} from '../../logic/import/phrases.js';
 import {formatCount, t} from '../../logic/wording/index.js';
 import EncodingPopup from './EncodingPopup.js';
+import LogStep from './LogStep.js';
 import ProposalStep from './ProposalStep.js';
 import ReviewStep from './ReviewStep.js';
 import StartStep from './StartStep.js';
@@ -23,10 +24,12 @@ function ProgressStep(props) {
       <Card title={title}>
         <Progress label={title} share={done / total} />
         <BodyText bold>
-          {t('importing.progress.count', {
-            done: formatCount(done),
-            total: formatCount(total),
-          })}
+          {job === 'restoring'
+            ? `${Math.floor((done / total) * 100)}%`
+            : t('importing.progress.count', {
+                done: formatCount(done),
+                total: formatCount(total),
+              })}
         </BodyText>
         <BodyText small tone="quiet">
           {t(`importing.progress.${job}Hint`)}
@@ -53,6 +56,14 @@ function FinishedStep(props) {
         hint={sentences(
           counted('finished.engagements', result.engagements),
           counted('finished.leftOut', result.leftOut),
+          ...[
+            'joined',
+            'filled',
+            'rowsLeftOut',
+            'keptPrivate',
+            'isProfileAdded',
+            'isStopped',
+          ].map((name) => counted(`finished.${name}`, Number(result[name]))),
           t('importing.finished.hint'),
         )}
       >
@@ -80,8 +91,8 @@ function UndoPopup(props) {
       message={sentences(
         counted('undo.willRemove', question.removed),
         counted('undo.willRemoveEngagements', question.engagements),
-        !question.removed &&
-          !question.engagements &&
+        counted('undo.willEmpty', question.filled),
+        question.removed + question.engagements + question.filled === 0 &&
           t('importing.undo.nothing'),
         counted('undo.willKeep', question.kept),
       )}
@@ -96,7 +107,8 @@ function UndoPopup(props) {
 }
 
 export default function ImportSteps() {
-  const {step, start, single, batch, undo, leaving, close} = useImport();
+  const {step, start, single, batch, undo, leaving, encoding, close} =
+    useImport();
   return (
     <>
       {step === 'start' && <StartStep start={start} undo={undo} />}
@@ -105,6 +117,7 @@ export default function ImportSteps() {
         <ProgressStep progress={batch.progress} onStop={batch.stop} />
       )}
       {step === 'review' && <ReviewStep batch={batch} />}
+      {step === 'log' && <LogStep batch={batch} />}
       {step === 'finished' && (
         <FinishedStep
           result={batch.result}
@@ -113,7 +126,7 @@ export default function ImportSteps() {
           onUndo={() => undo.ask(batch.result.id)}
         />
       )}
-      {single.encoding && <EncodingPopup {...single.encoding} />}
+      {encoding && <EncodingPopup {...encoding} />}
       {undo.question && <UndoPopup undo={undo} />}
       <DiscardPopup {...(step === 'proposal' ? single.leaving : leaving)} />
     </>

@@ -22,17 +22,19 @@ function EarlierImports(props) {
           message={sentences(
             counted('undo.removed', outcome.removed),
             counted('undo.removedEngagements', outcome.engagements),
+            counted('undo.emptied', outcome.filled),
             counted('undo.kept', outcome.kept),
           )}
         />
       )}
       {imports.length > 0 && (
         <Card title={t('importing.undo.heading')} testID="import.earlier">
-          {imports.map(({id, sermons, engagements, imported_at}) => {
+          {imports.map(({id, sermons, engagements, filled, imported_at}) => {
             const date = formatDate(imported_at);
             const added =
               counted('sermons', sermons) ??
-              counted('engagements', engagements);
+              counted('engagements', engagements) ??
+              counted('additions', filled);
             const what = `${added}, ${date}`;
             return (
               <WrapRow key={id} style={styles.row}>

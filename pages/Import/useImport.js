@@ -6,12 +6,21 @@ import {readBatch} from '../../data/database/imports/entries.js';
 import {pickDocuments} from '../../data/device/documentPicker.js';
 import {readPickedBytes, releasePicked} from '../../data/device/files.js';
 import {importBatch} from '../../data/import/importBatch.js';
+import {importExport} from '../../data/import/importExport.js';
+import {
+  importLog,
+  readWaitingLog,
+  stageLog,
+} from '../../data/import/importLog.js';
 import {stageFiles} from '../../data/import/stageFiles.js';
 import {useLibrary} from '../../data/store/LibraryContext.js';
 import {useLibraryQuery} from '../../data/store/libraryQueries.js';
+import {newId} from '../../logic/contract/ids.js';
 import {isZip} from '../../logic/import/fileKinds.js';
 import {withFileName} from '../../logic/import/importError.js';
 import {listFiles} from '../../logic/import/listFiles.js';
+import {isLogText, readPastedSheets} from '../../logic/import/log/sheets.js';
+import {openRecords} from '../../logic/import/openRecords.js';
 import {t} from '../../logic/wording/index.js';
 import {useLeaveGuard} from '../shared/useLeaveGuard.js';
 import {useSingleSermon} from './useSingleSermon.js';
@@ -19,7 +28,7 @@ import {useUndo} from './useUndo.js';
 
 const PROGRESS_INTERVAL_MS = 100;
 
-/** The two long jobs of a batch: reading its files, and importing them. */
+/** The long jobs: reading a batch's files, and importing a batch, a log or an export. */
 function useBatch(keepsOriginals) {
   const {db} = useLibrary();
   const [progress, setProgress] = useState(null);
@@ -29,6 +38,13 @@ function useBatch(keepsOriginals) {
     key: ['importBatch'],
     read: readBatch,
     enabled: !progress,
+  });
+
+  // Read once, and again after each job: every answer is a commit, and a log is long.
+  const logQuery = useLibraryQuery({
+    key: ['importLog'],
+    read: readWaitingLog,
+    once: true,
   });
 
   useEffect(() => () => running.current?.abort(), []);
@@ -48,14 +64,21 @@ function useBatch(keepsOriginals) {
     try {
       await work({signal: running.current.signal, onProgress});
     } finally {
-      await query.refetch();
+      await Promise.all([query.refetch(), logQuery.refetch()]);
       setProgress(null);
     }
   }
 
+  const add = (job, importer, what, total) =>
+    run(job, total, async (options) =>
+      setResult({id: what.id, ...(await importer(db, what, options))}),
+    );
+
   return {
     query,
     waiting: query.data,
+    log: logQuery.data,
+    logQuery,
     progress,
     result,
     read: (files) =>
@@ -65,10 +88,11 @@ function useBatch(keepsOriginals) {
           keepOriginal: keepsOriginals ? keepOriginal : undefined,
         }),
       ),
-    add: (batch, total) =>
-      run('importing', total, async (options) =>
-        setResult({id: batch.id, ...(await importBatch(db, batch, options))}),
-      ),
+    readLog: (sheets) => stageLog(db, sheets).then(() => logQuery.refetch()),
+    add: (batch, total) => add('importing', importBatch, batch, total),
+    addLog: (log) => add('importing', importLog, log, log.rows.length),
+    addExport: (source) =>
+      add('restoring', importExport, {id: newId(), source}, source.size),
     stop: () => running.current.abort(),
     clearResult: () => setResult(null),
   };
@@ -86,6 +110,9 @@ function currentStep(batch, single) {
   }
   if (batch.result?.isWhole) {
     return 'finished';
+  }
+  if (batch.log) {
+    return 'log';
   }
   if (batch.waiting) {
     return 'review';
@@ -105,31 +132,58 @@ export function useImport() {
     onUndone: batch.clearResult,
   });
 
+  async function open(sources, encoding) {
+    const only = sources.length === 1 && sources[0];
+    const files = await listFiles(sources);
+    const records = await openRecords(files, encoding);
+    if (records?.source) {
+      await batch.addExport(records.source);
+    } else if (records) {
+      await batch.readLog(records.sheets);
+    } else if (only && !isZip(only.name)) {
+      await single.readFile(files[0], encoding);
+    } else {
+      await batch.read(files);
+    }
+  }
+
+  // The files stay picked while the user is asked for their encoding.
+  const [undecoded, setUndecoded] = useState(null);
+  const release = (picked) => Promise.all(picked.map(releasePicked));
   const picking = useMutation({
     onMutate: () => undo.clearOutcome(),
     async mutationFn(choice) {
       const picked = await choice;
-      const only = picked.length === 1 && picked[0];
       try {
-        const files = picked.length && (await listFiles(picked.map(asSource)));
-        if (only && !isZip(only.name)) {
-          await single.readFile(files[0]);
-        } else if (files) {
-          await batch.read(files);
-        }
+        await (picked.length && open(picked.map(asSource)));
       } catch (error) {
-        throw only ? withFileName(error, only.name) : error;
-      } finally {
-        await Promise.all(picked.map(releasePicked));
+        if (error.code === 'encoding_unknown') {
+          return setUndecoded({picked, sample: error.file});
+        }
+        await release(picked);
+        const named = error.file ?? (picked.length === 1 && picked[0]);
+        throw named ? withFileName(error, named.name) : error;
       }
+      return release(picked);
     },
+  });
+  function stopDecoding() {
+    release(undecoded.picked);
+    setUndecoded(null);
+  }
+  const decoding = useMutation({
+    mutationFn: (encoding) => open(undecoded.picked.map(asSource), encoding),
+    onSuccess: stopDecoding,
   });
   const pasting = useMutation({
     mutationFn() {
       if (!pasted.trim()) {
         throw new Error(t('importing.start.nothingPasted'));
       }
-      return single.readText(pasted);
+      if (!isLogText(pasted)) {
+        return single.readText(pasted);
+      }
+      return batch.readLog(readPastedSheets(pasted)).then(() => setPasted(''));
     },
   });
 
@@ -147,6 +201,14 @@ export function useImport() {
     undo,
     close: navigation.goBack,
     leaving,
+    encoding: undecoded && {
+      samples: [undecoded.sample],
+      choice: decoding,
+      onClose() {
+        decoding.reset();
+        stopDecoding();
+      },
+    },
     start: {
       query: batch.query,
       // A browser opens its picker only straight from the tap.

@@ -7,7 +7,9 @@ import {
   compareWithLibrary,
   recordImportedFile,
 } from '../../data/database/imports/copies.js';
+import {joinAwaitingSermon} from '../../data/import/importBatch.js';
 import {useLibrary} from '../../data/store/LibraryContext.js';
+import {useSnackbar} from '../../data/store/useSnackbar.js';
 import {newId} from '../../logic/contract/ids.js';
 import {entryFor} from '../../logic/import/batchEntries.js';
 import {withPrimary} from '../../logic/import/clues/chooseReferences.js';
@@ -15,15 +17,16 @@ import {readSermonFile, readSermonText} from '../../logic/import/index.js';
 import {readListedFile} from '../../logic/import/listFiles.js';
 import {sermonFields, settledDate} from '../../logic/import/sermonFields.js';
 import {surroundingWords} from '../../logic/import/surroundingWords.js';
+import {t} from '../../logic/wording/index.js';
 
 /** One pasted or picked sermon, from its proposal to the Editor. A file that repeats a sermon goes to `onRepeat`. */
 export function useSingleSermon({keepsOriginals, onRepeat}) {
   const navigation = useNavigation();
   const {db} = useLibrary();
+  const showSnackbar = useSnackbar();
   const [proposal, setProposal] = useState(null);
   const [isEdited, setIsEdited] = useState(false);
   const [isAsking, setIsAsking] = useState(false);
-  const [undecoded, setUndecoded] = useState(null);
 
   async function propose(sermon, file) {
     const entry = entryFor(sermon);
@@ -37,24 +40,13 @@ export function useSingleSermon({keepsOriginals, onRepeat}) {
     }
   }
 
-  async function readFile(listed) {
+  async function readFile(listed, encoding) {
     const file = {name: listed.name, bytes: await readListedFile(listed)};
-    try {
-      await propose(await readSermonFile(file), file);
-    } catch (error) {
-      if (error.code !== 'encoding_unknown') {
-        throw error;
-      }
-      setUndecoded(file);
-    }
+    const sermon = await readSermonFile({...file, encoding}).catch((error) => {
+      throw Object.assign(error, {file});
+    });
+    await propose(sermon, file);
   }
-
-  const decoding = useMutation({
-    async mutationFn(encoding) {
-      await propose(await readSermonFile({...undecoded, encoding}), undecoded);
-      setUndecoded(null);
-    },
-  });
 
   const confirming = useMutation({
     async mutationFn({title, date, dateOrders, unticked, main}) {
@@ -69,7 +61,8 @@ export function useSingleSermon({keepsOriginals, onRepeat}) {
           linked.find(({label}) => label === main),
         ),
       });
-      const prefillId = newId();
+      const joinedId = await joinAwaitingSermon(db, prefill);
+      const prefillId = joinedId ?? newId();
       const original = file && keepsOriginals && (await keepOriginal(db, file));
       if (original) {
         await addAttachment(db, prefillId, original);
@@ -77,7 +70,13 @@ export function useSingleSermon({keepsOriginals, onRepeat}) {
       if (file) {
         await recordImportedFile(db, prefillId, entry);
       }
-      navigation.replace('SermonEditor', {prefill, prefillId});
+      if (joinedId) {
+        showSnackbar(t('importing.finished.joined', {count: 1}));
+      }
+      navigation.replace(
+        'SermonEditor',
+        joinedId ? {sermonId: joinedId} : {prefill, prefillId},
+      );
     },
   });
 
@@ -97,14 +96,6 @@ export function useSingleSermon({keepsOriginals, onRepeat}) {
       visible: isAsking,
       onClose: () => setIsAsking(false),
       onConfirm: clear,
-    },
-    encoding: undecoded && {
-      samples: [undecoded],
-      choice: decoding,
-      onClose() {
-        decoding.reset();
-        setUndecoded(null);
-      },
     },
   };
 }

@@ -89,6 +89,7 @@ test('bad files are named with their cause, and stop nothing', async () => {
   expect(await confirm()).toEqual({
     sermons: 1,
     engagements: 0,
+    joined: 0,
     leftOut: 3,
     isWhole: true,
   });
@@ -260,6 +261,7 @@ describe('interruptions', () => {
     expect(await undoImport(db, id)).toEqual({
       removed: COUNT,
       engagements: 0,
+      filled: 0,
       kept: 0,
     });
   });
@@ -310,11 +312,13 @@ test('undo removes the import and its engagements, but keeps every sermon change
   expect(await previewUndo(db, id)).toEqual({
     removed: 1,
     engagements: 1,
+    filled: 0,
     kept: 4,
   });
   expect(await undoImport(db, id)).toEqual({
     removed: 1,
     engagements: 1,
+    filled: 0,
     kept: 4,
   });
   expect(await titles()).toEqual(['Older', ...names.slice(1)]);
@@ -390,6 +394,7 @@ describe('the same text preached again', () => {
     expect(await confirm({church: 'Hill Chapel'})).toMatchObject({
       sermons: 1,
       engagements: 3,
+      joined: 0,
       leftOut: 1,
     });
     expect(await preachings()).toEqual([
@@ -436,6 +441,7 @@ describe('the same text preached again', () => {
     expect(await undoImport(db, id)).toEqual({
       removed: 0,
       engagements: 1,
+      filled: 0,
       kept: 0,
     });
     expect([await titles(), await preachings()]).toEqual([

@@ -17,6 +17,13 @@ export const keepFingerprints = (tx, pairs) =>
      FROM json_each(${JSON.stringify(pairs)}) JOIN sermons s ON s.id = value ->> 0`,
   );
 
+/** The same for sermons whose text is at hand. */
+export const fingerprintSermons = (tx, sermons) =>
+  keepFingerprints(
+    tx,
+    sermons.map((one) => [one.id, fingerprint(one)]),
+  );
+
 /** Fingerprints the sermons that were written, edited or pulled since the last import. */
 export async function fingerprintLibrary(db) {
   await db.write((tx) =>
@@ -35,10 +42,7 @@ export async function fingerprintLibrary(db) {
       const sermons = await tx.all(
         sql`SELECT id, title, manuscript FROM sermons WHERE id IN ${listed(ids)}`,
       );
-      await keepFingerprints(
-        tx,
-        sermons.map((sermon) => [sermon.id, fingerprint(sermon)]),
-      );
+      await fingerprintSermons(tx, sermons);
     });
   }
 }

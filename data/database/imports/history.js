@@ -1,6 +1,7 @@
 import {deleteRows} from '../edits.js';
 import {listed, raw, sql} from '../sql.js';
 import {fingerprintLibrary} from './copies.js';
+import {FILLS, listUnchangedFills, undoFills} from './fills.js';
 
 const ROWS_AT_A_TIME = 100;
 const MOST_LISTED = 5;
@@ -46,15 +47,16 @@ export async function recordImported(tx, importId, {sermonIds, engagementIds}) {
   );
 }
 
-/** The latest imports that can be undone: `[{id, imported_at, sermons, engagements}]`. */
+/** The latest imports that can be undone: `[{id, imported_at, sermons, engagements, filled}]`. */
 export const listImports = (db) =>
   db.all(
     sql`SELECT * FROM (
        SELECT id, imported_at,
          (SELECT COUNT(*) FROM ${SERMONS} WHERE import_id = imports.id) AS sermons,
-         (SELECT COUNT(*) FROM ${ENGAGEMENTS} WHERE import_id = imports.id) AS engagements
+         (SELECT COUNT(*) FROM ${ENGAGEMENTS} WHERE import_id = imports.id) AS engagements,
+         (SELECT COUNT(*) FROM ${FILLS} AND import_id = imports.id) AS filled
        FROM imports ORDER BY number DESC)
-     WHERE sermons + engagements > 0 LIMIT ${MOST_LISTED}`,
+     WHERE sermons + engagements + filled > 0 LIMIT ${MOST_LISTED}`,
   );
 
 /**
@@ -92,11 +94,17 @@ async function planUndo(db, importId, only) {
   };
 }
 
-/** What undoing would do: `{removed, engagements, kept}`, where `kept` were changed since. */
+/** What undoing would do: `{removed, engagements, filled, kept}`, where `kept` were changed since. */
 export async function previewUndo(db, importId) {
   await fingerprintLibrary(db);
   const {sermonIds, engagementIds, kept} = await planUndo(db, importId);
-  return {removed: sermonIds.length, engagements: engagementIds.length, kept};
+  const filled = (await listUnchangedFills(db, importId)).length;
+  return {
+    removed: sermonIds.length,
+    engagements: engagementIds.length,
+    filled,
+    kept,
+  };
 }
 
 /** Deletes the themes that no sermon outside this import has had, and that none has now. */
@@ -122,8 +130,10 @@ async function removeUnusedThemes(tx, importId) {
  */
 export async function undoImport(db, importId) {
   await fingerprintLibrary(db);
+  // First, as a fill may have linked an older engagement to one of its sermons.
+  const filled = await db.write((tx) => undoFills(tx, importId));
   const planned = await planUndo(db, importId);
-  const outcome = {removed: 0, engagements: 0, kept: planned.kept};
+  const outcome = {removed: 0, engagements: 0, filled, kept: planned.kept};
   // Sermons go first, each with its engagements, and then those of other sermons.
   for (const ids of [planned.sermonIds, planned.engagementIds]) {
     for (let at = 0; at < ids.length; at += ROWS_AT_A_TIME) {

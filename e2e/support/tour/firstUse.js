@@ -136,5 +136,20 @@ export async function importing({page, stop}) {
   await see(page, 'Undo this import?');
   await stop('undoing an import');
   await press(page, 'Cancel');
+
+  const log =
+    'My log\nDate,Sermon,Fee,Miles\n03/04/2019,Rest,40,12\nsoon,Hope,,';
+  await chooseFile(page, 'Choose files', 'log.csv', Buffer.from(log));
+  await see(page, '2 rows found');
+  await stop('a log to review');
+  await press(page, 'Change columns');
+  await stop("a log's columns");
+  await press(page, 'Done');
+  await press(page, 'See which');
+  await stop('lines left out of a log');
+  await press(page, 'Close');
+  await press(page, 'Discard this list');
+  await press(page, 'Discard list');
+  await control(page, 'Choose files').waitFor();
   await stop('earlier imports');
 }

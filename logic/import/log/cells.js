@@ -94,6 +94,8 @@ const SIGNS = {
 };
 const CODES = new Set(currencyChoices().map(({value}) => value));
 
+export const isSharedSign = (text) => SIGNS[text.toUpperCase()]?.includes(' ');
+
 /** The code for a currency's code or sign. */
 export function readCurrency(text, ownCurrency) {
   const name = text.normalize('NFKC').trim().toUpperCase();

@@ -14,7 +14,7 @@ const SAMPLED_ROWS = 60;
 
 const isPassage = (text) =>
   text.length < 200 &&
-  /\d/.test(text) &&
+  /\p{L}\W{0,2}\d/u.test(text) &&
   parseReferences(text).some(({book_code}) => book_code);
 const isDate = (text) => readDate(text, 2000);
 const isWords = (text) =>
@@ -97,7 +97,6 @@ const EXPORTED = {
   honorarium: 'amount',
   times_preached: 'ignored',
   last_preached: 'ignored',
-  is_public: 'ignored',
   attachment_names: 'ignored',
   attachment_paths: 'ignored',
   updated_at: 'ignored',

@@ -1,9 +1,11 @@
+import memoize from 'lodash.memoize';
 import {minorDigits} from '../../engagements/money.js';
 import {readAmount} from '../../engagements/readAmount.js';
-import {addReferences, parseReferences} from '../../scripture/index.js';
+import {addReferences, parseReadings} from '../../scripture/index.js';
 import {THEME_SEPARATOR, withThemes} from '../../sermons/themeList.js';
 import {t} from '../../wording/index.js';
 import {
+  isSharedSign,
   readCurrency,
   readDate,
   readMoney,
@@ -18,7 +20,9 @@ import {readSheets} from './sheets.js';
 const NO_CURRENCY = '?';
 // Only our own export has these.
 const EXPORTED =
-  'id sermon_id created_at status summary outline manuscript'.split(' ');
+  'id sermon_id is_public created_at status summary outline manuscript'.split(
+    ' ',
+  );
 
 /** The value that all of `values` agree on, leaving out those that say nothing. */
 function agreed(values) {
@@ -33,15 +37,19 @@ function habitsOf({fields, headings}, records, ownCurrency) {
     ...amountHeading.split(/[\s()[\]_]+/),
     ...records.map(({money, currency}) => currency ?? money?.sign ?? ''),
   ];
+  const currency = agreed(
+    [...new Set(signs)].map((sign) => readCurrency(sign, ownCurrency)),
+  );
   const marks = records.map(({paid}) => paid && readPaid(paid));
   return {
     dateOrder: agreed(records.map(({day}) => day?.order)),
     decimalMark: agreed(
       records.map(({money}) => /([.,])\d\d?$/.exec(money?.number)?.[1]),
     ),
-    currency: agreed(
-      [...new Set(signs)].map((sign) => readCurrency(sign, ownCurrency)),
-    ),
+    currency,
+    hasCurrency: Boolean(currency) && !signs.some(isSharedSign),
+    // A repeated sermon repeats its passage.
+    referencesOf: memoize(referencesOf, (...texts) => texts.join('\n')),
     // Where paid fees are ticked and nothing says "no", a blank says it.
     paidIfBlank: marks.includes(true) && !marks.includes(false) ? false : null,
   };
@@ -67,13 +75,19 @@ function feeOf({amount, money, currency: written}, habits, ownCurrency) {
   return {minor, currency: problem ? null : (currency ?? null), problem};
 }
 
-function referencesOf({passage = '', scripture = ''}) {
-  const main = addReferences([], parseReferences(passage));
+const leavesCurrencyOpen = ({money, currency}, habits) =>
+  money &&
+  (currency || money.sign
+    ? isSharedSign(currency || money.sign)
+    : !habits.hasCurrency);
+
+function referencesOf(passage, scripture = '') {
+  const main = addReferences([], parseReadings(passage));
   const primary = main.find(({book_code}) => book_code);
   if (primary) {
     primary.is_primary = true;
   }
-  return scripture ? addReferences(main, parseReferences(scripture)) : main;
+  return scripture ? addReferences(main, parseReadings(scripture)) : main;
 }
 
 function toRow(record, habits, {dateOrder, currency}) {
@@ -109,7 +123,7 @@ function toRow(record, habits, {dateOrder, currency}) {
       [],
       (record.themes ?? '').split(record.id ? '; ' : THEME_SEPARATOR),
     ),
-    references: referencesOf(record),
+    references: habits.referencesOf(record.passage ?? '', record.scripture),
     honorarium_minor: fee.minor,
     currency: fee.currency,
     paid,
@@ -136,7 +150,8 @@ function toRow(record, habits, {dateOrder, currency}) {
  * null where the log does not say.
  *
  * `answers` are the user's `{dateOrder, currency}`. Until they are given, `unclearDate` is
- * a date whose day and month the log does not settle, and a fee may have no currency.
+ * a date whose day and month the log does not settle, and `needsCurrency` says that a fee
+ * does not name its own.
  */
 export function readLog(sheets, answers = {}) {
   const logs = sheets.filter(isLog).map((sheet) => {
@@ -164,6 +179,9 @@ export function readLog(sheets, answers = {}) {
       records.map((record) => toRow(record, habits, {...answers, dateOrder})),
     ),
     leftOut: logs.flatMap(({leftOut}) => leftOut),
+    needsCurrency: logs.some(({records, habits}) =>
+      records.some((record) => leavesCurrencyOpen(record, habits)),
+    ),
     unclearDate:
       unsettled.flatMap(({records}) => records).find(({day}) => day?.readings)
         ?.day ?? null,

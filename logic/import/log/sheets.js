@@ -50,15 +50,20 @@ function splitRows(typed, options) {
 
 // Papa's own guess is misled by a title above the header, and by decimal commas.
 function bestSplit(text) {
-  const [best] = SEPARATORS.map((delimiter) => {
-    const {data} = splitRows(text, {delimiter, preview: TRIED_ROWS});
-    const sheet = withColumns({cells: data});
-    return {
-      delimiter,
-      sheet,
-      score: countKnown(sheet) + (sheet.headerRow < 0 ? 0 : 1.5),
-    };
-  }).sort((one, other) => other.score - one.score);
+  const used = SEPARATORS.filter(
+    (mark) => mark === '\t' || text.includes(mark),
+  );
+  const [best] = used
+    .map((delimiter) => {
+      const {data} = splitRows(text, {delimiter, preview: TRIED_ROWS});
+      const sheet = withColumns({cells: data});
+      return {
+        delimiter,
+        sheet,
+        score: countKnown(sheet) + (sheet.headerRow < 0 ? 0 : 1.5),
+      };
+    })
+    .sort((one, other) => other.score - one.score);
   return best;
 }
 
@@ -126,8 +131,12 @@ async function openWorkbook(bytes) {
 
 /** A log's sheets that hold anything: `{name, cells}`, with what `guessColumns` gives. */
 export async function readSheets({name, bytes, encoding}) {
-  if (bytes.length > LIMITS.importFileBytes) {
-    throw tooManyBytes('fileTooLarge', LIMITS.importFileBytes);
+  // Our own CSV holds every manuscript, and is not packed as a workbook is.
+  const limit = isWorkbook(name)
+    ? LIMITS.importFileBytes
+    : LIMITS.importUnpackedBytes;
+  if (bytes.length > limit) {
+    throw tooManyBytes('fileTooLarge', limit);
   }
   return isWorkbook(name)
     ? keepLogs(await openWorkbook(bytes))

@@ -55,6 +55,8 @@ const ADVICE = new Map([
   ['wps', 'otherProcessor'],
   ['gdoc', 'googleDoc'],
   ['zip', 'innerZip'],
+  ['json', 'export'],
+  ...['csv', 'tsv', 'xlsx', 'xls', 'ods'].map((name) => [name, 'log']),
 ]);
 // No encoding spends more on a letter and its accent.
 const MOST_BYTES_PER_CHARACTER = 8;
