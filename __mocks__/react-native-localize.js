@@ -1,5 +1,6 @@
 import {currentPhone} from '../jest/phone.js';
 
+export const getCountry = () => 'US';
 export const getCurrencies = () => [currentPhone().locale.currency];
 export const uses24HourClock = () => currentPhone().locale.uses24HourClock;
 

@@ -47,3 +47,24 @@ textarea[aria-invalid] {
 [aria-hidden='true'] [data-screen] {
   content-visibility: hidden;
 }
+
+#printed {
+  display: none;
+}
+
+@media print {
+  html:has(#printed),
+  body:has(#printed) {
+    height: auto;
+    overflow: visible;
+    background: none;
+  }
+
+  body:has(#printed) > * {
+    display: none !important;
+  }
+
+  body:has(#printed) > #printed {
+    display: block !important;
+  }
+}

@@ -1,5 +1,11 @@
 import {screen} from '@testing-library/react-native';
-import {launchApp, press, signUp, withRealServer} from '../../jest/app.js';
+import {
+  fill,
+  launchApp,
+  press,
+  signUp,
+  withRealServer,
+} from '../../jest/app.js';
 import {openSermon} from '../../jest/sermons.js';
 import {palette} from '../../styles/palette.js';
 
@@ -42,4 +48,29 @@ test('the pulpit works offline, hides the notes, keeps its look and ends in the 
     await screen.findByRole('button', {name: 'Sermon: Grace Enough'}),
   ).toBeOnTheScreen();
   expect(phone.isKeptAwake).toBe(false);
+});
+
+test('the clock keeps to a target, and survives Back from the log until that is saved', async () => {
+  await signUp();
+  await openSermon({title: 'Grace Enough', manuscript: 'Three times'});
+  await press('Preach');
+  await press('Target time');
+  await press('5 min', 'radio');
+  expect(await screen.findByText('of 5 min')).toBeOnTheScreen();
+  const {now} = Date;
+  const later = jest
+    .spyOn(Date, 'now')
+    .mockImplementation(() => now() + 360_000);
+  await screen.findByText(/^1:\d\d over$/);
+  await press(/Pause the clock/);
+  later.mockRestore();
+
+  await press('Log this preaching');
+  await press('Back');
+  await screen.findByRole('button', {name: /Start the clock from 6:/});
+  await press('Log this preaching');
+  await fill('Church', 'St Anne');
+  await press('Save');
+  await press('Preach');
+  await screen.findByRole('button', {name: /Pause the clock at 0:.*of 5 min/});
 });

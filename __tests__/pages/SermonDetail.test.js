@@ -56,6 +56,7 @@ test('it shows every field, and shares the sermon without its notes', async () =
   expect(screen.getByRole('heading', {name: 'Three times'})).toBeOnTheScreen();
   expect(screen.getByText('asked')).toHaveStyle({fontWeight: '700'});
 
+  await press('Share');
   await press('Share as text');
   expect(phone.shared).toMatchObject([
     {
@@ -114,10 +115,11 @@ test('unsaved changes are offered, and deleting asks first', async () => {
 test('a manuscript too long for a message is shared whole, as a file', async () => {
   const manuscript = 'Grace upon grace.\n\n'.repeat(6000);
   await openSermon({title: 'Long', manuscript});
+  await press('Share');
   await press('Share as text');
   await waitFor(() => expect(phone.shared).toHaveLength(1));
   expect(phone.shared[0].files).toEqual([
-    {name: 'Sermon.txt', text: `Long\n\n${manuscript}`},
+    {name: 'Long.txt', text: `Long\n\n${manuscript}`},
   ]);
 });
 

@@ -1,5 +1,6 @@
 import {memo, useContext, useMemo, useRef} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
+import {openingOf} from '../../logic/manuscript/opening.js';
 import {readBlocks} from '../../logic/manuscript/readBlocks.js';
 import {findMatches, splitAtMatches} from '../../logic/search/highlight.js';
 import {fontSizes} from '../../styles/metrics.js';
@@ -126,12 +127,14 @@ function blockOf(block, key, look) {
 
 /**
  * One section of a sermon's plain text or Markdown. It loads nothing and links nowhere.
+ * With `most`, it stops after about that many characters.
  * Matches of `pattern` are highlighted, and `onReachCurrent` is handed a view at match
  * number `current` once that is laid out.
  */
 export default memo(function RichText(props) {
   const {
     text,
+    most,
     size = fontSizes.body,
     color = palette.ink,
     accent = palette.pine,
@@ -140,7 +143,10 @@ export default memo(function RichText(props) {
     current,
     onReachCurrent,
   } = props;
-  const blocks = useMemo(() => readBlocks(text), [text]);
+  const blocks = useMemo(
+    () => (most ? openingOf(readBlocks(text), most) : readBlocks(text)),
+    [most, text],
+  );
   const limit = useContext(TextLimit);
   const look = {
     size,

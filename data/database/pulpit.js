@@ -1,6 +1,7 @@
 import {AppError} from '../../logic/contract/AppError.js';
 import {t} from '../../logic/wording/index.js';
 import {readLocalValue, writeLocalValue} from './localValues.js';
+import {readTypeSize} from './printing.js';
 import {readSermon} from './sermons.js';
 
 const LOOK = 'pulpit_look';
@@ -15,6 +16,7 @@ export async function readPulpit(db, sermonId) {
   const {title, references, manuscript, outline} = sermon;
   return {
     sermon: {title, references, manuscript, outline},
+    typeSize: await readTypeSize(db),
     look: await readLocalValue(db, LOOK),
     place: await readLocalValue(db, placeKey(sermonId)),
   };

@@ -8,15 +8,18 @@ import {cachePath, makeFolder, removePath} from './folders.js';
 const folder = () => cachePath('exports');
 
 // The library's own UTF-8 encoder is slow, and throws on half a surrogate pair.
-const encode = (text) => toBase64(utf8fromStringLoose(text));
+const encode = (piece) =>
+  toBase64(typeof piece === 'string' ? utf8fromStringLoose(piece) : piece);
 
-/** A UTF-8 file written piece by piece. Await each `append`; share what `finish` gives. */
+/** A file written in pieces of text or bytes. Await each `append`; share what `finish` gives. */
 export function createExportFile(name, mime) {
   const path = `${folder()}/${name}`;
   let written;
-  function append(text) {
+  function append(piece) {
     written ??= makeFolder(folder()).then(() => removePath(path));
-    written = written.then(() => RNFS.appendFile(path, encode(text), 'base64'));
+    written = written.then(() =>
+      RNFS.appendFile(path, encode(piece), 'base64'),
+    );
     return written.catch(throwWriteFailure);
   }
   return {

@@ -2,8 +2,8 @@ export function createExportFile(name, mime) {
   const parts = [];
   return {
     // The browser holds a Blob outside the page's memory, on disk if need be.
-    async append(text) {
-      parts.push(new Blob([text]));
+    async append(piece) {
+      parts.push(new Blob([piece]));
     },
     finish: async () => ({name, mime, blob: new Blob(parts, {type: mime})}),
   };

@@ -1,3 +1,4 @@
+import {withOwnFields} from './ownFile.js';
 import {readDocument} from './readers/index.js';
 import {readSermonText} from './readSermonText.js';
 
@@ -6,11 +7,13 @@ import {readSermonText} from './readSermonText.js';
  * `too_large`, `unsupported_type`, `unreadable` or `encoding_unknown`.
  */
 export async function readSermonFile(file) {
-  const {format, text, ...clues} = await readDocument(file);
-  return readSermonText(text, {
+  const found = await readDocument(file);
+  const {format, text, ...clues} = found;
+  const proposal = readSermonText(text, {
     ...clues,
     name: file.name,
     isMarkdown: format === 'markdown',
     isMarked: format !== 'text',
   });
+  return format === 'word' ? withOwnFields(proposal, found) : proposal;
 }

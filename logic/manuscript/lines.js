@@ -99,5 +99,3 @@ export function readIndent(line) {
   const [marks, indent] = INDENTED.exec(line);
   return {indent: indent.length, text: line.slice(marks.length)};
 }
-
-export const withoutIndents = (text) => text.replace(/\uFDD0+ ?/g, '');

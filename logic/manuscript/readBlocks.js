@@ -1,25 +1,25 @@
 import {Marked} from 'marked';
-import {
-  readIndent,
-  startsWithMarker,
-  tidyLines,
-  withoutIndents,
-} from './lines.js';
+import {readIndent, startsWithMarker, tidyLines} from './lines.js';
+import {hideTypedMarks, showTypedMarks} from './typedMarks.js';
 
 const LONGEST_UNDERLINED_HEADING = 120;
 const LONGEST_LINE = 140;
 const LIST_INDENT = 3;
 
-// In a sermon an indent is not code, and HTML and link definitions are text.
+// In a sermon an indent or a row of tildes is not code, and a link definition is text.
 const noToken = () => undefined;
 const markdown = new Marked({
   gfm: false,
-  tokenizer: {code: noToken, def: noToken, html: noToken, tag: noToken},
+  tokenizer: {code: noToken, fences: noToken, def: noToken},
 });
+
+// "[pause](slowly)" is a stage direction, not a link.
+const isLink = ({href, title}) => !title && /\w\.\w|^[/#]/.test(href);
 
 function readSpans(tokens, marks = {}) {
   return tokens.flatMap((token) => {
-    switch (token.type) {
+    const isText = 'href' in token && !isLink(token);
+    switch (isText ? 'text' : token.type) {
       case 'strong':
         return readSpans(token.tokens, {...marks, isBold: true});
       case 'em':
@@ -27,7 +27,7 @@ function readSpans(tokens, marks = {}) {
       case 'link':
         return [
           ...readSpans(token.tokens, marks),
-          ...(token.href.endsWith(token.text)
+          ...(token.href === token.text
             ? []
             : [{...marks, text: ` (${token.href})`}]),
         ];
@@ -36,8 +36,7 @@ function readSpans(tokens, marks = {}) {
       case 'br':
         return {text: '\n'};
       case 'escape':
-      case 'codespan':
-        return {...marks, text: withoutIndents(token.text)};
+        return {...marks, text: token.text};
       default:
         return {...marks, text: token.raw};
     }
@@ -52,7 +51,7 @@ function splitAtLineBreaks(spans) {
         lines.push([]);
       }
       if (text) {
-        lines[lines.length - 1].push({...span, text});
+        lines[lines.length - 1].push({...span, text: showTypedMarks(text)});
       }
     });
   }
@@ -84,10 +83,11 @@ function readLines(spans, place) {
 function listMarkers({items, ordered, start}) {
   const written = items.map(({raw}) => /\S+/.exec(raw)[0]);
   if (!ordered) {
-    return written.map(() => '•');
+    // A plus sign may be the sign of the cross.
+    return written.map((marker) => (marker === '+' ? marker : '•'));
   }
   // Markdown lets a writer number every item "1."; any other numbers are meant.
-  return new Set(written).size === 1
+  return start === 1 && new Set(written).size === 1
     ? written.map((marker, index) => `${start + index}${marker.slice(-1)}`)
     : written;
 }
@@ -154,7 +154,7 @@ function readTokens(tokens, place) {
  * A span is `{text, isBold, isItalic}`, and `indent` counts spaces.
  */
 export const readBlocks = (text) =>
-  readTokens(markdown.lexer(tidyLines(text)), {indent: 0});
+  readTokens(markdown.lexer(hideTypedMarks(tidyLines(text))), {indent: 0});
 
 /** A short text on one line, without Markdown's marks. */
 export const plainText = (text) =>

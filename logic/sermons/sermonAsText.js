@@ -1,15 +1,10 @@
 import {mainPassage} from './mainPassage.js';
 
-/** A sermon to send to someone: its manuscript, or else its outline. Private notes stay out. */
-export function sermonAsText({
-  title,
-  references,
-  summary,
-  outline,
-  manuscript,
-}) {
+/** A sermon's `source` text to send to someone. Private notes stay out. */
+export function sermonAsText(sermon, source) {
+  const {title, references, summary} = sermon;
   const heading = [title, mainPassage(references)?.label].filter(Boolean);
-  return [heading.join('\n'), summary, manuscript.trim() ? manuscript : outline]
+  return [heading.join('\n'), summary, sermon[source]]
     .filter((part) => part.trim())
     .join('\n\n');
 }

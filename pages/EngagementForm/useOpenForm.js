@@ -69,7 +69,9 @@ export default function useOpenForm(start, onOpenBooking) {
   const discardQuestion = useLeaveGuard(hasUnsaved && !isFinished);
   useEffect(() => {
     if (isFinished && navigation.isFocused()) {
-      navigation.goBack();
+      // Once it is logged, the sermon is over, so the pulpit beneath closes too.
+      const {routes, index} = navigation.getState();
+      navigation.pop(routes[index - 1].name === 'Pulpit' ? 2 : 1);
     }
   }, [isFinished, navigation]);
 

@@ -35,15 +35,21 @@ export default function LecternBars(props) {
         {control('close', 'leave', lectern.leave)}
         <ElapsedClock
           clock={lectern.clock}
-          color={colors.words}
+          targetMinutes={lectern.targetMinutes}
+          colors={colors}
           onPress={lectern.pauseOrResume}
         />
-        {/* Only a paused clock can be reset, so a stray touch cannot lose the time. */}
-        {control(
-          'restart',
-          'reset',
-          lectern.clock.runningSince === null && lectern.resetClock,
-        )}
+        <View style={styles.pair}>
+          {/* Only a paused clock can be reset, so a stray touch cannot lose the time. */}
+          {control(
+            'restart',
+            'reset',
+            lectern.clock.runningSince === null && lectern.resetClock,
+          )}
+          {control('timer-outline', 'target.title', () =>
+            lectern.show('target'),
+          )}
+        </View>
       </View>
       {children}
       <View style={styles.bar}>
@@ -68,7 +74,7 @@ export default function LecternBars(props) {
             lectern.switchSource,
             t(`pulpit.show.${otherSource}`),
           )}
-        {link(t('pulpit.goTo'), lectern.askWhere)}
+        {link(t('pulpit.goTo'), () => lectern.show('goTo'))}
       </View>
     </>
   );
@@ -81,5 +87,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     padding: 6,
   },
+  pair: {flexDirection: 'row'},
   link: {justifyContent: 'center', paddingHorizontal: 6},
 });

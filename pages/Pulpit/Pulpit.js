@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {
   StatusBar,
   StyleSheet,
@@ -18,21 +19,34 @@ import {palette} from '../../styles/palette.js';
 import GoToPopup from './GoToPopup.js';
 import LecternBars from './LecternBars.js';
 import ScriptReader from './ScriptReader.js';
-import {useLectern, usePulpit} from './usePulpit.js';
+import TargetPopup from './TargetPopup.js';
+import {useLectern, usePulpit, useScreenAwake} from './usePulpit.js';
 
 const LIGHT = {
   page: palette.mist,
   words: palette.ink,
   accent: palette.deepPine,
+  late: palette.brick,
 };
 const DARK = {
   page: palette.night,
   words: palette.seafoam,
   accent: palette.sage,
+  late: palette.highlight,
 };
 
 // By this mark, web/page.css darkens the margins of a wide window too.
 const NIGHT_MARK = {night: ''};
+
+/** What the pulpit asks of the device, but not while the log's form covers it. */
+function WhileInView(props) {
+  useScreenAwake();
+  return (
+    <View dataSet={props.isDark ? NIGHT_MARK : undefined}>
+      <StatusBar barStyle={props.isDark ? 'light-content' : 'dark-content'} />
+    </View>
+  );
+}
 
 function Lectern(props) {
   const {sermonId, pulpit} = props;
@@ -41,6 +55,8 @@ function Lectern(props) {
   const {source, text, size, isDark} = lectern;
   const {width, fontScale} = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const isInView = useIsFocused();
+  const closePopup = () => lectern.show(null);
   const colors = isDark ? DARK : LIGHT;
   const passage = text
     ? mainPassage(references)?.label
@@ -49,7 +65,6 @@ function Lectern(props) {
   return (
     <View
       testID="pulpit"
-      dataSet={isDark ? NIGHT_MARK : undefined}
       style={[
         styles.page,
         {
@@ -61,7 +76,7 @@ function Lectern(props) {
         },
       ]}
     >
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {isInView && <WhileInView isDark={isDark} />}
       {/* The pulpit has its own sizes, up to a few words a line. */}
       <TextLimit value={textLimits.tight}>
         <LecternBars lectern={lectern} colors={colors}>
@@ -102,11 +117,14 @@ function Lectern(props) {
           />
         </LecternBars>
       </TextLimit>
-      {lectern.isAskingWhere && (
-        <GoToPopup
-          text={text}
-          onJump={lectern.jumpTo}
-          onClose={lectern.stayHere}
+      {lectern.popup === 'goTo' && (
+        <GoToPopup text={text} onJump={lectern.jumpTo} onClose={closePopup} />
+      )}
+      {lectern.popup === 'target' && (
+        <TargetPopup
+          minutes={lectern.targetMinutes}
+          onChange={lectern.setTarget}
+          onClose={closePopup}
         />
       )}
     </View>

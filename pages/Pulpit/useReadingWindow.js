@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import {splitAtHeadings} from '../../logic/manuscript/headings.js';
+import {splitParagraphs} from '../../logic/manuscript/headings.js';
 import {sectionIndexAt} from '../../logic/manuscript/sections.js';
 
 const CHARACTERS_BEHIND = 20_000;
@@ -13,7 +13,7 @@ const SCREENS_AHEAD = 4;
  */
 export function useReadingWindow({text, offset, onPlace}) {
   const [{sections, start, anchor, first}] = useState(() => {
-    const all = splitAtHeadings(text);
+    const all = splitParagraphs(text);
     return {
       sections: all,
       start: offset,

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import ActionButton from '../../components/buttons/ActionButton.js';
 import AttachmentPanel from '../../components/cards/AttachmentPanel.js';
@@ -50,11 +51,23 @@ const keyOf = ({start}) => String(start);
 // lays out this many sections, a long sermon's worth, and starts with the match's batch.
 const BATCH = 20;
 
-/** The manuscript comes last, as the list's rows, so that only what is near the screen is laid out. */
+// About a third of a phone's screen.
+const OPENING_LENGTH = 300;
+
+/** The manuscript is the list's rows, so that only what is near the screen is laid out. */
 export default function SermonBody(props) {
   const {detail, page} = props;
   const {outline, notes, manuscript} = detail.sermon;
   const {sections, matches} = page;
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const isLong = manuscript.length > 2 * OPENING_LENGTH;
+  // Rows that are still being laid out would push a match below them out of view.
+  const isFolded =
+    isLong && (matches.field ? matches.field !== 'manuscript' : !isUnfolded);
+  function unfold(isWanted) {
+    matches.leaveMatch();
+    setIsUnfolded(isWanted);
+  }
   const atMatch = sectionIndexAt(sections, matches.offsetIn('manuscript'));
   const skipped = atMatch - (atMatch % BATCH);
   const renderSection = ({item}) => (
@@ -62,6 +75,7 @@ export default function SermonBody(props) {
       <RichText
         selectable
         text={item.text}
+        most={isFolded ? OPENING_LENGTH : undefined}
         {...matches.marksIn('manuscript', item)}
       />
     </View>
@@ -71,7 +85,7 @@ export default function SermonBody(props) {
       key={skipped}
       ref={matches.listRef}
       testID="sermonDetail.body"
-      data={sections.slice(skipped)}
+      data={isFolded ? sections.slice(0, 1) : sections.slice(skipped)}
       keyExtractor={keyOf}
       renderItem={renderSection}
       initialNumToRender={matches.hasAny ? BATCH : 1}
@@ -80,12 +94,49 @@ export default function SermonBody(props) {
       // Android loses a selection in text that it clips.
       removeClippedSubviews={false}
       contentContainerStyle={styles.content}
-      ListHeaderComponentStyle={styles.header}
+      ListHeaderComponentStyle={styles.stack}
       ListHeaderComponent={
         <>
           <DetailNotices versions={detail.versions} page={page} />
           <SermonHeading detail={detail} open={page.open} />
           <SermonActions detail={detail} page={page} />
+          <View style={[styles.paper, styles.top]}>
+            <Heading>{t('common.fields.manuscript')}</Heading>
+            {manuscript ? (
+              <TextLength text={manuscript} />
+            ) : (
+              <BodyText tone="quiet">{t('sermonDetail.noManuscript')}</BodyText>
+            )}
+            {isLong && !isFolded && !skipped && (
+              <ActionButton
+                small
+                kind="plain"
+                label={t('sermonDetail.showLess')}
+                onPress={() => unfold(false)}
+              />
+            )}
+            {skipped > 0 && (
+              <ActionButton
+                kind="plain"
+                label={t('sermonDetail.showBeginning')}
+                onPress={() => unfold(true)}
+              />
+            )}
+          </View>
+        </>
+      }
+      ListFooterComponentStyle={styles.stack}
+      ListFooterComponent={
+        <>
+          <View style={[styles.paper, styles.bottom]}>
+            {isFolded && (
+              <ActionButton
+                kind="plain"
+                label={t('sermonDetail.showWhole')}
+                onPress={() => unfold(true)}
+              />
+            )}
+          </View>
           <SermonFacts sermon={detail.sermon} open={page.open} />
           <TextCard
             title={t('common.fields.outline')}
@@ -104,31 +155,21 @@ export default function SermonBody(props) {
             testID="sermonDetail.attachments"
           />
           <RelatedRecords detail={detail} page={page} />
-          <View style={[styles.paper, styles.top]}>
-            <Heading>{t('common.fields.manuscript')}</Heading>
-            {manuscript ? (
-              <TextLength text={manuscript} />
-            ) : (
-              <BodyText tone="quiet">{t('sermonDetail.noManuscript')}</BodyText>
-            )}
-            {skipped > 0 && (
-              <ActionButton
-                kind="plain"
-                label={t('sermonDetail.showBeginning')}
-                onPress={matches.leaveMatch}
-              />
-            )}
-          </View>
+          <ActionButton
+            kind="danger"
+            icon="trash-can-outline"
+            label={t('common.delete')}
+            onPress={page.deletion.ask}
+          />
         </>
       }
-      ListFooterComponent={<View style={[styles.paper, styles.bottom]} />}
     />
   );
 }
 
 const styles = StyleSheet.create({
   content: {padding: metrics.space},
-  header: {gap: metrics.space},
+  stack: {gap: metrics.space},
   paper: {backgroundColor: palette.mist, paddingHorizontal: 14},
   top: {
     borderTopLeftRadius: metrics.radius,
@@ -139,6 +180,6 @@ const styles = StyleSheet.create({
   bottom: {
     borderBottomLeftRadius: metrics.radius,
     borderBottomRightRadius: metrics.radius,
-    height: 14,
+    minHeight: 14,
   },
 });

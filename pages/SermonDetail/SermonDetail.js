@@ -8,6 +8,7 @@ import ConfirmPopup from '../../components/popups/ConfirmPopup.js';
 import {LIMITS} from '../../logic/contract/limits.js';
 import {t} from '../../logic/wording/index.js';
 import SermonBody from './SermonBody.js';
+import TakeAway from './TakeAway.js';
 import {useSermonDetail} from './useSermonDetail.js';
 
 const days = LIMITS.daysBeforePurge;
@@ -30,16 +31,7 @@ export default function SermonDetail(props) {
       actions={
         sermon && (
           <>
-            <IconAction
-              icon="trash-can-outline"
-              label={t('common.delete')}
-              onPress={deletion.ask}
-            />
-            <IconAction
-              icon="share-variant-outline"
-              label={t('sermonDetail.share')}
-              onPress={page.share}
-            />
+            <TakeAway detail={query.data} />
             <IconAction
               icon="pencil-outline"
               label={t('common.edit')}

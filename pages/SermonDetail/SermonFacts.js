@@ -5,11 +5,12 @@ import WrapRow from '../../components/layout/WrapRow.js';
 import BodyText from '../../components/text/BodyText.js';
 import {formatDate} from '../../logic/engagements/localTime.js';
 import {t} from '../../logic/wording/index.js';
+import {OtherPassages} from './SermonPassages.js';
 
-/** Where the sermon is filed: its series, themes, occasion, location and date. */
+/** The sermon's summary, and where it is filed: its passages, series, themes, occasion, location and date. */
 export default function SermonFacts(props) {
   const {sermon, open} = props;
-  const {themes, series} = sermon;
+  const {themes, series, summary, references} = sermon;
   const facts = [
     ['common.fields.occasion', sermon.occasion],
     ['common.fields.default_location', sermon.default_location],
@@ -18,6 +19,8 @@ export default function SermonFacts(props) {
 
   return (
     <Card>
+      {Boolean(summary) && <BodyText selectable>{summary}</BodyText>}
+      <OtherPassages references={references} onOpen={open.reference} />
       {Boolean(series || themes.length) && (
         <WrapRow>
           {Boolean(series) && (

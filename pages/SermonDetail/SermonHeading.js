@@ -5,13 +5,12 @@ import BodyText from '../../components/text/BodyText.js';
 import Heading from '../../components/text/Heading.js';
 import {describeNextBooking} from '../../logic/engagements/describeMemory.js';
 import {t} from '../../logic/wording/index.js';
-import SermonPassages from './SermonPassages.js';
+import {MainPassage} from './SermonPassages.js';
 
-/** What the sermon is: its title, status, summary and passages. */
+/** What the sermon is: its title, status and main passage. */
 export default function SermonHeading(props) {
   const {detail, open} = props;
   const {sermon, status, timesPreached, nextBooking} = detail;
-  const {references, summary} = sermon;
   const howOften =
     timesPreached > 0 && t('library.preachedTimes', {count: timesPreached});
   const isPreached = howOften && status === 'preached';
@@ -36,10 +35,7 @@ export default function SermonHeading(props) {
           {describeNextBooking(nextBooking)}
         </BodyText>
       )}
-      {Boolean(summary) && <BodyText selectable>{summary}</BodyText>}
-      {references.length > 0 && (
-        <SermonPassages references={references} onOpen={open.reference} />
-      )}
+      <MainPassage references={sermon.references} onOpen={open.reference} />
     </Card>
   );
 }

@@ -6,7 +6,7 @@ import {distinctLabels, isOutsideCanon} from '../../logic/scripture/index.js';
 import {foldedMentions, mainPassage} from '../../logic/sermons/mainPassage.js';
 import {t} from '../../logic/wording/index.js';
 
-const MOST_AT_FIRST = 8;
+const MOST_AT_FIRST = 7;
 const SHOWN_PER_TAP = 50;
 
 function describe(reference, isMain) {
@@ -20,31 +20,44 @@ function describe(reference, isMain) {
     : {icon: 'help-circle-outline', label: t('sermonDetail.unparsed', {label})};
 }
 
-/** A sermon's main passage and its other references, with many passing mentions folded away. */
-export default function SermonPassages(props) {
+export function MainPassage(props) {
+  const main = mainPassage(props.references);
+  return main ? (
+    <WrapRow>
+      <Tag
+        selected
+        {...describe(main, true)}
+        onPress={() => props.onOpen(main)}
+      />
+    </WrapRow>
+  ) : null;
+}
+
+/** A sermon's other references, with many passing mentions folded away. */
+export function OtherPassages(props) {
   const {references, onOpen} = props;
   const [unfolded, setUnfolded] = useState(0);
   const all = distinctLabels(references);
   const main = mainPassage(all);
   const mentions = new Set(foldedMentions(all));
-  const others = all.filter((one) => one !== main && !mentions.has(one));
-  const count = Math.min(1 + others.length, MOST_AT_FIRST) + unfolded;
-  return (
+  const named = all.filter((one) => one !== main && !mentions.has(one));
+  const others = [...named, ...mentions];
+  const count = Math.min(named.length, MOST_AT_FIRST) + unfolded;
+  return others.length ? (
     <WrapRow>
-      {[main, ...others, ...mentions].slice(0, count).map((reference) => (
+      {others.slice(0, count).map((reference) => (
         <Tag
           key={reference.label}
-          selected={reference === main}
-          {...describe(reference, reference === main)}
+          {...describe(reference)}
           onPress={() => onOpen(reference)}
         />
       ))}
-      {count < all.length && (
+      {count < others.length && (
         <MoreReferences
-          count={all.length - count}
+          count={others.length - count}
           onPress={() => setUnfolded(unfolded + SHOWN_PER_TAP)}
         />
       )}
     </WrapRow>
-  );
+  ) : null;
 }

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {useAttachments} from '../../data/attachments/useAttachments.js';
 import {listSermonEngagements} from '../../data/database/engagements.js';
+import {readTypeSize} from '../../data/database/printing.js';
 import {restoreSermon} from '../../data/database/recentlyDeleted.js';
 import {
   amendSermon,
@@ -24,7 +25,6 @@ import {useStudySheet} from '../../data/study/useStudySheet.js';
 import {splitSections} from '../../logic/manuscript/sections.js';
 import {shownStatus} from '../../logic/sermons/status.js';
 import {t} from '../../logic/wording/index.js';
-import {shareSermon} from './shareSermon.js';
 import {useSermonMatches} from './useSermonMatches.js';
 
 /** Study help over a saved sermon, where each change is saved at once. */
@@ -41,10 +41,11 @@ export function useDetailStudy(sermon, onOpenSermon) {
 }
 
 async function readDetail(db, sermonId) {
-  const [sermon, engagements, versions] = await Promise.all([
+  const [sermon, engagements, versions, typeSize] = await Promise.all([
     readSermon(db, sermonId),
     listSermonEngagements(db, sermonId),
     countVersions(db, sermonId),
+    readTypeSize(db),
   ]);
   if (!sermon || sermon.deleted_at) {
     return null;
@@ -58,6 +59,7 @@ async function readDetail(db, sermonId) {
     status: shownStatus(sermon.status, timesPreached),
     series: sermon.series ? await listSeriesSermons(db, sermon.series) : [],
     versions,
+    typeSize,
   };
 }
 
@@ -87,7 +89,6 @@ function linksFrom(navigation, sermonId) {
 export function useSermonDetail(sermonId, terms) {
   const navigation = useNavigation();
   const [isDeleting, setIsDeleting] = useState(false);
-  const [shareProblem, setShareProblem] = useState(null);
   const open = linksFrom(navigation, sermonId);
   const query = useLibraryQuery({
     key: ['sermonDetail', sermonId],
@@ -122,7 +123,7 @@ export function useSermonDetail(sermonId, terms) {
     uses24HourClock: readLocale().uses24HourClock,
     open,
     attachments: useAttachments(sermonId),
-    problem: action.error?.message ?? shareProblem,
+    problem: action.error?.message,
     markReady: () =>
       action.mutate({
         run: (db) => updateSermon(db, sermonId, {status: 'ready'}),
@@ -133,12 +134,6 @@ export function useSermonDetail(sermonId, terms) {
         run: (db) => toggleArchived(db, sermon),
         done: sermon.status === 'archived' ? 'unarchived' : 'archived',
       }),
-    // Not a mutation, which starts later: a browser shares only during the tap.
-    share: () =>
-      shareSermon(sermon).then(
-        () => setShareProblem(null),
-        (error) => setShareProblem(error.message),
-      ),
     deletion: {
       isAsking: isDeleting,
       ask: () => setIsDeleting(true),

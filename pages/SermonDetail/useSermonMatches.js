@@ -11,7 +11,7 @@ export function useSermonMatches(sermon, terms) {
   const {pattern, matches, first} = useMemo(
     () =>
       terms?.length && manuscript !== undefined
-        ? findInSermon({outline, notes, manuscript}, terms)
+        ? findInSermon({manuscript, outline, notes}, terms)
         : NONE,
     [outline, notes, manuscript, terms],
   );
@@ -34,6 +34,7 @@ export function useSermonMatches(sermon, terms) {
   return {
     listRef,
     hasAny: matches.length > 0,
+    field: current?.field,
     /** Where in a field the current match starts, or else 0. */
     offsetIn: (field) => (current?.field === field ? current.start : 0),
     leaveMatch: () => moveTo(-1),

@@ -41,9 +41,31 @@ describe('Markdown', () => {
     '<img src="https://example.org/a.png"> &amp; &#39; "so" & more',
     '<!-- a note -->',
     '[1]: Calvin',
+    '~~~ PAUSE ~~~',
+    '```',
+    'Forgive 70*7 times, not 7*7.',
+    'G*d and L*rd, 2**3 and 4**5',
+    'Be ____ful and not ____less',
+    "`Come,' he said, `and see.'",
+    '[pause](slowly) <ann@example.org>',
     'Fill in ______ and snake_case_word, 2 * 3, ~about~ ten',
   ])('leaves %s as text', (text) => {
     expect(read(text)).toEqual([text]);
+  });
+
+  it.each([
+    ['**F**aith', 'F'],
+    ['un**believ**able', 'believ'],
+    ['**16**For God', '16'],
+    ['**Forgive 70*7 times**', 'Forgive 70*7 times'],
+    ['神**爱**世人', '爱'],
+    ['~~~\n\nHe **is** risen', 'is'],
+  ])('finds the bold in %j', (text, bold) => {
+    expect(
+      readBlocks(text)
+        .flatMap(({spans}) => spans)
+        .filter(({isBold}) => isBold),
+    ).toEqual([{text: bold, isBold: true}]);
   });
 
   it('turns links and images into words', () => {

@@ -1,6 +1,6 @@
 import {
   listHeadings,
-  splitAtHeadings,
+  splitParagraphs,
 } from '../../../logic/manuscript/headings.js';
 import {
   describeLength,
@@ -48,7 +48,7 @@ it('begins a section at every heading', () => {
     {start: 0, title: 'One'},
     {start: 22, title: 'Two'},
   ]);
-  expect(splitAtHeadings(text)).toEqual([
+  expect(splitParagraphs(text)).toEqual([
     {start: 0, text: text.slice(0, 22)},
     {start: 22, text: text.slice(22)},
   ]);

@@ -38,6 +38,12 @@ export async function reading({page, server, stop}) {
   await see(page, /^Cites /);
   await stop('study help');
   await press(page, 'Close');
+  await press(page, 'Print');
+  await stop('printing');
+  await press(page, 'Close');
+  await press(page, 'Share');
+  await stop('sharing');
+  await press(page, 'Close');
   await press(page, 'Delete');
   await stop('deleting a sermon');
   await press(page, 'Cancel');
@@ -54,6 +60,9 @@ export async function reading({page, server, stop}) {
   await press(page, 'Preach');
   await control(page, 'Dark page').waitFor();
   await stop('pulpit');
+  await press(page, 'Target time');
+  await stop('target time');
+  await press(page, '25 min', 'radio');
   await press(page, 'Dark page');
   await stop('pulpit, dark');
   await press(page, 'Go to');

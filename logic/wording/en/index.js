@@ -8,6 +8,7 @@ import importFiles from './importFiles.json' with {type: 'json'};
 import importLog from './importLog.json' with {type: 'json'};
 import importing from './importing.json' with {type: 'json'};
 import library from './library.json' with {type: 'json'};
+import paper from './paper.json' with {type: 'json'};
 import profile from './profile.json' with {type: 'json'};
 import pulpit from './pulpit.json' with {type: 'json'};
 import scripture from './scripture.json' with {type: 'json'};
@@ -31,6 +32,7 @@ export default {
   importLog,
   importing,
   library,
+  paper,
   profile,
   pulpit,
   scripture,

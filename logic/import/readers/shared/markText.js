@@ -7,7 +7,7 @@ const READABLE = /[\p{L}\p{N}\p{M}]/u;
 const MARKUP_SIGNS = ['*', '_', '`', '\\', '](', '<'];
 const MARKUP = /[*_`\\[<]/g;
 const LONGEST_TRIED = 2000;
-const BLOCK_MARK = /^([ \t]*)(#{1,6}(?!\S)|>|~~~)/;
+const BLOCK_MARK = /^([ \t]*)(#{1,6}(?!\S)|>)/;
 const UNDERLINE = /(\S[ \t]*\n[ \t]*)([-=]+[ \t]*)$/gm;
 
 const isInWord = (character = '') => IN_WORD.test(character);
