@@ -1,4 +1,4 @@
-import {fill, press, see, shown, signUp} from './support/actions.js';
+import {control, fill, press, see, shown, signUp} from './support/actions.js';
 import {withBrowser} from './support/browser.js';
 
 const world = withBrowser();
@@ -68,8 +68,36 @@ test('the place survives a change of type size and a reload', async () => {
     .waitFor();
   await press(page, 'Go to');
   await press(page, 'The end');
+  const last = await verseInView(page);
+  expect(last).toBeGreaterThan(290);
   await press(page, 'Log this preaching');
   await see(page, 'New engagement');
+  await page.goBack();
+  await control(page, 'Go to').waitFor();
+  expect(await verseInView(page)).toBe(last);
+});
+
+test('the place stays at its paragraph when text is added above it', async () => {
+  const manuscript = Array.from({length: 150}, (_, number) =>
+    paragraph(number),
+  ).join('\n\n');
+  const page = await openSermon(manuscript);
+  await press(page, 'Preach');
+  await press(page, 'Go to');
+  await press(page, 'Part 2');
+  expect(await verseInView(page)).toBe(100);
+  await press(page, 'Leave the pulpit');
+  await press(page, 'Edit');
+  await press(page, 'Continue writing');
+  await fill(
+    page,
+    'Manuscript',
+    `${'A new line.\n\n'.repeat(90)}${manuscript}`,
+  );
+  await press(page, 'Back');
+  await press(page, 'Save');
+  await press(page, 'Preach');
+  expect(await verseInView(page)).toBe(100);
 });
 
 test('HTML stays text, and nothing remote is loaded', async () => {
