@@ -57,6 +57,7 @@ export default {
       ...shared,
       displayName: 'screens',
       preset: '@react-native/jest-preset',
+      transform: {'\\.mjs$': plainNode.transform['\\.m?js$']},
       testMatch: [
         '<rootDir>/__tests__/{pages,components,data/device}/**/*.test.js',
       ],

@@ -1,9 +1,8 @@
 import {readFileSync} from 'node:fs';
-import {PDF} from '@libpdf/core';
 import {readSermonFile} from '../logic/import/index.js';
 import {control, fill, press, see, signUp} from './support/actions.js';
 import {withBrowser} from './support/browser.js';
-import {printSermon, wordsInPdf, wordsOf} from './support/printing.js';
+import {pagesOf, printSermon, wordsInPdf, wordsOf} from './support/printing.js';
 
 const world = withBrowser();
 
@@ -32,11 +31,6 @@ async function openSermon() {
   await control(page, 'Preach').waitFor();
   return page;
 }
-
-const pagesOf = async (bytes) =>
-  (await PDF.load(new Uint8Array(bytes)))
-    .getPages()
-    .map((page) => page.extractText().text);
 
 test("Print and the browser's own command print every word on numbered pages, and no notes", async () => {
   const page = await openSermon();

@@ -1,4 +1,4 @@
-import {readDocument} from '../../logic/import/readers/index.js';
+import {PDF} from '@libpdf/core';
 import {press} from './actions.js';
 
 /** Prints the open sermon to a PDF, as the browser's dialog would. Gives its bytes. */
@@ -17,8 +17,11 @@ export async function printSermon(page, ...choices) {
 
 export const wordsOf = (text) => text.match(/[\p{L}\p{N}]+/gu);
 
+export const pagesOf = async (bytes) =>
+  (await PDF.load(new Uint8Array(bytes)))
+    .getPages()
+    .map((page) => page.extractText().text);
+
 /** The words of a PDF in order, without its page numbers. */
-export async function wordsInPdf(bytes) {
-  const file = {name: 'printed.pdf', bytes: new Uint8Array(bytes)};
-  return wordsOf((await readDocument(file)).text);
-}
+export const wordsInPdf = async (bytes) =>
+  wordsOf((await pagesOf(bytes)).join('\n').replace(/^\d+ \/ \d+$/gm, ''));

@@ -33,7 +33,7 @@ const STYLES = {
   default: {
     document: {
       run: {font: 'Georgia', size: 24},
-      paragraph: {spacing: {after: 160, line: 288}},
+      paragraph: {spacing: {after: 160, line: 288, lineRule: 'auto'}},
     },
     title: {run: {size: 44}},
     ...Object.fromEntries(
