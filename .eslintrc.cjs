@@ -125,6 +125,11 @@ module.exports = {
           {selector: 'Literal[regex.flags=/v/]', message: hermesLacks},
           {
             selector:
+              'ExportDefaultDeclaration[declaration.id.name=/^use[A-Z]/]',
+            message: 'A hook is exported by name.',
+          },
+          {
+            selector:
               'NewExpression[callee.name="RegExp"] > .arguments:nth-child(2)[value=/v/]',
             message: hermesLacks,
           },

@@ -61,6 +61,10 @@ export default {
       testMatch: [
         '<rootDir>/__tests__/{pages,components,data/device}/**/*.test.js',
       ],
+      // Paper asks for the icons with their font file, which Jest cannot load.
+      moduleNameMapper: {
+        '^@react-native-vector-icons/material-design-icons$': '$0/static',
+      },
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/jest/setup.js'],
     },

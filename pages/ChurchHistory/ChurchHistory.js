@@ -6,7 +6,7 @@ import EmptyState from '../../components/layout/EmptyState.js';
 import Page from '../../components/layout/Page.js';
 import {t} from '../../logic/wording/index.js';
 import {metrics} from '../../styles/metrics.js';
-import useChurchHistory from './useChurchHistory.js';
+import {useChurchHistory} from './useChurchHistory.js';
 
 export default function ChurchHistory(props) {
   const {route} = props;

@@ -6,7 +6,7 @@ import {useEngagementList} from '../shared/useEngagementList.js';
 import {placeName} from '../../logic/engagements/churches.js';
 import {t} from '../../logic/wording/index.js';
 
-export default function useChurchHistory({church, location}) {
+export function useChurchHistory({church, location}) {
   const navigation = useNavigation();
   const known = useRef({place: {church, location}});
   const {data: place = {church, location}} = useLibraryQuery({

@@ -10,7 +10,7 @@ import {textRules} from '../../logic/contract/textRules.js';
 import {placeName} from '../../logic/engagements/churches.js';
 import {t} from '../../logic/wording/index.js';
 import SermonPicker from './SermonPicker.js';
-import useChurchAndSermon from './useChurchAndSermon.js';
+import {useChurchAndSermon} from './useChurchAndSermon.js';
 
 /** Where and what, with what that church has already heard. */
 function ChurchAndSermon(props) {

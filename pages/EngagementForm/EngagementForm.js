@@ -20,8 +20,8 @@ import ReplacedTexts from '../shared/ReplacedTexts.js';
 import ChurchAndSermon from './ChurchAndSermon.js';
 import HonorariumFields from './HonorariumFields.js';
 import StartFields from './StartFields.js';
-import useEngagementForm from './useEngagementForm.js';
-import useOpenForm from './useOpenForm.js';
+import {useEngagementForm} from './useEngagementForm.js';
+import {useOpenForm} from './useOpenForm.js';
 
 /** Offers the bookings about now, so that logging a preaching does not count it twice. */
 function NearBookings(props) {

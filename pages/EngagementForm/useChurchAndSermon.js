@@ -40,7 +40,7 @@ export function useSermonPicker(visit) {
   return {query, setQuery, search: {...search, data}};
 }
 
-export default function useChurchAndSermon(form) {
+export function useChurchAndSermon(form) {
   const {control, start} = form;
   const [isPicking, setIsPicking] = useState(false);
   const [church, location, date, time, offset] = useWatch({

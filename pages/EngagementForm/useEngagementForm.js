@@ -62,7 +62,7 @@ async function readStart(db, params, carried) {
 }
 
 /** What the form opens with. It is read once, so that a sync never resets typing. */
-export default function useEngagementForm({key, params = {}}) {
+export function useEngagementForm({key, params = {}}) {
   // A booking that the form offered takes its place, with what had been typed.
   const [chosen, setChosen] = useState(null);
   const engagementId = chosen?.id ?? params.engagementId;

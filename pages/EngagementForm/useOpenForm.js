@@ -38,7 +38,7 @@ async function store(db, start, values) {
   }
 }
 
-export default function useOpenForm(start, onOpenBooking) {
+export function useOpenForm(start, onOpenBooking) {
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
   const form = useForm({defaultValues: start.values});

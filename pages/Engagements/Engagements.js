@@ -10,7 +10,7 @@ import Page from '../../components/layout/Page.js';
 import {formatMoney} from '../../logic/engagements/money.js';
 import {t} from '../../logic/wording/index.js';
 import {metrics} from '../../styles/metrics.js';
-import useEngagements from './useEngagements.js';
+import {useEngagements} from './useEngagements.js';
 
 /** What past engagements still owe, with a switch that lists only those. */
 function Owed(props) {

@@ -7,7 +7,7 @@ import {useLibrary} from '../../data/store/LibraryContext.js';
 import {useLibraryQuery} from '../../data/store/libraryQueries.js';
 import {useEngagementList} from '../shared/useEngagementList.js';
 
-export default function useEngagements() {
+export function useEngagements() {
   const navigation = useNavigation();
   const {syncByHand} = useLibrary();
   const syncing = useMutation({mutationFn: syncByHand});

@@ -6,7 +6,7 @@ import QueryState from '../../components/layout/QueryState.js';
 import BodyText from '../../components/text/BodyText.js';
 import {counted} from '../../logic/statistics/counted.js';
 import {formatCount, t} from '../../logic/wording/index.js';
-import useExport from './useExport.js';
+import {useExport} from './useExport.js';
 
 const FORMATS = ['csv', 'json'];
 

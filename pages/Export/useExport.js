@@ -12,7 +12,7 @@ import {
   useLibraryQuery,
 } from '../../data/store/libraryQueries.js';
 
-export default function useExport() {
+export function useExport() {
   const {account} = useLibrary();
   const [sermonsWritten, setSermonsWritten] = useState(0);
   const counts = useLibraryQuery({

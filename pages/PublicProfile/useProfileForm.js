@@ -36,7 +36,7 @@ const refuseTakenSlug = (api, slug) =>
     });
 
 /** The profile's fields. `profile` is the stored row, or null before the first save. */
-export default function useProfileForm(profile) {
+export function useProfileForm(profile) {
   const {api, account} = useLibrary();
   const stored = formValues(profile, account);
   const form = useForm({values: stored, resetOptions: {keepDirtyValues: true}});

@@ -12,7 +12,7 @@ import {
 } from '../../data/store/libraryQueries.js';
 import {useSermonSearch} from '../../data/store/useSermonSearch.js';
 import {profileLink} from '../../logic/profileLink.js';
-import useProfileForm from './useProfileForm.js';
+import {useProfileForm} from './useProfileForm.js';
 
 function useSermonChooser(published) {
   // The Library's list leaves these out. They are noted on opening, so that one stays when it is unticked.

@@ -6,7 +6,7 @@ import Popup from '../../components/popups/Popup.js';
 import BodyText from '../../components/text/BodyText.js';
 import {formatMoment} from '../../logic/engagements/localTime.js';
 import {t} from '../../logic/wording/index.js';
-import useSermonVersions from './useSermonVersions.js';
+import {useSermonVersions} from './useSermonVersions.js';
 import VersionReader from './VersionReader.js';
 
 const noVersions = (

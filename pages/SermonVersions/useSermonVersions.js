@@ -24,7 +24,7 @@ async function readComparison(db, versionId) {
   );
 }
 
-export default function useSermonVersions(sermonId) {
+export function useSermonVersions(sermonId) {
   const [openId, setOpenId] = useState(null);
   const versions = useLibraryQuery({
     key: ['versions', sermonId],

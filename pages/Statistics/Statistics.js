@@ -10,7 +10,7 @@ import Honoraria from './Honoraria.js';
 import Ranking from './Ranking.js';
 import SermonsByYear from './SermonsByYear.js';
 import Totals from './Totals.js';
-import useStatistics from './useStatistics.js';
+import {useStatistics} from './useStatistics.js';
 
 const occasionRow = ({name, sermons, engagements}) => ({
   id: name ?? '',

@@ -5,7 +5,7 @@ import {readStatistics} from '../../data/database/statistics.js';
 import {useLibraryQuery} from '../../data/store/libraryQueries.js';
 import {useOpenSermon} from '../shared/useOpenSermon.js';
 
-export default function useStatistics() {
+export function useStatistics() {
   const navigation = useNavigation();
   const [year, setYear] = useState(null);
   const statistics = useLibraryQuery({
