@@ -36,6 +36,7 @@ import SermonList from './pages/SermonList/SermonList.js';
 import SermonVersions from './pages/SermonVersions/SermonVersions.js';
 import Settings from './pages/Settings/Settings.js';
 import Statistics from './pages/Statistics/Statistics.js';
+import Tidy from './pages/Tidy/Tidy.js';
 import RefusedChanges from './pages/RefusedChanges/RefusedChanges.js';
 import {navigationTheme} from './styles/theme.js';
 
@@ -56,6 +57,7 @@ const PAGES_IN_TABS = {
   ScriptureChapter,
   Churches,
   ChurchHistory,
+  Tidy,
   RecentlyDeleted,
   RefusedChanges,
   Export,

@@ -8,7 +8,7 @@ import Card from './Card.js';
 
 /** A full-width row with an icon and a chevron. `detail` goes under the label, `value` beside it. */
 export default function MenuRow(props) {
-  const {icon, label, detail, value, danger, ...rest} = props;
+  const {icon, label, detail, value, danger, style, ...rest} = props;
   const name = (
     <BodyText tone={danger ? 'error' : 'plain'} style={styles.label}>
       {label}
@@ -18,7 +18,7 @@ export default function MenuRow(props) {
     <Card
       {...rest}
       label={[label, value, detail].filter(Boolean).join(', ')}
-      style={styles.row}
+      style={[styles.row, style]}
     >
       {icon && (
         <Icon name={icon} color={danger ? palette.brick : palette.pine} />

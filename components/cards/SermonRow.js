@@ -10,6 +10,7 @@ import {palette} from '../../styles/palette.js';
 import Tag from '../buttons/Tag.js';
 import BodyText from '../text/BodyText.js';
 import Highlighted from '../text/Highlighted.js';
+import Icon from '../text/Icon.js';
 import Card from './Card.js';
 
 // About what one line holds on a phone, with each chip's padding counted as letters.
@@ -38,10 +39,18 @@ function historyOf({status, timesPreached, lastPreached, created_at}) {
   return words.filter(Boolean).join(' · ');
 }
 
-/** A row of `findSermons`, which is handed to `onPress`. It may be given a `warning`. */
+/** A row of `findSermons`, which is handed to `onPress`. It may be given a `warning`, and `isSelected` makes it a tick box. */
 function SermonRow(props) {
-  const {sermon, onPress, style, testID = 'sermonRow'} = props;
+  const {
+    sermon,
+    isSelected,
+    onPress,
+    onLongPress,
+    style,
+    testID = 'sermonRow',
+  } = props;
   const {title, passage, themes, status, nextBooking, match, warning} = sermon;
+  const isTickBox = isSelected !== undefined;
   const isArchived = status === 'archived';
   const shown = themesThatFit(themes, LINE_LENGTH / (isArchived ? 2 : 1));
   const marked = (parts) =>
@@ -51,8 +60,18 @@ function SermonRow(props) {
     <Card
       testID={testID}
       onPress={() => onPress(sermon)}
-      style={[styles.card, style]}
+      onLongPress={onLongPress && (() => onLongPress(sermon))}
+      {...(isTickBox && {role: 'checkbox', 'aria-checked': isSelected})}
+      style={[styles.card, isTickBox && styles.besideTick, style]}
     >
+      {isTickBox && (
+        <View style={styles.tick}>
+          <Icon
+            name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            color={palette.pine}
+          />
+        </View>
+      )}
       <BodyText bold testID={`${testID}.title`}>
         {marked(match?.title) ?? title}
       </BodyText>
@@ -110,6 +129,8 @@ const styles = StyleSheet.create({
     backgroundColor: palette.highlight,
     paddingHorizontal: 4,
   },
+  besideTick: {paddingLeft: 48},
+  tick: {left: 12, position: 'absolute', top: 12},
   field: {fontStyle: 'italic'},
   tags: {alignItems: 'center', flexDirection: 'row', gap: 6, marginVertical: 4},
 });

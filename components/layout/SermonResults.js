@@ -16,16 +16,33 @@ const firstIds = (rows) => rows.slice(0, ROWS_IN_VIEW).map(keyById).join();
 
 /**
  * The paged list for what `useSermonSearch` returns. `header` scrolls with the rows,
- * `empty` shows when there are none, and other props go to the FlatList.
+ * `empty` shows when there are none, and other props go to the FlatList. A long press
+ * calls `onSelect`, as does any press while there is a Set of `selected` ids.
  */
 export default function SermonResults(props) {
-  const {search, onOpen, header, empty, listRef, testID, ...listProps} = props;
+  const {
+    search,
+    onOpen,
+    selected,
+    onSelect,
+    header,
+    empty,
+    listRef,
+    testID,
+    ...listProps
+  } = props;
   const notice = search.isIndexing && t('library.indexing');
   const renderItem = useCallback(
     ({item}) => (
-      <SermonRow sermon={item} onPress={onOpen} testID={`${testID}.row`} />
+      <SermonRow
+        sermon={item}
+        isSelected={selected?.has(item.id)}
+        onPress={selected ? onSelect : onOpen}
+        onLongPress={onSelect}
+        testID={`${testID}.row`}
+      />
     ),
-    [onOpen, testID],
+    [onOpen, selected, onSelect, testID],
   );
   return (
     <QueryState query={search}>

@@ -6,6 +6,7 @@ import {openLibrary} from '../database/openLibrary.js';
 import {watchPassingDates} from '../database/preached.js';
 import {keepIndexFresh} from '../database/search/keepIndexFresh.js';
 import {summariseOutbox} from '../database/sync/outbox.js';
+import {finishPulledMerges} from '../database/tidy/merges.js';
 import {createLabelUpgrade} from '../database/upgradeLabels.js';
 import {reportError} from '../device/crashReports.js';
 import {readDeviceName} from '../device/deviceName.js';
@@ -82,6 +83,9 @@ export async function startLibrary({
       if (status.phase === 'idle') {
         upgradeLabels().catch(
           (error) => !isClosed && reportError(error, 'labels'),
+        );
+        finishPulledMerges(db).catch(
+          (error) => !isClosed && reportError(error, 'merges'),
         );
       }
     },

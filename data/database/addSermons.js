@@ -1,5 +1,6 @@
 import {newId, themeId, themeLinkId} from '../../logic/contract/ids.js';
-import {addRows, saveRows} from './edits.js';
+import {mergeId} from '../../logic/tidy/names.js';
+import {addRows, deleteRows, saveRows} from './edits.js';
 import {listed, sql} from './sql.js';
 
 /**
@@ -31,6 +32,12 @@ export async function ensureThemes(tx, names) {
     }
   }
   await saveRows(tx, 'themes', missing);
+  // A name that was merged away, and is now used again, is its own theme once more.
+  await deleteRows(
+    tx,
+    'merges',
+    missing.map((theme) => mergeId('theme', theme)),
+  );
   return ids;
 }
 

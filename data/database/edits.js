@@ -7,7 +7,7 @@ import {
 import {textProblem} from '../../logic/contract/textRules.js';
 import {isoTime, timeAfter} from '../../logic/contract/times.js';
 import {toSqlValue} from './rows.js';
-import {listed, raw, sql} from './sql.js';
+import {assignments, joinPieces, listed, raw, sql} from './sql.js';
 import {serverNow} from './sync/syncState.js';
 
 // Every local edit goes through this file, which marks the row unsent in the
@@ -25,13 +25,16 @@ function refuseBadText(table, row, names) {
 const changedAt = (names, time) =>
   JSON.stringify(Object.fromEntries(names.map((name) => [name, time])));
 
-// A row that is unsent already keeps the base that its first edit started from.
+// Such a row keeps the base that its first edit started from.
+const IF_UNSENT_ALREADY = sql`ON CONFLICT DO UPDATE SET rejection = NULL,
+  changed = json_patch(changed, excluded.changed), is_bulk = is_bulk AND excluded.is_bulk`;
+
 function markUnsent(tx, entries) {
   tx.hasEdits = true;
   return tx.runForRows(
     (tuples) =>
       sql`INSERT INTO outbox (table_name, row_id, base_updated_at, changed) VALUES ${tuples}
-       ON CONFLICT DO UPDATE SET rejection = NULL, changed = json_patch(changed, excluded.changed)`,
+       ${IF_UNSENT_ALREADY}`,
     entries,
   );
 }
@@ -112,6 +115,31 @@ export async function saveRows(tx, table, changes) {
     await updateRows(tx, table, names, edits);
   }
   await addRows(tx, table, [...rows.values()]);
+}
+
+/** Gives many rows that exist the same `fields`, as a bulk edit: sync keeps no version of one that loses. */
+export async function setFields(tx, table, ids, fields) {
+  if (!ids.length) {
+    return;
+  }
+  const names = Object.keys(fields);
+  refuseBadText(table, fields, names);
+  const chosen = sql`id IN ${listed(ids)}`;
+  // As timeAfter gives it.
+  const now = isoTime(await serverNow(tx));
+  const at = sql`iif(updated_at < ${now}, ${now},
+    strftime('%Y-%m-%dT%H:%M:%fZ', updated_at, '+0.001 seconds'))`;
+  const changed = joinPieces(names.map((name) => sql`${name}, ${at}`));
+  tx.hasEdits = true;
+  await tx.run(
+    sql`INSERT INTO outbox (table_name, row_id, base_updated_at, changed, is_bulk)
+     SELECT ${table}, id, updated_at, json_object(${changed}), 1 FROM ${raw(table)} WHERE ${chosen}
+     ${IF_UNSENT_ALREADY}`,
+  );
+  await tx.run(
+    sql`UPDATE ${raw(table)} SET updated_at = ${at},
+       ${assignments(names, (name) => toSqlValue(fields[name]))} WHERE ${chosen}`,
+  );
 }
 
 /** Deletes are soft: the row stays, with `deleted_at`, until the purge. */

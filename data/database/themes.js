@@ -1,7 +1,7 @@
 import {themeKey, themeLinkId} from '../../logic/contract/ids.js';
 import {ensureThemes} from './addSermons.js';
 import {deleteRows, saveRows} from './edits.js';
-import {sql} from './sql.js';
+import {allOf, listed, sql} from './sql.js';
 
 /** A sermon's themes as `{link_id, name}`, in alphabetical order. */
 export const listSermonThemes = (db, sermonId) =>
@@ -12,17 +12,19 @@ export const listSermonThemes = (db, sermonId) =>
      ORDER BY theme.name COLLATE NOCASE`,
   );
 
-/** The names of the themes in use, the most used first. */
-export async function listThemeNames(db) {
-  const rows = await db.all(
-    `SELECT theme.name FROM themes theme
+/** The themes in use as `{name, sermons}`, the most used first. With `sermonIds`, only theirs. */
+export const countThemes = (db, sermonIds) =>
+  db.all(
+    sql`SELECT theme.name, count(*) AS sermons FROM themes theme
      JOIN sermon_themes link ON link.theme_id = theme.id AND link.deleted_at IS NULL
      WHERE theme.deleted_at IS NULL
        AND link.sermon_id NOT IN (SELECT id FROM sermons WHERE deleted_at IS NOT NULL)
+       AND ${allOf([sermonIds && sql`+link.sermon_id IN ${listed(sermonIds)}`])}
      GROUP BY theme.id ORDER BY count(*) DESC, theme.name COLLATE NOCASE`,
   );
-  return rows.map(({name}) => name);
-}
+
+export const listThemeNames = async (db) =>
+  (await countThemes(db)).map(({name}) => name);
 
 /** Applies what the user added to and removed from `base`, and leaves other links alone. */
 export async function changeThemes(tx, sermonId, {base, edited}) {

@@ -89,6 +89,14 @@ export const TABLES = {
     },
     {publicFlag: 'is_public'},
   ),
+  // What a theme, series, occasion or church was merged into. It is sent before the themes that it explains.
+  merges: synced({
+    kind: {type: 'string', enum: ['theme', 'series', 'occasion', 'church']},
+    old_name: filledText(LIMITS.shortText),
+    old_town: text(LIMITS.shortText),
+    new_name: filledText(LIMITS.shortText),
+    new_town: text(LIMITS.shortText),
+  }),
   themes: synced({name: filledText(LIMITS.shortText)}),
   sermon_themes: synced(
     {sermon_id: id, theme_id: id},

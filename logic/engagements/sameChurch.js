@@ -10,7 +10,7 @@ const SHORT_FORMS = new Map([
   ['second', '2nd'],
 ]);
 
-const wordsOf = (text) =>
+export const wordsOf = (text) =>
   foldText(text)
     .replace(/'/g, '')
     .replace(/&/g, ' and ')

@@ -1,4 +1,5 @@
 import {FlatList, Keyboard, StyleSheet, View} from 'react-native';
+import IconAction from '../../components/buttons/IconAction.js';
 import MenuRow from '../../components/cards/MenuRow.js';
 import SearchBar from '../../components/inputs/SearchBar.js';
 import EmptyState from '../../components/layout/EmptyState.js';
@@ -9,6 +10,7 @@ import {formatEngagementDate} from '../../logic/engagements/localTime.js';
 import {churchKey} from '../../logic/engagements/sameChurch.js';
 import {t} from '../../logic/wording/index.js';
 import {metrics} from '../../styles/metrics.js';
+import NamePopup, {TwinsRow} from '../shared/NamePopup.js';
 import {useChurches} from './useChurches.js';
 
 const words = (key, values) => t(`engagements.churches.${key}`, values);
@@ -25,7 +27,7 @@ const visitsOf = ({visits, last, next}) =>
     .join('\n');
 
 export default function Churches() {
-  const {churches, shown, query, setQuery, open} = useChurches();
+  const {tidying, shown, query, setQuery, open} = useChurches();
   return (
     <Page testID="churches" title={words('title')} scroll={false}>
       <View style={styles.search}>
@@ -36,22 +38,35 @@ export default function Churches() {
           onChange={setQuery}
         />
       </View>
-      <QueryState query={churches}>
+      <QueryState query={tidying.list}>
         {() => (
           <FlatList
             data={shown}
             keyExtractor={churchKey}
             renderItem={({item}) => (
-              <MenuRow
-                testID="churches.row"
-                label={placeName(item)}
-                detail={visitsOf(item)}
-                onPress={() => open(item)}
-              />
+              <View style={styles.row}>
+                <MenuRow
+                  style={styles.church}
+                  testID="churches.row"
+                  label={placeName(item)}
+                  detail={visitsOf(item)}
+                  onPress={() => open(item)}
+                />
+                <IconAction
+                  icon="pencil-outline"
+                  label={t('tidy.options', {name: placeName(item)})}
+                  onPress={() => tidying.open('menu', item)}
+                />
+              </View>
             )}
             keyboardShouldPersistTaps="handled"
             onScrollBeginDrag={Keyboard.dismiss}
             contentContainerStyle={pageContent}
+            ListHeaderComponent={
+              !query && tidying.twins.length > 0 ? (
+                <TwinsRow tidying={tidying} />
+              ) : null
+            }
             ListEmptyComponent={
               <EmptyState
                 icon="church-outline"
@@ -62,10 +77,13 @@ export default function Churches() {
           />
         )}
       </QueryState>
+      <NamePopup tidying={tidying} />
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
+  row: {alignItems: 'center', flexDirection: 'row', gap: 4},
+  church: {flex: 1},
   search: {paddingHorizontal: metrics.space, paddingTop: metrics.space},
 });

@@ -1,21 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {listChurchVisits} from '../../data/database/churches.js';
-import {useLibraryQuery} from '../../data/store/libraryQueries.js';
 import {searchChurches} from '../../logic/engagements/churches.js';
+import {useNameTidying} from '../shared/useNameTidying.js';
 
 export function useChurches() {
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
-  const churches = useLibraryQuery({
-    key: ['churchVisits'],
-    read: (db) => db.read(listChurchVisits),
-  });
+  const tidying = useNameTidying('church');
   return {
-    churches,
+    tidying,
     query,
     setQuery,
-    shown: searchChurches(churches.data ?? [], query),
+    shown: searchChurches(tidying.names, query),
     open: ({church, location}) =>
       navigation.push('ChurchHistory', {church, location}),
   };

@@ -6,16 +6,24 @@ import SyncBanner from '../../components/cards/SyncBanner.js';
 import SearchBar from '../../components/inputs/SearchBar.js';
 import Page from '../../components/layout/Page.js';
 import SermonResults from '../../components/layout/SermonResults.js';
+import {countOf} from '../../logic/tidy/describe.js';
 import {t} from '../../logic/wording/index.js';
 import {metrics} from '../../styles/metrics.js';
 import FilterSheet from './FilterSheet.js';
 import LibraryNotices from './LibraryNotices.js';
 import NoSermons from './NoSermons.js';
 import ResultsHeader, {SortPopup} from './ResultsHeader.js';
+import SelectionBar, {SelectionActions} from './SelectionBar.js';
+import SelectionPopup from './SelectionPopup.js';
 import {useLibraryTab} from './useLibraryTab.js';
 
-const AddActions = memo(({onImport, onWrite}) => (
+const LibraryActions = memo(({onTidy, onImport, onWrite}) => (
   <>
+    <IconAction
+      icon="tag-multiple-outline"
+      label={t('tidy.title')}
+      onPress={onTidy}
+    />
     <IconAction
       icon="file-import-outline"
       label={t('library.import')}
@@ -27,10 +35,12 @@ const AddActions = memo(({onImport, onWrite}) => (
 
 export default function Library() {
   const library = useLibraryTab();
-  const {search, filters} = library;
-  // An empty library offers these two in the middle of the page instead.
+  const {search, filters, selection} = library;
+  const {ids: selected} = selection;
+  // An empty library offers its actions in the middle of the page instead.
   const actions = (search.data || search.error) && !library.isEmpty && (
-    <AddActions
+    <LibraryActions
+      onTidy={library.tidyUp}
       onImport={library.importSermons}
       onWrite={library.writeSermon}
     />
@@ -50,8 +60,13 @@ export default function Library() {
 
   return (
     <Page
-      title={t('common.tabs.Library')}
-      actions={actions}
+      title={
+        selected
+          ? countOf('select.count', selected.size)
+          : t('common.tabs.Library')
+      }
+      actions={selected ? <SelectionActions selection={selection} /> : actions}
+      footer={selected && <SelectionBar selection={selection} />}
       scroll={false}
       testID="library"
     >
@@ -69,6 +84,8 @@ export default function Library() {
         search={search}
         listRef={library.listRef}
         onOpen={library.openSermon}
+        selected={selected}
+        onSelect={selection.toggle}
         refreshing={library.isPulling}
         onRefresh={library.pullToSync}
         header={
@@ -85,6 +102,7 @@ export default function Library() {
         }
         testID="library"
       />
+      {selection.step && <SelectionPopup selection={selection} />}
       {library.sort.isOpen && <SortPopup library={library} />}
       {filters.isOpen && (
         <FilterSheet filters={filters} testID="library.filters" />

@@ -32,10 +32,10 @@ export function SortPopup(props) {
   );
 }
 
-/** What stands above the Library's rows: the filters that are set, the count and the sort. */
+/** What stands above the Library's rows: the filters that are set, the count, Select and the sort. */
 export default function ResultsHeader(props) {
   const {library} = props;
-  const {search, filters, sort, suggestion, query} = library;
+  const {search, filters, sort, suggestion, query, selection} = library;
   const {count} = search;
   const label = sortLabel(sort.value, query);
   return (
@@ -61,9 +61,23 @@ export default function ResultsHeader(props) {
       )}
       {search.data?.length > 0 && (
         <View style={styles.bar}>
-          <BodyText small bold aria-live="polite" testID="library.count">
+          <BodyText
+            small
+            bold
+            aria-live="polite"
+            testID="library.count"
+            style={styles.count}
+          >
             {count && t('library.count', {count, total: formatCount(count)})}
           </BodyText>
+          {!selection.ids && (
+            <ActionButton
+              small
+              kind="plain"
+              label={t('tidy.select.start')}
+              onPress={selection.start}
+            />
+          )}
           <ActionButton
             small
             kind="plain"
@@ -83,8 +97,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     marginVertical: -8,
     paddingLeft: 4,
   },
+  count: {flexGrow: 1},
 });

@@ -9,6 +9,7 @@ import {useSermonSearch} from '../../data/store/useSermonSearch.js';
 import {useSyncStatus} from '../../data/store/useSyncStatus.js';
 import {useFilters} from './useFilters.js';
 import {useLibraryNotices} from './useLibraryNotices.js';
+import {useSelection} from './useSelection.js';
 
 const ARCHIVED = {status: 'archived'};
 
@@ -66,6 +67,7 @@ export function useLibraryTab() {
     filters,
     sort,
     search,
+    selection: useSelection(asked),
     suggestion: hasNoHits && suggestion,
     listRef,
     drafts: search.isSearch ? [] : drafts,
@@ -83,6 +85,7 @@ export function useLibraryTab() {
       () => navigation.navigate('SermonEditor', {saysSaved}),
       [navigation, saysSaved],
     ),
+    tidyUp: useCallback(() => navigation.push('Tidy'), [navigation]),
     importSermons: useCallback(
       () => navigation.navigate('Import'),
       [navigation],

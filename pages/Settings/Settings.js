@@ -34,6 +34,12 @@ export default function Settings() {
         onPress={() => open('PublicProfile')}
       />
       <MenuRow
+        icon="tag-multiple-outline"
+        label={t('tidy.title')}
+        detail={t('tidy.settingsHint')}
+        onPress={() => open('Tidy')}
+      />
+      <MenuRow
         icon="export-variant"
         label={t('settings.export')}
         onPress={() => open('Export')}

@@ -25,12 +25,15 @@ import {withDefaults} from './readRow.js';
 
 const NO_PAST = {recent: [], replaced: [], versions: []};
 
+// A name that was given to many rows at once is nobody's writing.
+const isWorthKeeping = (loser) => loser?.value && !loser.isBulk;
+
 function markFor(write, offer, stored, epoch) {
-  const {at, by, isEdit} = offer;
+  const {at, by, isEdit, isBulk} = offer;
   const {device, base} = write;
   const baseEpoch = write.baseEpoch ?? undefined;
   return isEdit
-    ? {at, stored, by, epoch, device: device.id, base, baseEpoch}
+    ? {at, stored, by, epoch, device: device.id, base, baseEpoch, isBulk}
     : {at, stored, by, epoch: baseEpoch};
 }
 
@@ -95,7 +98,7 @@ function merge(write, held, {epoch}) {
   const losers = [
     ...contests.map((contest) => loserOf(write, held, contest)),
     ...hidden.map((text) => ({...text, needsReview: true})),
-  ].filter((loser) => loser?.value);
+  ].filter(isWorthKeeping);
   // A whole row's unchanged fields have had their effect too, as has a delete that lost.
   const arrived = write.isWholeRow
     ? write.offers
@@ -165,8 +168,8 @@ function meetMarker(write, held, push) {
   const revival = contests.find(
     ({name, offer, wins}) => name === 'deleted_at' && wins && !offer.value,
   );
-  const bringsText = contests.some(
-    (contest) => loserOf(write, held, {...contest, wins: false})?.value,
+  const bringsText = contests.some((contest) =>
+    isWorthKeeping(loserOf(write, held, {...contest, wins: false})),
   );
   if (!revival && !bringsText) {
     return {};

@@ -35,10 +35,11 @@ function addImplied({table, row, changed, isBare}, held) {
 }
 
 /**
- * What a write says of each of `names`: `{name, value, isEdit, sent, at, by}`.
+ * What a write says of each of `names`: `{name, value, isEdit, isBulk, sent, at, by}`.
  * `sent` is the edit's time as the device gave it, and `at` is never in the future.
  */
-function readOffers({row, changed, device, isResent}, edits, names, latest) {
+function readOffers(write, edits, names, latest) {
+  const {row, changed, device, isResent} = write;
   const times = new Map([[undefined, row.updated_at]]);
   return names.map((name) => {
     const edit = ofField(edits, name);
@@ -54,6 +55,7 @@ function readOffers({row, changed, device, isResent}, edits, names, latest) {
       name,
       value: name === 'deleted_at' ? value && earlier(value, latest) : value,
       isEdit,
+      isBulk: (isEdit && write.isBulk) || undefined,
       sent,
       at: isEdit ? earlier(sent, latest) : sent,
       by: isEdit ? device.name : shortName(rememberedBy),
@@ -61,9 +63,9 @@ function readOffers({row, changed, device, isResent}, edits, names, latest) {
   });
 }
 
-/** Whoever edits a sermon, an engagement or the profile means it to exist. */
+/** Whoever edits a sermon, an engagement or the profile means it to exist, unless it was one of many. */
 function withWishToKeep({table, row, changed}, offers) {
-  const edits = offers.filter(({isEdit}) => isEdit);
+  const edits = offers.filter(({isEdit, isBulk}) => isEdit && !isBulk);
   if (!changed || !edits.length || row.deleted_at || traitsOf(table).partOf) {
     return offers;
   }
@@ -101,6 +103,7 @@ export function readWrite(change, held, {device, now}) {
     isResent,
     at: isResent ? row.updated_at : earlier(row.updated_at, latest),
     isWholeRow: !changed,
+    isBulk: Boolean(changed) && change.bulk === true,
     // A delete may leave out the row's content.
     isBare: !changed && Boolean(row.deleted_at) && givenNames().length === 1,
     isComplete:

@@ -4,6 +4,12 @@ import {TABLES} from '../../../logic/contract/tables.js';
 // For each table: the fields of a row, and one field with an earlier and a later value.
 const SAMPLES = {
   sermons: [{title: 'Hope', created_at: at(0)}, 'status', 'ready', 'archived'],
+  merges: [
+    {kind: 'series', old_name: 'Lent', new_name: 'Lent 1'},
+    'new_name',
+    'Lent 2',
+    'Lent 3',
+  ],
   themes: [{name: 'hope'}, 'name', 'Hope', 'HOPE'],
   sermon_themes: [{sermon_id: 's', theme_id: 't'}, 'theme_id', 'u', 'v'],
   imported_files: [{sermon_id: 's', fingerprint: 'f'}, 'preaching', 'a', 'b'],

@@ -5,6 +5,7 @@ import drafts from './003/drafts.js';
 import engagements from './003/engagements.js';
 import scripture from './003/scripture.js';
 import imports from './003/imports.js';
+import merges from './003/merges.js';
 import rankedSearch from './003/search.js';
 import sync from './003/sync.js';
 
@@ -18,6 +19,7 @@ export const MIGRATIONS = [
     ...rankedSearch,
     ...scripture,
     ...imports,
+    ...merges,
     ...engagements,
     ...drafts,
   ],

@@ -122,6 +122,7 @@ function asChange(table, entry) {
     changed: changed ? FIELD_NAMES[table].filter(isChanged) : undefined,
     edits: edits ?? undefined,
     whole: entry.is_whole ? true : undefined,
+    bulk: entry.is_bulk ? true : undefined,
     row,
   };
 }
@@ -134,7 +135,7 @@ async function readChanges(db, table, taken, state) {
       : `stored.${name}`,
   );
   const entries = await db.all(
-    sql`SELECT base_updated_at, base_epoch, changed, is_whole, edits,
+    sql`SELECT base_updated_at, base_epoch, changed, is_whole, is_bulk, edits,
        ${raw(wholeSql(state))} AS sends_whole, ${raw(columns)}
      FROM outbox JOIN ${raw(table)} AS stored ON stored.id = row_id
      LEFT JOIN row_edits USING (table_name, row_id)

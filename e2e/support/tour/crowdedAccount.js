@@ -29,7 +29,7 @@ const LONG_SERMON = {
 const SHORT_SERMON = {
   title: 'Grace Enough',
   series: LONG_SERMON.series,
-  themes: ['Hope'],
+  themes: ['Hope', 'Providences'],
   references: parseReferences('2 Cor 12:9; Isaiah 8:3'),
 };
 const CHURCHES = [

@@ -18,6 +18,7 @@ import settings from './settings.json' with {type: 'json'};
 import statistics from './statistics.json' with {type: 'json'};
 import studyHelp from './studyHelp.json' with {type: 'json'};
 import sync from './sync.json' with {type: 'json'};
+import tidy from './tidy.json' with {type: 'json'};
 import versions from './versions.json' with {type: 'json'};
 import welcome from './welcome.json' with {type: 'json'};
 
@@ -42,6 +43,7 @@ export default {
   statistics,
   studyHelp,
   sync,
+  tidy,
   versions,
   welcome,
 };
