@@ -36,12 +36,11 @@ export const collapseSpaces = (text) =>
     ? text.replace(/[ \t\r\n]+/g, ' ')
     : text;
 
-function extend(ranges, from, to) {
-  const last = ranges[ranges.length - 1];
-  if (last?.[1] === from) {
-    last[1] = to;
+function extend(edges, from, to) {
+  if (edges[edges.length - 1] === from) {
+    edges[edges.length - 1] = to;
   } else {
-    ranges.push([from, to]);
+    edges.push(from, to);
   }
 }
 

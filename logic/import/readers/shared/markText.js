@@ -14,127 +14,121 @@ const isInWord = (character = '') => IN_WORD.test(character);
 const isReadable = (character = '') => READABLE.test(character);
 const isSpace = (character) => character.trim() === '';
 
-function merge(ranges) {
-  const merged = [];
-  for (const [from, to] of ranges) {
-    const last = merged[merged.length - 1];
-    if (last && from <= last[1]) {
-      last[1] = Math.max(last[1], to);
-    } else {
-      merged.push([from, to]);
-    }
+// Stretches of text are kept as their edges: `[from, to, from, to, …]`.
+function eachStretch(edges, take) {
+  for (let index = 0; index < edges.length; index += 2) {
+    take(edges[index], edges[index + 1]);
   }
-  return merged;
 }
 
 // A mark inside a word would hide the word from search.
-function toWholeWords(text, ranges) {
-  let reached = 0;
-  return merge(
-    ranges.map(([from, to]) => {
-      while (
-        from > reached &&
-        isInWord(text[from]) &&
-        isInWord(text[from - 1])
-      ) {
-        from -= 1;
-      }
-      to = Math.max(to, reached);
-      while (isInWord(text[to - 1]) && isInWord(text[to])) {
-        to += 1;
-      }
-      reached = to;
-      return [from, to];
-    }),
-  );
-}
-
-function cutAt(ranges, cuts) {
-  const pieces = [];
-  let next = 0;
-  for (let [from, to] of ranges) {
-    for (; cuts[next] < to; next += 1) {
-      if (cuts[next] > from) {
-        pieces.push([from, cuts[next]]);
-        from = cuts[next];
-      }
+function toWholeWords(text, edges) {
+  const splitsWord = (at) => isInWord(text[at]) && isInWord(text[at - 1]);
+  const whole = [];
+  eachStretch(edges, (from, to) => {
+    const reached = whole[whole.length - 1] ?? -1;
+    while (from > reached && splitsWord(from)) {
+      from -= 1;
     }
-    pieces.push([from, to]);
-  }
-  return pieces;
+    to = Math.max(to, reached);
+    while (splitsWord(to)) {
+      to += 1;
+    }
+    if (from > reached) {
+      whole.push(from, to);
+    } else {
+      whole[whole.length - 1] = to;
+    }
+  });
+  return whole;
 }
 
 // Markdown sees no mark beside a space, nor between punctuation and an outer letter.
-function tighten(text, [from, to]) {
-  const cannotHold = (inner, outer) =>
-    isSpace(inner) || (!isReadable(inner) && isReadable(outer));
-  while (from < to && cannotHold(text[from], text[from - 1])) {
-    from += 1;
+const cannotHold = (inner, outer) =>
+  isSpace(inner) || (!isReadable(inner) && isReadable(outer));
+
+/** The edges at which marks can stand, with no stretch crossing one of `cuts`. */
+function markable(text, edges, cuts) {
+  const places = [];
+  function add(from, to) {
+    while (from < to && cannotHold(text[from], text[from - 1])) {
+      from += 1;
+    }
+    while (from < to && cannotHold(text[to - 1], text[to])) {
+      to -= 1;
+    }
+    if (isReadable(text.slice(from, to))) {
+      places.push(from, to);
+    }
   }
-  while (from < to && cannotHold(text[to - 1], text[to])) {
-    to -= 1;
-  }
-  return [from, to];
-}
-
-const markable = (text, ranges, cuts) =>
-  cutAt(toWholeWords(text, ranges), cuts)
-    .map((range) => tighten(text, range))
-    .filter(([from, to]) => isReadable(text.slice(from, to)));
-
-const inOrder = (one, other) => one - other;
-
-/** `[[place, mark]]`, in order. Italic lies wholly inside or outside bold, and neither crosses a line. */
-function placeMarks({text, bold, italic}) {
-  const breaks = Array.from(text.matchAll(/[\n\t]/g), ({index}) => index);
-  const boldEdges = markable(text, bold, breaks).flat();
-  const cuts = [...breaks, ...boldEdges].sort(inOrder);
-  return [
-    ...boldEdges.map((place) => [place, '**']),
-    ...markable(text, italic, cuts)
-      .flat()
-      .map((place) => [place, '*']),
-  ].sort(([one], [other]) => one - other);
-}
-
-function withMarks(text, marks, write) {
-  let from = 0;
-  const pieces = marks.map(([place, mark]) => {
-    const piece = write(text.slice(from, place)) + mark;
-    from = place;
-    return piece;
+  let next = 0;
+  eachStretch(toWholeWords(text, edges), (from, to) => {
+    for (; cuts[next] < to; next += 1) {
+      if (cuts[next] > from) {
+        add(from, cuts[next]);
+        from = cuts[next];
+      }
+    }
+    add(from, to);
   });
-  return pieces.join('') + write(text.slice(from));
+  return places;
 }
 
-const onOneLine = (text) => `x ${text}`.replace(/\s+/g, ' ').trim();
+const inOrder = (places) => new Int32Array(places).sort();
+
+/** Italic lies wholly inside or outside bold, and neither crosses a line. */
+function placeMarks({text, bold, italic}) {
+  const breaks =
+    bold.length || italic.length
+      ? Array.from(text.matchAll(/[\n\t]/g), ({index}) => index)
+      : [];
+  const boldEdges = markable(text, bold, breaks);
+  const cuts = inOrder(breaks.concat(boldEdges));
+  return {bold: boldEdges, italic: markable(text, italic, cuts)};
+}
+
+function withMarks(text, {bold, italic}, write) {
+  const stars = inOrder(italic.concat(bold, bold));
+  const pieces = [];
+  for (let index = 0; index <= stars.length; index += 1) {
+    pieces.push(write(text.slice(stars[index - 1], stars[index])));
+  }
+  return pieces.join('*');
+}
+
+const marksMeet = ({bold, italic}) =>
+  bold.some(
+    (from, index) =>
+      index % 2 === 0 &&
+      italic.some((place) => from <= place && place <= bold[index + 1]),
+  );
+
+const onOneLine = (text) => `x ${text}`.replace(/\s\s+|[^\S ]/g, ' ').trim();
 
 const asTyped = (piece) => piece;
 const escaped = (piece) => piece.replace(MARKUP, '\\$&');
 
 // Markdown's rules for marks that meet are intricate, so a doubtful paragraph is tried out.
 function markInline(paragraph) {
-  const {text, bold, italic} = paragraph;
-  const marks = bold.length || italic.length ? placeMarks(paragraph) : [];
+  const {text} = paragraph;
+  const marks = placeMarks(paragraph);
   const hasTypedMarks = MARKUP_SIGNS.some((sign) => text.includes(sign));
-  const isDoubtful = hasTypedMarks || (bold.length && italic.length);
-  if (!isDoubtful || text.length > LONGEST_TRIED) {
+  if (text.length > LONGEST_TRIED || !(hasTypedMarks || marksMeet(marks))) {
     return withMarks(text, marks, hasTypedMarks ? escaped : asTyped);
   }
-  const boldOnly = marks.filter(([, mark]) => mark === '**');
+  const shown = onOneLine(text);
   return (
     [
       withMarks(text, marks, asTyped),
       withMarks(text, marks, escaped),
-      withMarks(text, boldOnly, escaped),
-    ].find((marked) => plainText(onOneLine(marked)) === onOneLine(text)) ??
-    escaped(text)
+      withMarks(text, {...marks, italic: []}, escaped),
+    ].find((marked) => plainText(onOneLine(marked)) === shown) ?? escaped(text)
   );
 }
 
 /**
- * A paragraph in the manuscript's marks. `bold` and `italic` are `[from, to]` ranges
- * of `text`. Typed marks get a backslash only if the paragraph would otherwise show wrong.
+ * A paragraph in the manuscript's marks. `bold` and `italic` are the edges of
+ * stretches of `text`. Typed marks get a backslash only if the paragraph would otherwise show wrong.
  */
 export function markText(paragraph) {
   const lines = markInline(paragraph).split('\n');
