@@ -1,4 +1,5 @@
 import {PDF} from '@libpdf/core';
+import {zlibSync} from 'fflate';
 import {readDocument} from '../../../../logic/import/readers/index.js';
 
 const FULL = 'and all of these words are here to fill a line';
@@ -80,5 +81,57 @@ test('a password is named', async () => {
 test('a page with more drawing than memory allows is refused', async () => {
   await expect(read([['x'.repeat(1_100_000), 0, 0]])).rejects.toMatchObject({
     code: 'too_large',
+  });
+});
+
+test('a page with more letters than can be read in a moment is refused', async () => {
+  await expect(read([['x'.repeat(400_000), 0, 0]])).rejects.toMatchObject({
+    code: 'too_large',
+  });
+});
+
+describe('a stream that unpacks past its limit is refused', () => {
+  const packed = (megabytes) => zlibSync(new Uint8Array(megabytes * 1e6));
+  const stream = (entries, data) =>
+    `<<${entries} /Length ${data.length}>>\nstream\n${Buffer.from(data).toString('latin1')}\nendstream`;
+
+  // With no table of its objects, the library looks for them.
+  function readObjects(drawing, other) {
+    const objects = [
+      '<</Type /Catalog /Pages 2 0 R>>',
+      '<</Type /Pages /Kids [3 0 R] /Count 1>>',
+      `<</Type /Page /Parent 2 0 R /MediaBox [0 0 612 792] /Contents 4 0 R /Resources <</Font <</F
+        <</Type /Font /Subtype /TrueType /BaseFont /Courier /FontDescriptor <</FontFile2 5 0 R>>>>>>>>>>`,
+      drawing,
+      other,
+    ].map((object, index) => `${index + 1} 0 obj\n${object}\nendobj\n`);
+    const file = `%PDF-1.5\n${objects.join('')}%%EOF`;
+    const bytes = new Uint8Array(Buffer.from(file, 'latin1'));
+    return readDocument({name: 'a.pdf', bytes});
+  }
+  const AMEN = stream('', 'BT /F 10 Tf 20 500 Td (Amen.) Tj ET');
+  const FLATE = '/Filter /FlateDecode';
+
+  test('but the same file without one is read', async () => {
+    expect((await readObjects(AMEN, 'null')).text).toBe('Amen.');
+  });
+
+  test.each([
+    ['a font', () => [AMEN, stream(FLATE, packed(41))]],
+    [
+      'a stream of objects',
+      () => [AMEN, stream(`/Type /ObjStm /N 1 /First 4 ${FLATE}`, packed(9))],
+    ],
+    [
+      'a drawing that is packed twice',
+      () => [
+        stream('/Filter [/FlateDecode /FlateDecode]', zlibSync(packed(2))),
+        'null',
+      ],
+    ],
+  ])('%s', async (_, makeObjects) => {
+    await expect(readObjects(...makeObjects())).rejects.toMatchObject({
+      code: 'too_large',
+    });
   });
 });

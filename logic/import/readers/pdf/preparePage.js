@@ -1,39 +1,36 @@
 import {PdfArray, PdfDict, PdfStream} from '@libpdf/core';
 import {latin1fromString, latin1toString} from '@exodus/bytes/single-byte.js';
-import {Inflate} from 'pako';
-import {importError} from '../../importError.js';
+import {measure, tooComplex} from './limitUnpacking.js';
 
-// The library reads a page in one go, at about 100 bytes of memory for each byte
-// of drawing. A full page of text has 10 to 100 kB.
+// The library reads a page in one go, and the screen waits. A full page of text
+// has 10 to 100 kB of drawing, and about 4,000 letters.
 const MOST_DRAWING_BYTES = 1_000_000;
-const NOT_DEFLATED = /header|compression method|window size/;
-// Some programs leave out a stream's last bytes, which hold no text.
-const ENDS_EARLY = -5;
+const MOST_LETTERS = 150_000;
+const STRING = /\([^()]*\)|<[\da-f]*>/gi;
 const UNKNOWN_GLYPH = /^(?:(f_?f(?:_?[il])?|f_[il])|uni([0-9A-F]{4}))$/;
 
 const valuesOf = (dictionary, resolve) =>
   [...(dictionary?.keys() ?? [])].map((key) => dictionary.get(key, resolve));
 
-/** The library unpacks without limit, and takes damaged text as it comes. */
+/** Their unpacked size. The library would take damaged text as it comes. */
 function checkStreams(streams) {
-  let room = MOST_DRAWING_BYTES;
-  function take({length}) {
-    room -= length;
-    if (room < 0) {
-      throw importError('too_large', 'tooComplex');
+  return streams.reduce((total, stream) => {
+    const {size, isDamaged} = measure(stream, MOST_DRAWING_BYTES - total);
+    if (isDamaged) {
+      throw new Error('A stream is damaged.');
     }
-  }
-  for (const {data} of streams.filter((one) => one instanceof PdfStream)) {
-    const inflater = new Inflate({chunkSize: 8192});
-    inflater.onData = take;
-    inflater.push(data);
-    if (NOT_DEFLATED.test(inflater.msg)) {
-      take(data);
-    } else if (inflater.err && inflater.err !== ENDS_EARLY) {
-      throw new Error(inflater.msg);
-    }
-  }
+    return total + size;
+  }, 0);
 }
+
+// In hex, most fonts take four digits for a letter.
+const countLetters = (streams) =>
+  streams
+    .flatMap((one) => latin1toString(one.getDecodedData()).match(STRING) ?? [])
+    .reduce(
+      (sum, text) => sum + (text.length - 2) / (text[0] === '<' ? 4 : 1),
+      0,
+    );
 
 // The library loops for ever on a stray bracket in a font's map of letters.
 function tidyMap(font, key, resolve) {
@@ -100,5 +97,11 @@ export function preparePage(pdf, page) {
         resources.add(form.getDict('Resources', resolve));
       });
   }
-  checkStreams([...drawings]);
+  const streams = [...drawings].filter((one) => one instanceof PdfStream);
+  if (
+    checkStreams(streams) > MOST_LETTERS &&
+    countLetters(streams) > MOST_LETTERS
+  ) {
+    throw tooComplex();
+  }
 }

@@ -5,6 +5,7 @@ import {LIMITS} from '../../../contract/limits.js';
 import {createPause} from '../../createPause.js';
 import {manuscriptTooLong} from '../../fileKinds.js';
 import {importError} from '../../importError.js';
+import {limitUnpacking} from './limitUnpacking.js';
 import {pageLines} from './pageLines.js';
 import {preparePage} from './preparePage.js';
 import {findRunningLines} from './runningLines.js';
@@ -29,13 +30,16 @@ async function openPdf(bytes) {
   return pdf;
 }
 
-async function readPages(pdf, pause) {
+async function readPages(pdf, limited, pause) {
   const pages = [];
   let length = 0;
-  for (const page of pdf.getPages()) {
+  for (const page of await limited(() => pdf.getPages())) {
     await pause();
-    preparePage(pdf, page);
-    const found = page.extractText();
+    const found = await limited(() => {
+      preparePage(pdf, page);
+      return page.extractText();
+    });
+    await pause();
     length += found.text.length;
     if (length > LIMITS.manuscript * 2) {
       throw manuscriptTooLong();
@@ -62,8 +66,9 @@ function refuseUnreadable(lines) {
 /** Reads a PDF's text layer. */
 export async function read(bytes, writer) {
   const pause = createPause();
-  const pdf = await openPdf(bytes);
-  const pages = await readPages(pdf, pause);
+  const limited = limitUnpacking();
+  const pdf = await limited(() => openPdf(bytes));
+  const pages = await readPages(pdf, limited, pause);
   if (!pages.length) {
     throw new Error('The PDF has no pages.');
   }
@@ -80,7 +85,9 @@ export async function read(bytes, writer) {
   writer.enter('header');
   running.forEach(({text}) => writer.write(`${text}\n`));
   writer.leave();
-  const {title, subject, author, keywords, creationDate} = pdf.getMetadata();
+  const {title, subject, author, keywords, creationDate} = await limited(() =>
+    pdf.getMetadata(),
+  );
   Object.entries({
     title,
     subject,
