@@ -1,6 +1,12 @@
 import {strToU8, zipSync} from 'fflate';
 
 const WORD = 'http://schemas.openxmlformats.org/wordprocessingml/2006/main';
+const OPEN_DOCUMENT = ['office', 'style', 'text', 'fo']
+  .map(
+    (name) =>
+      `xmlns:${name}="urn:oasis:names:tc:opendocument:xmlns:${name === 'fo' ? 'xsl-fo-compatible' : name}:1.0"`,
+  )
+  .join(' ');
 
 export const toBytes = (content) =>
   typeof content === 'string' ? strToU8(content) : content;
@@ -60,5 +66,5 @@ export function declareSize(zip, size) {
 /** An .odt file. `styles` is XML for its automatic styles. */
 export const makeOdt = (body, styles = '') =>
   makeZip({
-    'content.xml': `<office:document-content><office:automatic-styles>${styles}</office:automatic-styles><office:body><office:text>${body}</office:text></office:body></office:document-content>`,
+    'content.xml': `<office:document-content ${OPEN_DOCUMENT}><office:automatic-styles>${styles}</office:automatic-styles><office:body><office:text>${body}</office:text></office:body></office:document-content>`,
   });
