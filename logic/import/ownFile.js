@@ -8,7 +8,7 @@ export const OWN_AUTHOR = 'Sermon Library';
 /** The lines under such a file's title, with the most characters that each may hold. */
 const OWN_LABELS = {
   Text: Infinity,
-  Readings: Infinity,
+  References: Infinity,
   Series: LIMITS.shortText,
   Occasion: LIMITS.shortText,
   Location: LIMITS.shortText,
@@ -46,10 +46,11 @@ export function withOwnFields(
   if (!labels || !fits) {
     return guessed;
   }
-  const named = parseReadings(labels.Text ?? '');
   const references = addReferences(
     [],
-    [...named, ...parseReadings(labels.Readings ?? ''), ...guessed.references],
+    [labels.Text, labels.References].flatMap((list = '') =>
+      parseReadings(list),
+    ),
   ).slice(0, LIMITS.referencesPerSermon);
   return {
     ...guessed,
@@ -59,14 +60,13 @@ export function withOwnFields(
     occasion: labels.Occasion ?? null,
     location: labels.Location ?? null,
     themes,
-    references: named.length
-      ? withPrimary(references, references[0])
-      : guessed.references,
+    references: withPrimary(references, references[0]),
     manuscript: text.slice(rule.index + rule[0].length),
     notes: leftOut.flatMap((part) => part.text ?? []).join('\n\n'),
     date: null,
     unclearDate: null,
     isTitleGuessed: false,
+    isTextUnnamed: false,
     alternatives: {title: null, date: null, passage: null},
   };
 }

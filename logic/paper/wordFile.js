@@ -12,11 +12,7 @@ import {
   TextRun,
 } from 'docx';
 import {OWN_AUTHOR} from '../import/ownFile.js';
-import {
-  distinctLabels,
-  findReferences,
-  referenceKey,
-} from '../scripture/index.js';
+import {distinctLabels} from '../scripture/index.js';
 import {mainPassage} from '../sermons/mainPassage.js';
 import {printable, readParagraphs} from './paragraphs.js';
 
@@ -125,16 +121,15 @@ function paragraphOf(paragraph, numbering) {
   });
 }
 
-/** The labelled lines that ownFile.js reads back. An import finds the passages that `text` cites by itself. */
-function detailsOf(sermon, text) {
-  const main = mainPassage(sermon.references);
-  const cited = new Set(findReferences(text).map(referenceKey));
-  const readings = distinctLabels(sermon.references).filter(
-    (one) => one.label !== main.label && !cited.has(referenceKey(one)),
-  );
+/** The labelled lines that ownFile.js reads back. */
+function detailsOf(sermon) {
+  const main = mainPassage(sermon.references)?.label;
+  const others = distinctLabels(sermon.references)
+    .map(({label}) => label)
+    .filter((label) => label !== main);
   return Object.entries({
-    Text: main?.label,
-    Readings: readings.map(({label}) => label).join('; '),
+    Text: main,
+    References: others.join('; '),
     Series: sermon.series,
     Occasion: sermon.occasion,
     Location: sermon.default_location,
@@ -175,7 +170,7 @@ export async function wordFile(sermon, {source, paper}) {
         footers: {default: new Footer({children: [pageNumber]})},
         children: [
           new Paragraph({heading: HeadingLevel.TITLE, text: title}),
-          ...detailsOf(sermon, sermon[source]),
+          ...detailsOf(sermon),
           rule(),
           ...body,
         ],

@@ -30,7 +30,7 @@ I. The need
 
 ---
 
-Notes: these too are preached. See John 3:16.`;
+Notes: these too are preached. See John 3:16, and Mark 1:1, which is not linked.`;
 
 const SERMON = {
   title: 'Easter 2024: "Grace" & <Truth>',
