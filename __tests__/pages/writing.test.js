@@ -5,14 +5,23 @@ import {
 } from '../../data/database/attachments.js';
 import {listDrafts} from '../../data/database/drafts.js';
 import {readSermon} from '../../data/database/sermons.js';
-import {fill, library, press, signUp, withRealServer} from '../../jest/app.js';
+import {
+  fill,
+  library,
+  press,
+  signIn,
+  signUp,
+  syncNow,
+  withRealServer,
+} from '../../jest/app.js';
 import {openSermon} from '../../jest/sermons.js';
 
 withRealServer();
 
 let phone;
+let account;
 beforeEach(async () => {
-  ({phone} = await signUp());
+  ({phone, account} = await signUp());
 });
 
 const see = (text) => screen.findByText(text);
@@ -164,4 +173,21 @@ test('a scaffold inserted while an outline draft waits is kept with the draft', 
   expect((await readSermon(library().db, id)).outline).toMatch(
     /^Saved point\nMy own point\n\n.*Introduction/,
   );
+});
+
+test('the pulpit shows the saved text, and offers a newer draft from another device', async () => {
+  await openSermon({title: 'Grace', manuscript: 'Saved words'});
+  await press('Edit');
+  await press('Continue writing');
+  await fill('Manuscript', 'Newer words');
+  await see('Draft kept');
+  await syncNow();
+
+  await signIn(account);
+  await press(/^Grace(?! ·)/);
+  await press('Preach');
+  await see(/has a newer draft/);
+  await see('Saved words');
+  await press('Open the draft');
+  expect(await see('Newer words')).toBeOnTheScreen();
 });

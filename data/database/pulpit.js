@@ -1,5 +1,6 @@
 import {AppError} from '../../logic/contract/AppError.js';
 import {t} from '../../logic/wording/index.js';
+import {hasDraft} from './drafts.js';
 import {readLocalValue, writeLocalValue} from './localValues.js';
 import {readTypeSize} from './printing.js';
 import {readSermon} from './sermons.js';
@@ -16,6 +17,7 @@ export async function readPulpit(db, sermonId) {
   const {title, references, manuscript, outline} = sermon;
   return {
     sermon: {title, references, manuscript, outline},
+    hasDraft: await hasDraft(db, sermonId),
     typeSize: await readTypeSize(db),
     look: await readLocalValue(db, LOOK),
     place: await readLocalValue(db, placeKey(sermonId)),

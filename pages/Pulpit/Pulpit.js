@@ -1,4 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
+import {useState} from 'react';
 import {
   StatusBar,
   StyleSheet,
@@ -8,13 +9,15 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import ActionButton from '../../components/buttons/ActionButton.js';
+import Notice from '../../components/cards/Notice.js';
 import Page from '../../components/layout/Page.js';
 import QueryState from '../../components/layout/QueryState.js';
+import WrapRow from '../../components/layout/WrapRow.js';
 import Heading from '../../components/text/Heading.js';
 import TextLimit from '../../components/text/TextLimit.js';
 import {mainPassage} from '../../logic/sermons/mainPassage.js';
 import {t} from '../../logic/wording/index.js';
-import {textLimits} from '../../styles/metrics.js';
+import {metrics, textLimits} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
 import GoToPopup from './GoToPopup.js';
 import LecternBars from './LecternBars.js';
@@ -44,6 +47,30 @@ function WhileInView(props) {
   return (
     <View dataSet={props.isDark ? NIGHT_MARK : undefined}>
       <StatusBar barStyle={props.isDark ? 'light-content' : 'dark-content'} />
+    </View>
+  );
+}
+
+function DraftNotice(props) {
+  const [isDismissed, setIsDismissed] = useState(false);
+  return isDismissed ? null : (
+    <View style={styles.notice}>
+      <Notice tone="warning" message={t('sermonEditor.draft.inPulpit')}>
+        <WrapRow>
+          <ActionButton
+            small
+            kind="secondary"
+            label={t('sermonEditor.draft.open')}
+            onPress={props.onOpen}
+          />
+          <ActionButton
+            small
+            kind="secondary"
+            label={t('versions.dismiss')}
+            onPress={() => setIsDismissed(true)}
+          />
+        </WrapRow>
+      </Notice>
     </View>
   );
 }
@@ -80,6 +107,7 @@ function Lectern(props) {
       {/* The pulpit has its own sizes, up to a few words a line. */}
       <TextLimit value={textLimits.tight}>
         <LecternBars lectern={lectern} colors={colors}>
+          {pulpit.hasDraft && <DraftNotice onOpen={lectern.openDraft} />}
           <ScriptReader
             // Anything that reflows the text lays it out afresh around the same place.
             key={[source, size, width, fontScale, lectern.jumps].join()}
@@ -146,4 +174,5 @@ export default function Pulpit(props) {
 
 const styles = StyleSheet.create({
   page: {flex: 1},
+  notice: {paddingHorizontal: metrics.space},
 });

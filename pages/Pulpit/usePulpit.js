@@ -102,6 +102,7 @@ export function useLectern(sermonId, pulpit) {
     pauseOrResume: () => setClock(toggleClock(clock, Date.now())),
     resetClock: () => setClock(startClock(Date.now())),
     leave: navigation.goBack,
+    openDraft: () => navigation.replace('SermonEditor', {sermonId}),
     logPreaching: () =>
       navigation.navigate('EngagementForm', {sermonId, isLogging: true}),
   };

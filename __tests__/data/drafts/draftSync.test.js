@@ -239,3 +239,24 @@ test('a draft stored by version 2 opens whole, here and on another device', asyn
     });
   }
 });
+
+test('the public page never shows a draft', async () => {
+  const {phone, id, wire, syncAll, visit} = await setUpPair({is_public: true});
+  await phone.save('public_profiles', {
+    id: wire.id,
+    slug: 'anna',
+    enabled: true,
+  });
+  const typed = {title: 'Unsaved', summary: 'Unsaved'};
+  await writeDraft(phone.db, {
+    id,
+    origin: 'saved',
+    title: 'Unsaved',
+    typed,
+    base: {title: 'Grace', summary: ''},
+  });
+  await syncAll(phone);
+  expect((await visit('anna')).sermons).toMatchObject([
+    {title: 'Grace', summary: ''},
+  ]);
+});

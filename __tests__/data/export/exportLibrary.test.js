@@ -1,6 +1,8 @@
 import {readFileSync} from 'node:fs';
 import Papa from 'papaparse';
 import {addSermons} from '../../../data/database/addSermons.js';
+import {addAttachment} from '../../../data/database/attachments.js';
+import {copyDrafts, writeDraft} from '../../../data/database/drafts.js';
 import {addRows, deleteRows, saveRows} from '../../../data/database/edits.js';
 import {exportLibrary} from '../../../data/export/exportLibrary.js';
 import {putEngagement, putSermon} from '../../../jest/ministry.js';
@@ -234,3 +236,29 @@ test.each(['json', 'csv'])(
     );
   },
 );
+
+test('no export shows a draft, or a file that waits with it', async () => {
+  await fillLibrary();
+  const exportAll = async () => [
+    await runExport('json'),
+    await runExport('csv'),
+  ];
+  const before = await exportAll();
+  await writeDraft(db, {
+    id: 'sermon',
+    origin: 'saved',
+    title: 'New',
+    typed: {title: 'New'},
+    base: {title: 'Grace Enough'},
+  });
+  await copyDrafts(db, {id: 'phone', name: 'Phone'});
+  const file = {
+    kind: 'flyer',
+    file_name: 'new.png',
+    mime: 'image/png',
+    size_bytes: 1,
+    storage_key: 'new.png',
+  };
+  await addAttachment(db, 'sermon', file, {removedIds: []});
+  expect(await exportAll()).toEqual(before);
+});

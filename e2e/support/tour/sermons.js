@@ -112,6 +112,10 @@ export async function writing({page, server, stop}) {
   await stop('leaving it');
   await makeStorage(page, 'sound');
   await press(page, 'Leave anyway');
+  await press(page, 'Preach');
+  await control(page, 'Open the draft').waitFor();
+  await stop('pulpit, with a newer draft');
+  await press(page, 'Leave the pulpit');
   await press(page, 'Back');
   await see(page, 'Continue your unsaved changes');
   await stop('Library, with a draft');
