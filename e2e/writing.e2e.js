@@ -8,6 +8,7 @@ import {
   signUp,
 } from './support/actions.js';
 import {withBrowser} from './support/browser.js';
+import {printSermon, wordsInPdf, wordsOf} from './support/printing.js';
 
 const world = withBrowser();
 const LAPTOP = {viewport: {width: 1280, height: 800}, isMobile: false};
@@ -34,7 +35,7 @@ async function startWriting(device, text) {
   return {page, account};
 }
 
-test('write on a laptop without saving, continue on a phone, save, and go back to an earlier version', async () => {
+test('write on a laptop without saving, continue on a phone, save, go back to an earlier version, and print', async () => {
   const {page: laptop, account} = await startWriting(LAPTOP, SERMON);
   const sent = laptop.waitForResponse((answer) =>
     answer.request().postData()?.includes('Amen'),
@@ -71,6 +72,12 @@ test('write on a laptop without saving, continue on a phone, save, and go back t
   await press(phone, 'Edit');
   await press(phone, 'Continue writing');
   expect(await manuscriptOn(phone).inputValue()).toBe(whole);
+  await press(phone, 'Back');
+  await press(phone, 'Back');
+
+  const printed = await wordsInPdf(await printSermon(phone));
+  expect(printed.length).toBeGreaterThan(5000);
+  expect(printed).toEqual(wordsOf(`Grace Enough ${whole}`));
 });
 
 test('a format can be undone, and Find scrolls to each match without typing over it', async () => {

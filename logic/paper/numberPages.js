@@ -1,5 +1,6 @@
 import '../import/readers/pdf/hermesGlobals.js';
-import {PDF} from '@libpdf/core';
+import {PDF, PdfArray, PdfString} from '@libpdf/core';
+import {newId} from '../contract/ids.js';
 import {MARGIN} from './printedPage.js';
 
 const SIZE = 10;
@@ -16,5 +17,8 @@ export async function numberPages(bytes, title) {
     page.drawText(text, {x, y: MARGIN / 2, size: SIZE});
   });
   pdf.setTitle(title);
+  // The library would make the file's id with Web Crypto, which Hermes lacks.
+  const id = PdfString.fromHex(newId().replace(/-/g, ''));
+  pdf.context.info.trailer.set('ID', PdfArray.of(id, id));
   return pdf.save();
 }
