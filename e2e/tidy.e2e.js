@@ -39,6 +39,18 @@ async function devicesWith(sermons, count = 1) {
 
 const seeRow = (page, name) => control(page, name).waitFor();
 
+/** Keeps a finger on a control until `until()` resolves. */
+async function hold(page, name, until) {
+  await control(page, name).click({trial: true});
+  const {x, y} = await control(page, name).boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) =>
+    session.send('Input.dispatchTouchEvent', {type, touchPoints});
+  await touch('touchStart', {x: x + 100, y: y + 20});
+  await until();
+  await touch('touchEnd');
+}
+
 test('every match of a search is changed at once, and Undo takes it back', async () => {
   const [page] = await devicesWith(
     Array.from({length: 130}, (_, index) => ({
@@ -64,8 +76,8 @@ test('every match of a search is changed at once, and Undo takes it back', async
   await see(page, 'No sermons match');
 
   await fill(page, 'Search', '');
-  await control(page, /^Lent 129/).click({delay: 900});
-  await see(page, '1 selected');
+  await see(page, 'Lent 128');
+  await hold(page, /^Lent 129/, () => see(page, '1 selected'));
   await press(page, /^Lent 128/, 'checkbox');
   await press(page, 'Delete');
   await press(page, 'Delete 2 sermons');

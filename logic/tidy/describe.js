@@ -1,5 +1,6 @@
 import {formatMoney} from '../engagements/money.js';
 import {formatCount, t} from '../wording/index.js';
+import {nameLabel} from './names.js';
 
 /** Such as "1,250 sermons". */
 export const countOf = (key, count) =>
@@ -17,7 +18,7 @@ export function usesOf(named) {
 export function churchLosses(church, honoraria) {
   const booked = church.count - church.visits;
   return [
-    t('tidy.deleteChurch', {uses: usesOf(church)}),
+    t('tidy.deleteChurch', {name: nameLabel(church), uses: usesOf(church)}),
     booked > 0 && t('tidy.bookings', {count: booked}),
     ...honoraria.map(({currency, total, unpaid}) =>
       t(unpaid ? 'tidy.honorariaUnpaid' : 'tidy.honoraria', {
@@ -25,5 +26,6 @@ export function churchLosses(church, honoraria) {
         unpaid: formatMoney(unpaid, currency),
       }),
     ),
+    t('tidy.sermonsStay'),
   ].filter(Boolean);
 }

@@ -23,7 +23,7 @@ const lettersOf = (word) => [...word].sort().join('');
 
 /** One letter changed in a short word makes another word: "Grace" is not "Grave". */
 function isMisspelling(one, other) {
-  const length = Math.max(one.length, other.length);
+  const length = Math.min(one.length, other.length);
   return (
     length >= 5 &&
     isWithin(length >= 12 ? 2 : 1, one, other) &&

@@ -38,7 +38,7 @@ function TypeName({selection, ...frame}) {
     setTried(true);
     const keyOf = (name) => nameKey(kind, {name});
     const usual = known.find((name) => keyOf(name) === keyOf(text));
-    if (!problem) {
+    if (!problem && !isBusy) {
       apply(step, {name: usual ?? text.trim()});
     }
   }

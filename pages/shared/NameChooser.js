@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {FlatList} from 'react-native';
+import {FlatList, StyleSheet} from 'react-native';
 import MenuRow from '../../components/cards/MenuRow.js';
 import SearchBar from '../../components/inputs/SearchBar.js';
 import {pageContent} from '../../components/layout/Page.js';
@@ -13,7 +13,7 @@ const MOST_WITHOUT_SEARCH = 6;
 
 /** A popup for choosing one of `names`, which are undefined while they are read. */
 export default function NameChooser(props) {
-  const {names, empty, disabled, onChoose, ...popupProps} = props;
+  const {names, hint, empty, disabled, onChoose, ...popupProps} = props;
   const [query, setQuery] = useState('');
   return (
     <Popup {...popupProps} hasCards scroll={false}>
@@ -31,15 +31,19 @@ export default function NameChooser(props) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={pageContent}
         ListHeaderComponent={
-          names?.length > MOST_WITHOUT_SEARCH ? (
-            <SearchBar
-              label={t('tidy.search')}
-              hint={t('tidy.searchHint')}
-              query={query}
-              onChange={setQuery}
-            />
-          ) : null
+          <>
+            {hint && <BodyText small>{hint}</BodyText>}
+            {names?.length > MOST_WITHOUT_SEARCH && (
+              <SearchBar
+                label={t('tidy.search')}
+                hint={t('tidy.searchHint')}
+                query={query}
+                onChange={setQuery}
+              />
+            )}
+          </>
         }
+        ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={
           names ? (
             <BodyText>{query ? t('tidy.noMatch') : empty}</BodyText>
@@ -49,3 +53,5 @@ export default function NameChooser(props) {
     </Popup>
   );
 }
+
+const styles = StyleSheet.create({header: {gap: pageContent.gap}});

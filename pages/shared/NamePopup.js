@@ -16,12 +16,13 @@ import {t} from '../../logic/wording/index.js';
 import NameChooser from './NameChooser.js';
 
 function Menu({tidying, onShow, ...frame}) {
-  const {named, open} = tidying;
+  const {kind, named, open} = tidying;
   const row = (icon, label, onPress, danger) => (
     <MenuRow {...{icon, label, onPress, danger}} />
   );
   return (
-    <Popup {...frame} hasCards title={nameLabel(named)}>
+    <Popup {...frame} hasCards title={t(`library.matched.${kind}`)}>
+      <BodyText bold>{nameLabel(named)}</BodyText>
       <BodyText small>{usesOf(named)}</BodyText>
       {row('pencil-outline', t('tidy.rename'), () => open('rename'))}
       {row('call-merge', t('tidy.mergeInto'), () => open('merge'))}
@@ -39,11 +40,12 @@ function Rename({tidying, ...frame}) {
   const problem = nameProblem(kind, name);
   const townProblem = textProblem('engagements', 'location', to.town);
   const namesake = findNamesake(kind, names, to, named);
-  const submit = () => !problem && !townProblem && rename(named, to);
+  const submit = () =>
+    !problem && !townProblem && !isBusy && rename(named, namesake ?? to);
   return (
     <Popup
       {...frame}
-      title={t('tidy.renameTitle', {name: nameLabel(named)})}
+      title={t('tidy.rename')}
       footer={
         <ActionButton
           label={t(namesake ? 'tidy.merge' : 'tidy.rename')}
@@ -87,7 +89,8 @@ function Merge({tidying, ...frame}) {
   return (
     <NameChooser
       {...frame}
-      title={t('tidy.mergeTitle', {name: nameLabel(named)})}
+      title={t('tidy.merge')}
+      hint={t('tidy.mergeHint', {name: nameLabel(named)})}
       names={[...new Set([...likely, ...names])].filter((one) => one !== named)}
       empty={t('tidy.nothingToMerge')}
       disabled={isBusy}
@@ -103,11 +106,11 @@ function Delete({tidying, ...frame}) {
   return (
     <ConfirmPopup
       {...frame}
-      title={t('tidy.deleteTitle', {name: nameLabel(named)})}
+      title={t(`tidy.deleteTitle.${kind}`)}
       message={
         isChurch
           ? churchLosses(named, honoraria.data ?? []).join('\n\n')
-          : t('tidy.deleteName', {uses})
+          : t('tidy.deleteName', {name: named.name, uses})
       }
       confirmLabel={
         isChurch ? t('tidy.deleteWith', {uses}) : t('common.delete')
@@ -176,5 +179,5 @@ export function TwinsRow(props) {
 export default function NamePopup(props) {
   const {step, close} = props.tidying;
   const Step = STEPS[step];
-  return Step && <Step {...props} onClose={close} testID={`names.${step}`} />;
+  return Step && <Step {...props} onClose={close} />;
 }

@@ -29,7 +29,7 @@ async function setUp(...sermons) {
     );
   }
   async function settle(order = [phone, tablet]) {
-    for (const device of [...order, ...order, ...order]) {
+    for (const device of Array(4).fill(order).flat()) {
       await stage.syncAll(device);
       await finishPulledMerges(device.db);
     }
@@ -297,5 +297,31 @@ describe.each(['phone', 'tablet'])(
         {series: 'Typed'},
       ]);
     });
+  },
+);
+
+test.each([1, 2, 3, 4, 15, 36, 38, 58])(
+  'merges, tags and syncs in any order leave every sermon a theme (seed %i)',
+  async (seed) => {
+    const names = ['Faith', 'Grace', 'Hope', 'Love'];
+    const {phone, tablet, ids, themes, settle, syncAll, wait} = await setUp(
+      ...withThemes(...names.map((name) => [name]), names, names.slice(2)),
+    );
+    let state = seed;
+    const pick = (list) =>
+      list[(state = (state * 48271) % 2147483647) % list.length];
+    for (let step = 0; step < 20; step += 1) {
+      const device = pick([phone, tablet]);
+      const from = pick(await listNames(device.db, 'theme'));
+      await pick([
+        () => rename(device, 'theme', from, pick(names)),
+        () => rename(device, 'theme', from, pick(names)),
+        () => addTheme(device.db, {ids: [pick(ids)], name: pick(names)}),
+        () => syncAll(device).then(() => finishPulledMerges(device.db)),
+      ])();
+      wait(pick([0, 1000]));
+    }
+    await settle();
+    expect(await themes()).not.toContain('');
   },
 );

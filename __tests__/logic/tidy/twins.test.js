@@ -22,6 +22,7 @@ test.each([
   ['God’s love', 'Love of God', true],
   ['Grace', 'Grave', false],
   ['Lent', 'Lend', false],
+  ['The Word', 'The World', false],
   ['Advent 2024', 'Advent 2025', false],
   ['1 John', '2 John', false],
   ['Psalms II', 'Psalms III', false],
