@@ -15,12 +15,14 @@ import {isOutlineNumber, mayCount} from './proseClues.js';
 import {bookStartedBy} from './readBook.js';
 import {readUnsignedVerse} from './readUnsignedVerse.js';
 
-const VERSE_WORD = `${anyWordFor('verse')}${WORD_END}\\.?`;
+// Preachers say "chapter number twelve, verse number one".
+const NUMBER_WORD = '(?:\\snumber(?=\\s))?';
+const VERSE_WORD = `${anyWordFor('verse')}${WORD_END}\\.?${NUMBER_WORD}`;
 const TO_VERSE =
   '[,.:]? (?:and\\s )?(?:(?:beginning|starting|reading)\\s )?(?:(?:at|in|with|from)\\s )?';
 
 const CHAPTER_MARK = ahead(
-  `(?:(${anyWordFor('chapters')})|${anyWordFor('chapter')})${WORD_END}\\.? `,
+  `(?:(${anyWordFor('chapters')})|${anyWordFor('chapter')})${WORD_END}\\.?${NUMBER_WORD} `,
 );
 const VERSE_MARK = ahead(`${VERSE_WORD} `);
 const NTH_CHAPTER = ahead(

@@ -4,6 +4,7 @@ import {
   bookByCode,
   findReadings,
   parseReferences,
+  referenceKey,
   referencesOverlap,
 } from '../../scripture/index.js';
 import {byWeight, rank, rivalOf} from './weigh.js';
@@ -23,7 +24,7 @@ const CALLED_TEXT =
 const CALLED_TEXT_AFTER =
   /^[^.?!\n]{0,12}\b(?:sermon|is (?:our|my|the)) text\b/i;
 const ANNOUNCED =
-  /\b(?:turn(?:ing)?|open|bibles?|read(?:ings?)?|lessons?|gospel|word of (?:the Lord|God)|today|tonight|this (?:morning|evening))\b[^.?!\n]*$/i;
+  /\b(?:turn(?:ing)?|open|bibles?|read(?:ings?)?|lessons?|gospel|word of (?:the Lord|God)|today|tonight|this (?:morning|evening)|look(?:ing)? at|study|focus|we(?:['’]re| are|['’]ll be|['’]re go(?:nna|ing to) be) in)\b[^.?!\n]*$/i;
 const ENDS_QUOTATION = /(?:^|\n|["”*_] ?|[-–—]) *(?:> *)?[([]?(?:St\.? )?$/;
 const LOOKS_BACK = /\b(?:last|next) (?:week|sunday|time)\b[^.?!\n]*$/i;
 const VERSES =
@@ -75,7 +76,10 @@ function sourceOf(mention, body, isFirst) {
   if (isOpening && ENDS_QUOTATION.test(lead)) {
     return 'underQuotation';
   }
-  if (mention.start < LATEST_ANNOUNCEMENT && ANNOUNCED.test(lead)) {
+  if (mention.start > LATEST_ANNOUNCEMENT) {
+    return 'mention';
+  }
+  if (ANNOUNCED.test(lead)) {
     return 'announced';
   }
   return isFirst ? 'firstMention' : 'mention';
@@ -158,12 +162,20 @@ function weighPassages(named, found, body) {
  * label that another strong clue gives. `isTextUnnamed` says that the main one is
  * only a passing mention. `unreadText` is a named text that is no passage.
  */
-export function chooseReferences({passages, unreadText}, body, notes) {
+export function chooseReferences({passages, summary, unreadText}, body, notes) {
   const found = citedIn(body);
-  const ranked = weighPassages(passages, found, body);
+  const inSummary = citedIn(summary)
+    .slice(0, 1)
+    .map((value) => ({source: 'summary', value}));
+  const ranked = weighPassages([...passages, ...inSummary], found, body);
   const [best] = ranked;
-  const isInProse = found.includes(best?.value);
-  const main = isInProse ? narrowed(best.value, found, body) : best?.value;
+  const inProse = found.find(
+    (one) =>
+      one === best?.value ||
+      (/summary|chapterInName/.test(best?.source) &&
+        referenceKey(one) === referenceKey(best.value)),
+  );
+  const main = inProse ? narrowed(inProse, found, body) : best?.value;
   const named = byWeight('passage', passages)
     .filter(({source}) => source !== 'chapterInName')
     .map(({value}) => value);
@@ -176,7 +188,7 @@ export function chooseReferences({passages, unreadText}, body, notes) {
       ...(main ? [main] : []),
       ...[...named, ...found].filter(({label}) => label === main?.label),
       ...named,
-      ...found.filter((one) => one !== best?.value),
+      ...found.filter((one) => one !== inProse),
       ...citedIn(notes),
     ],
   );

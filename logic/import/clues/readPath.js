@@ -60,7 +60,7 @@ function asWords(name) {
   const isRunTogether = !name.includes(' ');
   const isCamel = isRunTogether && /\p{Ll}\p{Lu}/u.test(name);
   const words = name
-    .replace(/(\d)_(?=\d{1,3}(?!\d))/g, '$1:')
+    .replace(/(\d)(?:_| -)(?=\d{1,3}(?!\d))/g, '$1:')
     .replace(/(?<=\p{L}[ -]\d{1,3})-(?=\d{1,3}-\d{1,3}(?![\d-]))/gu, ':')
     .replace(/__+/g, ' – ')
     .replace(/_/g, ' ')
@@ -113,8 +113,11 @@ export function readPath(path, facts) {
         ? null
         : readName(folder, folders.slice(at + 1)),
     );
-  if (own?.found) {
-    addDate(facts, 'folder', own.found);
+  // "Room at the Table/transcript.md": the folder holds one sermon, and names it.
+  const isOneSermon = own?.found || kindOf(file.words) === 'filler';
+  const folderDate = own?.found ?? (isOneSermon && parent?.found);
+  if (folderDate) {
+    addDate(facts, 'folder', folderDate);
   }
   const isNamed = (folder) =>
     folder &&
@@ -122,8 +125,6 @@ export function readPath(path, facts) {
     !ANY_COLLECTION.test(folder.words) &&
     !monthOfFolder(folder.words) &&
     !['filler', 'churchDay'].includes(kindOf(folder.words));
-  // "Room at the Table/transcript.md": the folder holds one sermon, and names it.
-  const isOneSermon = own?.found || kindOf(file.words) === 'filler';
   if (isOneSermon && isNamed(own) && own.split.title) {
     addTitle(facts, 'folder', own.words, own.split);
   }

@@ -45,10 +45,11 @@ const WEIGHTS = {
     inTitle: 59,
     underQuotation: 58,
     reading: 55,
+    summary: 52,
     announced: 50,
     pageHeader: 45,
     firstMention: 35,
-    chapterInName: 20,
+    chapterInName: 34,
     mention: 10,
   },
 };

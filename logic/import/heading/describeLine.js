@@ -64,8 +64,7 @@ function dateSourceOf(line, neighbours) {
       Math.abs(yearOf(findDate(text)) - yearOf(found)) > SHORTEST_LIFE_YEARS,
   );
   const isInSentence =
-    line.isProse ||
-    (PROSE_WORD.test(rest) && !(line.split.title && hasKind(line, 'date')));
+    line.isProse || (PROSE_WORD.test(rest) && !hasKind(line, 'date'));
   if (isLifetime || isInSentence || LIFE_EVENT.test(rest)) {
     return null;
   }

@@ -63,8 +63,12 @@ export function addParts(facts, {parts}, source, dateSource = source) {
 /** Records `text` as a clue to the title, and returns the clue. Pasted text is taken as it stands. */
 export function addTitle(facts, source, text, split = splitLine(text)) {
   const isReal = facts.isPasted || split.title;
-  const kind = split.parts.find((part) => part.kind in LAST_RESORTS)?.kind;
-  const value = (!facts.isPasted && split.title) || text.replace(/\s+/g, ' ');
+  const day = split.parts.find(({kind}) => kind === 'churchDay');
+  const {kind} =
+    day ?? split.parts.find((one) => one.kind in LAST_RESORTS) ?? {};
+  const value =
+    (!facts.isPasted && (split.title || day?.text)) ||
+    text.replace(/\s+/g, ' ');
   const clue = {
     source: isReal ? source : (LAST_RESORTS[kind] ?? 'filler'),
     value: isLongerThan(value, LIMITS.title) ? shortTitle(value) : value,

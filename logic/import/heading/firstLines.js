@@ -4,7 +4,7 @@ import {plainLine} from './plainLine.js';
 
 const MOST_LINES = 30;
 const DECORATION = /^[-=_*~#+%—–•\u200B|: ]+$/;
-const PICTURE_OR_COMMENT = /^(?:!\[.*[)\]]|<!--.*-->)$/;
+const PICTURE = /^!\[.*[)\]]$/;
 const LABELLED =
   /^(?:[-*•] )?(\p{L}[\p{L} ()_]{0,30})(?:::?|：|\t| [-–—] )(.*)$/u;
 // "Series: Elijah    Date: 6 April 2014", with a tab, a bar or a wide gap between.
@@ -53,7 +53,7 @@ function readPart({raw, start, end, next}, previous, isMarkdown) {
     plain,
     label,
     isDecoration,
-    hasWords: !isDecoration && !PICTURE_OR_COMMENT.test(raw),
+    hasWords: !isDecoration && !PICTURE.test(raw),
     followsClosely: start === previous?.next,
     field: label && fieldNamed(label),
     value: value?.trim(),

@@ -135,6 +135,14 @@ function isOnlyHeading(line, {title, date}) {
   if (line.dateSource === 'preached') {
     return !/[.!?] \p{Lu}\p{Ll}+ \p{Ll}/u.test(line.plain);
   }
+  if (
+    hasKind(line, 'site') ||
+    (hasKind(line, 'date') &&
+      hasKind(line, 'person', 'church') &&
+      !line.isProse)
+  ) {
+    return true;
+  }
   if (hasKind(line, 'date')) {
     // A date in words that was not chosen may open a story.
     const {found} = line;

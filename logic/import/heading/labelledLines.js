@@ -47,7 +47,10 @@ function suits(field, value) {
 // The words of "Text: John 3:16 “For God so loved…”" are read out.
 function quotesItsText({field, value}) {
   const [last] = field === 'text' ? findReferences(value).slice(-1) : [];
-  return last && /\p{L}+\W+\p{L}+\W+\p{L}/u.test(value.slice(last.end));
+  return (
+    last &&
+    /\p{L}+\W+\p{L}+\W+\p{L}/u.test(value.slice(last.end).replace(/\(.*\)/, ''))
+  );
 }
 
 /** Reads a labelled line, whose value may be the line below it. False if it is none. */

@@ -5,13 +5,13 @@ const whole = (pattern, flags = 'iu') => new RegExp(`^(?:${pattern})$`, flags);
 const FILLER =
   anyOf(`sermons? homil(?:y|ies) messages? reflection notes? outline
   manuscript transcript(?:ion)? text recording audio video draft final copy untitled
-  document doc file index scan img metadata sunday predigt preek prédication sermón sermão homil[ií]a homélie`);
+  document doc file index scan img metadata sunday \\w*predigt preek prédication sermón sermão homil[ií]a homélie`);
 const BESIDE_FILLER = anyOf(`an? the my for of on from and new revised edited
   formatted raw full microsoft morning evening worship service am pm no v version vom am del? du para`);
 const SECTION = anyOf(`intro(?:duction)? opening(?:\\sprayer)? welcome
   scriptures?(?:\\sreadings?)? (?:bible\\s)?readings? announcements
-  (?:\\w+\\s)?(?:summary|overview|context) context\\sand\\s\\w+ background speakers? contents (?:big|main)\\s(?:idea|point)
-  key\\spoints point(?:\\s\\w+)? illustration application conclusion question`);
+  (?:\\w+\\s)?(?:summary|overview|context) context\\sand\\s\\w+ background speakers? contents (?:big|main|key)\\s(?:idea|point|theme)s?
+  call\\sto\\sworship readings?\\sfrom\\s.* point(?:\\s\\w+)? illustration application conclusion question`);
 const GREETING =
   anyOf(`good\\s(?:morning|afternoon|evening)(?:$|[,.!]|\\s(?:church|every|all|to))
   dear(?:ly)?\\s(?:friends|beloved|brothers|sisters|people|saints|church)
@@ -32,9 +32,10 @@ const CHURCH_DAY = `(?:(?:a )?(?:sermon|homily) (?:for|on) )?(?:the )?(?:${NTH} 
 const NAME = "\\p{Lu}[\\p{L}.'’-]*";
 const OFFICES = `Rev Revd Reverend Fr Dr Mr Mrs Ms Pastor Bishop Canon Deacon Elder Pfarrer Pasteur Pr`;
 const OFFICE = `${anyOf(`${OFFICES} ${OFFICES.toUpperCase()}`)}\\.?`;
-const BY =
-  '(?:(?:A )?(?:[Ss]ermon|[Hh]omily) )?(?:[Pp]reached |[Dd]elivered )?by';
-const PERSON = `(?:(?:${BY}|By) )?(?:(?:[Tt]he |THE )?(?:Very |Rt\\.? |Right )?(?:${OFFICE} ){1,3}|(?:\\p{Lu}\\. ){1,3})${NAME}(?: ${NAME}){0,3}(?:, [\\p{L}. ]{2,30})?|${BY} ${NAME}(?: ${NAME}){1,3}`;
+// Whatever follows "A sermon by" or "Sermon preached at" says who, where and when.
+const CREDIT = `\\(?(?:An? |This )?${anyOf('[Ss]ermon [Hh]omily [Mm]essage [Ss]ervice [Tt]alk [Aa]ddress')} (?:(?:was )?(?:first )?${anyOf('[Pp]reached [Dd]elivered [Gg]iven')} |[Bb]y (?:the Rev|(?!Faith)\\p{Lu})).*`;
+const BY = '(?:[Pp]reached |[Dd]elivered )?by';
+const PERSON = `${CREDIT}|Speaker \\d+|(?:(?:${BY}|By) )?(?:(?:[Tt]he |THE )?(?:Very |Rt\\.? |Right )?(?:${OFFICE} ){1,3}|(?:\\p{Lu}\\. ){1,3})${NAME}(?: ${NAME}){0,3}(?:, [\\p{L}. ]{2,30})?|${BY} ${NAME} ${NAME}.*`;
 
 const DENOMINATION = anyOf(`baptist methodist presbyterian lutheran anglican
   episcopal catholic orthodox reformed evangelical congregational pentecostal
@@ -55,7 +56,9 @@ const CHURCH = `(?:${anyOf('(?:a\\s)?(?:sermon\\s)?(?:preached|recorded|given|de
 
 const CHURCH_NAME = whole(CHURCH);
 const CONTACT =
-  /https?:\/\/|www\.|\w@\w|\d{3}[-. )]{1,2}\d{3}[-. ]\d{4}|^\d+ (?:[\p{L}.]+ ){1,3}(?:st|street|ave|avenue|rd|road|drive|blvd|lane)\b\.?(?:,|$)|, [A-Z]{2} \d{5}|^©|^(?:home ?[/›»>]|← |skip to )/iu;
+  /https?:\/\/|www\.|\w@\w|\d{3}[-. )]{1,2}\d{3}[-. ]\d{4}|^\d+ (?:[\p{L}.]+ ){1,3}(?:st|street|ave|avenue|rd|road|drive|blvd|lane)\b\.?(?:,|$)|, [A-Z]{2} \d{5}|^©/iu;
+const SITE_WORDS =
+  /^(?:home ?[/›»>]|← |skip to |(?:\w+ )?menu$|<!--|\W?(?:mp3|original pdf)\b|(?:watch|listen to|download) (?:the|this) (?:\w+ )?(?:sermon|audio|video|recording))/i;
 
 /** `{church, town}` if `text` reads as a church's name, such as "Hill Chapel, Leeds". */
 export function churchIn(text) {
@@ -92,12 +95,20 @@ const KINDS = Object.entries({
   church: {test: churchIn},
   person: whole(PERSON, 'u'),
   contact: CONTACT,
+  site: SITE_WORDS,
   translation: whole(
     '\\(?(?:[NT]?KJV|N?RSV(?:ue)?|ESV|T?NIV|NLT|NASB|H?CSB|CEB|NABRE)\\d{0,4}\\)?',
     '',
   ),
 });
 const LONGEST_PART = 120;
+
+const WHEN = whole(
+  `(?:year|cycle) [abc]|(?:19|20)\\d\\d|(?:\\d\\d?[:.]\\d\\d ?)?(?:[ap]m)?|(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?\\.?(?: [ap]m)?`,
+);
+
+/** Whether these words, when beside others, only say when: "Year A", "2020", "Wed". */
+export const saysWhen = (text) => WHEN.test(text);
 
 /** What a piece of a heading is: one of KINDS, or else 'words', which may be a title. */
 export function kindOf(text) {

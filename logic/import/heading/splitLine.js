@@ -1,13 +1,13 @@
 import {findReadings} from '../../scripture/index.js';
 import {findDate} from '../dates.js';
-import {kindOf} from './partKinds.js';
+import {kindOf, saysWhen} from './partKinds.js';
 
 const PIECE = /(?:(?! [-–—~]+ )[^\t|·•])+/g;
 const AFTER_COMMA = /,(?= (\p{Lu}[^|]*))/gu;
 const LOOSE_START = /^[\s\-–—~:,;.)\]/]+/;
 const LOOSE_END = /[\s\-–—~:,;([/]+$/;
 const LEADS_ON =
-  /\b(?:of|in|on|at|from|to|for|and|with|the|an?|about|beyond|through|since|after|(?!morn|even|thanksgiv)[a-z]+ing) $/i;
+  /(?:^|[\s(])(?:of|in|on|at|from|to|for|and|with|the|an?|about|beyond|through|since|after|(?!morn|even|thanksgiv)[a-z]+ing) $/i;
 const GOES_ON = /^(?:,? \p{Ll}|['’]s)/u;
 // A typed page often has the day beside its title: "KEEPING IN TOUCH   Ash Wed."
 const CAPITALS_FIRST =
@@ -19,7 +19,10 @@ function standsApart({start, end, reference}, text, isFileName) {
   const [before, after] = [text.slice(0, start), text.slice(end)];
   const touching = [/\p{L} $/u.test(before), /^ \p{L}/u.test(after)];
   const isChapter = reference && !reference.verse_start;
-  if (!/\p{L}/u.test(after) && kindOf(before.trim()) === 'filler') {
+  if (
+    before.endsWith(' (') ||
+    (!/\p{L}/u.test(after) && kindOf(before.trim()) === 'filler')
+  ) {
     return true;
   }
   return (
@@ -77,8 +80,13 @@ export function splitLine(text, {isFileName, found = findDate(text)} = {}) {
     const isLast = index + piece.length === text.length;
     const words = (isLast ? from : from.replace(LOOSE_END, '')).trim();
     const start = index + piece.indexOf(words);
+    const isWhen = words !== text && saysWhen(words);
     return /[\p{L}\p{N}\p{So}]/u.test(words)
-      ? {kind: kindOf(words), start, end: start + words.length}
+      ? {
+          kind: isWhen ? 'when' : kindOf(words),
+          start,
+          end: start + words.length,
+        }
       : [];
   });
   const parts = [...apart, ...pieces]
