@@ -160,6 +160,10 @@ export function findDateUnderFolders(name, folders) {
   return found && {...found, written, index};
 }
 
+/** Whether `text` is only a day and its month, as "6 April" is. */
+export const isDayAndMonth = (text) =>
+  /\p{L}/u.test(text) && DAY_AND_MONTH.exec(text)?.[0] === text;
+
 /** Whether `text` says nothing besides the date that was found in it. */
 export const isOnlyDate = (text, {written}) =>
   !/[\p{L}\p{N}]/u.test(text.replace(written, ''));

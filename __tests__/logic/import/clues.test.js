@@ -24,6 +24,11 @@ describe("a file's title", () => {
     'Good morning, church!',
     'SERMON NOTES',
     'Third Sunday in Lent',
+    'Lent 3 – Year C – 2019',
+    'Speaker 1',
+    'A sermon by Ann Lee of Hill Chapel',
+    'Main menu',
+    'Call to Worship',
   ])('is found below %j', (above) => {
     const text = `${above}\nThe Lost Coin\n\n${PROSE}`;
     expect(read(text, 'week twelve.txt').title).toBe('The Lost Coin');
@@ -37,6 +42,9 @@ describe("a file's title", () => {
     'The Lost Coin, March 9, 2025',
     'The Lost Coin, Hill Chapel',
     '“The Lost Coin” – Rev. Jane Smith',
+    'Sermon Notes - 9 March - The Lost Coin',
+    'Wed – The Lost Coin – 2025',
+    'The Lost Coin (Luke 15 and Luke 19)',
   ])('is cut from %j', (line) => {
     expect(read(`${line}\n\n${PROSE}`)).toMatchObject({
       title: 'The Lost Coin',
@@ -49,6 +57,9 @@ describe("a file's title", () => {
     'Psalm 23 Revisited',
     'Remembering 6 June 1944',
     'By Faith Alone',
+    'Sermon by the Sea',
+    'Learning to Live Out Romans 12',
+    'Friday',
     'The Praying Church',
     'Love - The Mark of the Church',
     'Elijah - Part 2',
@@ -71,6 +82,20 @@ describe("a file's title", () => {
       title: 'The Lost Coin',
       manuscript: `Good morning.\n\n${PROSE}`,
     });
+  });
+
+  test.each([
+    ['The Coin That Rolled Away Luke 15', 'The Coin That Rolled Away'],
+    ['Luz de la mañana Juan 1:1-5', 'Luz de la mañana'],
+    ['Lent 3 – 2019 – year C', 'Lent 3'],
+  ])('of %j is %j', (line, title) => {
+    expect(read(`${line}\n\n${PROSE}`, 'sermon.txt').title).toBe(title);
+  });
+
+  test("is not a word for the kind of talk, left over from the file's name", () => {
+    expect(read(PROSE, 'Ruth 2 Devotional.txt').title).toBe(
+      'Ruth 2 Devotional',
+    );
   });
 
   test('a Title style wins, and the first line is offered', () => {
@@ -168,8 +193,14 @@ describe("a file's date", () => {
     '2023/Lamps March 19.txt',
     '2023/23-03-19.txt',
     '19 de marzo de 2023.txt',
+    '2023/03/19/lamps/index.txt',
   ])('comes from %j', (name) => {
     expect(read('Lamps', name).date).toBe('2023-03-19');
+  });
+
+  test('comes from a line that has no title', () => {
+    const text = `Predigt vom 19.03.2023 - Lukas 15,8-10\n\n${PROSE}`;
+    expect(read(text).date).toBe('2023-03-19');
   });
 
   test("is not a book's number", () => {
@@ -205,6 +236,9 @@ test.each([
   ['Open Exodus 13. Today we are in verses 17 to 22.', 'Exodus 13:17-22'],
   ['Turn to Mark 2. Now Mark 2, beginning at verse 13.', 'Mark 2:13'],
   ['| Text | John 6:1-14 |\n\nSee Mark 1:1.', 'John 6:1-14'],
+  ['Turn to Mark chapter number two, verse number 13.', 'Mark 2:13'],
+  ['Find Mark 2. It is on page 9, verses one to twelve.', 'Mark 2:1-12'],
+  ['Joy fills Psalm 16:11. Now begins our study of Ruth 1.', 'Ruth 1'],
   ['Find Mark 2. Now hear Mark 2:1-12.', 'Mark 2:1-12'],
   ['Our text is Psalm 23. Psalm 23:4 is its heart.', 'Psalm 23'],
   ['Last week we read Mark 1:1-8. Turn now to Luke 3:1-6.', 'Luke 3:1-6'],
@@ -216,6 +250,19 @@ test.each([
   ],
 ])('the main passage of %j is %s', (text, label) => {
   expect(mainOf(read(`# Lamps\n\n${text}`, 'a.md'))).toBe(label);
+});
+
+test.each([
+  ['Lamps (Luke 15 -8-10).txt', PROSE, 'Luke 15:8-10'],
+  ['Luke 15.txt', 'Like Ezekiel 34:11, so Luke 15:8-10.', 'Luke 15:8-10'],
+  [
+    'a.md',
+    '---\ndescription: On Ruth 2\n---\nSheaves\n\nAs in Psalm 23:1.',
+    'Ruth 2',
+  ],
+  ['a.txt', 'Lamps\nToday’s Text: Ruth 2:1\nSee Mark 1:1.', 'Ruth 2:1'],
+])('the main passage of the file %j, %j, is %s', (name, text, label) => {
+  expect(mainOf(read(text, name))).toBe(label);
 });
 
 test('of readings under any name, the Gospel is the main passage', () => {
@@ -239,6 +286,28 @@ describe('the manuscript holds only what is preached', () => {
       manuscript: 'Enter **now**. <pause> 1 < 2',
       notes: 'check this quote',
     });
+  });
+
+  test.each([
+    'Guest speaker: Ann Lee',
+    'Main text: Luke 15:8-10 (New Living Translation)',
+    '(Sermon preached at a retreat in the hills.)',
+    'Posted on 6 April 2014 by Ann Lee',
+    'Listen to this sermon · 24 minutes',
+    '<!-- print on both sides -->',
+  ])('%j goes to the notes', (line) => {
+    expect(read(`Coin\n\n${line}\n\n${PROSE}`)).toMatchObject({
+      manuscript: PROSE,
+      notes: line,
+    });
+  });
+
+  test.each([
+    'Listen to the greatest sermon ever preached.',
+    'This message was given by Gabriel.',
+  ])('%j stays', (line) => {
+    const manuscript = `${line}\n\n${PROSE}`;
+    expect(read(`Coin\n\n${manuscript}`).manuscript).toBe(manuscript);
   });
 
   test('a closing Notes section goes to the notes, with its references linked', () => {

@@ -3,8 +3,6 @@ import {
   addReferences,
   bookByCode,
   findReadings,
-  parseReferences,
-  referenceKey,
   referencesOverlap,
 } from '../../scripture/index.js';
 import {byWeight, rank, rivalOf} from './weigh.js';
@@ -27,9 +25,9 @@ const ANNOUNCED =
   /\b(?:turn(?:ing)?|open|bibles?|read(?:ings?)?|lessons?|gospel|word of (?:the Lord|God)|today|tonight|this (?:morning|evening)|look(?:ing)? at|study|focus|we(?:['’]re| are|['’]ll be|['’]re go(?:nna|ing to) be) in)\b[^.?!\n]*$/i;
 const ENDS_QUOTATION = /(?:^|\n|["”*_] ?|[-–—]) *(?:> *)?[([]?(?:St\.? )?$/;
 const LOOKS_BACK = /\b(?:last|next) (?:week|sunday|time)\b[^.?!\n]*$/i;
-const VERSES =
-  /\b(?:verses|vv\.?) (\d{1,3}) ?(?:[-–]|to|through|thru|and) ?(?:verse )?(\d{1,3})\b|\b(?:begin|start|pick)[a-z ]{0,12} (?:at|in|with|from) verse (\d{1,3})\b/i;
-const STARTS_READING = /begin|start|from/i;
+const VERSE_WORD = /\b(?:verses?|vv\.?) /gi;
+const STARTS_READING =
+  /\b(?:begin|start|pick)[a-z ]{0,12} (?:at|in|with|from) /i;
 const ADDRESS_BEFORE = /(?:\/\/|\]\(|www\.)\S*$/;
 const ADDRESS_AFTER = /^\S*\.(?:jpe?g|png|gif|webp|svg|mp[34]|pdf|html?)\b/i;
 
@@ -85,16 +83,22 @@ function sourceOf(mention, body, isFirst) {
   return isFirst ? 'firstMention' : 'mention';
 }
 
-/** The verses that the words just after a bare chapter's mention name, if any. */
+// One verse is more often quoted from the text than the text itself.
+const isRead = (verses, words) =>
+  verses?.verse_start && (verses.verse_end || STARTS_READING.test(words));
+
+/** The verses that the words just after a bare chapter's mention name. */
 function versesAfter(mention, next, body) {
   const reach = Math.min(
     NARROWING_REACH,
     (next?.start ?? Infinity) - mention.end,
   );
-  const [, from, to, start] = VERSES.exec(after(body, mention, reach)) ?? [];
-  const {name} = bookByCode(mention.book_code);
-  const verses = start ?? (from && `${from}-${to}`);
-  return verses && parseReferences(`${name} ${mention.chapter}:${verses}`)[0];
+  const text = after(body, mention, reach);
+  const chapter = `${bookByCode(mention.book_code).name} ${mention.chapter}`;
+  return [...text.matchAll(VERSE_WORD)].flatMap(({index}) => {
+    const [verses] = findReadings(`${chapter}, ${text.substr(index, 60)}`);
+    return isRead(verses, before(text, {start: index}, 25)) ? verses : [];
+  });
 }
 
 /** "Open Exodus 13. We are in verses 17 to 22" is Exodus 13:17-22. */
@@ -106,25 +110,19 @@ function narrowed(chapter, found, body) {
   if (chapter.verse_start || chapter.chapter_end || isOwnLine) {
     return chapter;
   }
-  const verses = found
-    .slice(0, MENTIONS_WEIGHED)
-    .map((mention, index) => {
-      if (
-        !inOneChapter(mention, chapter) ||
-        mention.start > chapter.start + LATEST_ANNOUNCEMENT
-      ) {
-        return null;
-      }
-      if (!mention.verse_start) {
-        return versesAfter(mention, found[index + 1], body);
-      }
-      // One verse is more often quoted from the text than the text itself.
-      const isText =
-        mention.verse_end ||
-        STARTS_READING.test(body.slice(mention.start, mention.end));
-      return isText && mention;
-    })
-    .filter((one) => one?.book_code);
+  const verses = found.slice(0, MENTIONS_WEIGHED).flatMap((mention, index) => {
+    if (
+      !inOneChapter(mention, chapter) ||
+      mention.start > chapter.start + LATEST_ANNOUNCEMENT
+    ) {
+      return [];
+    }
+    if (!mention.verse_start) {
+      return versesAfter(mention, found[index + 1], body);
+    }
+    const words = body.slice(Math.max(0, mention.start - 25), mention.end);
+    return isRead(mention, words) ? mention : [];
+  });
   return verses.find(({verse_end}) => verse_end) ?? verses[0] ?? chapter;
 }
 
@@ -169,13 +167,17 @@ export function chooseReferences({passages, summary, unreadText}, body, notes) {
     .map((value) => ({source: 'summary', value}));
   const ranked = weighPassages([...passages, ...inSummary], found, body);
   const [best] = ranked;
-  const inProse = found.find(
-    (one) =>
-      one === best?.value ||
-      (/summary|chapterInName/.test(best?.source) &&
-        referenceKey(one) === referenceKey(best.value)),
-  );
-  const main = inProse ? narrowed(inProse, found, body) : best?.value;
+  const isInProse = found.includes(best?.value);
+  // A file's name or a summary often gives only the chapter, ahead of the whole text.
+  const loose = /summary|chapterInName/.test(best?.source) && {
+    ...best.value,
+    start: 0,
+    end: 0,
+  };
+  const main =
+    isInProse || loose
+      ? narrowed(loose || best.value, found, body)
+      : best?.value;
   const named = byWeight('passage', passages)
     .filter(({source}) => source !== 'chapterInName')
     .map(({value}) => value);
@@ -188,7 +190,7 @@ export function chooseReferences({passages, summary, unreadText}, body, notes) {
       ...(main ? [main] : []),
       ...[...named, ...found].filter(({label}) => label === main?.label),
       ...named,
-      ...found.filter((one) => one !== inProse),
+      ...found.filter((one) => one !== best?.value),
       ...citedIn(notes),
     ],
   );

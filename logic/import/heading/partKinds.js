@@ -1,9 +1,11 @@
+import {isDayAndMonth} from '../dates.js';
+
 const anyOf = (words) => `(?:${words.trim().split(/\s+/).join('|')})`;
 const whole = (pattern, flags = 'iu') => new RegExp(`^(?:${pattern})$`, flags);
 
 // "Sunday Morning Sermon" and "Final draft 2" say nothing, but "Morning" may be a title.
 const FILLER =
-  anyOf(`sermons? homil(?:y|ies) messages? reflection notes? outline
+  anyOf(`sermons? homil(?:y|ies) messages? reflection devotional notes? outline
   manuscript transcript(?:ion)? text recording audio video draft final copy untitled
   document doc file index scan img metadata sunday \\w*predigt preek prédication sermón sermão homil[ií]a homélie`);
 const BESIDE_FILLER = anyOf(`an? the my for of on from and new revised edited
@@ -33,9 +35,9 @@ const NAME = "\\p{Lu}[\\p{L}.'’-]*";
 const OFFICES = `Rev Revd Reverend Fr Dr Mr Mrs Ms Pastor Bishop Canon Deacon Elder Pfarrer Pasteur Pr`;
 const OFFICE = `${anyOf(`${OFFICES} ${OFFICES.toUpperCase()}`)}\\.?`;
 // Whatever follows "A sermon by" or "Sermon preached at" says who, where and when.
-const CREDIT = `\\(?(?:An? |This )?${anyOf('[Ss]ermon [Hh]omily [Mm]essage [Ss]ervice [Tt]alk [Aa]ddress')} (?:(?:was )?(?:first )?${anyOf('[Pp]reached [Dd]elivered [Gg]iven')} |[Bb]y (?:the Rev|(?!Faith)\\p{Lu})).*`;
+const CREDIT = `\\(?(?:An? )?(?:(?:[Ss]ermon|[Hh]omily) (?:[Pp]reached|[Dd]elivered|[Gg]iven) |${anyOf('[Ss]ermon [Hh]omily [Mm]essage [Ss]ervice [Tt]alk [Aa]ddress')} [Bb]y (?:the Rev|${NAME} ${NAME})).*`;
 const BY = '(?:[Pp]reached |[Dd]elivered )?by';
-const PERSON = `${CREDIT}|Speaker \\d+|(?:(?:${BY}|By) )?(?:(?:[Tt]he |THE )?(?:Very |Rt\\.? |Right )?(?:${OFFICE} ){1,3}|(?:\\p{Lu}\\. ){1,3})${NAME}(?: ${NAME}){0,3}(?:, [\\p{L}. ]{2,30})?|${BY} ${NAME} ${NAME}.*`;
+const PERSON = `${CREDIT}|Speaker \\d+|(?:(?:${BY}|By) )?(?:(?:[Tt]he |THE )?(?:Very |Rt\\.? |Right )?(?:${OFFICE} ){1,3}|(?:\\p{Lu}\\. ){1,3})${NAME}(?: ${NAME}){0,3}(?:, [\\p{L}. ]{2,30})?|${BY} ${NAME}(?: ${NAME}){1,3}`;
 
 const DENOMINATION = anyOf(`baptist methodist presbyterian lutheran anglican
   episcopal catholic orthodox reformed evangelical congregational pentecostal
@@ -58,7 +60,7 @@ const CHURCH_NAME = whole(CHURCH);
 const CONTACT =
   /https?:\/\/|www\.|\w@\w|\d{3}[-. )]{1,2}\d{3}[-. ]\d{4}|^\d+ (?:[\p{L}.]+ ){1,3}(?:st|street|ave|avenue|rd|road|drive|blvd|lane)\b\.?(?:,|$)|, [A-Z]{2} \d{5}|^©/iu;
 const SITE_WORDS =
-  /^(?:home ?[/›»>]|← |skip to |(?:\w+ )?menu$|<!--|\W?(?:mp3|original pdf)\b|(?:watch|listen to|download) (?:the|this) (?:\w+ )?(?:sermon|audio|video|recording))/i;
+  /^(?:home ?[/›»>]|← |skip to |(?:\w+ )?menu$|<!--|\W?(?:mp3|original pdf)\b|posted (?:on|by|in) |(?:watch|listen to|download) .*\b(?:sermon|audio|recording)\b[^.?!]*$)/i;
 
 /** `{church, town}` if `text` reads as a church's name, such as "Hill Chapel, Leeds". */
 export function churchIn(text) {
@@ -107,8 +109,8 @@ const WHEN = whole(
   `(?:year|cycle) [abc]|(?:19|20)\\d\\d|(?:\\d\\d?[:.]\\d\\d ?)?(?:[ap]m)?|(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?\\.?(?: [ap]m)?`,
 );
 
-/** Whether these words, when beside others, only say when: "Year A", "2020", "Wed". */
-export const saysWhen = (text) => WHEN.test(text);
+/** Whether these words, when beside others, only say when: "Year A", "2020", "6 April". */
+export const saysWhen = (text) => WHEN.test(text) || isDayAndMonth(text);
 
 /** What a piece of a heading is: one of KINDS, or else 'words', which may be a title. */
 export function kindOf(text) {

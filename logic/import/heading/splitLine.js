@@ -7,7 +7,8 @@ const AFTER_COMMA = /,(?= (\p{Lu}[^|]*))/gu;
 const LOOSE_START = /^[\s\-–—~:,;.)\]/]+/;
 const LOOSE_END = /[\s\-–—~:,;([/]+$/;
 const LEADS_ON =
-  /(?:^|[\s(])(?:of|in|on|at|from|to|for|and|with|the|an?|about|beyond|through|since|after|(?!morn|even|thanksgiv)[a-z]+ing) $/i;
+  /(?:^|[\s(])(?:of|in|on|at|from|to|for|and|with|the|an?|about|out|beyond|through|since|after|(?!morn|even|thanksgiv)[a-z]+ing) $/i;
+const LONG_TITLE = /(?:\S+ ){4}$/;
 const GOES_ON = /^(?:,? \p{Ll}|['’]s)/u;
 // A typed page often has the day beside its title: "KEEPING IN TOUCH   Ash Wed."
 const CAPITALS_FIRST =
@@ -18,7 +19,9 @@ const QUOTED = /^["“]([^"“”]+)["”]$/;
 function standsApart({start, end, reference}, text, isFileName) {
   const [before, after] = [text.slice(0, start), text.slice(end)];
   const touching = [/\p{L} $/u.test(before), /^ \p{L}/u.test(after)];
-  const isChapter = reference && !reference.verse_start;
+  // A bare chapter is often part of a short title, but is tacked on to a long one.
+  const isChapter =
+    reference && !reference.verse_start && (after || !LONG_TITLE.test(before));
   if (
     before.endsWith(' (') ||
     (!/\p{L}/u.test(after) && kindOf(before.trim()) === 'filler')
