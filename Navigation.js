@@ -13,63 +13,65 @@ import {reportError} from './data/device/crashReports.js';
 import {useLibrary} from './data/store/LibraryContext.js';
 import {rereadStaleQueries} from './data/store/queryClient.js';
 import {t} from './logic/wording/index.js';
-import Account from './pages/Account/Account.js';
-import Churches from './pages/Churches/Churches.js';
-import ChurchHistory from './pages/ChurchHistory/ChurchHistory.js';
-import DeleteAccount from './pages/DeleteAccount/DeleteAccount.js';
-import EngagementForm from './pages/EngagementForm/EngagementForm.js';
-import Engagements from './pages/Engagements/Engagements.js';
-import Export from './pages/Export/Export.js';
-import Import from './pages/Import/Import.js';
-import Library from './pages/Library/Library.js';
-import LostAccount from './pages/LostAccount/LostAccount.js';
-import ProfilePreview from './pages/ProfilePreview/ProfilePreview.js';
-import PublicProfile from './pages/PublicProfile/PublicProfile.js';
-import Pulpit from './pages/Pulpit/Pulpit.js';
-import RecentlyDeleted from './pages/RecentlyDeleted/RecentlyDeleted.js';
-import Scripture from './pages/Scripture/Scripture.js';
-import ScriptureBook from './pages/ScriptureBook/ScriptureBook.js';
-import ScriptureChapter from './pages/ScriptureChapter/ScriptureChapter.js';
-import SermonDetail from './pages/SermonDetail/SermonDetail.js';
-import SermonEditor from './pages/SermonEditor/SermonEditor.js';
-import SermonList from './pages/SermonList/SermonList.js';
-import SermonVersions from './pages/SermonVersions/SermonVersions.js';
-import Settings from './pages/Settings/Settings.js';
-import Statistics from './pages/Statistics/Statistics.js';
-import Tidy from './pages/Tidy/Tidy.js';
-import RefusedChanges from './pages/RefusedChanges/RefusedChanges.js';
 import {navigationTheme} from './styles/theme.js';
 
+// A page's code runs when the page is first opened, so that launch does not wait for it.
 const TABS = [
-  {name: 'Library', page: Library, icon: 'bookshelf'},
-  {name: 'Engagements', page: Engagements, icon: 'calendar-month'},
-  {name: 'Scripture', page: Scripture, icon: 'book-cross'},
-  {name: 'Statistics', page: Statistics, icon: 'chart-bar'},
-  {name: 'Settings', page: Settings, icon: 'cog'},
+  {
+    name: 'Library',
+    load: () => require('./pages/Library/Library.js'),
+    icon: 'bookshelf',
+  },
+  {
+    name: 'Engagements',
+    load: () => require('./pages/Engagements/Engagements.js'),
+    icon: 'calendar-month',
+  },
+  {
+    name: 'Scripture',
+    load: () => require('./pages/Scripture/Scripture.js'),
+    icon: 'book-cross',
+  },
+  {
+    name: 'Statistics',
+    load: () => require('./pages/Statistics/Statistics.js'),
+    icon: 'chart-bar',
+  },
+  {
+    name: 'Settings',
+    load: () => require('./pages/Settings/Settings.js'),
+    icon: 'cog',
+  },
 ];
 
 // These open inside whichever tab asks, so that Back leads where the user came from.
 const PAGES_IN_TABS = {
-  SermonDetail,
-  SermonList,
-  SermonVersions,
-  ScriptureBook,
-  ScriptureChapter,
-  Churches,
-  ChurchHistory,
-  Tidy,
-  RecentlyDeleted,
-  RefusedChanges,
-  Export,
-  PublicProfile,
-  ProfilePreview,
-  Account,
-  LostAccount,
-  DeleteAccount,
+  SermonDetail: () => require('./pages/SermonDetail/SermonDetail.js'),
+  SermonList: () => require('./pages/SermonList/SermonList.js'),
+  SermonVersions: () => require('./pages/SermonVersions/SermonVersions.js'),
+  ScriptureBook: () => require('./pages/ScriptureBook/ScriptureBook.js'),
+  ScriptureChapter: () =>
+    require('./pages/ScriptureChapter/ScriptureChapter.js'),
+  Churches: () => require('./pages/Churches/Churches.js'),
+  ChurchHistory: () => require('./pages/ChurchHistory/ChurchHistory.js'),
+  Tidy: () => require('./pages/Tidy/Tidy.js'),
+  RecentlyDeleted: () => require('./pages/RecentlyDeleted/RecentlyDeleted.js'),
+  RefusedChanges: () => require('./pages/RefusedChanges/RefusedChanges.js'),
+  Export: () => require('./pages/Export/Export.js'),
+  PublicProfile: () => require('./pages/PublicProfile/PublicProfile.js'),
+  ProfilePreview: () => require('./pages/ProfilePreview/ProfilePreview.js'),
+  Account: () => require('./pages/Account/Account.js'),
+  LostAccount: () => require('./pages/LostAccount/LostAccount.js'),
+  DeleteAccount: () => require('./pages/DeleteAccount/DeleteAccount.js'),
 };
 
 // These cover the tab bar, so that a stray thumb cannot leave them.
-const PAGES_OVER_TABS = {SermonEditor, Pulpit, EngagementForm, Import};
+const PAGES_OVER_TABS = {
+  SermonEditor: () => require('./pages/SermonEditor/SermonEditor.js'),
+  Pulpit: () => require('./pages/Pulpit/Pulpit.js'),
+  EngagementForm: () => require('./pages/EngagementForm/EngagementForm.js'),
+  Import: () => require('./pages/Import/Import.js'),
+};
 
 const PAGE_NAMES = {
   tabs: TABS.map(({name}) => name),
@@ -102,17 +104,22 @@ const renderTabBar = (props) => <TabBar {...props} />;
 const IDS = {SermonEditor: ({params}) => params?.draftId ?? params?.sermonId};
 
 const screensOf = (pages) =>
-  Object.entries(pages).map(([name, page]) => (
-    <Stack.Screen key={name} name={name} component={page} getId={IDS[name]} />
+  Object.entries(pages).map(([name, load]) => (
+    <Stack.Screen
+      key={name}
+      name={name}
+      getComponent={() => load().default}
+      getId={IDS[name]}
+    />
   ));
 
 function TabStack(props) {
-  const {name, page} = TABS.find(
+  const {name, load} = TABS.find(
     (tab) => `${tab.name}Tab` === props.route.name,
   );
   return (
     <Stack.Navigator {...stackProps}>
-      {screensOf({[name]: page, ...PAGES_IN_TABS})}
+      {screensOf({[name]: load, ...PAGES_IN_TABS})}
     </Stack.Navigator>
   );
 }
@@ -149,8 +156,9 @@ export default function Navigation() {
       onStateChange={() => rereadStaleQueries(queryClient)}
     >
       <Stack.Navigator {...stackProps}>
+        <Stack.Screen name="Tabs" component={Tabs} />
         {/* Study help opens a sermon, and what that leads to, over the Editor. */}
-        {screensOf({Tabs, ...PAGES_OVER_TABS, ...PAGES_IN_TABS})}
+        {screensOf({...PAGES_OVER_TABS, ...PAGES_IN_TABS})}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -11,7 +11,7 @@ const reasonOf = ({isOnline, problem}) =>
 
 /**
  * Puts the sync state into words: `{state, title, detail, progress, lastSynced,
- * rejected, hasPulled, isStalled}`, where `state` is 'syncing', 'synced' or 'unsynced'.
+ * rejected, isStalled}`, where `state` is 'syncing', 'synced' or 'unsynced'.
  */
 export function describeSync(sync, uses24HourClock) {
   const {
@@ -36,7 +36,6 @@ export function describeSync(sync, uses24HourClock) {
     progress,
     lastSynced,
     rejected,
-    hasPulled: Boolean(lastSyncedAt),
     isStalled: sync.problem?.code === 'timed_out',
   });
 

@@ -51,7 +51,7 @@ export default function EngagementList(props) {
           stickySectionHeadersEnabled={false}
           keyboardShouldPersistTaps="handled"
           onScrollBeginDrag={Keyboard.dismiss}
-          windowSize={7}
+          windowSize={5}
           onEndReached={query.loadMore}
           onEndReachedThreshold={1.5}
           contentContainerStyle={styles.content}

@@ -54,6 +54,8 @@ export default function SermonResults(props) {
             data={rows}
             keyExtractor={search.isSearch ? keyByPlace : keyById}
             renderItem={renderItem}
+            // Or a phone redraws each row's cell whenever the header changes.
+            strictMode
             onEndReached={search.loadMore}
             // A search's first page is short, and must not bring a second at each keystroke.
             onEndReachedThreshold={search.isSearch ? 0.2 : 1.5}

@@ -46,11 +46,7 @@ const Tab = memo((props) => {
       <View style={[styles.pill, isCurrent && styles.currentPill]}>
         <Icon name={icon} color={color} size={24} />
       </View>
-      <Text
-        allowFontScaling={false}
-        numberOfLines={1}
-        style={[styles.label, {color}]}
-      >
+      <Text allowFontScaling={false} numberOfLines={1} style={styles.label}>
         {title}
       </Text>
     </Touchable>
@@ -100,5 +96,5 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
   },
   currentPill: {backgroundColor: palette.mist},
-  label: {fontSize: 12, fontWeight: '500'},
+  label: {color: palette.ink, fontSize: 12, fontWeight: '500'},
 });

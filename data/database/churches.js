@@ -95,8 +95,8 @@ export async function listChurchVisits(db) {
   });
 }
 
-/** Marks as `is_at_home` the engagements at a church where nearly all the latest ones are. */
-export async function markHomeChurch(db, engagements) {
+/** Gives a function that marks an engagement `is_at_home` at a church where nearly all the latest ones are. */
+export async function readHomeMarker(db) {
   const latest = await db.all(
     sql`SELECT church, location FROM engagements WHERE deleted_at IS NULL
      ORDER BY starts_at DESC LIMIT ${LATEST_TO_GO_BY}`,
@@ -104,8 +104,8 @@ export async function markHomeChurch(db, engagements) {
   const home = groupChurches(latest).find(
     ({spellings}) => spellings.length >= SHARE_AT_HOME * latest.length,
   );
-  return engagements.map((engagement) => ({
+  return (engagement) => ({
     ...engagement,
     is_at_home: Boolean(home) && isSameChurch(home, engagement),
-  }));
+  });
 }

@@ -1,6 +1,6 @@
 import {newId} from '../../logic/contract/ids.js';
 import {nearestFirst} from '../../logic/engagements/bookings.js';
-import {findChurch, markHomeChurch, spelledAs} from './churches.js';
+import {findChurch, readHomeMarker, spelledAs} from './churches.js';
 import {addRows, deleteRows, saveRows} from './edits.js';
 import {matchingQuery} from './engagementSearch.js';
 import {hasBegun, isUpcoming, nowText} from './preached.js';
@@ -28,14 +28,16 @@ export async function selectEngagements(db, rest) {
 }
 
 /** A sermon's engagements, latest first. */
-export const listSermonEngagements = async (db, sermonId) =>
-  markHomeChurch(
-    db,
-    await selectEngagements(
+export async function listSermonEngagements(db, sermonId) {
+  const [engagements, markHome] = await Promise.all([
+    selectEngagements(
       db,
       sql`e.sermon_id = ${sermonId} ORDER BY e.starts_at DESC`,
     ),
-  );
+    readHomeMarker(db),
+  ]);
+  return engagements.map(markHome);
+}
 
 /** The occasions on any sermon or engagement, the most used first. */
 export async function listOccasions(db) {
@@ -96,11 +98,14 @@ export const listEngagements = (
     const select = (isPast, from, count) =>
       selectPeriod(reader, {isPast, filter, after: from, limit: count});
     const startsInPast = isOwed || after?.is_past;
-    const found = await select(startsInPast, after, limit + 1);
+    const [found, markHome] = await Promise.all([
+      select(startsInPast, after, limit + 1),
+      readHomeMarker(reader),
+    ]);
     if (!startsInPast && found.length <= limit) {
       found.push(...(await select(true, null, limit + 1 - found.length)));
     }
-    const rows = await markHomeChurch(reader, found.slice(0, limit));
+    const rows = found.slice(0, limit).map(markHome);
     return {rows, next: found.length > limit ? rows[limit - 1] : null};
   });
 

@@ -1,8 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useMemo, useSyncExternalStore} from 'react';
-import {useStore} from 'react-redux';
+import {useSelector, useStore} from 'react-redux';
 import {describeSync} from '../../logic/syncStatus.js';
 import {readLocale} from '../device/locale.js';
+
+/** Whether this device has ever fetched the library, so that an empty list is truly empty. */
+export const useHasPulled = () =>
+  useSelector(({sync}) => sync.lastSyncedAt !== null);
 
 /** Sync's status for display: see `describeSync`. A screen out of sight is not redrawn for it. */
 export function useSyncStatus() {

@@ -1,17 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import {useCallback, useState} from 'react';
-import {useSelector} from 'react-redux';
 import {sumOwed} from '../../data/database/engagements.js';
 import {useLibrary} from '../../data/store/LibraryContext.js';
 import {useLibraryQuery} from '../../data/store/libraryQueries.js';
+import {useHasPulled} from '../../data/store/useSyncStatus.js';
 import {useEngagementList} from '../shared/useEngagementList.js';
 
 export function useEngagements() {
   const navigation = useNavigation();
   const {syncByHand} = useLibrary();
   const syncing = useMutation({mutationFn: syncByHand});
-  const hasPulled = useSelector(({sync}) => sync.lastSyncedAt !== null);
+  const hasPulled = useHasPulled();
   const [isOwed, setIsOwed] = useState(false);
   // Null until a search is typed. After that the bar stays, whatever is found.
   const [query, setQuery] = useState(null);

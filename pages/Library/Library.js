@@ -15,7 +15,7 @@ import NoSermons from './NoSermons.js';
 import ResultsHeader, {SortPopup} from './ResultsHeader.js';
 import SelectionBar, {SelectionActions} from './SelectionBar.js';
 import SelectionPopup from './SelectionPopup.js';
-import {useLibraryTab} from './useLibraryTab.js';
+import {useLibraryTab, useSyncStatus} from './useLibraryTab.js';
 
 const LibraryActions = memo(({onTidy, onImport, onWrite}) => (
   <>
@@ -32,6 +32,11 @@ const LibraryActions = memo(({onTidy, onImport, onWrite}) => (
     <IconAction icon="plus" label={t('library.newSermon')} onPress={onWrite} />
   </>
 ));
+
+// On its own, so that each step of a sync redraws one line and not the list.
+const SyncLine = () => (
+  <SyncBanner status={useSyncStatus()} testID="library.sync" />
+);
 
 export default function Library() {
   const library = useLibraryTab();
@@ -78,7 +83,7 @@ export default function Library() {
           onOpenFilters={filters.open}
           testID="library.search"
         />
-        <SyncBanner status={library.syncStatus} testID="library.sync" />
+        <SyncLine />
       </View>
       <SermonResults
         search={search}

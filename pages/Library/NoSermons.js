@@ -5,7 +5,7 @@ import {t} from '../../logic/wording/index.js';
 /** Why the Library has no rows to show, and what to do about it. */
 export default function NoSermons(props) {
   const {library, testID} = props;
-  const {isEmpty, hasArchived, filters, syncStatus} = library;
+  const {isEmpty, hasArchived, filters, hasPulled} = library;
 
   if (!isEmpty) {
     return (
@@ -29,7 +29,7 @@ export default function NoSermons(props) {
   }
 
   // Until the account has been read, nobody knows that it is empty.
-  const whyEmpty = syncStatus.hasPulled ? 'empty' : 'notPulled';
+  const whyEmpty = hasPulled ? 'empty' : 'notPulled';
   const words = `library.${hasArchived ? 'allArchived' : whyEmpty}`;
   return (
     <EmptyState

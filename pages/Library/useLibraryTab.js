@@ -6,10 +6,12 @@ import {useLibrary} from '../../data/store/LibraryContext.js';
 import {useLibraryQuery} from '../../data/store/libraryQueries.js';
 import {useOpenSermon} from '../shared/useOpenSermon.js';
 import {useSermonSearch} from '../../data/store/useSermonSearch.js';
-import {useSyncStatus} from '../../data/store/useSyncStatus.js';
+import {useHasPulled} from '../../data/store/useSyncStatus.js';
 import {useFilters} from './useFilters.js';
 import {useLibraryNotices} from './useLibraryNotices.js';
 import {useSelection} from './useSelection.js';
+
+export {useSyncStatus} from '../../data/store/useSyncStatus.js';
 
 const ARCHIVED = {status: 'archived'};
 
@@ -31,7 +33,6 @@ function useSort() {
 export function useLibraryTab() {
   const navigation = useNavigation();
   const {syncByHand} = useLibrary();
-  const syncStatus = useSyncStatus();
   const [query, setQuery] = useState('');
   const [isPulling, setPulling] = useState(false);
   const drafts = useDrafts();
@@ -73,7 +74,7 @@ export function useLibraryTab() {
     drafts: search.isSearch ? [] : drafts,
     isEmpty,
     hasArchived: archived.data?.length > 0,
-    syncStatus,
+    hasPulled: useHasPulled(),
     notices: useLibraryNotices(),
     isPulling,
     pullToSync,

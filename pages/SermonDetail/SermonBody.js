@@ -3,6 +3,7 @@ import {FlatList, StyleSheet, View} from 'react-native';
 import ActionButton from '../../components/buttons/ActionButton.js';
 import AttachmentPanel from '../../components/cards/AttachmentPanel.js';
 import Notice from '../../components/cards/Notice.js';
+import BelowTheFold from '../../components/layout/BelowTheFold.js';
 import BodyText from '../../components/text/BodyText.js';
 import Heading from '../../components/text/Heading.js';
 import RichText from '../../components/text/RichText.js';
@@ -137,30 +138,32 @@ export default function SermonBody(props) {
               />
             )}
           </View>
-          <SermonFacts sermon={detail.sermon} open={page.open} />
-          <TextCard
-            title={t('common.fields.outline')}
-            field="outline"
-            text={outline}
-            matches={matches}
-          />
-          <TextCard
-            title={t('sermonDetail.privateNotes')}
-            field="notes"
-            text={notes}
-            matches={matches}
-          />
-          <AttachmentPanel
-            attachments={page.attachments}
-            testID="sermonDetail.attachments"
-          />
-          <RelatedRecords detail={detail} page={page} />
-          <ActionButton
-            kind="danger"
-            icon="trash-can-outline"
-            label={t('common.delete')}
-            onPress={page.deletion.ask}
-          />
+          <BelowTheFold>
+            <SermonFacts sermon={detail.sermon} open={page.open} />
+            <TextCard
+              title={t('common.fields.outline')}
+              field="outline"
+              text={outline}
+              matches={matches}
+            />
+            <TextCard
+              title={t('sermonDetail.privateNotes')}
+              field="notes"
+              text={notes}
+              matches={matches}
+            />
+            <AttachmentPanel
+              attachments={page.attachments}
+              testID="sermonDetail.attachments"
+            />
+            <RelatedRecords detail={detail} page={page} />
+            <ActionButton
+              kind="danger"
+              icon="trash-can-outline"
+              label={t('common.delete')}
+              onPress={page.deletion.ask}
+            />
+          </BelowTheFold>
         </>
       }
     />

@@ -235,7 +235,7 @@ export default function SermonEditor(props) {
     return <EditorForm key={visitId} opening={opening.data} reopen={reopen} />;
   }
   return (
-    <Page title={t('sermonDetail.title')}>
+    <Page title={t('sermonDetail.title')} scroll={false}>
       <QueryState query={opening} />
     </Page>
   );

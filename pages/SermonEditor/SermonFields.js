@@ -147,10 +147,10 @@ function SermonFields(props) {
         placeholder={t('sermonEditor.outlinePlaceholder')}
       />
       <FormField {...text('summary')} multiline />
-      {controlled('themes', LIST_RULES.themes, (field) => (
-        <ThemeField {...field} known={choices.themes} />
-      ))}
       <BelowTheFold>
+        {controlled('themes', LIST_RULES.themes, (field) => (
+          <ThemeField {...field} known={choices.themes} />
+        ))}
         {suggesting('series', choices.series)}
         {controlled('occasion', textRules('sermons', 'occasion'), (field) => (
           <OccasionField {...field} ownOccasions={choices.occasions} />
