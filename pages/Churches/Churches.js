@@ -59,6 +59,7 @@ export default function Churches() {
                 />
               </View>
             )}
+            windowSize={5}
             keyboardShouldPersistTaps="handled"
             onScrollBeginDrag={Keyboard.dismiss}
             contentContainerStyle={pageContent}

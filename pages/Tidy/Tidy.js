@@ -59,6 +59,7 @@ export default function Tidy() {
             onPress={() => tidying.open('menu', item)}
           />
         )}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={Keyboard.dismiss}
         contentContainerStyle={pageContent}

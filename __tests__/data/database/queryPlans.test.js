@@ -10,6 +10,7 @@ import {openLibrary} from '../../../data/database/openLibrary.js';
 import {readProfile} from '../../../data/database/profile.js';
 import {indexPending} from '../../../data/database/search/catchUp.js';
 import {listFilterChoices} from '../../../data/database/search/filterChoices.js';
+import {listMatchingIds} from '../../../data/database/search/findSermons.js';
 import {listUsedValues} from '../../../data/database/sermons.js';
 import {readStatistics} from '../../../data/database/statistics.js';
 import {findRelatedSermons} from '../../../data/database/studyHelp.js';
@@ -46,6 +47,7 @@ async function planOf(read) {
 
 // A sermon's row lies among its manuscript's pages, so reading every row takes seconds.
 test.each([
+  ['every match, for Select all', (db) => listMatchingIds(db, {})],
   ['the series in use', (db) => listUsedValues(db, 'series')],
   ['the locations in use', (db) => listUsedValues(db, 'default_location')],
   ['the occasions in use', listOccasions],

@@ -7,7 +7,7 @@ import {isWithin} from '../../../logic/editDistance.js';
 import {foldText} from '../../../logic/search/foldText.js';
 import {parseSearch} from '../../../logic/search/parseSearch.js';
 import {formatCount, t} from '../../../logic/wording/index.js';
-import {sql} from '../sql.js';
+import {listed, sql} from '../sql.js';
 import {catchUp, indexPending} from './catchUp.js';
 import {rankSermons} from './rankSermons.js';
 import {readRows} from './readRows.js';
@@ -78,10 +78,12 @@ export async function listMatchingIds(db, asked) {
   await indexPending(db, stepFor(search));
   return db.read(async (reader) => {
     const {numbers} = await rankSermons(reader, search);
+    // The plus makes SQLite read the index of ids, and not rows that lie among manuscripts.
     const rows = await reader.all(
-      sql`SELECT s.id FROM json_each(${JSON.stringify(numbers)}) CROSS JOIN sermons s ON number = value`,
+      sql`SELECT number, id FROM sermons WHERE +number IN ${listed(numbers)}`,
     );
-    return rows.map(({id}) => id);
+    const ids = new Map(rows.map(({number, id}) => [number, id]));
+    return numbers.filter((one) => ids.has(one)).map((one) => ids.get(one));
   });
 }
 
