@@ -16,7 +16,7 @@ const world = withBrowser();
 const LIBRARIES = {
   charts: 'yAxisExtraHeight',
   qrCodes: 'too big to be stored in a QR',
-  word: 'word/document.xml',
+  word: 'txbxContent',
 };
 
 /** The libraries in the scripts that the page has loaded. The service worker's store is not the page's. */

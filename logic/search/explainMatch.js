@@ -114,7 +114,7 @@ export function explainText(texts, term, terms) {
 
 // A section at a time, since placing a match costs the length of the text that it is in.
 const matchesIn = (texts, pattern) =>
-  Object.keys(texts).flatMap((field) =>
+  LONG_FIELDS.flatMap((field) =>
     splitSections(texts[field]).flatMap((section) =>
       findMatches(section.text, pattern).map(({start}) => ({
         field,

@@ -11,7 +11,7 @@ export function useSermonMatches(sermon, terms) {
   const {pattern, matches, first} = useMemo(
     () =>
       terms?.length && manuscript !== undefined
-        ? findInSermon({manuscript, outline, notes}, terms)
+        ? findInSermon({outline, notes, manuscript}, terms)
         : NONE,
     [outline, notes, manuscript, terms],
   );
