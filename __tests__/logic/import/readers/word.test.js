@@ -39,6 +39,11 @@ test.each([
     '\\# of \\_days\\_',
   ],
   [
+    'too many typed marks to try out',
+    wordParagraph(`2${' * 2'.repeat(41)}`),
+    `2${' \\* 2'.repeat(41)}`,
+  ],
+  [
     'a drop cap',
     wordParagraph('G', '<w:framePr w:dropCap="drop"/>') + wordParagraph('race'),
     'Grace',

@@ -123,8 +123,8 @@ function createStoryReader(file, writer) {
   }
 
   function wholeLook(own, paragraphLook) {
-    const inherited = {...paragraphLook, ...styleOf(own.style).look};
-    const look = {...inherited, ...own};
+    const inherited = Object.assign({}, paragraphLook, styleOf(own.style).look);
+    const look = Object.assign({}, inherited, own);
     for (const name of TOGGLES) {
       const inStyle = inherited[name] % 2 === 1;
       look[name] =
@@ -138,17 +138,18 @@ function createStoryReader(file, writer) {
   }
 
   function writeRun(from, to, look) {
-    for (const {0: words, index} of text
-      .slice(from, to)
-      .matchAll(CONTROL_OR_WORDS)) {
+    let next = from;
+    for (const words of text.slice(from, to).match(CONTROL_OR_WORDS) ?? []) {
+      const at = next;
+      next += words.length;
       if (words === '\x13') {
         fields.push(true);
       } else if (words === '\x14' || words === '\x15') {
         fields.splice(-1, 1, ...(words === '\x14' ? [false] : []));
       } else if (look.isDeleted || fields.includes(true)) {
         continue;
-      } else if (notes.has(from + index)) {
-        markedNotes.push([writer.markNote(), notes.get(from + index)]);
+      } else if (notes.has(at)) {
+        markedNotes.push([writer.markNote(), notes.get(at)]);
       } else if (words === '\x01') {
         writer.leaveOut('picture');
       } else if (look.symbol) {
@@ -169,11 +170,8 @@ function createStoryReader(file, writer) {
       writer.endRow();
       return;
     }
-    writer.endParagraph({
-      ...format,
-      level,
-      marker: list ? nextMarker(list, level) : '',
-    });
+    const marker = list ? nextMarker(list, level) : '';
+    writer.endParagraph(Object.assign(format, {level, marker}));
     if (mark === '\x07' || format.endsInnerCell) {
       writer.endCell();
     }
@@ -205,7 +203,7 @@ function createStoryReader(file, writer) {
       }
       // A drop cap is stored as a paragraph of its own.
       if (text[last] === '\x07' || !(own.dropCap % 8 || look.isDeleted)) {
-        endParagraph({...style.format, ...own}, text[last]);
+        endParagraph(Object.assign({}, style.format, own), text[last]);
       }
     }
   }

@@ -124,9 +124,9 @@ function textWords(file, writer, write) {
   let marker;
 
   const setLook = (group, changes) =>
-    (group.look = {...group.look, ...changes});
+    (group.look = Object.assign({}, group.look, changes));
   const setFormat = (group, changes) =>
-    (group.format = {...group.format, ...changes});
+    (group.format = Object.assign({}, group.format, changes));
 
   function setFont(group, number) {
     if (group.isFontTable) {
@@ -143,11 +143,9 @@ function textWords(file, writer, write) {
 
   function endParagraph({sink, format, look}) {
     if (!sink && !format.isDropCap && !look.isDeleted) {
-      writer.endParagraph({
-        ...file.styles.get(format.style),
-        ...format,
-        marker,
-      });
+      writer.endParagraph(
+        Object.assign({}, file.styles.get(format.style), format, {marker}),
+      );
       marker = undefined;
     }
   }

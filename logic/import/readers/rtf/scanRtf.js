@@ -20,7 +20,7 @@ export async function scanRtf(bytes, root, {onWord, onText}) {
   const token = new RegExp(TOKEN);
   const pause = createPause();
   const outer = [];
-  let group = {...root, standIns: 1};
+  let group = {standIns: 1, onEnd: null, isOptional: false, ...root};
   // Kept until the text ends, since one letter may be several bytes.
   let waiting = '';
   // A Unicode letter is followed by stand-ins for programs that lack it.
@@ -70,13 +70,21 @@ export async function scanRtf(bytes, root, {onWord, onText}) {
     } else if (outer.push(group) > DEEPEST_NESTING) {
       throw new Error('Groups nest too deeply.');
     } else {
-      group = {...group, onEnd: null};
+      group = {...group};
+      group.onEnd = null;
     }
   }
 
   function step() {
     for (let count = 0; count < TOKENS_A_STEP && outer.length; count += 1) {
-      const [, word, number, hex, symbol, brace, text] = token.exec(source);
+      const {
+        1: word,
+        2: number,
+        3: hex,
+        4: symbol,
+        5: brace,
+        6: text,
+      } = token.exec(source);
       if (brace) {
         takeBrace(brace);
       } else if (word === 'bin') {

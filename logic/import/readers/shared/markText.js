@@ -6,7 +6,10 @@ const READABLE = /[\p{L}\p{N}\p{M}]/u;
 // Looking for each in turn is several times as fast as one pattern.
 const MARKUP_SIGNS = ['*', '_', '`', '\\', '](', '<'];
 const MARKUP = /[*_`\\[<]/g;
+// The time to try a paragraph out grows with the square of these.
 const LONGEST_TRIED = 2000;
+const MOST_SIGNS_TRIED = 40;
+const RUN_OF_SIGNS = new RegExp(`${MARKUP.source}+`, 'g');
 const BLOCK_MARK = /^([ \t]*)(#{1,6}(?!\S)|>)/;
 const UNDERLINE = /(\S[ \t]*\n[ \t]*)([-=]+[ \t]*)$/gm;
 
@@ -78,10 +81,8 @@ const inOrder = (places) => new Int32Array(places).sort();
 
 /** Italic lies wholly inside or outside bold, and neither crosses a line. */
 function placeMarks({text, bold, italic}) {
-  const breaks =
-    bold.length || italic.length
-      ? Array.from(text.matchAll(/[\n\t]/g), ({index}) => index)
-      : [];
+  const breaks = [];
+  text.replace(/[\n\t]/g, (_, index) => breaks.push(index));
   const boldEdges = markable(text, bold, breaks);
   const cuts = inOrder(breaks.concat(boldEdges));
   return {bold: boldEdges, italic: markable(text, italic, cuts)};
@@ -111,9 +112,15 @@ const escaped = (piece) => piece.replace(MARKUP, '\\$&');
 // Markdown's rules for marks that meet are intricate, so a doubtful paragraph is tried out.
 function markInline(paragraph) {
   const {text} = paragraph;
-  const marks = placeMarks(paragraph);
+  const isPlain = !paragraph.bold.length && !paragraph.italic.length;
+  const marks = isPlain ? paragraph : placeMarks(paragraph);
   const hasTypedMarks = MARKUP_SIGNS.some((sign) => text.includes(sign));
-  if (text.length > LONGEST_TRIED || !(hasTypedMarks || marksMeet(marks))) {
+  const isTried =
+    text.length <= LONGEST_TRIED &&
+    (hasTypedMarks
+      ? (text.match(RUN_OF_SIGNS) ?? []).length <= MOST_SIGNS_TRIED
+      : marksMeet(marks));
+  if (!isTried) {
     return withMarks(text, marks, hasTypedMarks ? escaped : asTyped);
   }
   const shown = onOneLine(text);
