@@ -133,6 +133,26 @@ test('Find reaches a match in another part of a very long manuscript', async () 
   expect(await valueOf('Manuscript')).toMatch(/The \*thorn\*$/);
 });
 
+test('Return on a match goes to the next one, and elsewhere starts a line', async () => {
+  await openSermon({title: 'Grace', manuscript: 'Grace upon grace'});
+  await press('Edit');
+  await press('Continue writing');
+  await press('Find in the manuscript');
+  await fill('Words to find', 'grace');
+  await press('Next match');
+  const input = () => screen.getByLabelText('Manuscript');
+  expect(input()).toHaveProp('submitBehavior', 'submit');
+  await act(async () => fireEvent(input(), 'submitEditing'));
+  await see('Match 2 of 2');
+
+  await act(async () =>
+    fireEvent(input(), 'selectionChange', {
+      nativeEvent: {selection: {start: 5, end: 5}},
+    }),
+  );
+  expect(input()).toHaveProp('submitBehavior', 'newline');
+});
+
 test('a related sermon opens over the Editor, and Back returns to where the writer was', async () => {
   await openSermon(
     {title: 'Grace', manuscript: 'Old words', themes: ['Hope']},

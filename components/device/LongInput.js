@@ -10,6 +10,7 @@ export const INPUT_PART_SIZE = 25_000;
 /**
  * A multi-line input that keeps its own text. Its `ref` has `selection()`,
  * `select(range)`, which also takes the focus, and `replace({start, end, text, selection})`.
+ * While the words that `select` chose are selected, Return calls any `onSubmitEditing` and types nothing.
  */
 export default function LongInput(props) {
   const {ref, defaultValue, onChangeText, ...inputProps} = props;
@@ -17,6 +18,7 @@ export default function LongInput(props) {
   const selection = useRef({start: 0, end: 0});
   const [value, setValue] = useState(defaultValue);
   const [wanted, setWanted] = useState(null);
+  const [isOnWanted, setIsOnWanted] = useState(false);
 
   // The cursor can be placed only once the native view has the new text.
   useEffect(() => {
@@ -28,12 +30,20 @@ export default function LongInput(props) {
 
   function change(text) {
     setValue(text);
+    setIsOnWanted(false);
     onChangeText(text);
   }
 
   function select({start, end}) {
     selection.current = {start, end};
     setWanted(selection.current);
+    setIsOnWanted(start < end);
+  }
+
+  function followSelection({nativeEvent}) {
+    selection.current = nativeEvent.selection;
+    const {start, end} = selection.current;
+    setIsOnWanted(start < end && start === wanted?.start && end === wanted.end);
   }
 
   useImperativeHandle(ref, () => ({
@@ -54,8 +64,9 @@ export default function LongInput(props) {
       importantForAutofill="no"
       value={value}
       onChangeText={change}
-      onSelectionChange={({nativeEvent}) =>
-        (selection.current = nativeEvent.selection)
+      onSelectionChange={followSelection}
+      submitBehavior={
+        isOnWanted && props.onSubmitEditing ? 'submit' : 'newline'
       }
     />
   );

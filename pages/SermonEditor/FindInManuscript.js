@@ -23,14 +23,18 @@ export default function FindInManuscript(props) {
     }
   }
 
+  const next = () => moveTo(position + 1);
+
+  // A second Return must go on to the next match, and not type over this one.
+  // A browser's key can be stopped. A phone's cannot, so there the input calls `next`.
   useImperativeHandle(ref, () => ({
-    // A second Return must go on to the next match, and not type over this one.
+    next,
     hearKey(event) {
       const {start, end} = writer.selection();
       const isOnMatch = start === chosen?.start && end === chosen.end;
       if (event.key === 'Enter' && isOnMatch) {
         event.preventDefault();
-        moveTo(position + 1);
+        next();
       }
     },
   }));
@@ -52,7 +56,7 @@ export default function FindInManuscript(props) {
           setSought(typed);
           setChosen(null);
         }}
-        onSubmitEditing={() => moveTo(position + 1)}
+        onSubmitEditing={next}
       />
       <FindBar
         testID="sermonEditor.find"

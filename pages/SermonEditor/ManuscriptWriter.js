@@ -187,6 +187,7 @@ export default function ManuscriptWriter(props) {
             writer.type(text);
           }}
           onKeyPress={(event) => find.current?.hearKey(event)}
+          onSubmitEditing={isFinding ? () => find.current.next() : undefined}
           placeholder={t('sermonEditor.manuscript.placeholder')}
           placeholderTextColor={placeholderText.color}
           cursorColor={palette.pine}
