@@ -18,7 +18,8 @@ const NAMES = {
   summary: 'summary, description, synopsis, abstract, excerpt',
   other:
     'hymn, hymns, songs, translation, version, duration, length, word count, source, link, url, audio, video, channel, language, status, lectionary, year, time, copyright',
-  person: 'author, preacher, speaker, pastor, minister, by, preached by',
+  person:
+    'author, creator, preacher, speaker, pastor, minister, by, preached by',
 };
 
 const lettersOf = (name) => name.toLowerCase().replace(/\P{L}/gu, '');

@@ -60,7 +60,7 @@ const CHURCH_NAME = whole(CHURCH);
 const CONTACT =
   /https?:\/\/|www\.|\w@\w|\d{3}[-. )]{1,2}\d{3}[-. ]\d{4}|^\d+ (?:[\p{L}.]+ ){1,3}(?:st|street|ave|avenue|rd|road|drive|blvd|lane)\b\.?(?:,|$)|, [A-Z]{2} \d{5}|^©/iu;
 const SITE_WORDS =
-  /^(?:home ?[/›»>]|← |skip to |(?:\w+ )?menu$|<!--|\W?(?:mp3|original pdf)\b|posted (?:on|by|in) |(?:watch|listen to|download) .*\b(?:sermon|audio|recording)\b[^.?!]*$)/i;
+  /^(?:home ?[/›»>]|← |skip to |(?:\w+ )?menu$|<!--|\W?(?:mp3|(?:original )?pdf)\b|posted (?:on|by|in) |(?:watch|listen to|download) .*\b(?:sermon|audio|recording)\b[^.?!]*$)/i;
 
 /** `{church, town}` if `text` reads as a church's name, such as "Hill Chapel, Leeds". */
 export function churchIn(text) {

@@ -4,6 +4,8 @@ const WIDE_GAP = 1;
 const TAB_GAP = 2;
 // Letters drawn further apart than this belong to different lines or columns.
 const NEAR_IN_ORDER = 100;
+// After a longer step, something else was drawn between, such as the raised "st" of "1st".
+const LETTER_AND_SPACE = 2;
 const FEWEST_COLUMN_LINES = 4;
 const RTL_LETTER = '\\u0590-\\u065F\\u0670-\\u06EF\\uFB1D-\\uFEFC';
 const RIGHT_TO_LEFT = new RegExp(`[${RTL_LETTER}]+( +[${RTL_LETTER}]+)*`, 'g');
@@ -28,7 +30,8 @@ function cutIntoRuns({spans, baseline}) {
           !run ||
           bbox.x - run.right >
             size * (run.text.endsWith(' ') ? WIDE_GAP : SPACE_GAP) ||
-          Math.abs(order - run.lastOrder) > NEAR_IN_ORDER
+          order - run.lastOrder > LETTER_AND_SPACE ||
+          run.lastOrder - order > NEAR_IN_ORDER
         ) {
           run = {
             text: '',
