@@ -1,4 +1,4 @@
-import {useEffect, useImperativeHandle, useRef} from 'react';
+import {useImperativeHandle, useLayoutEffect, useRef} from 'react';
 import {TextInput} from 'react-native';
 
 /** A browser's text area copes with the longest manuscript in one piece. */
@@ -7,12 +7,17 @@ export const INPUT_PART_SIZE = Infinity;
 const keepFromDocument = (event) => event.stopPropagation();
 
 export default function LongInput(props) {
-  const {ref, ...inputProps} = props;
+  const {ref, defaultValue, ...inputProps} = props;
   const input = useRef(null);
+  const firstText = useRef(defaultValue);
 
-  // react-native-web reads the page's selection whenever the caret moves, which walks the whole text.
-  useEffect(() => {
-    input.current.addEventListener('selectionchange', keepFromDocument);
+  useLayoutEffect(() => {
+    const area = input.current;
+    // React would write a defaultValue into the page again at each keystroke.
+    area.value = firstText.current;
+    area.setSelectionRange(0, 0);
+    // react-native-web reads the page's selection whenever the caret moves, which walks the whole text.
+    area.addEventListener('selectionchange', keepFromDocument);
   }, []);
 
   useImperativeHandle(ref, () => ({

@@ -13,21 +13,28 @@ const SHORTEST_PRINTED = 40;
 export const printOf = (text) =>
   text.length < SHORTEST_PRINTED ? text : `\0${text.length}.${CRC32.str(text)}`;
 
-function countShared(most, isSameAt) {
+/** How far, up to `most`, two texts agree in the stretches that `cut(text, from, to)` takes. */
+function countShared(one, other, most, cut) {
   let count = 0;
-  while (count < most && isSameAt(count)) {
-    count += 1;
+  for (const step of [4096, 64, 1]) {
+    while (
+      count + step <= most &&
+      cut(one, count, count + step) === cut(other, count, count + step)
+    ) {
+      count += step;
+    }
   }
   return count;
 }
 
+const fromStart = (text, from, to) => text.slice(from, to);
+const fromEnd = (text, from, to) =>
+  text.slice(text.length - to, text.length - from);
+
 function findSplices(before, after) {
   const shortest = Math.min(before.length, after.length);
-  const start = countShared(shortest, (at) => before[at] === after[at]);
-  const end = countShared(
-    shortest - start,
-    (at) => before[before.length - 1 - at] === after[after.length - 1 - at],
-  );
+  const start = countShared(before, after, shortest, fromStart);
+  const end = countShared(before, after, shortest - start, fromEnd);
   const [old, fresh] = [before, after].map((text) =>
     text.slice(start, text.length - end),
   );
