@@ -54,8 +54,8 @@ export function requestBetween(ages, body) {
 
 export async function answerBetween(ages, answer) {
   const age = eldest(...ages);
-  const body = JSON.parse(await answer.text());
-  if (!body.fields || age === 'newest') {
+  const body = age !== 'newest' && JSON.parse(await answer.text());
+  if (!body.fields) {
     return answer;
   }
   const text = JSON.stringify({

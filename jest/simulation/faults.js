@@ -1,3 +1,4 @@
+import {traitsOf} from '../../logic/contract/tables.js';
 import {noSignal} from '../syncDevice.js';
 import {answerBetween, requestBetween} from './ages.js';
 
@@ -43,14 +44,17 @@ const NETWORK_FAULTS = {
   },
 };
 
-async function readPublicIds({db}) {
-  const records = await db
-    .selectFrom('records')
-    .select('row_id')
-    .where('is_public', '=', 1)
-    .execute();
-  return records.map(({row_id}) => row_id);
-}
+export const readServerRows = async ({db}) =>
+  (await db.selectFrom('records').select('change_json').execute()).map(
+    ({change_json}) => JSON.parse(change_json),
+  );
+
+const readPublicIds = async (server) =>
+  (await readServerRows(server))
+    .filter(
+      ({table, row}) => row[traitsOf(table).publicFlag] && !row.deleted_at,
+    )
+    .map(({row}) => row.id);
 
 /** The network for one sync: it has one fault at most, and may force small pages. */
 export function faultyNetwork(world, device, {fault, hasSmallPages}) {

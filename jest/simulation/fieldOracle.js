@@ -30,7 +30,7 @@ export function createFieldOracle(now) {
     return rows.get(key);
   }
 
-  /** Whether a clock is right again, sooner after its last sync than it was fast by. */
+  /** Whether a clock is right again, sooner after its last sync or edit than it was fast by. */
   const isMended = ({skewMs, corrected} = {}) =>
     skewMs === 0 && now() - corrected?.at < corrected?.skewMs - HOUR_MS;
 
@@ -55,6 +55,15 @@ export function createFieldOracle(now) {
           // What the app fills in for a first profile is nobody's edit.
           (table !== 'public_profiles' || row[name]),
     );
+    if (names.length) {
+      assert(
+        !isMended(device) || Date.parse(row.updated_at) >= now(),
+        `${device.name} dated an edit in the past after its clock was mended`,
+      );
+      if (device.corrected?.skewMs === device.skewMs) {
+        device.corrected.at = now();
+      }
+    }
     for (const name of names) {
       const replaced = before && valueOf(before, name);
       note(table, row, name, {

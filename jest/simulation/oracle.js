@@ -93,6 +93,15 @@ export function createOracle(now) {
     },
     deviceHeard: (device) => lastHeard.set(device, tick()),
 
+    /** However a sync ends, text that was unsent is still on its device, if only as a version. */
+    checkStillHeld(device, unsent, library) {
+      const held = textsIn(library);
+      const gone = [...textsIn(unsent)].filter(
+        (text) => !held.has(text) && !excused.has(text),
+      );
+      assert.deepEqual(gone, [], `${device.name} has given up ${gone}`);
+    },
+
     /** A purge may take only the text of deleted sermons, 30 days after it arrived. */
     checkPurge(...records) {
       // A purged draft excuses nothing.

@@ -4,23 +4,29 @@ import {openCrashingConnection} from '../crashingConnection.js';
 import {openDevice} from '../syncDevice.js';
 import {ACTS} from './acts.js';
 import {upgradeDevice} from './ages.js';
-import {faultyNetwork} from './faults.js';
+import {faultyNetwork, readServerRows} from './faults.js';
 import {createFieldOracle} from './fieldOracle.js';
 import {createOracle} from './oracle.js';
 
 // A session that is idle for a year ends, which is not what is simulated here.
 const LONGEST_RUN_MS = 280 * 24 * 60 * 60 * 1000;
 
-const readServerRows = async ({db}) =>
-  (await db.selectFrom('records').select('change_json').execute()).map(
-    ({change_json}) => JSON.parse(change_json),
-  );
-
 async function crashDuring(device, at, work) {
   device.connection.crashAfter(at);
   await work().catch((error) => assert.equal(error.code, 'storage_failed'));
   await device.connection.recover();
   await device.launch();
+}
+
+/** Text of which the device may hold the only copy. */
+async function readUnsentText({connection}) {
+  const {rows} = await connection.execute(
+    `SELECT title, manuscript, notes, changed FROM sermons
+     JOIN outbox ON table_name = 'sermons' AND row_id = id`,
+  );
+  return rows.flatMap(({changed, ...texts}) =>
+    Object.keys(JSON.parse(changed) ?? {}).map((name) => texts[name]),
+  );
 }
 
 const STEPS = {
@@ -40,6 +46,7 @@ const STEPS = {
     }
     const inFlight = [];
     world.syncing.add(device);
+    const unsent = step.fault ? await readUnsentText(device) : [];
     device.network = faultyNetwork({...world, inFlight}, device, step);
     if (step.fault?.name === 'crash') {
       await crashDuring(device, step.fault.at, device.sync);
@@ -55,6 +62,10 @@ const STEPS = {
     await Promise.allSettled(inFlight);
     if (step.fault?.name === 'crash') {
       device.corrected = null;
+    }
+    if (unsent.length) {
+      const held = await device.connection.peekAll();
+      world.oracle.checkStillHeld(device, unsent, held);
     }
     world.syncing.delete(device);
   },
