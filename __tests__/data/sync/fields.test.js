@@ -167,6 +167,30 @@ describe('rule 6: a fast clock', () => {
     },
   );
 
+  test.each([
+    ['long after its last sync', 10 * DAY, HOUR],
+    ['long before its next edit', HOUR, 3 * DAY],
+  ])(
+    'that is corrected offline %s keeps its edits in order',
+    async (_, msBefore, msBetween) => {
+      const {phone, wait, syncAll} = await setUpPair();
+      phone.skewMs = 3 * DAY;
+      await syncAll(phone);
+      const timeOfEdit = async () => {
+        const id = await phone.addSermon({title: 'New'});
+        return Date.parse((await phone.row('sermons', id)).updated_at);
+      };
+      wait(msBefore);
+      const whileFast = await timeOfEdit();
+      phone.skewMs = 0;
+      wait(HOUR);
+      expect(await timeOfEdit()).toBe(whileFast + HOUR);
+      await phone.launch();
+      wait(msBetween);
+      expect(await timeOfEdit()).toBe(whileFast + HOUR + msBetween);
+    },
+  );
+
   test('does not date a new sermon in the future, or once corrected in the past', async () => {
     const {phone, syncAll} = await setUpPair();
     phone.skewMs = 3 * DAY;

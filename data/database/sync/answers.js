@@ -40,8 +40,12 @@ const takeAnswer = (db, answer, store) =>
   db.write(async (tx) => {
     const before = await readSyncState(tx);
     const {epoch, clockOffsetMs, fields: serverFields = null} = answer;
-    const serverTime = answer.server_time;
-    const known = {...before, epoch, clockOffsetMs, serverTime, serverFields};
+    const clock = {
+      clockOffsetMs,
+      serverTime: answer.server_time,
+      lastEditMs: 0,
+    };
+    const known = {...before, ...clock, epoch, serverFields};
     const hasOtherFields = !isSame(before.serverFields, serverFields);
     if (hasOtherFields) {
       await releaseHeldBack(tx);

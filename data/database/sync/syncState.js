@@ -12,6 +12,8 @@ const NEVER_SYNCED = {
   written: [],
   clockOffsetMs: 0,
   serverTime: START_OF_TIME,
+  // The latest corrected time that a fast clock has given since then.
+  lastEditMs: 0,
   serverFields: null,
   device: null,
   // The fields that this app had when the cursor set out, and whether it is
@@ -29,13 +31,22 @@ export const readSyncState = async (db) => ({
 
 export const saveSyncState = (tx, state) => writeLocalValue(tx, 'sync', state);
 
-/** This device's clock, corrected by the server's. */
+/** The time for an edit: this device's clock, corrected by the server's. */
 export async function serverNow(tx) {
-  const {clockOffsetMs, serverTime} = await readSyncState(tx);
-  const corrected = tx.now() + clockOffsetMs;
-  const lastHeard = Date.parse(serverTime);
-  // A time before the last answer shows that the clock has been set since, and needs no correction.
-  const wasSetBack = corrected < lastHeard - CLOCK_DRIFT_MS;
+  const state = await readSyncState(tx);
+  const lastHeard = Date.parse(state.serverTime);
+  const corrected = tx.now() + state.clockOffsetMs;
+  // Time does not run backwards, so the clock has been set, and needs no correction.
+  const wasSetBack =
+    corrected < Math.max(lastHeard, state.lastEditMs) - CLOCK_DRIFT_MS;
+  if (state.clockOffsetMs < -CLOCK_DRIFT_MS) {
+    await saveSyncState(tx, {
+      ...state,
+      ...(wasSetBack
+        ? {clockOffsetMs: 0, lastEditMs: 0}
+        : {lastEditMs: corrected}),
+    });
+  }
   return wasSetBack ? Math.max(tx.now(), lastHeard) : corrected;
 }
 
