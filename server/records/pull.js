@@ -5,7 +5,8 @@ import {readEpoch} from './epoch.js';
 import {recordsOf} from './ledger.js';
 
 const MOST_ROWS = 2000;
-const SMALLEST_ROW_BYTES = 128;
+// A page of sermons is full long before it has MOST_ROWS.
+const ROWS_FIRST_SIZED = 128;
 const MOST_PREVIEWED = 20;
 const COMMA = Buffer.from(',');
 const LIST_PARTS = tablesWhere(({isListed}) => isListed);
@@ -58,6 +59,20 @@ async function readPreview(db, records, maxBytes) {
   ];
 }
 
+/** The stamps and sizes of the records that make the next page. */
+async function sizePage(unseen, maxBytes, mostRows) {
+  const next = await unseen
+    .select(['stamp', 'bytes'])
+    .orderBy('stamp')
+    .limit(mostRows + 1)
+    .execute();
+  const page = thatFit(next.slice(0, mostRows), maxBytes);
+  const has_more = page.length < next.length;
+  return has_more && page.length === mostRows && mostRows < MOST_ROWS
+    ? sizePage(unseen, maxBytes, Math.min(4 * mostRows, MOST_ROWS))
+    : {page, has_more};
+}
+
 async function readPage(db, ownerId, {since, skip, maxBytes, preview, count}) {
   const records = recordsOf(db, ownerId);
   const unseen = skip.reduce(
@@ -67,17 +82,7 @@ async function readPage(db, ownerId, {since, skip, maxBytes, preview, count}) {
       ),
     records.where('stamp', '>', since),
   );
-  const mostRows = Math.min(
-    MOST_ROWS,
-    Math.ceil(maxBytes / SMALLEST_ROW_BYTES),
-  );
-  const next = await unseen
-    .select(['stamp', 'bytes'])
-    .orderBy('stamp')
-    .limit(mostRows + 1)
-    .execute();
-  const page = thatFit(next.slice(0, mostRows), maxBytes);
-  const has_more = page.length < next.length;
+  const {page, has_more} = await sizePage(unseen, maxBytes, ROWS_FIRST_SIZED);
 
   const previewed =
     preview && has_more ? await readPreview(db, records, 2 * maxBytes) : [];
