@@ -1,5 +1,5 @@
 import {ensureThemes} from '../../data/database/addSermons.js';
-import {saveRows} from '../../data/database/edits.js';
+import {saveRows, setFields} from '../../data/database/edits.js';
 import {sql} from '../../data/database/sql.js';
 import {saveProfile} from '../../data/database/profile.js';
 import {themeLinkId} from '../../logic/contract/ids.js';
@@ -162,12 +162,12 @@ export const ACTS = {
     (world, device, table, row) => device.remove(table, row.id),
   ),
 
-  changeStatus: onSermon(({device, sermon}) =>
-    device.save('sermons', {
-      id: sermon.id,
-      status: sermon.status === 'draft' ? 'ready' : 'draft',
-    }),
-  ),
+  changeStatus: onSermon(({device, sermon: {id, status}, choice}) => {
+    const fields = {status: status === 'draft' ? 'ready' : 'draft'};
+    return choice % 2
+      ? device.db.write((tx) => setFields(tx, 'sermons', [id], fields))
+      : device.save('sermons', {id, ...fields});
+  }),
 
   togglePublic: onSermon(async ({oracle, device, sermon: {id, is_public}}) => {
     await device.save('sermons', {id, is_public: !is_public});
@@ -181,14 +181,16 @@ export const ACTS = {
   async toggleDeleted({oracle}, device, {target}) {
     const sermon = choose(await device.rows('sermons'), target);
     if (sermon) {
+      const {id, is_public} = sermon;
       await (isLive(sermon)
-        ? device.remove('sermons', sermon.id)
-        : device.save('sermons', {id: sermon.id, deleted_at: null}));
-      oracle.setPublic(
-        device,
-        await device.connection.peek('sermons', sermon.id),
-        sermon.is_public && !isLive(sermon),
-      );
+        ? device.remove('sermons', id)
+        : device.save('sermons', {id, deleted_at: null}));
+      if (isLive(sermon) || is_public) {
+        const row = await device.connection.peek('sermons', id);
+        oracle.setPublic(device, row, !isLive(sermon));
+      } else {
+        oracle.restoredInPrivate(device, id);
+      }
     }
   },
 

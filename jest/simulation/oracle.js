@@ -72,6 +72,15 @@ export function createOracle(now) {
         .forEach((one) => withdrawals.delete(one));
     },
 
+    /** That withdraws nothing, and takes back a delete that was never sent. */
+    restoredInPrivate(device, id) {
+      [...withdrawals]
+        .filter((one) => one.device === device && one.id === id)
+        .filter((one) => one.arrivedAt === Infinity)
+        .filter(({left}) => JSON.parse(left).deleted_at)
+        .forEach((one) => withdrawals.delete(one));
+    },
+
     /** A withdrawal that finds its row out of view already has nothing to take down. */
     async serverGets(device, body, readPublicIds) {
       textsIn(body).forEach((text) =>

@@ -1,40 +1,44 @@
 import {FIELD_NAMES, ofField, TABLES} from '../../../logic/contract/tables.js';
 import {raw, sql} from '../sql.js';
 
-/** When each field of a sent change that the server could not store was edited. */
-function unstoredFields(change, names) {
-  const {table, row, changed, edits, base_updated_at, base_epoch} = change;
-  const matters = (name) => {
-    const isEdit = changed?.includes(name) ?? true;
-    return row[name] === TABLES[table][name].default
-      ? isEdit && base_updated_at
-      : isEdit || base_epoch;
-  };
-  return names
-    .filter((name) => name in row && matters(name))
-    .map((name) => [name, ofField(edits, name)?.at ?? row.updated_at]);
-}
+const isEdited = ({changed}, name) => changed?.includes(name) ?? true;
+const isDefault = ({table, row}, name) =>
+  row[name] === TABLES[table][name].default;
+
+const isNewEdit = (change, name) =>
+  isEdited(change, name) &&
+  (change.base_updated_at || !isDefault(change, name));
+const isResent = (change, name) =>
+  change.base_epoch && !isEdited(change, name) && !isDefault(change, name);
+
+const LATEST_OF_BOTH = sql`(SELECT json_group_object(key, edited_at) FROM (
+  SELECT key, max(value) AS edited_at FROM (
+    SELECT key, value FROM json_each(held_back.changed)
+    UNION ALL SELECT key, value FROM json_each(excluded.changed))
+  GROUP BY key))`;
 
 /** Keeps the edits in `changes` that an older server left out, until it is upgraded. */
 export async function holdBack(tx, table, changes, serverFields) {
   const names = FIELD_NAMES[table].filter(
     (name) => !serverFields[table].includes(name),
   );
-  await tx.runForRows(
-    (tuples) =>
-      sql`INSERT INTO held_back VALUES ${tuples}
-       ON CONFLICT DO UPDATE SET changed = (SELECT json_group_object(key, edited_at) FROM (
-         SELECT key, max(value) AS edited_at FROM (
-           SELECT key, value FROM json_each(held_back.changed)
-           UNION ALL SELECT key, value FROM json_each(excluded.changed))
-         GROUP BY key))`,
-    changes.flatMap((change) => {
-      const fields = unstoredFields(change, names);
-      return fields.length
-        ? [[table, change.row.id, JSON.stringify(Object.fromEntries(fields))]]
-        : [];
-    }),
-  );
+  const keep = (matters, merged) =>
+    tx.runForRows(
+      (tuples) =>
+        sql`INSERT INTO held_back VALUES ${tuples} ON CONFLICT DO UPDATE SET changed = ${merged}`,
+      changes.flatMap((change) => {
+        const {row, edits} = change;
+        const times = names
+          .filter((name) => name in row && matters(change, name))
+          .map((name) => [name, ofField(edits, name)?.at ?? row.updated_at]);
+        return times.length
+          ? [[table, row.id, JSON.stringify(Object.fromEntries(times))]]
+          : [];
+      }),
+    );
+  await keep(isNewEdit, LATEST_OF_BOTH);
+  // A server's times say nothing of a field that it lacks, so one noted here is better.
+  await keep(isResent, sql`json_patch(excluded.changed, changed)`);
 }
 
 /** Marks the held-back edits as unsent again. Any that the server still lacks will return here. */
