@@ -11,6 +11,7 @@ import {
   setUpPair,
   setUpSync,
 } from '../../../jest/syncSuite.js';
+import {beginNewEpoch} from '../../../server/records/epoch.js';
 
 /** Makes the device, or the server as it sees it, as old as `device.age`. */
 function age(device, server, name) {
@@ -113,4 +114,20 @@ test('an edit that was held back keeps its time', async () => {
   phone.age = 'newest';
   await syncAll(phone, tablet);
   expect((await sermonOn(tablet)).remark).toBe('Later');
+});
+
+test('an edit that was held back gains no later time from restores', async () => {
+  const {server, phone, tablet, edit, sermonOn, syncAll} = await setUpPair();
+  age(phone, server, 'older');
+  await edit(phone, {remark: 'Earlier'});
+  await edit(tablet, {remark: 'Later'});
+  await edit(phone, {status: 'ready'});
+  for (let loss = 0; loss < 2; loss += 1) {
+    await server.db.deleteFrom('records').execute();
+    await beginNewEpoch(server.db);
+    await syncAll(phone);
+  }
+  phone.age = 'newest';
+  await syncAll(phone, tablet, phone);
+  expect((await sermonOn(phone)).remark).toBe('Later');
 });
