@@ -21,7 +21,6 @@ import {
 } from '../../jest/serverSuite.js';
 import {restoreBackup, writeBackup} from '../../server/backup/backupFolder.js';
 
-const FIRST_FORMAT = '__tests__/fixtures/server-backup-1';
 const KINDS = DATABASES.map((database, index) => ({
   database,
   store: STORES[index],
@@ -174,12 +173,24 @@ test.each(STORES)(
   },
 );
 
-describe('data from version 1.0', () => {
+describe.each([
+  ['server-backup-1', []],
+  [
+    'server-backup-1-migration-005',
+    [{bio: 'Earlier bio'}, {title: 'Unfinished'}, {is_time_unknown: true}],
+  ],
+])('the data in %s', (name, addedRows) => {
+  const folder = `__tests__/fixtures/${name}`;
+
   async function expectFixtureLibrary({guest}) {
     const ruth = await guest.signIn('ruth@example.org');
-    expect((await ruth.pull()).rows).toContainEqual(
-      expect.objectContaining({manuscript: 'Private manuscript ruth 은혜'}),
-    );
+    const {rows} = await ruth.pull();
+    for (const row of [
+      {manuscript: 'Private manuscript ruth 은혜'},
+      ...addedRows,
+    ]) {
+      expect(rows).toContainEqual(expect.objectContaining(row));
+    }
     expect((await ruth.call('GET', '/files/flyer.png')).bytes).toEqual(
       pngBytes(2000, 'ruth'),
     );
@@ -187,10 +198,10 @@ describe('data from version 1.0', () => {
   }
 
   test('restores as a backup, which stays untouched', async () => {
-    const database = join(FIRST_FORMAT, 'library.sqlite');
+    const database = join(folder, 'library.sqlite');
     const before = readFileSync(database);
     const server = await serve({storage: await emptyStorage()});
-    await restoreBackup(server, FIRST_FORMAT);
+    await restoreBackup(server, folder);
 
     await expectFixtureLibrary(server);
     expect(readFileSync(database).equals(before)).toBe(true);
@@ -199,7 +210,7 @@ describe('data from version 1.0', () => {
 
   test('opens as a DATA_DIR', async () => {
     const DATA_DIR = scratchFolder();
-    cpSync(FIRST_FORMAT, DATA_DIR, {recursive: true});
+    cpSync(folder, DATA_DIR, {recursive: true});
     await expectFixtureLibrary(await serve({storage: {DATA_DIR}}));
   });
 });

@@ -4,7 +4,10 @@ import {join} from 'node:path';
 import {gunzipSync} from 'node:zlib';
 import {findSermons} from '../../../data/database/search/findSermons.js';
 import {addSermons} from '../../../data/database/addSermons.js';
+import {listDrafts, readDraft} from '../../../data/database/drafts.js';
 import {MIGRATIONS} from '../../../data/database/migrations/index.js';
+import {readUnsent} from '../../../data/database/sync/outbox.js';
+import {readSyncState} from '../../../data/database/sync/syncState.js';
 import {openTestLibrary} from '../../../jest/sqlite.js';
 
 let folder;
@@ -85,23 +88,26 @@ test('text over a limit is refused with the limit, counted in characters', async
   expect(await titles(db)).toHaveLength(1);
 });
 
-test('the released migration still makes the released schema', async () => {
-  const schemaOf = async (options) => {
-    const db = await openTestLibrary({
-      ...options,
-      migrations: MIGRATIONS.slice(0, 2),
-    });
-    const schema = await db.all(
-      'SELECT name, sql FROM sqlite_schema ORDER BY name',
-    );
-    await db.close();
-    return schema.map(({name, sql}) => [name, sql?.replace(/\s+/g, ' ')]);
-  };
-  unpackFixture(2);
-  expect(await schemaOf()).toEqual(await schemaOf({file}));
-});
+test.each([2, 3])(
+  'the migrations still make the schema of version %i',
+  async (version) => {
+    const schemaOf = async (options) => {
+      const db = await openTestLibrary({
+        ...options,
+        migrations: MIGRATIONS.slice(0, version),
+      });
+      const schema = await db.all(
+        'SELECT name, sql FROM sqlite_schema ORDER BY name',
+      );
+      await db.close();
+      return schema.map(({name, sql}) => [name, sql?.replace(/\s+/g, ' ')]);
+    };
+    unpackFixture(version);
+    expect(await schemaOf()).toEqual(await schemaOf({file}));
+  },
+);
 
-test.each([2])('opens a version %i library whole', async (version) => {
+test.each([2, 3])('opens a version %i library whole', async (version) => {
   unpackFixture(version);
   const db = await openTestLibrary({file});
   const {rows} = await findSermons(db, {query: 'lighthouse 2 Cor 12:9'});
@@ -110,5 +116,25 @@ test.each([2])('opens a version %i library whole', async (version) => {
   ]);
   const byTitle = await findSermons(db, {query: 'nough'});
   expect(byTitle.rows).toMatchObject([{title: 'Grace Enough'}]);
+  await db.close();
+});
+
+test('a version 3 library keeps its drafts and unsent fields', async () => {
+  unpackFixture(3);
+  const db = await openTestLibrary({file});
+  expect((await listDrafts(db)).map(({title}) => title)).toEqual(
+    expect.arrayContaining(['Sent draft', 'Unsent draft']),
+  );
+  expect((await readDraft(db, 'unsent')).typed.manuscript).toBe(
+    'Typed after the sync',
+  );
+  const {changes} = await readUnsent(db, await readSyncState(db), {
+    tables: ['sermons'],
+    after: '',
+    maxBytes: Infinity,
+  });
+  expect(changes).toMatchObject([
+    {changed: ['notes'], row: {notes: 'Unsent notes'}},
+  ]);
   await db.close();
 });

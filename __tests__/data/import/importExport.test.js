@@ -79,6 +79,20 @@ test('a released export comes back whole', async () => {
   expect(await libraryOf(db)).toMatchObject(libraryIn(RELEASED));
 });
 
+test('an export with the fields added since comes back whole, with its profile off', async () => {
+  const text = readFileSync(
+    '__tests__/fixtures/export-1-added-fields.json',
+    'utf8',
+  );
+  const db = await open(JSON.parse(text).account.id);
+  await bringIn(db, json(text));
+  const library = libraryIn(text);
+  expect(await libraryOf(db)).toEqual({
+    ...library,
+    public_profile: {...library.public_profile, enabled: false},
+  });
+});
+
 test('export, import into a new account and export again gives the same library', async () => {
   const [first, second] = [await usedLibrary(), await open('second')];
   const files = await exportOf(first, 'json');
