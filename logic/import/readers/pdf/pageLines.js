@@ -1,4 +1,5 @@
 // Gaps are in units of the type's size.
+const TOUCHING = 0.05;
 const SPACE_GAP = 0.2;
 const WIDE_GAP = 1;
 const TAB_GAP = 2;
@@ -67,7 +68,9 @@ function finishLine(runs) {
     const gap = (runs[index + 1]?.left ?? Infinity) - run.right;
     const text = run.right < run.left ? run.text : inReadingOrder(run.text);
     const space = gap === Infinity ? '' : gap > size * TAB_GAP ? '\t' : ' ';
-    run.text = gap > size * SPACE_GAP ? text.trimEnd() + space : text;
+    // The space that was left for a raised letter is filled by it.
+    const close = Math.abs(gap) < size * TOUCHING ? text.trimEnd() : text;
+    run.text = gap > size * SPACE_GAP ? text.trimEnd() + space : close;
     // Text that is really Greek already says so; only Latin letters are stand-ins.
     run.look.font =
       run.look.isSymbol && STAND_INS.test(run.text) ? 'Symbol' : null;
