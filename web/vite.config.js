@@ -74,7 +74,7 @@ export default defineConfig({
     rolldownOptions: {
       checks: {
         moduleLevelDirective: false,
-        pluginTimings: false,
+        bundlerTimings: false,
         importIsUndefined: false,
       },
       moduleTypes: {'.js': 'jsx'},

@@ -1,6 +1,7 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {metrics} from '../../styles/metrics.js';
 import {palette} from '../../styles/palette.js';
+import {useIsNoticed} from '../layout/Spinner.js';
 import BodyText from '../text/BodyText.js';
 import Icon from '../text/Icon.js';
 import Touchable from './Touchable.js';
@@ -30,6 +31,7 @@ export default function ActionButton(props) {
     ...rest
   } = props;
   const color = INKS[kind];
+  const spins = useIsNoticed(busy);
   return (
     <Touchable
       {...rest}
@@ -37,8 +39,8 @@ export default function ActionButton(props) {
       disabled={disabled || busy}
       style={[styles.button, styles[kind], small && styles.small, style]}
     >
-      {busy && <ActivityIndicator aria-hidden color={color} />}
-      {icon && !busy && (
+      {spins && <ActivityIndicator aria-hidden color={color} />}
+      {icon && !spins && (
         <Icon name={icon} color={color} size={small ? 18 : 22} />
       )}
       <BodyText bold small={small} style={[styles.label, {color}]}>
