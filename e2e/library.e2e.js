@@ -62,6 +62,7 @@ test("words are found in any script on the browser's SQLite, and a filter is a r
     'Manuscript',
     'Jesús taught forgiveness, ἀγάπη and 神的恩典.',
   );
+  await press(page, 'Back');
   await press(page, 'Save');
   await openTab(page, 'Library');
 
