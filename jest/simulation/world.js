@@ -46,8 +46,17 @@ const STEPS = {
     }
     const inFlight = [];
     world.syncing.add(device);
-    const unsent = step.fault ? await readUnsentText(device) : [];
-    device.network = faultyNetwork({...world, inFlight}, device, step);
+    const unsent = await readUnsentText(device);
+    const peek = () => unsent.length > 0 && device.connection.peekAll();
+    const network = faultyNetwork({...world, inFlight}, device, step);
+    // What the device would be left with if its pull failed.
+    let beforePull;
+    device.network = async (send, request) => {
+      if (request.path.startsWith('/sync/pull')) {
+        beforePull ??= await peek();
+      }
+      return network(send, request);
+    };
     if (step.fault?.name === 'crash') {
       await crashDuring(device, step.fault.at, device.sync);
     } else {
@@ -63,10 +72,9 @@ const STEPS = {
     if (step.fault?.name === 'crash') {
       device.corrected = null;
     }
-    if (unsent.length) {
-      const held = await device.connection.peekAll();
-      world.oracle.checkStillHeld(device, unsent, held);
-    }
+    [beforePull, await peek()]
+      .filter(Boolean)
+      .forEach((held) => world.oracle.checkStillHeld(device, unsent, held));
     world.syncing.delete(device);
   },
 
