@@ -44,6 +44,8 @@ describe("a file's title", () => {
     '“The Lost Coin” – Rev. Jane Smith',
     'Sermon Notes - 9 March - The Lost Coin',
     'Wed – The Lost Coin – 2025',
+    '(PM) - The Lost Coin',
+    'The Lost Coin\tAda Quill, 9 March 2025',
     'The Lost Coin (Luke 15 and Luke 19)',
   ])('is cut from %j', (line) => {
     expect(read(`${line}\n\n${PROSE}`)).toMatchObject({
@@ -77,6 +79,7 @@ describe("a file's title", () => {
     '07 The_Lost_Coin FINAL (2).txt',
     'TheLostCoin-Luke15.txt',
     'The Lost Coin/manuscript.txt',
+    'Title - The Lost Coin.txt',
   ])('comes from %j when the text opens with prose', (name) => {
     expect(read(`Good morning.\n\n${PROSE}`, name)).toMatchObject({
       title: 'The Lost Coin',
@@ -87,6 +90,8 @@ describe("a file's title", () => {
   test.each([
     ['The Coin That Rolled Away Luke 15', 'The Coin That Rolled Away'],
     ['Luz de la mañana Juan 1:1-5', 'Luz de la mañana'],
+    ['Luke 15 The Coin That Rolled Away', 'The Coin That Rolled Away'],
+    ['Title: Sermon: The Lost Coin', 'The Lost Coin'],
     ['Lent 3 – 2019 – year C', 'Lent 3'],
   ])('of %j is %j', (line, title) => {
     expect(read(`${line}\n\n${PROSE}`, 'sermon.txt').title).toBe(title);
@@ -96,6 +101,22 @@ describe("a file's title", () => {
     expect(read(PROSE, 'Ruth 2 Devotional.txt').title).toBe(
       'Ruth 2 Devotional',
     );
+  });
+
+  test('is not a short sentence, which stays in the manuscript', () => {
+    const manuscript = `Ten Coins.\n\n${PROSE}`;
+    expect(read(manuscript, 'The Search.txt')).toMatchObject({
+      title: 'The Search',
+      manuscript,
+    });
+  });
+
+  test('is not a long quotation that ends in its reference', () => {
+    const manuscript = `${PROSE} Then she called her friends and her neighbours in. Luke 15:8`;
+    expect(read(manuscript, 'The Search.txt')).toMatchObject({
+      title: 'The Search',
+      manuscript,
+    });
   });
 
   test('a Title style wins, and the first line is offered', () => {
@@ -242,6 +263,7 @@ test.each([
   ['Find Mark 2. Now hear Mark 2:1-12.', 'Mark 2:1-12'],
   ['Our text is Psalm 23. Psalm 23:4 is its heart.', 'Psalm 23'],
   ['Last week we read Mark 1:1-8. Turn now to Luke 3:1-6.', 'Luke 3:1-6'],
+  ['Turn to Ruth 1. Then John 1:1, which is the preaching text.', 'John 1:1'],
   ['Recall Genesis 1:1. My text is John 1:1.', 'John 1:1'],
   ['Readings: Isaiah 40:1-11; Psalm 85; Mark 1:1-8', 'Mark 1:1-8'],
   [
@@ -290,6 +312,7 @@ describe('the manuscript holds only what is preached', () => {
 
   test.each([
     'Guest speaker: Ann Lee',
+    'Main Scripture Reference: Luke 15:8 (NIV)',
     'Main text: Luke 15:8-10 (New Living Translation)',
     '(Sermon preached at a retreat in the hills.)',
     'Posted on 6 April 2014 by Ann Lee',

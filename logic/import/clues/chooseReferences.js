@@ -20,7 +20,7 @@ const GOSPELS = ['MAT', 'MRK', 'LUK', 'JHN'];
 const CALLED_TEXT =
   /\b(?:(?:our|my|sermon|today['’]s|morning['’]s|evening['’]s) (?:text|passage)|(?:text|passage) (?:for )?(?:today|this|tonight)|the text is)\b(?!.*\bnot\b)[^.?!\n]*$/i;
 const CALLED_TEXT_AFTER =
-  /^[^.?!\n]{0,12}\b(?:sermon|is (?:our|my|the)) text\b/i;
+  /^[^.?!\n]{0,12}\b(?:sermon|is (?:our|my|the)(?: \w+)?) text\b/i;
 const ANNOUNCED =
   /\b(?:turn(?:ing)?|open|bibles?|read(?:ings?)?|lessons?|gospel|word of (?:the Lord|God)|today|tonight|this (?:morning|evening)|look(?:ing)? at|study|focus|we(?:['’]re| are|['’]ll be|['’]re go(?:nna|ing to) be) in)\b[^.?!\n]*$/i;
 const ENDS_QUOTATION = /(?:^|\n|["”*_] ?|[-–—]) *(?:> *)?[([]?(?:St\.? )?$/;

@@ -12,6 +12,7 @@ const WEIGHTS = {
     folder: 35,
     name: 32,
     pageHeader: 28,
+    sentence: 25,
     subheading: 20,
     property: 16,
     letterhead: 14,

@@ -41,6 +41,7 @@ function mayBeProse(line, next, isPasted) {
   }
   const isSentence =
     endsClause ||
+    plain.length > LONGEST_SHORT_LINE * 2 ||
     /^\p{Ll}.* \p{Ll}.* .* /u.test(plain) ||
     (isLong(line) && /[?!]["”]?$/.test(plain));
   return (

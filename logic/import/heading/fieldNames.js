@@ -31,7 +31,7 @@ const FIELDS = new Map(
 );
 
 const QUALIFIER =
-  /^(?:sermon|message|homily|main|primary|key|focus|todays|guest|bible|scripture)/;
+  /^(?:sermon|message|homily|main|primary|key|focus|todays|guest|bible|scripture){1,2}(?=.)/;
 
 /** The field that a label means, however it is cased, spaced or qualified ("mainPassage"). */
 export function fieldNamed(label) {

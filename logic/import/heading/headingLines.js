@@ -50,6 +50,9 @@ function titleSourceOf(line, above, context) {
   if (line.text === author || mayBeName(line.text)) {
     return 'name';
   }
+  if (!isHeading(line) && /\p{Ll}\.$/u.test(line.plain)) {
+    return 'sentence';
+  }
   if (hasTitle || above.some(({isSpoken}) => isSpoken)) {
     return 'laterLine';
   }

@@ -110,7 +110,8 @@ const WHEN = whole(
 );
 
 /** Whether these words, when beside others, only say when: "Year A", "2020", "6 April". */
-export const saysWhen = (text) => WHEN.test(text) || isDayAndMonth(text);
+export const saysWhen = (text) =>
+  WHEN.test(text.replace(/^\(|\)$/g, '')) || isDayAndMonth(text);
 
 /** What a piece of a heading is: one of KINDS, or else 'words', which may be a title. */
 export function kindOf(text) {

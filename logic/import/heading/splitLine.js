@@ -9,6 +9,8 @@ const LOOSE_END = /[\s\-–—~:,;([/]+$/;
 const LEADS_ON =
   /(?:^|[\s(])(?:of|in|on|at|from|to|for|and|with|the|an?|about|out|beyond|through|since|after|(?!morn|even|thanksgiv)[a-z]+ing) $/i;
 const LONG_TITLE = /(?:\S+ ){4}$/;
+const OPENS_LONG_TITLE = /^ \p{Lu}[^\s:]*(?: [^\s:]+){4}/u;
+const OWN_LABEL = /^(?:sermon|homily|title)(?::| [-–]) /i;
 const GOES_ON = /^(?:,? \p{Ll}|['’]s)/u;
 // A typed page often has the day beside its title: "KEEPING IN TOUCH   Ash Wed."
 const CAPITALS_FIRST =
@@ -21,7 +23,11 @@ function standsApart({start, end, reference}, text, isFileName) {
   const touching = [/\p{L} $/u.test(before), /^ \p{L}/u.test(after)];
   // A bare chapter is often part of a short title, but is tacked on to a long one.
   const isChapter =
-    reference && !reference.verse_start && (after || !LONG_TITLE.test(before));
+    reference &&
+    !reference.verse_start &&
+    !(after
+      ? !before && OPENS_LONG_TITLE.test(after)
+      : LONG_TITLE.test(before));
   if (
     before.endsWith(' (') ||
     (!/\p{L}/u.test(after) && kindOf(before.trim()) === 'filler')
@@ -107,17 +113,22 @@ function titleIn(text, parts) {
   if (!words.length) {
     return '';
   }
-  // Whatever follows a date or a passage says where, or who.
+  // Whatever follows a date, a passage or a tab says where, or who.
   const stop = parts.find(
     ({isApart, start}) => isApart && start > words[0].start,
   );
-  const run = words.filter(({start}) => !stop || start < stop.start);
+  const end = Math.min(
+    stop?.start ?? Infinity,
+    `${text}\t`.indexOf('\t', words[0].start),
+  );
+  const run = words.filter(({start}) => start < end);
   const quoted = words.find(
     (part) => !run.includes(part) && QUOTED.test(part.text),
   );
   const title =
     quoted?.text ?? text.slice(run[0].start, run[run.length - 1].end);
   return title
+    .replace(OWN_LABEL, '')
     .replace(QUOTED, '$1')
     .replace(CAPITALS_FIRST, '$1')
     .replace(/\s+/g, ' ');
