@@ -110,13 +110,14 @@ test('a repeat becomes an engagement, and a second device knows the files after 
   await pickZip(page, files);
   await see(page, /The same sermon as a\.txt\. This adds an engagement/);
   await press(page, 'Import 1 sermon');
-  await see(page, /2 past engagements were recorded/);
+  await see(page, /2 engagements were recorded/);
   await press(page, 'Done');
   await page.getByTestId('library.row.title').click();
   await press(page, 'Edit');
   await field(page, 'Created').fill('2013-12-25');
   await press(page, 'Continue writing');
   await fill(page, 'Manuscript', 'Rewritten.');
+  await press(page, 'Back');
   await press(page, 'Save');
   await see(page, 'Rewritten.');
   await syncNow(page);
