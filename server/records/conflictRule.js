@@ -88,7 +88,12 @@ function merge(write, held, {epoch}) {
   }
   const hasMetDelete = contests.some((one) => meetsDelete(one, held));
   const {publicFlag} = traitsOf(table);
-  const mustWithdraw = hasMetDelete && publicFlag;
+  // After a restore, a delete dated before a bulk edit would pass for one that was seen.
+  const isLateDelete =
+    row.deleted_at &&
+    !held.row.deleted_at &&
+    marks.deleted_at.at <= held.row.updated_at;
+  const mustWithdraw = (hasMetDelete || isLateDelete) && publicFlag;
   if (mustWithdraw) {
     set(publicFlag, false, {at: stored, stored, epoch});
   }

@@ -1,3 +1,4 @@
+import {setFields} from '../../../data/database/edits.js';
 import {
   expectAgreement,
   meanwhile,
@@ -187,3 +188,30 @@ describe('rule 14: after the server is restored from a backup', () => {
     expect(onEpochChange).toHaveBeenCalledTimes(2);
   });
 });
+
+test.each(['delete', 'edit'])(
+  'a sermon deleted behind a bulk edit stays out of view when the %s is sent first',
+  async (first) => {
+    const {server, phone, tablet, id, wait, edit, sermonOn, syncAll} =
+      await setUpPair({is_public: true});
+    const restore = await server.backUp();
+    await tablet.remove('sermons', id);
+    wait();
+    await phone.db.write((tx) =>
+      setFields(tx, 'sermons', [id], {status: 'ready'}),
+    );
+    await syncAll(phone, tablet);
+    await edit(phone, {notes: 'Unaware of the delete'});
+    await restore();
+    await syncAll(
+      ...(first === 'delete' ? [tablet] : []),
+      phone,
+      tablet,
+      phone,
+    );
+    expect(await sermonOn(phone)).toMatchObject({
+      notes: 'Unaware of the delete',
+      is_public: false,
+    });
+  },
+);
