@@ -73,7 +73,7 @@ const FIELDS = {
   },
   series: {names: 'series|sermon series|reihe|serie'},
   themes: {
-    names: 'themes|topics|tags|keywords',
+    names: 'themes|topics|subjects|categories|tags|keywords',
     may: 'theme|topic|subject|tag|category|thema|tema',
   },
   occasion: {

@@ -61,6 +61,7 @@ test.each([
   ['Date,Location,Topic', {church: 'Zion', title: 'Rest'}],
   ['Date,Church,Location', {church: 'Zion', location: 'Rest'}],
   ['Date,Title,Topic', {title: 'Zion', themes: ['Rest']}],
+  ['Date,Sermon,Subjects', {title: 'Zion', themes: ['Rest']}],
   ['Datum,Gemeinde,Predigt', {church: 'Zion', title: 'Rest'}],
   ['date_preached,churchName,sermon_title', {church: 'Zion', title: 'Rest'}],
 ])('the headings %s are read together', async (header, expected) => {
