@@ -178,6 +178,13 @@ test('an edit keeps the engagement’s clock and what another device changed; de
   expect(await screen.findByText('No engagements yet')).toBeTruthy();
 });
 
+test('with no engagements yet, a preaching log can be imported', async () => {
+  await signUp();
+  await openTab('Engagements');
+  await press('Import a preaching log');
+  expect(await screen.findByText('Choose files')).toBeOnTheScreen();
+});
+
 test('a church typed out in full brings its town and currency, and replaces nothing typed', async () => {
   await signUp();
   const {db} = library();

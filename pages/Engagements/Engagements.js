@@ -98,6 +98,12 @@ export default function Engagements() {
                 label={t('engagements.add')}
                 onPress={add}
               />
+              <ActionButton
+                kind="secondary"
+                icon="file-import-outline"
+                label={t('engagements.importLog')}
+                onPress={page.importLog}
+              />
             </EmptyState>
           )
         }

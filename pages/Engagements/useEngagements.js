@@ -34,6 +34,7 @@ export function useEngagements() {
     isRefreshing: syncing.isPending,
     refresh: syncing.mutate,
     add: () => navigation.navigate('EngagementForm', {}),
+    importLog: () => navigation.navigate('Import'),
     openChurch: useCallback(
       ({church, location}) =>
         navigation.push('ChurchHistory', {church, location}),
