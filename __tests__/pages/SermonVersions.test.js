@@ -48,6 +48,7 @@ test('acceptance check 12: conflict, and the replaced text can be read and resto
     textDecorationLine: 'line-through',
   });
   expect(screen.getByText('Abounding')).toBeOnTheScreen();
+  expect(screen.getByText('Grace Sufficient Abounding')).toBeOnTheScreen();
   await press('Restore this version');
   await screen.findByText(/the same as the sermon/);
   await press('Close');

@@ -57,7 +57,11 @@ export default function AttachmentRow(props) {
               <BodyText small tone="quiet">
                 {`${size} ·`}
               </BodyText>
-              <BodyText small tone={hasFailed ? 'error' : 'quiet'}>
+              <BodyText
+                small
+                tone={hasFailed ? 'error' : 'quiet'}
+                style={styles.state}
+              >
                 {state}
               </BodyText>
             </View>
@@ -93,6 +97,7 @@ const styles = StyleSheet.create({
   row: {alignItems: 'center', flexDirection: 'row', gap: metrics.space},
   fill: {flex: 1},
   details: {columnGap: 4, flexDirection: 'row', flexWrap: 'wrap'},
+  state: {maxWidth: '100%'},
   picture: {
     alignItems: 'center',
     backgroundColor: palette.seafoam,

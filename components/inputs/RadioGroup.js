@@ -1,11 +1,14 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import WrapRow from '../layout/WrapRow.js';
 import BodyText from '../text/BodyText.js';
 import CheckRow from './CheckRow.js';
 
+const OPTION_WIDTH = 150;
+
 /** One choice among short `options`, as many to a row as fit. */
 export default function RadioGroup(props) {
   const {label, options, labelOf, value, onChange} = props;
+  const width = OPTION_WIDTH * useWindowDimensions().fontScale;
   return (
     <View role="radiogroup" aria-label={label}>
       <BodyText small bold>
@@ -13,7 +16,7 @@ export default function RadioGroup(props) {
       </BodyText>
       <WrapRow style={styles.options}>
         {options.map((option) => (
-          <View key={option} style={styles.option}>
+          <View key={option} style={[styles.option, {width}]}>
             <CheckRow
               role="radio"
               label={labelOf(option)}
@@ -29,5 +32,5 @@ export default function RadioGroup(props) {
 
 const styles = StyleSheet.create({
   options: {rowGap: 0},
-  option: {flexBasis: 150},
+  option: {maxWidth: '100%'},
 });

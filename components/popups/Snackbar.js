@@ -104,7 +104,11 @@ const styles = StyleSheet.create({
   place: {paddingBottom: 0, paddingHorizontal: 0, position: 'relative'},
   bar: {borderRadius: metrics.radius, margin: metrics.space},
   content: {marginVertical: 2},
-  row: {justifyContent: 'flex-end', minHeight: metrics.touch},
+  row: {
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    minHeight: metrics.touch,
+  },
   message: {
     color: palette.mist,
     flexBasis: 160,

@@ -1,14 +1,14 @@
 /**
  * Runs in the page. Lists the text that sticks out sideways from any box around
- * it, or lies below the window with no way to scroll there.
+ * it, lies below the window with no way to scroll there, or has a short word broken over two lines.
  */
 function listOverflow() {
   const SLACK = 1.5;
 
   // Word by word, because the space that ends a line may hang outside it.
-  function wordBoxes(text) {
+  function wordBoxes(text, pattern) {
     const range = document.createRange();
-    return [...text.data.matchAll(/\S+/g)].flatMap(({0: word, index}) => {
+    return [...text.data.matchAll(pattern)].map(({0: word, index}) => {
       range.setStart(text, index);
       range.setEnd(text, index + word.length);
       return [...range.getClientRects()];
@@ -27,7 +27,10 @@ function listOverflow() {
     ) {
       return false;
     }
-    const words = wordBoxes(text);
+    const words = wordBoxes(text, /\S+/g).flat();
+    const breaksShortWord = wordBoxes(text, /(?<!\S)[a-z]{2,8}(?!\S)/gi).some(
+      (boxes) => boxes.length > 1,
+    );
     const canScroll =
       getComputedStyle(document.body).overflowY !== 'hidden' ||
       styles.some(({overflowY}) => overflowY === 'auto');
@@ -37,6 +40,7 @@ function listOverflow() {
         (word) => word.left < left - SLACK || word.right > right + SLACK,
       );
     return (
+      breaksShortWord ||
       around.some((element) => sticksOutOf(element.getBoundingClientRect())) ||
       (!canScroll && words.some(({bottom}) => bottom > innerHeight + SLACK))
     );

@@ -1,3 +1,4 @@
+import {Fragment} from 'react';
 import {StyleSheet, Text} from 'react-native';
 import BodyText from '../../components/text/BodyText.js';
 import {palette} from '../../styles/palette.js';
@@ -8,9 +9,10 @@ export default function Passage(props) {
   return (
     <BodyText selectable>
       {pieces.map(({text, side}, index) => (
-        <Text key={index} style={styles[side]}>
-          {text}
-        </Text>
+        <Fragment key={index}>
+          {side === 'earlier' && pieces[index - 1]?.side === 'current' && ' '}
+          <Text style={styles[side]}>{text}</Text>
+        </Fragment>
       ))}
     </BodyText>
   );

@@ -1,12 +1,16 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Touchable from '../../components/buttons/Touchable.js';
 import BodyText from '../../components/text/BodyText.js';
 import FigureCard, {figureRow} from './FigureCard.js';
+
+// With less room than this for a name, its figure goes below.
+const NARROWEST_NAME = 110;
 
 /** Names with their figures. With `onOpen({id})`, each can be tapped. */
 export default function Ranking(props) {
   const {subject, rows, onOpen} = props;
   const Row = onOpen ? Touchable : View;
+  const flexBasis = NARROWEST_NAME * useWindowDimensions().fontScale;
   return (
     <FigureCard subject={subject} isEmpty={!rows.length}>
       {rows.map(({id, name, figure}) => (
@@ -16,7 +20,10 @@ export default function Ranking(props) {
           {...(onOpen && {onPress: () => onOpen({id})})}
           style={styles.row}
         >
-          <BodyText tone={onOpen ? 'accent' : 'plain'} style={styles.name}>
+          <BodyText
+            tone={onOpen ? 'accent' : 'plain'}
+            style={[styles.name, {flexBasis}]}
+          >
             {name}
           </BodyText>
           <BodyText small tone="quiet" style={styles.figure}>
@@ -29,7 +36,7 @@ export default function Ranking(props) {
 }
 
 const styles = StyleSheet.create({
-  row: {...figureRow, alignItems: 'center'},
-  name: {flex: 1},
+  row: {...figureRow, alignItems: 'center', flexWrap: 'wrap'},
+  name: {flexGrow: 1, flexShrink: 1},
   figure: {maxWidth: '50%', textAlign: 'right'},
 });
