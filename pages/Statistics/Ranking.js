@@ -36,7 +36,12 @@ export default function Ranking(props) {
 }
 
 const styles = StyleSheet.create({
-  row: {...figureRow, alignItems: 'center', flexWrap: 'wrap'},
+  row: {
+    ...figureRow,
+    alignContent: 'center',
+    alignItems: 'center',
+    flexWrap: 'wrap',
+  },
   name: {flexGrow: 1, flexShrink: 1},
   figure: {maxWidth: '50%', textAlign: 'right'},
 });
