@@ -18,7 +18,7 @@ export default function SermonFacts(props) {
   ].filter(([, value]) => value);
 
   return (
-    <Card>
+    <Card title={summary ? t('common.fields.summary') : undefined}>
       {Boolean(summary) && <BodyText selectable>{summary}</BodyText>}
       <OtherPassages references={references} onOpen={open.reference} />
       {Boolean(series || themes.length) && (
