@@ -9,7 +9,7 @@ import {addRows} from '../database/edits.js';
 import {fingerprintSermons} from '../database/imports/copies.js';
 import {fillRows} from '../database/imports/fills.js';
 import {recordImported} from '../database/imports/history.js';
-import {readKnown} from '../database/imports/known.js';
+import {readKnown, readLabels} from '../database/imports/known.js';
 import {readLocalValue, writeLocalValue} from '../database/localValues.js';
 import {nowText} from '../database/preached.js';
 
@@ -59,7 +59,11 @@ export async function importLog(
   // Sync may have brought some of these rows while the log waited.
   const items = planLog(rows, await readKnown(db), answers, now);
   const ticked = items.filter((item) => isTicked(item, answers.ticks));
-  const records = recordsOfLog(ticked, now);
+  const linkedIds = ticked.flatMap(({sermon}) =>
+    sermon && !sermon.isNew ? sermon.id : [],
+  );
+  const labels = await readLabels(db, [...new Set(linkedIds)]);
+  const records = recordsOfLog(ticked, labels, now);
   const result = {sermons: 0, engagements: 0, filled: 0};
   const total = Object.values(records).flat().length;
   let done = 0;

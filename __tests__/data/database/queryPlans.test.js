@@ -6,6 +6,7 @@ import {
   eachExportPage,
   measureLongColumns,
 } from '../../../data/database/export.js';
+import {readKnown} from '../../../data/database/imports/known.js';
 import {openLibrary} from '../../../data/database/openLibrary.js';
 import {readProfile} from '../../../data/database/profile.js';
 import {indexPending} from '../../../data/database/search/catchUp.js';
@@ -54,6 +55,7 @@ test.each([
   ['the choices of filter', listFilterChoices],
   ['the published sermons', readProfile],
   ['engagements', listEngagements],
+  ["a log's view of the library", readKnown],
   ['exported engagements', (db) => eachExportPage(db, 'engagements', () => {})],
   ['the widths of an export', measureLongColumns],
   ['statistics', readStatistics],

@@ -1,7 +1,7 @@
 import {titleKey} from '../../../logic/import/twins.js';
 import {LIST_ORDER} from '../../../logic/sermons/mainPassage.js';
 import {selectRows} from '../rows.js';
-import {raw, sql} from '../sql.js';
+import {listed, raw, sql} from '../sql.js';
 
 // What an import must know of the library, to add nothing twice.
 
@@ -11,27 +11,17 @@ export const listLiveEngagements = (db) =>
 /** What `planLog` takes as its `library`. Of two sermons with one title, the newer is last. */
 export const readKnown = (db) =>
   db.read(async (reader) => {
-    const [rows, engagements, gone] = await Promise.all([
+    const [sermons, engagements, gone] = await Promise.all([
       reader.all(
-        `SELECT id, title, series,
-           (SELECT json_group_array(json_object('label', label)) FROM scripture_refs
-            WHERE sermon_id = s.id AND deleted_at IS NULL) AS refs,
-           (SELECT json_group_array(name) FROM themes WHERE id IN (SELECT theme_id FROM sermon_themes
-            WHERE sermon_id = s.id AND deleted_at IS NULL)) AS themes
-         FROM sermons s WHERE deleted_at IS NULL ORDER BY +created_at`,
+        'SELECT id, title, series FROM sermons WHERE +deleted_at IS NULL ORDER BY +created_at',
       ),
       listLiveEngagements(reader),
       reader.all(
-        `SELECT id FROM sermons WHERE deleted_at IS NOT NULL
+        `SELECT id FROM sermons WHERE +deleted_at IS NOT NULL
          UNION ALL SELECT id FROM engagements WHERE deleted_at IS NOT NULL
          UNION ALL SELECT id FROM purged_rows WHERE table_name IN ('sermons', 'engagements')`,
       ),
     ]);
-    const sermons = rows.map(({refs, themes, ...sermon}) => ({
-      ...sermon,
-      references: JSON.parse(refs),
-      themes: JSON.parse(themes),
-    }));
     return {
       sermons,
       sermonsById: new Map(sermons.map((sermon) => [sermon.id, sermon])),
@@ -40,6 +30,24 @@ export const readKnown = (db) =>
       goneIds: gone.map(({id}) => id),
     };
   });
+
+/** A Map from each of these sermons' ids to its `{references, themes}`, with only their labels and names. */
+export async function readLabels(db, ids) {
+  const rows = await db.all(
+    sql`SELECT value AS id,
+       (SELECT json_group_array(json_object('label', label)) FROM scripture_refs
+        WHERE sermon_id = wanted.value AND deleted_at IS NULL) AS refs,
+       (SELECT json_group_array(name) FROM themes WHERE id IN (SELECT theme_id FROM sermon_themes
+        WHERE sermon_id = wanted.value AND deleted_at IS NULL)) AS themes
+     FROM ${listed(ids)} wanted`,
+  );
+  return new Map(
+    rows.map(({id, refs, themes}) => [
+      id,
+      {references: JSON.parse(refs), themes: JSON.parse(themes)},
+    ]),
+  );
+}
 
 /**
  * Makes `claim(sermon)`, which gives the id of a sermon with the same title that waits for

@@ -213,8 +213,8 @@ function addRowTo(sermon, {row, engagement}, now) {
   }
 }
 
-/** Items as the `sermons` and `engagements` to add, and the `gaps` to fill. */
-export function recordsOfLog(items, now) {
+/** Items as the `sermons` and `engagements` to add, and the `gaps` to fill. `labels` are readLabels' for the sermons that they link to. */
+export function recordsOfLog(items, labels, now) {
   const made = new Map();
   const engagements = [];
   const gaps = [];
@@ -232,7 +232,10 @@ export function recordsOfLog(items, now) {
     } else if (engagement) {
       // A copy that the user ticked is wanted beside the first.
       const id = item.copy ? derivedId(engagement.id, now) : engagement.id;
-      const notes = lines(row.notes, besides(row, sermon ?? NO_SERMON));
+      const notes = lines(
+        row.notes,
+        besides(row, {...NO_SERMON, ...sermon, ...labels.get(sermon?.id)}),
+      );
       engagements.push(Object.assign({}, engagement, {id, notes}));
     }
   }
