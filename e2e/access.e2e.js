@@ -12,7 +12,7 @@ const namesInView = (page) =>
   page.evaluate(() =>
     [...document.querySelectorAll('[data-testid], [role=dialog]')]
       .filter((element) => !element.closest('[aria-hidden=true]'))
-      .map((element) => element.dataset.testid ?? element.ariaLabel),
+      .flatMap((element) => [element.dataset.testid, element.ariaLabel]),
   );
 
 function popupTitles() {
