@@ -25,9 +25,13 @@ function isAsSent({table, row: sent, base, isComplete}, held, {row}) {
     FIELD_NAMES[table].every((name) => {
       const unset = TABLES[table][name].default;
       const stored = row[name] ?? unset;
-      return name in sent
-        ? sent[name] === stored
-        : !isComplete || stored === (unset === undefined ? stored : unset);
+      if (name in sent) {
+        return sent[name] === stored;
+      }
+      // The server can change a field that was not sent, as when it withdraws.
+      return isComplete
+        ? stored === (unset === undefined ? stored : unset)
+        : row[name] === held.row[name];
     })
   );
 }

@@ -1,4 +1,4 @@
-import {saveRows} from '../../../data/database/edits.js';
+import {saveRows, setFields} from '../../../data/database/edits.js';
 import {addSermons} from '../../../data/database/addSermons.js';
 import {amendSermon, readSermon} from '../../../data/database/sermons.js';
 import {restoreVersion} from '../../../data/database/versions.js';
@@ -201,4 +201,21 @@ describe('rule 6: a fast clock', () => {
       expect((await phone.row('sermons', id)).created_at).toBe(at(3000));
     }
   });
+});
+
+test('a device hears of a field that the server changed along with its edit', async () => {
+  const {phone, tablet, id} = await setUpPair();
+  // With time standing still, the row's time runs ahead of the server's clock.
+  for (const is_public of [true, false, true]) {
+    await phone.save('sermons', {id, is_public});
+    await phone.sync();
+  }
+  await phone.db.write((tx) =>
+    setFields(tx, 'sermons', [id], {status: 'ready'}),
+  );
+  await phone.sync();
+  await phone.remove('sermons', id);
+  await phone.sync();
+  await tablet.sync();
+  await expectAgreement(phone, tablet);
 });
