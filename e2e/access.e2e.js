@@ -44,7 +44,7 @@ test.each(Object.entries(TOURS))(
 
 test('those tours stopped at every page and popup', () => {
   const pages = readdirSync('pages')
-    .filter((name) => name !== 'shared')
+    .filter((name) => name !== 'common')
     .map((name) => name[0].toLowerCase() + name.slice(1));
   const popups = popupTitles();
   expect(popups).toContain('Study help');

@@ -4,7 +4,7 @@ import {useAccounts, useLibrary} from '../../data/store/LibraryContext.js';
 import {useSnackbar} from '../../data/store/useSnackbar.js';
 import {ACCOUNT_RULES} from '../../logic/accountRules.js';
 import {t} from '../../logic/wording/index.js';
-import {useLeaveGuard} from '../shared/useLeaveGuard.js';
+import {useLeaveGuard} from '../common/useLeaveGuard.js';
 
 const NO_PASSWORDS = {current_password: '', password: ''};
 

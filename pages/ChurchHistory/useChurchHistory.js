@@ -2,7 +2,7 @@ import {useNavigation, useRoute} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
 import {followChurch} from '../../data/database/churches.js';
 import {useLibraryQuery} from '../../data/store/libraryQueries.js';
-import {useEngagementList} from '../shared/useEngagementList.js';
+import {useEngagementList} from '../common/useEngagementList.js';
 import {placeName} from '../../logic/engagements/churches.js';
 import {t} from '../../logic/wording/index.js';
 

@@ -10,7 +10,7 @@ import {formatEngagementDate} from '../../logic/engagements/localTime.js';
 import {churchKey} from '../../logic/engagements/sameChurch.js';
 import {t} from '../../logic/wording/index.js';
 import {metrics} from '../../styles/metrics.js';
-import NamePopup, {TwinsRow} from '../shared/NamePopup.js';
+import NamePopup, {TwinsRow} from '../common/NamePopup.js';
 import {useChurches} from './useChurches.js';
 
 const words = (key, values) => t(`engagements.churches.${key}`, values);

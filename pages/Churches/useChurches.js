@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {searchChurches} from '../../logic/engagements/churches.js';
-import {useNameTidying} from '../shared/useNameTidying.js';
+import {useNameTidying} from '../common/useNameTidying.js';
 
 export function useChurches() {
   const navigation = useNavigation();

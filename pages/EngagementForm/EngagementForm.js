@@ -16,7 +16,7 @@ import {textRules} from '../../logic/contract/textRules.js';
 import {placeName} from '../../logic/engagements/churches.js';
 import {formatEngagementStart} from '../../logic/engagements/localTime.js';
 import {t} from '../../logic/wording/index.js';
-import ReplacedTexts from '../shared/ReplacedTexts.js';
+import ReplacedTexts from '../common/ReplacedTexts.js';
 import ChurchAndSermon from './ChurchAndSermon.js';
 import HonorariumFields from './HonorariumFields.js';
 import StartFields from './StartFields.js';

@@ -12,8 +12,8 @@ import {
   useLibraryQuery,
 } from '../../data/store/libraryQueries.js';
 import {useSnackbar} from '../../data/store/useSnackbar.js';
-import {useKeptTyping} from '../shared/useKeptTyping.js';
-import {useLeaveGuard} from '../shared/useLeaveGuard.js';
+import {useKeptTyping} from '../common/useKeptTyping.js';
+import {useLeaveGuard} from '../common/useLeaveGuard.js';
 import {begunBy} from '../../logic/engagements/bookings.js';
 import {
   changedFields,

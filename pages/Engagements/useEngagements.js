@@ -5,7 +5,7 @@ import {sumOwed} from '../../data/database/engagements.js';
 import {useLibrary} from '../../data/store/LibraryContext.js';
 import {useLibraryQuery} from '../../data/store/libraryQueries.js';
 import {useHasPulled} from '../../data/store/useSyncStatus.js';
-import {useEngagementList} from '../shared/useEngagementList.js';
+import {useEngagementList} from '../common/useEngagementList.js';
 
 export function useEngagements() {
   const navigation = useNavigation();

@@ -22,7 +22,7 @@ import {listFiles} from '../../logic/import/listFiles.js';
 import {isLogText, readPastedSheets} from '../../logic/import/log/sheets.js';
 import {openRecords} from '../../logic/import/openRecords.js';
 import {t} from '../../logic/wording/index.js';
-import {useLeaveGuard} from '../shared/useLeaveGuard.js';
+import {useLeaveGuard} from '../common/useLeaveGuard.js';
 import {useSingleSermon} from './useSingleSermon.js';
 import {useUndo} from './useUndo.js';
 

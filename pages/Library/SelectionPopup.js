@@ -9,7 +9,7 @@ import BodyText from '../../components/text/BodyText.js';
 import {countOf} from '../../logic/tidy/describe.js';
 import {nameKey, nameProblem} from '../../logic/tidy/names.js';
 import {t} from '../../logic/wording/index.js';
-import NameChooser from '../shared/NameChooser.js';
+import NameChooser from '../common/NameChooser.js';
 
 const ICONS = {
   addTheme: 'tag-plus-outline',

@@ -9,7 +9,7 @@ import {
   useLibraryQuery,
 } from '../../data/store/libraryQueries.js';
 import {useSnackbar} from '../../data/store/useSnackbar.js';
-import {useRestoreSermon} from '../shared/useRestoreSermon.js';
+import {useRestoreSermon} from '../common/useRestoreSermon.js';
 
 export function useLibraryNotices() {
   const navigation = useNavigation();

@@ -4,7 +4,7 @@ import {suggestQuery} from '../../data/database/search/findSermons.js';
 import {useDrafts} from '../../data/drafts/useDrafts.js';
 import {useLibrary} from '../../data/store/LibraryContext.js';
 import {useLibraryQuery} from '../../data/store/libraryQueries.js';
-import {useOpenSermon} from '../shared/useOpenSermon.js';
+import {useOpenSermon} from '../common/useOpenSermon.js';
 import {useSermonSearch} from '../../data/store/useSermonSearch.js';
 import {useHasPulled} from '../../data/store/useSyncStatus.js';
 import {useFilters} from './useFilters.js';

@@ -17,7 +17,7 @@ import {
 import {useSnackbar} from '../../data/store/useSnackbar.js';
 import {countOf} from '../../logic/tidy/describe.js';
 import {t} from '../../logic/wording/index.js';
-import {useUndoableChange} from '../shared/useUndoableChange.js';
+import {useUndoableChange} from '../common/useUndoableChange.js';
 
 /** What can be done to the selected sermons, and how to read the names that each offers. */
 const ACTIONS = {

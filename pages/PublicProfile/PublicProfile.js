@@ -9,7 +9,7 @@ import QueryState from '../../components/layout/QueryState.js';
 import DiscardPopup from '../../components/popups/DiscardPopup.js';
 import BodyText from '../../components/text/BodyText.js';
 import {t} from '../../logic/wording/index.js';
-import ReplacedTexts from '../shared/ReplacedTexts.js';
+import ReplacedTexts from '../common/ReplacedTexts.js';
 import LinkCard from './LinkCard.js';
 import PhotoField from './PhotoField.js';
 import PublishedSermons from './PublishedSermons.js';

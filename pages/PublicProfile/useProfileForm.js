@@ -3,8 +3,8 @@ import {useForm} from 'react-hook-form';
 import {saveProfile} from '../../data/database/profile.js';
 import {useLibrary} from '../../data/store/LibraryContext.js';
 import {useLibraryMutation} from '../../data/store/libraryQueries.js';
-import {useKeptTyping} from '../shared/useKeptTyping.js';
-import {useLeaveGuard} from '../shared/useLeaveGuard.js';
+import {useKeptTyping} from '../common/useKeptTyping.js';
+import {useLeaveGuard} from '../common/useLeaveGuard.js';
 import {textRules} from '../../logic/contract/textRules.js';
 import {slugProblem, suggestSlug, tidySlug} from '../../logic/profileLink.js';
 

@@ -7,7 +7,7 @@ import {useLibraryQuery} from '../../data/store/libraryQueries.js';
 import {startClock, toggleClock} from '../../logic/sermons/clock.js';
 import {landmarkAt, resumePulpit} from '../../logic/sermons/resumePulpit.js';
 import {SOURCES, sourcesOf} from '../../logic/sermons/sources.js';
-import {usePrintCommand} from '../shared/usePrintCommand.js';
+import {usePrintCommand} from '../common/usePrintCommand.js';
 
 const SIZES = [18, 21, 24, 28, 32, 38, 46, 56];
 const FIRST_LOOK = {size: 28, isDark: false};

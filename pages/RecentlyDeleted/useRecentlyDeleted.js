@@ -2,7 +2,7 @@ import moment from 'moment';
 import {listRecentlyDeleted} from '../../data/database/recentlyDeleted.js';
 import {useLibraryPages} from '../../data/store/libraryQueries.js';
 import {LIMITS} from '../../logic/contract/limits.js';
-import {useRestoreSermon} from '../shared/useRestoreSermon.js';
+import {useRestoreSermon} from '../common/useRestoreSermon.js';
 
 export function useRecentlyDeleted() {
   const sermons = useLibraryPages({

@@ -8,7 +8,7 @@ import {useLibrary} from '../../data/store/LibraryContext.js';
 import {printedPage} from '../../logic/paper/printedPage.js';
 import {sermonAsText} from '../../logic/sermons/sermonAsText.js';
 import {sourcesOf} from '../../logic/sermons/sources.js';
-import {usePrintCommand} from '../shared/usePrintCommand.js';
+import {usePrintCommand} from '../common/usePrintCommand.js';
 
 // Android hands a message to another app through a buffer of 1 MB, and fails past it.
 const LONGEST_MESSAGE = 100_000;

@@ -1,6 +1,6 @@
 import {useSermonSearch} from '../../data/store/useSermonSearch.js';
 import {isSplitReading} from '../../logic/scripture/readings.js';
-import {useOpenSermon} from '../shared/useOpenSermon.js';
+import {useOpenSermon} from '../common/useOpenSermon.js';
 
 // A filter holds one unbroken span, so other references are searched for by label.
 function toSearch(filters) {

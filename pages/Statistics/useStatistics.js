@@ -3,7 +3,7 @@ import {keepPreviousData} from '@tanstack/react-query';
 import {useCallback, useMemo, useState} from 'react';
 import {readStatistics} from '../../data/database/statistics.js';
 import {useLibraryQuery} from '../../data/store/libraryQueries.js';
-import {useOpenSermon} from '../shared/useOpenSermon.js';
+import {useOpenSermon} from '../common/useOpenSermon.js';
 
 export function useStatistics() {
   const navigation = useNavigation();

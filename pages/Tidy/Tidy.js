@@ -9,7 +9,7 @@ import WrapRow from '../../components/layout/WrapRow.js';
 import {usesOf} from '../../logic/tidy/describe.js';
 import {nameLabel} from '../../logic/tidy/names.js';
 import {t} from '../../logic/wording/index.js';
-import NamePopup, {TwinsRow} from '../shared/NamePopup.js';
+import NamePopup, {TwinsRow} from '../common/NamePopup.js';
 import {useTidy} from './useTidy.js';
 
 export default function Tidy() {

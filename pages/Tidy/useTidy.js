@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {searchNames} from '../../logic/tidy/names.js';
-import {useNameTidying} from '../shared/useNameTidying.js';
+import {useNameTidying} from '../common/useNameTidying.js';
 
 export function useTidy() {
   const navigation = useNavigation();

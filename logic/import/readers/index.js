@@ -2,7 +2,7 @@ import {AppError} from '../../contract/AppError.js';
 import {decodeText} from '../decodeText.js';
 import {importError} from '../importError.js';
 import {checkFile, formatOf, FORMATS} from './formats.js';
-import {createWriter} from './shared/createWriter.js';
+import {createWriter} from './common/createWriter.js';
 
 /**
  * Reads a file of any format into `{format, text, styledTitle, pageHeaders,

@@ -4,8 +4,8 @@ import {Parser} from 'htmlparser2';
 import {createPause} from '../createPause.js';
 import {decodeText} from '../decodeText.js';
 import {importError} from '../importError.js';
-import {collapseSpaces} from './shared/createParagraph.js';
-import {COUNTING, asLevel, spellNumber} from './shared/listMarkers.js';
+import {collapseSpaces} from './common/createParagraph.js';
+import {COUNTING, asLevel, spellNumber} from './common/listMarkers.js';
 
 const STEP = 32 * 1024;
 const DEEPEST_NESTING = 5000;

@@ -1,9 +1,9 @@
 import {importError} from '../importError.js';
-import {collapseSpaces} from './shared/createParagraph.js';
-import {formatOfStyle} from './shared/createWriter.js';
-import {inheritStyles} from './shared/inheritStyles.js';
-import {COUNTING, asLevel, nextMarker} from './shared/listMarkers.js';
-import {define, openPackage, skip} from './shared/openPackage.js';
+import {collapseSpaces} from './common/createParagraph.js';
+import {formatOfStyle} from './common/createWriter.js';
+import {inheritStyles} from './common/inheritStyles.js';
+import {COUNTING, asLevel, nextMarker} from './common/listMarkers.js';
+import {define, openPackage, skip} from './common/openPackage.js';
 
 const CONTENT = /^content\.xml$/;
 const MOST_SPACES = 100;

@@ -1,5 +1,5 @@
 import {viewOf} from '../../zip/listZip.js';
-import {decodeCodePage} from '../shared/codePages.js';
+import {decodeCodePage} from '../common/codePages.js';
 
 // The offsets are those of Microsoft's [MS-CFB] and [MS-OLEPS].
 const LAST_SECTOR = 0xfffffffa;

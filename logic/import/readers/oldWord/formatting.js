@@ -1,6 +1,6 @@
-import {formatOfStyle} from '../shared/createWriter.js';
-import {inheritStyles} from '../shared/inheritStyles.js';
-import {LEVEL_COUNT} from '../shared/listMarkers.js';
+import {formatOfStyle} from '../common/createWriter.js';
+import {inheritStyles} from '../common/inheritStyles.js';
+import {LEVEL_COUNT} from '../common/listMarkers.js';
 import {times} from './compoundFile.js';
 
 // The codes and offsets are those of Microsoft's [MS-DOC], whose names are in brackets.

@@ -2,8 +2,8 @@ import {LIMITS} from '../../../contract/limits.js';
 import {createPause} from '../../createPause.js';
 import {manuscriptTooLong} from '../../fileKinds.js';
 import {importError} from '../../importError.js';
-import {decodeCodePage} from '../shared/codePages.js';
-import {asLevel, nextMarker} from '../shared/listMarkers.js';
+import {decodeCodePage} from '../common/codePages.js';
+import {asLevel, nextMarker} from '../common/listMarkers.js';
 import {openCompoundFile, readSummary, times} from './compoundFile.js';
 import {
   findPlace,

@@ -1,4 +1,4 @@
-import {withoutPageNumber} from '../shared/createWriter.js';
+import {withoutPageNumber} from '../common/createWriter.js';
 
 const LINES_AN_EDGE = 3;
 const MARGIN = 0.16;

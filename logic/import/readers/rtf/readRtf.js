@@ -1,6 +1,6 @@
-import {readableText} from '../shared/createParagraph.js';
-import {formatOfStyle} from '../shared/createWriter.js';
-import {asLevel} from '../shared/listMarkers.js';
+import {readableText} from '../common/createParagraph.js';
+import {formatOfStyle} from '../common/createWriter.js';
+import {asLevel} from '../common/listMarkers.js';
 import {scanRtf} from './scanRtf.js';
 
 // The words are those of Microsoft's RTF specification, version 1.9.1.

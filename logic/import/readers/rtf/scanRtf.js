@@ -1,6 +1,6 @@
 import {latin1fromString, latin1toString} from '@exodus/bytes/single-byte.js';
 import {createPause} from '../../createPause.js';
-import {decodeCodePage} from '../shared/codePages.js';
+import {decodeCodePage} from '../common/codePages.js';
 
 // A control word and its number, a byte in hex, a control symbol, a brace, or text.
 const TOKEN =

@@ -1,7 +1,7 @@
-import {formatOfStyle} from '../shared/createWriter.js';
-import {inheritStyles} from '../shared/inheritStyles.js';
-import {asLevel} from '../shared/listMarkers.js';
-import {define, skip} from '../shared/openPackage.js';
+import {formatOfStyle} from '../common/createWriter.js';
+import {inheritStyles} from '../common/inheritStyles.js';
+import {asLevel} from '../common/listMarkers.js';
+import {define, skip} from '../common/openPackage.js';
 
 const OFF = ['0', 'false', 'off'];
 

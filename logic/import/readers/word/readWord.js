@@ -1,5 +1,5 @@
-import {nextMarker} from '../shared/listMarkers.js';
-import {openPackage, skip, SKIP} from '../shared/openPackage.js';
+import {nextMarker} from '../common/listMarkers.js';
+import {openPackage, skip, SKIP} from '../common/openPackage.js';
 import {formattingElements, readLists, readStyles} from './definitions.js';
 
 const BODY = /^word\/document\d*\.xml$/;
