@@ -167,7 +167,7 @@ test('a hit opens at its match, and steps through the notes and the manuscript',
   await press(/^Keeper/);
   const expectMatch = async (number, text) => {
     await screen.findByText(`Match ${number} of 3`);
-    expect(textsOf('currentMatch').join('')).toBe(text);
+    await waitFor(() => expect(textsOf('currentMatch').join('')).toBe(text));
   };
   await expectMatch(1, 'lighthouse');
   await press('Next match');
