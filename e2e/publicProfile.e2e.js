@@ -26,7 +26,7 @@ test('acceptance check 9: public profile privacy', async () => {
   await fill(page, 'Summary', 'Strength in weakness.');
   await fill(page, 'Notes', 'Keep this quiet');
   await press(page, 'Save');
-  await press(page, /Grace <b>/);
+  await page.getByTestId('library.row.title').click();
   await press(page, 'Log it');
   await fill(page, 'Church', 'Hill Chapel');
   await page.getByTestId('engagementForm.amount').fill('7654');
