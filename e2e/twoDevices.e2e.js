@@ -39,7 +39,7 @@ test('a sermon saved offline survives a reload and a server restart, and is foun
 
 async function retitleOffline(page, title) {
   await page.context().setOffline(true);
-  await press(page, /Grace Enough/);
+  await press(page, /^Grace Enough/);
   await press(page, 'Edit');
   await fill(page, 'Title', title);
   await press(page, 'Save');

@@ -48,6 +48,9 @@ export async function createSermon(page, title, scripture) {
   }
   await press(page, 'Save');
   await control(page, 'Library', 'tab').waitFor();
+  await page
+    .getByRole('button', {name: `Continue your draft, ${title} ·`})
+    .waitFor({state: 'detached'});
 }
 
 /** Presses "Sync now" in Settings, waits for "Synced", and opens the Library tab. */
